@@ -1,0 +1,12 @@
+export const connectivity = {
+  subscribe(listener) {
+    const report = () => listener(navigator.onLine);
+    window.addEventListener('online', report);
+    window.addEventListener('offline', report);
+    report();
+    return () => {
+      window.removeEventListener('online', report);
+      window.removeEventListener('offline', report);
+    };
+  },
+};

@@ -1,0 +1,42 @@
+import {element} from './element.js';
+
+const IMAGE_TYPES = 'image/jpeg,image/png';
+
+const toPickedFile = file => ({
+  uri: URL.createObjectURL(file),
+  name: file.name,
+  type: file.type,
+});
+
+async function chooseFiles(accept, limit) {
+  const input = element('input', {
+    type: 'file',
+    accept,
+    multiple: limit > 1,
+    hidden: true,
+  });
+  document.body.append(input);
+  await new Promise(resolve => {
+    input.addEventListener('change', resolve);
+    input.addEventListener('cancel', resolve);
+    input.click();
+  });
+  input.remove();
+  return [...input.files].slice(0, limit).map(toPickedFile);
+}
+
+export function createPickers(hasPhotoAccess) {
+  return {
+    async pickImages({limit}) {
+      if (!hasPhotoAccess()) {
+        throw Object.assign(new Error('Photo access is denied'), {
+          code: 'access_denied',
+        });
+      }
+      return chooseFiles(IMAGE_TYPES, limit);
+    },
+
+    pickFiles: ({limit}) =>
+      chooseFiles(`application/pdf,${IMAGE_TYPES}`, limit),
+  };
+}
