@@ -1,0 +1,110 @@
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidStyle,
+  TriggerType,
+} from '@notifee/react-native';
+import {Platform} from 'react-native';
+import {findBestLanguageTag} from 'react-native-localize';
+import {readAlertPermission} from './alertPermission';
+import {onAlertTap} from './alertTaps';
+
+// Notifee's limit on Android; iOS holds 64.
+const MAX_SCHEDULED = 50;
+const CHANNEL_ID = 'reminders';
+// Shown in Android's settings, so it follows the phone's language.
+const CHANNEL_NAMES = {en: 'Reminders', es: 'Recordatorios'};
+const ICON_COLOR = '#1A508C';
+
+function createChannel() {
+  const language = findBestLanguageTag(Object.keys(CHANNEL_NAMES));
+  return notifee.createChannel({
+    id: CHANNEL_ID,
+    name: CHANNEL_NAMES[language?.languageTag ?? 'en'],
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
+}
+
+// On Android, Notifee reads an alert's text as HTML.
+function asPlainText(text) {
+  if (Platform.OS !== 'android') {
+    return text;
+  }
+  return text
+    .replaceAll('&', '&amp;')
+    .replaceAll('<', '&lt;')
+    .replaceAll('\n', '<br>');
+}
+
+// Notifee refuses a whole alert over one null in its data.
+const toStringValues = data =>
+  Object.fromEntries(
+    Object.entries(data)
+      .filter(([, value]) => value !== null && value !== undefined)
+      .map(([key, value]) => [key, String(value)]),
+  );
+
+function toNotification({id, title, body, data}) {
+  const text = asPlainText(body ?? '');
+  return {
+    id,
+    title: asPlainText(title),
+    body: text,
+    data: toStringValues(data ?? {}),
+    android: {
+      channelId: CHANNEL_ID,
+      smallIcon: 'ic_notification',
+      color: ICON_COLOR,
+      pressAction: {id: 'default'},
+      ...(text && {style: {type: AndroidStyle.BIGTEXT, text}}),
+    },
+    ios: {sound: 'default'},
+  };
+}
+
+const isAhead = alert => alert.at > Date.now();
+
+async function replaceScheduled(coming) {
+  await createChannel();
+  await notifee.cancelTriggerNotifications();
+  const soonest = coming
+    .filter(isAhead)
+    .sort((first, second) => first.at - second.at)
+    .slice(0, MAX_SCHEDULED);
+  await Promise.all(
+    soonest.map(alert =>
+      notifee.createTriggerNotification(toNotification(alert), {
+        type: TriggerType.TIMESTAMP,
+        timestamp: alert.at,
+        // Wakes a dozing phone, and needs no exact-alarm permission.
+        alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+      }),
+    ),
+  );
+}
+
+// Changes take turns, or a sync still under way at sign-out would schedule its
+// alerts after they were cleared.
+let lastChange = Promise.resolve();
+
+function inTurn(change) {
+  lastChange = lastChange.then(change, change);
+  return lastChange;
+}
+
+export const alerts = {
+  permission: readAlertPermission,
+
+  async show(alert) {
+    // iOS rejects an alert that it may not show.
+    if ((await readAlertPermission()) === 'granted') {
+      await createChannel();
+      await notifee.displayNotification(toNotification(alert));
+    }
+  },
+
+  replaceScheduled: coming => inTurn(() => replaceScheduled(coming)),
+  clear: () => inTurn(() => notifee.cancelAllNotifications()),
+  onOpen: onAlertTap,
+};

@@ -1,0 +1,67 @@
+import {errorCodes, pick, types} from '@react-native-documents/picker';
+import {Platform} from 'react-native';
+import {launchImageLibrary} from 'react-native-image-picker';
+import {photoName} from './photoName';
+
+// Both turn HEIC into JPEG. iOS is only sure to when the quality is below 1;
+// Android does by default, and mislabels the result if a quality is set.
+const GALLERY_OPTIONS = Platform.select({
+  ios: {assetRepresentationMode: 'compatible', quality: 0.9},
+  android: {
+    restrictMimeTypes: ['image/jpeg', 'image/png', 'image/heic', 'image/heif'],
+  },
+});
+
+const FILE_TYPES = Platform.select({
+  ios: [types.pdf, 'public.jpeg', 'public.png'],
+  android: [types.pdf, 'image/jpeg', 'image/png'],
+});
+
+function fromGalleryAsset(asset, index) {
+  // iOS says "image/jpg", which is not a registered type.
+  const type = asset.type === 'image/jpg' ? 'image/jpeg' : asset.type;
+  return {uri: asset.uri, name: photoName(type, index + 1), type};
+}
+
+// An Android file provider may leave out the name or the type.
+const fromChosenFile = ({uri, name, type}) => ({
+  uri,
+  name: name ?? 'file',
+  type: type ?? 'application/octet-stream',
+});
+
+export const pickers = {
+  async pickImages({limit}) {
+    const {
+      assets = [],
+      errorCode,
+      errorMessage,
+    } = await launchImageLibrary({
+      mediaType: 'photo',
+      selectionLimit: limit,
+      ...GALLERY_OPTIONS,
+    });
+    if (errorCode) {
+      throw Object.assign(new Error(errorMessage ?? 'The gallery failed'), {
+        code: errorCode === 'permission' ? 'access_denied' : errorCode,
+      });
+    }
+    // Older Android galleries ignore the limit.
+    return assets.slice(0, limit).map(fromGalleryAsset);
+  },
+
+  async pickFiles({limit}) {
+    try {
+      const chosen = await pick({
+        type: FILE_TYPES,
+        allowMultiSelection: limit > 1,
+      });
+      return chosen.slice(0, limit).map(fromChosenFile);
+    } catch (error) {
+      if (error.code === errorCodes.OPERATION_CANCELED) {
+        return [];
+      }
+      throw error;
+    }
+  },
+};
