@@ -60,8 +60,8 @@
   margin: 0 auto;
   padding: 12px 16px 12px 62px;
   border-radius: 20px;
-  background: url('../../../assets/icon.png') 12px center / 38px no-repeat
-    light-dark(#f2f2f7, #2c2c2e);
+  background: url('../../../assets/icon.png?inline') 12px center / 38px
+    no-repeat light-dark(#f2f2f7, #2c2c2e);
   box-shadow: 0 6px 24px rgb(0 0 0 / 30%);
   text-align: start;
   cursor: pointer;
