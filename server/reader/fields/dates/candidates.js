@@ -1,0 +1,133 @@
+import moment from 'moment';
+import {inProse, lineAfter, lineBefore} from '../../layout/spans.js';
+import {rowOf} from '../../layout/page.js';
+import {LOW, MEDIUM, laterPagePenalty, ranked} from '../choose.js';
+import {findDurations} from './durations.js';
+import {findMeaningfulDates} from './meanings.js';
+import {possibleOrders} from './order.js';
+import {toIso} from './spellings.js';
+
+const FIRST_ISSUE_SCORE = 0.5;
+const DATELINE_SCORE = 0.62;
+const TILL_STAMP_SCORE = 0.8;
+const DURATION_SCORE = 0.7;
+
+// A bill's own dates are for paying it. Only a plain statement of expiry counts there.
+const EXPIRY_ON_A_BILL = /expir|valid|vigen|renew/;
+
+/** The candidates for `issueDate` and `expiryDate`. */
+export function dateCandidates(pages, {kind, monthFirst}) {
+  const dates = pages.flatMap(findMeaningfulDates);
+  const orders = possibleOrders({pages, dates, monthFirst});
+
+  const issueDate = dates.flatMap(date => {
+    const score = issueScore(date, kind);
+    return score ? readings(date, score - laterPagePenalty(date), orders) : [];
+  });
+  const printed = dates
+    .filter(date => isExpiry(date, kind))
+    .flatMap(date => readings(date, date.score, orders))
+    .map(atMonthEnd);
+  const counted =
+    kind === 'bill'
+      ? []
+      : pages
+          .flatMap(page => findDurations(page, dates))
+          .flatMap(duration =>
+            endsOf(duration, originsOf(duration, issueDate, orders)),
+          );
+
+  return {
+    issueDate,
+    expiryDate: [
+      ...printed,
+      ...(printed.some(({score}) => score > DURATION_SCORE) ? [] : counted),
+    ],
+  };
+}
+
+function readings(date, score, orders) {
+  const values = [...new Set(orders.map(order => date[order]))];
+  const isOpen = values.length > 1 || date.lacksDay;
+  return values.map(value => ({
+    value,
+    score: date.lacksDay ? 0.7 * score : score,
+    span: date,
+    ceiling: isOpen ? LOW : 1,
+  }));
+}
+
+function issueScore(date, kind) {
+  switch (date.meaning) {
+    case 'issue':
+      return date.side === 'column' ? 0 : date.score;
+    case 'start':
+      return date.score;
+    case 'firstIssue':
+      return FIRST_ISSUE_SCORE;
+    case undefined:
+      return unlabelledScore(date, kind);
+    default:
+      return 0;
+  }
+}
+
+/** Letters and receipts print their own date without a label. */
+function unlabelledScore(date, kind) {
+  if (date.lacksDay) {
+    return 0;
+  }
+  const row = rowOf(date.page, date.box);
+  if (kind === 'bill' && !inProse(date)) {
+    return row.some(line => /\d:\d\d/.test(line.text)) ? TILL_STAMP_SCORE : LOW;
+  }
+  const hasUnknownLabel = row.some(
+    line => line.box.right < date.box.left && /:$|date|fecha/.test(line.folded),
+  );
+  const isDateline =
+    /^([^:\d]{2,60}, ?(a |a los |el )?)?$/.test(lineBefore(date)) &&
+    /^\W*$/.test(lineAfter(date));
+  return isDateline && !hasUnknownLabel ? DATELINE_SCORE : 0;
+}
+
+function isExpiry(date, kind) {
+  return (
+    date.meaning === 'expiry' &&
+    (kind !== 'bill' || EXPIRY_ON_A_BILL.test(date.label?.folded ?? ''))
+  );
+}
+
+/** "Expires May 2026" holds to the end of May. */
+function atMonthEnd(candidate) {
+  return candidate.span.lacksDay
+    ? {...candidate, value: toIso(moment.utc(candidate.value).endOf('month'))}
+    : candidate;
+}
+
+/** The readings of the date that a duration is counted from. */
+function originsOf(duration, issueDates, orders) {
+  if (duration.origin) {
+    return readings(duration.origin, DURATION_SCORE, orders);
+  }
+  const wanted = duration.runsFromIssue ? 'issue' : 'start';
+  const all = ranked(issueDates);
+  const best = all.find(({span}) => span.meaning === wanted) ?? all[0];
+  return all.filter(({span}) => span === best.span);
+}
+
+/** Issuers differ on whether a term includes its anniversary, so both days are offered. */
+function endsOf(duration, origins) {
+  return [0, 1].flatMap(daysEarlier =>
+    origins.map(origin => ({
+      value: toIso(
+        moment
+          .utc(origin.value)
+          .add(duration.count, duration.unit)
+          .subtract(daysEarlier, 'days'),
+      ),
+      score: daysEarlier ? LOW : DURATION_SCORE,
+      span: duration,
+      ceiling: Math.min(origin.ceiling, origin.score, MEDIUM),
+    })),
+  );
+}

@@ -1,0 +1,62 @@
+import moment from 'moment';
+import {FORMAT_HINTS, US_ADDRESS} from '../../wording/terms.js';
+
+const ORDERS = ['dayFirst', 'monthFirst'];
+
+/**
+ * The orders in which to read a date such as 03/04/2026: one where the document
+ * settles it, or else both, the likelier first.
+ */
+export function possibleOrders({pages, dates, monthFirst}) {
+  const open = dates.filter(date => date.dayFirst !== date.monthFirst);
+  const plain = dates.filter(date => !open.includes(date) && !date.lacksDay);
+  const tests = [
+    order =>
+      plain.some(
+        date =>
+          date.shows === order && open.some(other => writtenAlike(date, other)),
+      ),
+    order => pages.some(page => FORMAT_HINTS[order].test(page.folded)),
+    order =>
+      open.some(date => plain.some(other => other[order] === date[order])),
+    order => termsOf(dates, order).some(isWholeYears),
+    order => termsOf(dates, order).every(({start, end}) => start < end),
+  ];
+  const settled = tests
+    .map(test => ORDERS.filter(test))
+    .find(orders => orders.length === 1);
+  if (settled) {
+    return settled;
+  }
+  const american = pages.some(page => US_ADDRESS.test(page.text));
+  return monthFirst || american ? ORDERS.toReversed() : ORDERS;
+}
+
+/** A footer that a browser or an archive added may keep another order than the form. */
+function writtenAlike(a, b) {
+  const separator = date => date.folded.match(/[/.-]/)?.[0];
+  return separator(a) === separator(b);
+}
+
+function termsOf(dates, order) {
+  const valuesOf = meanings => [
+    ...new Set(
+      dates
+        .filter(date => meanings.includes(date.meaning))
+        .map(date => date[order]),
+    ),
+  ];
+  const ends = valuesOf(['expiry']);
+  return valuesOf(['issue', 'start']).flatMap(start =>
+    ends.map(end => ({start, end})),
+  );
+}
+
+/** A term runs to its anniversary, or to the day before. */
+function isWholeYears({start, end}) {
+  const anniversaries = [moment.utc(end), moment.utc(end).add(1, 'day')];
+  return (
+    start < end &&
+    anniversaries.some(day => start.endsWith(day.format('MM-DD')))
+  );
+}

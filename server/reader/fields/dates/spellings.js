@@ -1,0 +1,101 @@
+import moment from 'moment';
+import {findSpans, keepLongest} from '../../layout/spans.js';
+import {MONTH_NAMES, NUMBER_WORD, numberFrom} from '../../wording/calendar.js';
+
+// Years outside these are Hijri, or parts of other numbers.
+const MIN_YEAR = 1950;
+const MAX_YEAR = 2099;
+
+const MONTH_CHOICES = MONTH_NAMES.flat().join('|').replaceAll('o', '[o0]');
+const MONTH = `(?<month>${MONTH_CHOICES})`;
+const DAY = `(?<day>\\d{1,2}|(?<![a-z])(?:${NUMBER_WORD}))(?: ?(?:st|nd|rd|th|er|ro|\\.?o|"))?(?: \\(\\d+\\))?`;
+const YEAR = `(?<year>[12]\\.?\\d{3}|(?:two thousand(?: and)?|dos mil) (?:${NUMBER_WORD}))`;
+const GAP = '[ ,./-]{0,3}';
+const OF = `${GAP}(?:(?:day ?)?of|(?:dias )?del mes de|del? ?ano|in the year|del?)?${GAP}`;
+// Recognition often runs a date into the time after it.
+const END = '(?=\\d\\d:\\d\\d|\\D|$)';
+
+const inDigits = separator => {
+  const mark = ` ?[${separator}] ?`;
+  const start = `(?<!\\d|\\d[${separator}])`;
+  const end = `${END}(?![${separator}]\\d{1,4}(?![\\d:${separator}]))`;
+  return [
+    `${start}(?<year>\\d{4})${mark}(?<month>\\d\\d?)${mark}(?<day>\\d\\d?)${end}`,
+    `(?<!\\d)(?<first>\\d\\d?)${mark}(?<second>\\d\\d?)${mark}(?<year>(?:19|20)\\d\\d)(?!:\\d)${end}`,
+    `${start}(?<![a-z][/-])(?<first>\\d\\d?)[${separator}](?<second>\\d\\d?)[${separator}](?<year>\\d\\d)${end}`,
+  ];
+};
+
+const SPELLINGS = [
+  ...['/', '.', '-'].flatMap(inDigits),
+  '(?<!\\d ?)(?<first>\\d\\d) (?<second>\\d\\d) (?<year>20\\d\\d)(?! ?\\d)',
+  `(?<!\\d)${DAY}${OF}${MONTH}${OF}${YEAR}${END}`,
+  `(?<!\\d)(?<day>\\d\\d?)[ /-]?${MONTH}[ /-]?'?(?<year>\\d\\d)(?![\\d:]|,? \\d{4})`,
+  `${MONTH}${GAP}${DAY}(?!\\d{1,3}\\b)${OF}${YEAR}${END}`,
+  `(?<!\\d)(?<year>\\d{4})[ /-]${MONTH}[ /-](?<day>\\d\\d?)(?!\\d|,? \\d{4})`,
+  `(?<![a-z])${MONTH}${OF}${YEAR}${END}`,
+  '(?<![\\w/.-])(?<month>\\d\\d)/(?<year>20\\d\\d)(?![\\w/-])',
+].map(source => new RegExp(source, 'g'));
+
+/**
+ * The dates on a page, as spans. Each has its ISO value as read `dayFirst` and
+ * `monthFirst`; the two differ only where the spelling leaves the order open.
+ * `shows` names the order that a date such as 25/04/2025 proves.
+ */
+export function findDates(page) {
+  const dates = SPELLINGS.flatMap(pattern => findSpans(page, pattern))
+    .map(span => ({...span, ...readingsOf(span.groups)}))
+    .filter(date => date.dayFirst);
+  return keepLongest(dates);
+}
+
+function readingsOf({first, second, day, month, year}) {
+  const fullYear = yearFrom(year);
+  if (first) {
+    return readingsOfDigits(fullYear, Number(first), Number(second));
+  }
+  const value = isoDate(fullYear, monthFrom(month), day ? numberFrom(day) : 1);
+  return {dayFirst: value, monthFirst: value, lacksDay: !day};
+}
+
+function readingsOfDigits(year, first, second) {
+  const dayFirst = isoDate(year, second, first);
+  const monthFirst = isoDate(year, first, second);
+  if (dayFirst && monthFirst) {
+    return {dayFirst, monthFirst};
+  }
+  const value = dayFirst ?? monthFirst;
+  return {
+    dayFirst: value,
+    monthFirst: value,
+    shows: dayFirst ? 'dayFirst' : 'monthFirst',
+  };
+}
+
+function yearFrom(text) {
+  if (/^\d\d$/.test(text)) {
+    return moment.parseTwoDigitYear(text);
+  }
+  const inWords = text.match(/(?:thousand(?: and)?|mil) (.+)/);
+  return inWords
+    ? 2000 + numberFrom(inWords[1])
+    : Number(text.replace('.', ''));
+}
+
+function monthFrom(text) {
+  const name = text.replaceAll('0', 'o');
+  return (
+    Number(text) || MONTH_NAMES.findIndex(names => names.includes(name)) + 1
+  );
+}
+
+function isoDate(year, month, day) {
+  const date = moment.utc([year, month - 1, day]);
+  return date.isValid() && year >= MIN_YEAR && year <= MAX_YEAR
+    ? toIso(date)
+    : null;
+}
+
+export function toIso(date) {
+  return date.format('YYYY-MM-DD');
+}

@@ -1,0 +1,109 @@
+import {findSpans, inProse, lineAfter, textWithout} from '../layout/spans.js';
+import {DATE_LABELS} from '../wording/dateLabels.js';
+import {KINDS, TAX_DOCUMENT} from '../wording/documents.js';
+import {NUMBER_LABELS, STANDARD} from '../wording/numberLabels.js';
+import {fold} from '../wording/phrases.js';
+import {essenceOf, laterPagePenalty, MEDIUM} from './choose.js';
+import {findDates} from './dates/spellings.js';
+import {attachLabels, findLabels} from './labels.js';
+
+const MIN_LENGTH = 3;
+const MAX_LENGTH = 40;
+
+// Pieces that hold a digit, joined by marks or single spaces, with short runs of
+// capitals before or among them: "TL-2025/0048", "EMS 684212", "73 TRS 104039".
+const PIECE =
+  '(?:[\\p{L}\\d]{1,20}(?:[._]| ?[/–-] ?)){0,8}?\\p{L}{0,12}\\d[\\p{L}\\d]*(?:[._/–-][\\p{L}\\d]+)*';
+const PREFIX = '(?:\\p{Lu}{1,4} )?';
+const IDENTIFIER = new RegExp(
+  `(?<![\\p{L}\\d])${PREFIX}${PIECE}(?:(?: | ?[/–-] ?)${PREFIX}${PIECE}(?![\\d:])){0,5}`,
+  'gu',
+);
+
+const SUM_OF_MONEY = /^[\d,.]+[.,]\d\d$/;
+
+// Recognition is sure of itself even where print can't tell these from 0 and 1.
+const LOOKALIKE = /[OIl]\d|\d[OIl]|[A-Z][01][A-Z]|[A-Z][01]\b|\b[01][A-Z]/;
+
+/** The candidates for the document's own number. */
+export function numberCandidates(pages, {title, kind}) {
+  const heading = fold(title ?? '');
+  const ownKinds = [
+    kind,
+    ...KINDS.filter(({pattern}) => pattern.test(heading)).map(row => row.kind),
+  ];
+  if (kind !== 'bill' && TAX_DOCUMENT.test(heading)) {
+    ownKinds.push('taxId');
+  }
+  return pages.flatMap(labelledIdentifiers).map(span => ({
+    value: span.text.replace(/ ?([/–-]) ?/g, '$1'),
+    score: span.score * relevance(span, ownKinds) - laterPagePenalty(span),
+    span,
+    ceiling: span.certainty < 1 && LOOKALIKE.test(span.text) ? MEDIUM : 1,
+  }));
+}
+
+function labelledIdentifiers(page) {
+  const labels = findLabels(page, NUMBER_LABELS).filter(isOutsideIdentifier);
+  const dateLabels = findLabels(page, DATE_LABELS).filter(isOutsideIdentifier);
+  const dates = findDates(page).filter(
+    date => !date.lacksDay && isOutsideIdentifier(date),
+  );
+  const text = textWithout(page, [
+    ...labels,
+    ...dateLabels.filter(label => label.text.length > 3),
+    ...dates,
+  ]);
+  const identifiers = findSpans(page, IDENTIFIER, text).filter(isPlausible);
+  return attachLabels(identifiers, labels).filter(
+    span => span.label && isWellPlaced(span),
+  );
+}
+
+/** "REG" in "REG-2041" is no label. */
+function isOutsideIdentifier({page, start, end}) {
+  return (
+    !/^[/-][A-Z/-]*\d/.test(page.text.slice(end, end + 12)) &&
+    !/(\d[/-]|[A-Z]-)$/.test(page.text.slice(Math.max(0, start - 2), start))
+  );
+}
+
+function isPlausible({text}) {
+  const {length} = essenceOf(text);
+  return (
+    length >= MIN_LENGTH &&
+    length <= MAX_LENGTH &&
+    !STANDARD.test(text) &&
+    !SUM_OF_MONEY.test(text)
+  );
+}
+
+/** After a vague label, a number may be a year, a street number or a cited paper's. */
+function isWellPlaced(span) {
+  if (span.label.strength >= 0.9) {
+    return true;
+  }
+  const isYear = /^(19|20)\d\d([/-]\d{2}|[/-]20\d\d)?$/.test(span.text);
+  const runsOn = /^,? ?[a-z]{3}[^:]*$/.test(lineAfter(span));
+  const isBeside =
+    ['inline', 'right', 'below'].includes(span.side) &&
+    span.score > 0.95 * span.label.strength;
+  return isBeside && !isYear && !runsOn && !inProse(span);
+}
+
+/** An invoice's own number is its invoice number, though it may cite a contract's. */
+function relevance(span, ownKinds) {
+  if (ownKinds.includes(span.meaning)) {
+    return inProse(span) ? 0.88 : 1;
+  }
+  const onBill = ownKinds.includes('bill');
+  return (
+    {
+      other: 0,
+      taxId: 0,
+      reference: 1,
+      bill: 0.6,
+      registration: onBill ? 0 : 0.8,
+    }[span.meaning] ?? (onBill ? 0.55 : 0.86)
+  );
+}

@@ -1,0 +1,12 @@
+const MAX_LENGTH = 120;
+
+/** A title or name without footnote marks and stray punctuation, cut to fit its field. */
+export function tidyText(text) {
+  return text
+    .replace(/\s+/g, ' ')
+    .replace(/ ?\([a-z\d]\)$|[®©]| TM\b/g, '')
+    .replace(/^[^\p{L}\p{N}]+|[ ,:;*|/–—-]+\.?$/gu, '')
+    .slice(0, MAX_LENGTH)
+    .toWellFormed()
+    .trim();
+}

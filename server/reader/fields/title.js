@@ -1,0 +1,165 @@
+import {enclose} from '../layout/boxes.js';
+import {
+  linesAbove,
+  linesBelow,
+  relativeSize,
+  similarSize,
+} from '../layout/page.js';
+import {findSpans, inProse, spanAt} from '../layout/spans.js';
+import {
+  JOINING_WORDS,
+  KINDS,
+  NOT_A_TITLE,
+  SUBJECT_LABEL,
+} from '../wording/documents.js';
+import {AUTHORITY, GOVERNMENT, LEGAL_FORM} from '../wording/parties.js';
+import {SENTENCE_WORD} from '../wording/grammar.js';
+import {fold} from '../wording/phrases.js';
+import {laterPagePenalty, MEDIUM} from './choose.js';
+import {tidyText} from './tidyText.js';
+
+const MAX_WORDS = 14;
+const SUBJECT_SCORE = 0.72;
+const UNNAMED_SCORE = 0.45;
+const PROMINENT_SIZE = 1.35;
+
+const ENDS_OPEN = new RegExp(` (${JOINING_WORDS})$`);
+const STARTS_OPEN = new RegExp(`^(${JOINING_WORDS}) `);
+const SUBJECT = new RegExp(
+  `(?<=^${SUBJECT_LABEL.source} ?[:.][ :-]*)[a-z].{5,119}?(?=[ -]*(regarding|reg)?[ .]*$)`,
+  'gm',
+);
+const OWN_NUMBER =
+  /[ :-]+((no|n°|nr|number|n[uú]m(ero)?)\b[ .:]*|# ?)?[A-Z/-]*\d[\w/.-]{4,}$|[ :-]+((no|n°|nr|number|n[uú]m(ero)?)\b[ .:]*|# ?)\S*\d.*$/i;
+
+/** The candidates for the title: headings that name a kind of document, and a letter's subject. */
+export function titleCandidates(pages) {
+  return pages.flatMap(page => [
+    ...page.lines
+      .filter(line => namesDocument(page, line))
+      .map(line => heading(page, line, headingScore(page, line))),
+    ...findSpans(page, SUBJECT).map(span => ({
+      value: tidyText(span.text),
+      score: SUBJECT_SCORE - laterPagePenalty(span),
+      span,
+    })),
+  ]);
+}
+
+/** For a document of a kind that no table knows: its largest heading. */
+export function prominentHeadings(page) {
+  return page.lines
+    .filter(
+      line =>
+        line.box.top < page.height / 2 &&
+        isPlainHeading(line) &&
+        relativeSize(page, line) > PROMINENT_SIZE,
+    )
+    .map(line =>
+      heading(
+        page,
+        line,
+        UNNAMED_SCORE + Math.min(0.1, relativeSize(page, line) / 100),
+      ),
+    )
+    .filter(({span}) => span.certainty > 0.9);
+}
+
+export function kindOf(title) {
+  return KINDS.find(({pattern}) => pattern.test(fold(title)))?.kind;
+}
+
+/** A heading's words without the number after them. Blackletter capitals are seldom recognised. */
+function wordingOf(line) {
+  const text = line.text.replace(/\b\w?ertifica(te|do)/, match =>
+    match[0] === 'c' ? match : `Certifica${match.slice(-2)}`,
+  );
+  return /\bISO\b/.test(text) ? text : text.replace(OWN_NUMBER, '');
+}
+
+function namesDocument(page, line) {
+  const text = wordingOf(line);
+  const isSentence =
+    inProse({page, line}) && relativeSize(page, line) < PROMINENT_SIZE;
+  return (
+    kindOf(text) &&
+    !isSentence &&
+    line.words.length <= MAX_WORDS &&
+    !/^\p{Ll}|:(?!\d)|^\d+\. /u.test(text) &&
+    !NOT_A_TITLE.test(fold(text).replace('no objection', ''))
+  );
+}
+
+function headingScore(page, line) {
+  const size = Math.min(relativeSize(page, line), 2.2);
+  const depth = line.box.top / page.height;
+  const capitals = line.text === line.text.toUpperCase() ? 0.06 : 0;
+  const organisation = namesOrganisation(line) ? 0.2 : 0;
+  return (
+    0.5 +
+    0.2 * size -
+    0.2 * depth +
+    capitals -
+    organisation -
+    2 * laterPagePenalty({page})
+  );
+}
+
+function namesOrganisation(line) {
+  return [AUTHORITY, GOVERNMENT, LEGAL_FORM].some(pattern =>
+    pattern.test(line.folded),
+  );
+}
+
+function isPlainHeading(line) {
+  return (
+    /^[\p{L}\p{M} ,&'’()/-]{4,}$/u.test(line.text) &&
+    !namesOrganisation(line) &&
+    !NOT_A_TITLE.test(line.folded) &&
+    !SENTENCE_WORD.test(line.folded)
+  );
+}
+
+function heading(page, line, score) {
+  const [over] = linesAbove(page, line.box, 0.7);
+  const [under] = linesBelow(page, line.box, 0.7);
+  const lines = [
+    ...(over && isPlainHeading(over) && wraps(page, over, line) ? [over] : []),
+    line,
+    ...(under && isPlainHeading(under) && wraps(page, line, under)
+      ? [under]
+      : []),
+  ];
+  const spans = lines.map(({start, end}) => spanAt(page, start, end));
+  const value = tidyText(lines.map(wordingOf).join(' '));
+  // "Certificate" alone, or lines that we joined, may not be the whole title or only it.
+  const isWhole =
+    lines.length === 1 && (value.includes(' ') || kindOf(value) === 'bill');
+  return {
+    value,
+    score,
+    span: {
+      page,
+      box: enclose(spans.map(span => span.box)),
+      certainty: Math.min(...spans.map(span => span.certainty)),
+      lines,
+    },
+    ceiling: isWhole ? 0.95 : MEDIUM,
+  };
+}
+
+function wraps(page, upper, lower) {
+  if (ENDS_OPEN.test(upper.folded) || STARTS_OPEN.test(lower.folded)) {
+    return true;
+  }
+  const sameCase =
+    (upper.text === upper.text.toUpperCase()) ===
+    (lower.text === lower.text.toUpperCase());
+  const repeatsKind = kindOf(upper.text) === kindOf(lower.text);
+  return (
+    sameCase &&
+    !repeatsKind &&
+    similarSize(upper, lower, 1.15) &&
+    relativeSize(page, upper) > 1.2
+  );
+}

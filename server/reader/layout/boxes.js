@@ -1,0 +1,35 @@
+// A box is {left, top, right, bottom}, measured from the page's top left corner.
+
+export const widthOf = box => box.right - box.left;
+export const heightOf = box => box.bottom - box.top;
+export const centreOf = box => (box.left + box.right) / 2;
+export const middleOf = box => (box.top + box.bottom) / 2;
+
+export function enclose(boxes) {
+  return boxes.reduce((all, box) => ({
+    left: Math.min(all.left, box.left),
+    top: Math.min(all.top, box.top),
+    right: Math.max(all.right, box.right),
+    bottom: Math.max(all.bottom, box.bottom),
+  }));
+}
+
+/** The width that two boxes share; negative when there is a gap between them. */
+export function sharedWidth(a, b) {
+  return Math.min(a.right, b.right) - Math.max(a.left, b.left);
+}
+
+export function sharedHeight(a, b) {
+  return Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
+}
+
+export function onSameRow(a, b) {
+  return sharedHeight(a, b) > 0.5 * Math.min(heightOf(a), heightOf(b));
+}
+
+export function overlap(a, b) {
+  return (
+    onSameRow(a, b) &&
+    sharedWidth(a, b) > 0.5 * Math.min(widthOf(a), widthOf(b))
+  );
+}

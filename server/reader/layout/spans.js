@@ -1,0 +1,88 @@
+// A span is a stretch of a page's text, with its place on the page.
+import {enclose} from './boxes.js';
+
+const SENTENCE_REACH = 300;
+const SENTENCE_BREAK = /\n|(?<=[a-z)"”]{4}|\d{4})[.;] (?=[A-Z(\d])/;
+
+export function spanAt(page, start, end) {
+  const within = part => part.start < end && part.end > start;
+  const lines = page.lines.filter(within);
+  const words = lines.flatMap(line => line.words.filter(within));
+  return {
+    page,
+    start,
+    end,
+    line: lines[0],
+    lastLine: lines.at(-1),
+    text: page.text.slice(start, end),
+    folded: page.folded.slice(start, end),
+    box: enclose(words.map(word => word.box)),
+    certainty: Math.min(...words.map(word => word.certainty)),
+  };
+}
+
+/** Each match as a span with its `groups`. `text` must line up with the page's. */
+export function findSpans(page, pattern, text = page.folded) {
+  return Array.from(text.matchAll(pattern), match => ({
+    ...spanAt(
+      page,
+      match.index + match[0].search(/\S/),
+      match.index + match[0].trimEnd().length,
+    ),
+    groups: match.groups,
+  }));
+}
+
+export function intersect(a, b) {
+  return a.start < b.end && b.start < a.end;
+}
+
+/** Where spans of one page intersect, keeps the longest. Returns them in text order. */
+export function keepLongest(spans) {
+  const kept = [];
+  for (const span of spans.toSorted((a, b) => b.text.length - a.text.length)) {
+    if (!kept.some(other => intersect(span, other))) {
+      kept.push(span);
+    }
+  }
+  return kept.sort((a, b) => a.start - b.start);
+}
+
+/** The page's text with these spans struck out, so that no match runs into them. */
+export function textWithout(page, spans) {
+  const characters = page.text.split('');
+  for (const {start, end} of spans) {
+    characters.fill('\n', start, end);
+  }
+  return characters.join('');
+}
+
+export function lineBefore({page, line, start}) {
+  return page.folded.slice(line.start, start);
+}
+
+export function lineAfter({page, lastLine, end}) {
+  return page.folded.slice(end, lastLine.end);
+}
+
+export function sentenceBefore({page, start}) {
+  const text = page.text.slice(Math.max(0, start - SENTENCE_REACH), start);
+  return page.folded.slice(
+    start - text.split(SENTENCE_BREAK).at(-1).length,
+    start,
+  );
+}
+
+export function sentenceAfter({page, end}) {
+  const [rest] = page.text
+    .slice(end, end + SENTENCE_REACH)
+    .split(SENTENCE_BREAK);
+  return /^\. [A-Z]/.test(rest)
+    ? ''
+    : page.folded.slice(end, end + rest.length);
+}
+
+/** Whether a span stands in running text, as opposed to a form or a heading. */
+export function inProse({page, line}) {
+  return line.isProse || page.text[line.start - 1] === ' ';
+}

@@ -1,0 +1,23 @@
+import {Worker} from 'node:worker_threads';
+import {readDocument} from '../readDocument.js';
+import {ReadError} from '../readError.js';
+import {thumbnail} from '../thumbnail.js';
+
+const TASKS = {read: readDocument, thumbnail};
+
+new Worker(new URL('./watchParent.js', import.meta.url), {
+  workerData: {parentPid: process.ppid},
+}).unref();
+
+process.on('message', async ({task, input}) => {
+  try {
+    process.send({result: await TASKS[task](input)});
+  } catch (error) {
+    // After an error of any other kind a library's state can't be trusted.
+    const failure =
+      error instanceof ReadError
+        ? {reason: error.reason, cause: error.cause}
+        : {reason: 'broken', cause: error, fatal: true};
+    process.send({failure});
+  }
+});

@@ -1,0 +1,95 @@
+import {fork} from 'node:child_process';
+import {once} from 'node:events';
+import {ReadError} from '../readError.js';
+
+const CHILD_PATH = new URL('./child.js', import.meta.url);
+
+/**
+ * Runs tasks one at a time in a child process, which is started when needed
+ * and stopped when it fails, overruns or has been idle.
+ */
+export function createWorker({deadlineMs, idleMs}) {
+  let child = null;
+  let idleTimer;
+  let lastTask = Promise.resolve();
+  let closed = false;
+
+  function start() {
+    const started = fork(CHILD_PATH, {
+      serialization: 'advanced',
+      execArgv: [],
+      // The child parses strangers' files, so it gets none of our secrets.
+      env: {},
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    });
+    const forget = () => {
+      child = child === started ? null : child;
+    };
+    started.on('exit', forget).on('error', forget);
+    // Only a running task's deadline timer keeps the parent alive.
+    started.unref();
+    started.channel.unref();
+    return started;
+  }
+
+  async function stop() {
+    clearTimeout(idleTimer);
+    const stopping = child;
+    child = null;
+    if (stopping) {
+      stopping.ref();
+      stopping.kill('SIGKILL');
+      await once(stopping, 'exit');
+    }
+  }
+
+  async function runNow(task, input) {
+    if (closed) {
+      throw new Error('The reader is closed');
+    }
+    clearTimeout(idleTimer);
+    child ??= start();
+    const {result, failure} = await ask(child, {task, input}, deadlineMs);
+    idleTimer = setTimeout(stop, idleMs).unref();
+    if (!failure) {
+      return result;
+    }
+    if (failure.fatal) {
+      await stop();
+    }
+    throw new ReadError(failure.reason, {cause: failure.cause});
+  }
+
+  return {
+    run(task, input) {
+      const outcome = lastTask.then(() => runNow(task, input));
+      lastTask = Promise.allSettled([outcome]);
+      return outcome;
+    },
+    async close() {
+      closed = true;
+      await stop();
+      await lastTask;
+    },
+  };
+}
+
+/** Resolves with the child's reply, or with a failure in place of one. */
+function ask(child, message, deadlineMs) {
+  return new Promise(resolve => {
+    const finish = reply => {
+      clearTimeout(deadline);
+      child.off('message', finish).off('exit', onExit).off('error', onError);
+      resolve(reply);
+    };
+    const fail = (reason, cause) =>
+      finish({failure: {reason, cause, fatal: true}});
+    const onError = error => fail('broken', error);
+    const onExit = (code, signal) =>
+      onError(new Error(`The reader's process ended with ${signal ?? code}`));
+    const deadline = setTimeout(fail, deadlineMs, 'timeout');
+
+    child.on('message', finish).on('exit', onExit).on('error', onError);
+    child.send(message);
+  });
+}

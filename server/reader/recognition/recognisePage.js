@@ -1,0 +1,123 @@
+import {detectText} from './detectText.js';
+import {loadModels} from './models.js';
+import {readStrip} from './readStrip.js';
+import {fitStrips, openingOf, project, turnOver} from './strips.js';
+
+const QUARTER_TURN = Math.PI / 2;
+const UNNOTICED_SKEW = 0.003;
+const ORIENTATION_SAMPLES = 8;
+const MIN_CERTAINTY = 0.5;
+
+/**
+ * Recognises a bitmap's words, from the top down until the time `stopAt`.
+ * They are placed on the upright page, which is the bitmap turned by `turn`.
+ * With `skimFor`, a test of a line's opening words, a page where no line
+ * passes is not read any further.
+ */
+export async function recognisePage(bitmap, {stopAt, skimFor}) {
+  const models = await loadModels();
+  const {angle, strips} = await findUprightStrips(bitmap, models);
+  const page = uprightPage(bitmap, angle);
+  strips.sort((a, b) => page.place(a).y - page.place(b).y);
+
+  const upright = {width: page.width, height: page.height, turn: -angle};
+  if (skimFor && !(await someLineOpensWith(skimFor, bitmap, strips, models))) {
+    return {...upright, words: []};
+  }
+
+  const words = [];
+  for (const strip of strips) {
+    if (Date.now() > stopAt) {
+      break;
+    }
+    const found = await readStrip(bitmap, strip, models);
+    // Signatures, ornaments and unknown scripts come out as doubtful letters.
+    if (
+      found.some(
+        word => word.certainty > MIN_CERTAINTY || /\d{2}|\w{8}/.test(word.text),
+      )
+    ) {
+      words.push(...found.map(word => placeWord(word, strip, page)));
+    }
+  }
+  return {...upright, words};
+}
+
+async function someLineOpensWith(test, bitmap, strips, models) {
+  for (const strip of strips) {
+    const words = await readStrip(bitmap, openingOf(strip), models);
+    if (test(words.map(word => word.text).join(' '))) {
+      return true;
+    }
+  }
+  return false;
+}
+
+async function findUprightStrips(bitmap, models) {
+  const {angle, strips} = fitStrips(await detectText(bitmap, models));
+  const samples = orientationSamples(strips);
+  const asFitted = await legibility(bitmap, samples, models);
+  const turnedOver = await legibility(bitmap, samples.map(turnOver), models);
+  return turnedOver > asFitted
+    ? {angle: snap(angle + Math.PI), strips: strips.map(turnOver)}
+    : {angle: snap(angle), strips};
+}
+
+/** Short pieces from all over the page, since part may be in another script. */
+function orientationSamples(strips) {
+  const long = strips.filter(strip => strip.length > 3 * strip.thickness);
+  const stride = Math.ceil(long.length / ORIENTATION_SAMPLES);
+  return long.filter((_, index) => index % stride === 0).map(openingOf);
+}
+
+/** How many characters of these strips are read, weighted by their certainty. */
+async function legibility(bitmap, strips, models) {
+  let total = 0;
+  for (const strip of strips) {
+    for (const word of await readStrip(bitmap, strip, models)) {
+      total += word.text.length * word.certainty ** 2;
+    }
+  }
+  return total;
+}
+
+/** Leaves a straight scan straight, since turning it would only blur it. */
+function snap(angle) {
+  const square = QUARTER_TURN * Math.round(angle / QUARTER_TURN);
+  return Math.abs(angle - square) < UNNOTICED_SKEW ? square : angle;
+}
+
+function uprightPage(bitmap, angle) {
+  const cos = Math.abs(Math.cos(angle));
+  const sin = Math.abs(Math.sin(angle));
+  const width = bitmap.width * cos + bitmap.height * sin;
+  const height = bitmap.width * sin + bitmap.height * cos;
+  const place = point => {
+    const {x, y} = project(
+      {x: point.x - bitmap.width / 2, y: point.y - bitmap.height / 2},
+      angle,
+    );
+    return {x: x + width / 2, y: y + height / 2};
+  };
+  return {width, height, place};
+}
+
+function placeWord({text, certainty, from, to}, strip, page) {
+  const along = ((from + to) / 2 - 0.5) * strip.length;
+  const {x, y} = page.place({
+    x: strip.x + along * Math.cos(strip.angle),
+    y: strip.y + along * Math.sin(strip.angle),
+  });
+  const halfWidth = ((to - from) * strip.length) / 2;
+  const halfHeight = strip.thickness / 2;
+  return {
+    text,
+    certainty,
+    box: {
+      left: x - halfWidth,
+      top: y - halfHeight,
+      right: x + halfWidth,
+      bottom: y + halfHeight,
+    },
+  };
+}

@@ -1,0 +1,51 @@
+// English, Spanish, then German, Dutch and French; without accents.
+export const MONTH_NAMES = [
+  'january jan enero ene januar januari janvier',
+  'february feb febrero februar februari fevrier',
+  'march mar marzo marz maart mars',
+  'april apr abril abr avril',
+  'may mayo mai mei',
+  'june jun junio juni juin',
+  'july jul julio juli juillet',
+  'august aug agosto ago augustus aout',
+  'september sept sep septiembre setiembre septembre',
+  'october oct octubre oktober okt octobre',
+  'november nov noviembre novembre',
+  'december dec diciembre dic dezember dez decembre',
+].map(names => names.split(' '));
+
+// Each list counts up from one. A hyphen stands for a hyphen or a space.
+const COUNTING = [
+  `one two three four five six seven eight nine ten eleven twelve thirteen
+   fourteen fifteen sixteen seventeen eighteen nineteen twenty twenty-one
+   twenty-two twenty-three twenty-four twenty-five twenty-six twenty-seven
+   twenty-eight twenty-nine thirty`,
+  `first second third fourth fifth sixth seventh eighth ninth tenth eleventh
+   twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth
+   nineteenth twentieth twenty-first twenty-second twenty-third twenty-fourth
+   twenty-fifth twenty-sixth twenty-seventh twenty-eighth twenty-ninth
+   thirtieth thirty-first`,
+  `uno dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce
+   quince dieciseis diecisiete dieciocho diecinueve veinte veintiuno veintidos
+   veintitres veinticuatro veinticinco veintiseis veintisiete veintiocho
+   veintinueve treinta treinta-y-uno`,
+  'un',
+  'primero',
+].map(list => list.split(/\s+/));
+
+const NUMBERS = new Map(
+  COUNTING.flatMap(words =>
+    words.map((word, index) => [word.replaceAll('-', ''), index + 1]),
+  ),
+);
+
+/** The source of a pattern for a small number in words. */
+export const NUMBER_WORD = COUNTING.flat()
+  .sort((a, b) => b.length - a.length)
+  .join('|')
+  .replaceAll('-', '[ -]?');
+
+/** The value of digits, or of a match of NUMBER_WORD. */
+export function numberFrom(text) {
+  return NUMBERS.get(text.replace(/[ -]/g, '')) ?? Number(text);
+}

@@ -1,0 +1,128 @@
+import {anyOf, labelTable} from './phrases.js';
+
+const ISSUER_ROLES =
+  'landlord|lessor|licensor|(service)? provider|supplier|vendor|seller|franchisor|arrendadora?|proveedor|prestador';
+const HOLDER_ROLES =
+  'tenant|lessee|licensee|permittee|customer|client|buyer|arrendatari(o|a)|cliente';
+
+// Rows marked `alone` are also parts of names, so they count only as a form's labels.
+export const PARTY_LABELS = labelTable([
+  {
+    meaning: 'issuer',
+    strength: 0.88,
+    phrases: [
+      '(issued|granted|underwritten|coverage provided|insurance provided) by',
+      '(issuing|licensing|certifying) (authority|body|agency|office|company) :',
+      '(emitid|expedid|otorgad)(o|a) por',
+    ],
+  },
+  {
+    meaning: 'issuer',
+    strength: 0.84,
+    alone: true,
+    phrases: [
+      'issuer|(name of)? (authori(s|z)ed)? insurers?|insurer a|underwriter|carrier|insurance company',
+      '(issuing|licensing|certification) (authority|body|agency|office|company)',
+      'emisor|(entidad|compania)? aseguradora|(entidad|autoridad|organismo) emisora?',
+    ],
+  },
+  {
+    meaning: 'issuer',
+    strength: 0.75,
+    alone: true,
+    phrases: [ISSUER_ROLES, '(bill)? from'],
+  },
+  {
+    meaning: 'issuer',
+    strength: 0.72,
+    phrases: [
+      'on behalf of|property of|(sold|certified|approved) by|payable to',
+      'en nombre de|propiedad de',
+    ],
+  },
+  {
+    meaning: 'holder',
+    strength: 0.9,
+    phrases: [
+      '(certify|certifies|certified|confirms?) that (the company)?',
+      '(certify|certifies) that the * systems? of|systems? of',
+      '(issued|granted|awarded|presented|bill|billed|sold|ship|invoice) to|attn',
+      '(certifica|certificar|hace constar) que (la empresa)?|a (favor|nombre) de',
+      '(otorgad|concedid|expedid)(o|a) a|se (otorga|concede|autoriza) a|facturar a',
+    ],
+  },
+  {
+    meaning: 'holder',
+    strength: 0.9,
+    alone: true,
+    phrases: [
+      HOLDER_ROLES,
+      '(name of)? (the)? ((certificate|policy|licen(c|s)e|permit)? holder|(named)? insured|owner|operator|member|applicant) (name)?',
+      '(business|trade|trading|company|legal|customer)? name|name of (business|company)|company|dba|to',
+      'titular|asegurado|tomador|contratante|razon social|nombre (comercial)?|empresa|receptor',
+    ],
+  },
+  {
+    meaning: 'other',
+    strength: 0.9,
+    phrases: [
+      '(accredited|regulated|authori(s|z)ed|powered|printed) by',
+      'acreditad(o|a) por',
+    ],
+  },
+  {
+    meaning: 'other',
+    strength: 0.9,
+    alone: true,
+    phrases: [
+      'producer|broker|agent|agency|bank|mediador|corredor|agente|banco',
+    ],
+  },
+]);
+
+/** How a contract names a party's part: Acme Ltd (the "Landlord"). */
+export const ISSUER_ROLE = anyOf([ISSUER_ROLES]);
+export const HOLDER_ROLE = anyOf([HOLDER_ROLES]);
+
+/** What an issuer says that it does, straight after its name. */
+export const ISSUING_VERB = anyOf([
+  '(hereby)? (certifies|grants|confirms|declares)|certifica|otorga|concede|hace constar',
+]);
+
+export const AUTHORITY = anyOf([
+  'department|dept|directorate|ministry|authority|council|board|bureau|commission|agency|administration|chamber|registry|registrar|inspectorate|municipality|institute|association',
+  "(office|division|secretary) of|(revenue|rescue|fire) service|commissioner's office",
+  'departamento|direccion (general|de)|ministerio|secretaria|ayuntamiento|municipalidad|municipio|alcaldia|consejeria|consejo|agencia|camara|superintendencia|instituto|comision|colegio',
+  'دائرة|وزارة|هيئة|الهيئة|غرفة|بلدية',
+]);
+
+/** Above its departments on a letterhead, and less exact than they are. */
+export const GOVERNMENT = anyOf([
+  '(government|state|city|county|town|borough|commonwealth) of',
+  '(gobierno|junta|ciudad) del?',
+]);
+
+export const LEGAL_FORM = anyOf([
+  'ltd|limited|l l c|llp|inc|incorporated|corp|corporation|company|co|plc|pty|pvt|fze|fzco|sdn|bhd|berhad|s/b',
+  's a|s l|s l u|s a s|s a c|s r l|c v|ltda|gmbh|m b h|ag|b v|n v|ооо|тоо',
+]);
+
+export const TRADE = anyOf([
+  'insurance|assurance|mutual|underwriters|certifications?|certificadora|bank|group|holdings|enterprises?|trading|services|solutions|properties|partners',
+  'restaurant|cafe|bakery|store|market|mart|supermarket|hardware|pharmacy|hotel|supplies',
+  'seguros|grupo|servicios|restaurante|supermercados?|ferreteria|farmacia',
+]);
+
+export const ACCREDITOR = anyOf([
+  'accreditation|accredited|acreditacion|acreditad(o|a)',
+]);
+
+/** Lines at the head of a page that name no organisation. */
+export const NOT_A_NAME = anyOf([
+  'street|road|avenue|ave|blvd|suite|floor|p o box|tel|phone|fax|e mail|www|page|date|number|copy|original|welcome|thank|order|name|address|total',
+  'manager|director|officer|president|signature|signatory|scope|type|period|management system',
+  'calle|avenida|telefono|pagina|fecha|copia|bienvenidos?|gracias|gerente|firma',
+]);
+
+/** Lower-case words that stand inside names. */
+export const NAME_LINKS = 'of|for|and|the|&|de|del|la|las|los|y|e|para|-';
