@@ -67,7 +67,7 @@ const isAhead = alert => alert.at > Date.now();
 
 async function replaceScheduled(coming) {
   await createChannel();
-  await notifee.cancelTriggerNotifications();
+  const previousIds = await notifee.getTriggerNotificationIds();
   const soonest = coming
     .filter(isAhead)
     .sort((first, second) => first.at - second.at)
@@ -81,6 +81,12 @@ async function replaceScheduled(coming) {
         alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
       }),
     ),
+  );
+  // An id that comes again was just replaced in place. Cancelling them all
+  // first would be unsafe: on Android, Notifee answers before it has finished
+  // deleting, and can then delete the new alerts too.
+  await notifee.cancelTriggerNotifications(
+    previousIds.filter(id => !soonest.some(alert => alert.id === id)),
   );
 }
 

@@ -3,7 +3,7 @@ import {Platform} from 'react-native';
 import {alerts} from './alerts';
 import {push} from './push';
 
-const mockScheduled = [];
+const mockScheduled = new Map();
 const mockStored = new Map();
 
 jest.mock('@notifee/react-native', () => ({
@@ -18,9 +18,11 @@ jest.mock('@notifee/react-native', () => ({
     PROVISIONAL: 2,
   },
   createChannel: async () => {},
-  createTriggerNotification: async alert => mockScheduled.push(alert),
-  cancelTriggerNotifications: async () => mockScheduled.splice(0),
-  cancelAllNotifications: async () => mockScheduled.splice(0),
+  createTriggerNotification: async alert => mockScheduled.set(alert.id, alert),
+  getTriggerNotificationIds: async () => [...mockScheduled.keys()],
+  cancelTriggerNotifications: async ids =>
+    ids.forEach(id => mockScheduled.delete(id)),
+  cancelAllNotifications: async () => mockScheduled.clear(),
   getNotificationSettings: jest.fn(),
   requestPermission: jest.fn(),
 }));
@@ -40,7 +42,7 @@ const alertIn = (days, fields) => ({
   title: 'Trade licence',
   ...fields,
 });
-const scheduledIds = () => mockScheduled.map(alert => alert.id);
+const scheduledIds = () => [...mockScheduled.keys()];
 
 function runOnAndroid(apiLevel) {
   jest.replaceProperty(Platform, 'OS', 'android');
@@ -54,6 +56,7 @@ function systemAnswers(authorizationStatus) {
 
 afterEach(() => {
   jest.restoreAllMocks();
+  mockScheduled.clear();
   mockStored.clear();
 });
 
@@ -63,6 +66,15 @@ describe('scheduling', () => {
     await alerts.replaceScheduled([alertIn(2), alertIn(3)]);
 
     expect(scheduledIds()).toEqual(['day 2', 'day 3']);
+  });
+
+  test('an alert that is still wanted is never cancelled', async () => {
+    await alerts.replaceScheduled([alertIn(1), alertIn(2)]);
+    const cancel = jest.spyOn(notifee, 'cancelTriggerNotifications');
+
+    await alerts.replaceScheduled([alertIn(2)]);
+
+    expect(cancel.mock.calls).toEqual([[['day 1']]]);
   });
 
   test('an alert whose time has passed is skipped', async () => {
@@ -104,7 +116,7 @@ describe('scheduling', () => {
       alertIn(1, {data: {count: 3, documentId: null}}),
     ]);
 
-    expect(mockScheduled[0].data).toEqual({count: '3'});
+    expect(mockScheduled.get('day 1').data).toEqual({count: '3'});
   });
 
   test('Android does not take a title for HTML', async () => {
@@ -112,7 +124,7 @@ describe('scheduling', () => {
 
     await alerts.replaceScheduled([alertIn(1, {title: 'R&D <draft>'})]);
 
-    expect(mockScheduled[0].title).toBe('R&amp;D &lt;draft>');
+    expect(mockScheduled.get('day 1').title).toBe('R&amp;D &lt;draft>');
   });
 });
 
