@@ -1,0 +1,13 @@
+import {pick} from './changes.js';
+
+/** The version that a renewal makes of a document. */
+export const renewedVersion = (document, renewal) => ({
+  ...document,
+  ...pick(renewal, ['id', 'expiryDate', 'number', 'issueDate', 'fileKeys']),
+  version: document.version + 1,
+  previousVersionId: document.id,
+  renewedFor: renewal.cost === undefined ? document.renewalCost : renewal.cost,
+  notRenewing: false,
+  renewalStartedAt: null,
+  renewalStartedBy: null,
+});

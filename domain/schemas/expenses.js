@@ -1,0 +1,52 @@
+import {z} from 'zod';
+import {RECURRENCES} from '../recurrence.js';
+import {CHOSEN_EXPENSE_STATUSES, EXPENSE_STATUSES} from '../status.js';
+import * as field from './fields.js';
+
+export const expenseFields = z.strictObject({
+  title: field.line,
+  amount: field.amount,
+  currency: field.currency.optional(),
+  categoryId: field.id,
+  companyId: field.id,
+  branchId: field.orNull(field.id).optional(),
+  dueDate: field.day,
+  recurrence: z.enum(RECURRENCES).optional(),
+  recurrenceEnd: field.orNull(field.day).optional(),
+  documentId: field.orNull(field.id).optional(),
+  responsibleUid: field.orNull(field.id).optional(),
+  status: z.enum(CHOSEN_EXPENSE_STATUSES).optional(),
+  paidAt: field.orNull(field.day).optional(),
+  receiptKey: field.orNull(field.fileKey).optional(),
+});
+
+export const withEndAfterDue = schema =>
+  field.withDaysInOrder(schema, ['dueDate', 'recurrenceEnd'], 'endBeforeDue');
+
+export const newExpense = withEndAfterDue(
+  expenseFields.extend({id: field.id.optional()}),
+);
+
+export const expenseChanges = expenseFields
+  .extend({previous: field.previous})
+  .partial();
+
+/** Whether a change is to this expense, or to it and the rest of its series. */
+export const seriesScope = z.object({
+  scope: z.enum(['one', 'future']).default('one'),
+});
+
+export const expenseFilters = z
+  .object({
+    from: field.day,
+    to: field.day,
+    status: z.enum(EXPENSE_STATUSES),
+    // Unpaid and overdue together.
+    owed: z.stringbool(),
+    companyId: field.id,
+    branchId: field.id,
+    categoryId: field.id,
+    responsibleUid: field.id,
+    documentId: field.id,
+  })
+  .partial();

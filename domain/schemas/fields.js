@@ -1,0 +1,95 @@
+// The rules of single values. Every message is a key of ../locales.
+import {z} from 'zod';
+import {FIRST_DAY, LAST_DAY} from '../dates.js';
+import {FILE_TYPES} from '../files.js';
+import {CURRENCIES, readAmount} from '../money.js';
+import {MOST_REMINDER_DAYS} from '../reminders.js';
+
+const isBlank = value => typeof value === 'string' && value.trim() === '';
+
+z.config({
+  customError: ({input}) =>
+    input === undefined || input === null || isBlank(input)
+      ? 'required'
+      : 'invalid',
+});
+
+/** An empty box in a form means the same as null. */
+export const orNull = schema =>
+  z.preprocess(value => (isBlank(value) ? null : value), schema.nullable());
+
+// PostgreSQL can store neither NUL nor half of a surrogate pair.
+const isStorable = value =>
+  !value.includes('\0') && !/[\uD800-\uDFFF]/u.test(value);
+
+export const text = z.string().refine(isStorable, 'characters').trim();
+
+export const line = text
+  .overwrite(value => value.replace(/\s+/g, ' '))
+  .min(1, 'required')
+  .max(120, 'max120');
+
+export const longText = text.max(2000, 'max2000');
+
+export const notes = longText.nullable().transform(value => value ?? '');
+
+export const id = z.guid().toLowerCase();
+
+export const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .min(1, 'required')
+  .max(254, 'email')
+  .pipe(z.email('email'));
+
+export const day = z
+  .string()
+  .trim()
+  .pipe(z.iso.date('day'))
+  .refine(value => value >= FIRST_DAY && value <= LAST_DAY, 'dayRange');
+
+export const currency = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .refine(code => CURRENCIES.includes(code), 'currency');
+
+export const amount = z
+  .union([z.string(), z.number()])
+  .transform(String)
+  .pipe(z.string().trim().min(1, 'required').max(40, 'amountTooLarge'))
+  .transform((typed, check) => {
+    const read = readAmount(typed);
+    if (read.problem) {
+      check.addIssue(read.problem);
+    }
+    return read.amount;
+  });
+
+export const reminderDay = z
+  .int('reminderDay')
+  .min(1, 'reminderDay')
+  .max(MOST_REMINDER_DAYS, 'reminderDay');
+
+export const reminderDays = z
+  .array(reminderDay)
+  .max(12, 'tooManyReminders')
+  .transform(days => [...new Set(days)].sort((a, b) => b - a));
+
+export const fileKey = z
+  .string()
+  .regex(
+    new RegExp(`^[0-9a-f-]{36}\\.(${Object.keys(FILE_TYPES).join('|')})$`),
+  );
+
+/** The values that an edit's author saw before changing them. */
+export const previous = z.record(z.string(), z.unknown());
+
+/** Adds the rule that one day, when given, is not before another. */
+export const withDaysInOrder = (schema, [earlier, later], message) =>
+  schema.refine(
+    values =>
+      !values[earlier] || !values[later] || values[earlier] <= values[later],
+    {path: [later], message},
+  );

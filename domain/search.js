@@ -1,0 +1,55 @@
+// Letters that Unicode does not split into a base letter and an accent.
+const PLAIN_LETTERS = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+  ς: 'σ',
+};
+const ODD_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+const fold = text =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/\p{M}/gu, '')
+    .replace(ODD_LETTER, letter => PLAIN_LETTERS[letter]);
+
+const piecesOf = text => fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+
+/** Each word as the pieces that its punctuation leaves. */
+const wordsOf = text =>
+  text
+    .split(/\s+/)
+    .map(piecesOf)
+    .filter(pieces => pieces.length > 0);
+
+/** What a search looks in. A number is one word, however it is spaced. */
+export const searchTextOf = ({title, number, issuer}) =>
+  [...wordsOf(title), piecesOf(number ?? ''), ...wordsOf(issuer ?? '')]
+    .map(pieces => pieces.join(''))
+    .join(' ');
+
+/**
+ * The spellings of each typed word, one of which must be found: "fire-safety"
+ * finds both "Firesafety" and "Fire safety". They hold only letters, digits
+ * and spaces.
+ */
+export const searchTermsOf = query =>
+  wordsOf(query).map(pieces => [
+    ...new Set([pieces.join(''), pieces.join(' ')]),
+  ]);
+
+export function matchesSearch(document, query) {
+  const terms = searchTermsOf(query);
+  const text = searchTextOf(document);
+  return (
+    terms.length > 0 &&
+    terms.every(spellings => spellings.some(word => text.includes(word)))
+  );
+}

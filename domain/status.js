@@ -1,0 +1,43 @@
+import {addDays} from './dates.js';
+
+export const DOCUMENT_STATUSES = ['active', 'expiring', 'expired', 'archived'];
+export const CHOSEN_EXPENSE_STATUSES = ['planned', 'unpaid', 'paid'];
+export const EXPENSE_STATUSES = [...CHOSEN_EXPENSE_STATUSES, 'overdue'];
+
+const DEFAULT_WINDOW_DAYS = 30;
+
+/** The first day on which a document counts as expiring. */
+export function expiringFrom({expiryDate, reminderDays}) {
+  if (!expiryDate) {
+    return null;
+  }
+  const windowDays = reminderDays.length
+    ? Math.max(...reminderDays)
+    : DEFAULT_WINDOW_DAYS;
+  return addDays(expiryDate, -windowDays);
+}
+
+export const isArchived = document =>
+  Boolean(document.nextVersionId || document.notRenewing);
+
+export function documentStatus(document, today) {
+  if (isArchived(document)) {
+    return 'archived';
+  }
+  if (!document.expiryDate) {
+    return 'active';
+  }
+  if (document.expiryDate < today) {
+    return 'expired';
+  }
+  return expiringFrom(document) <= today ? 'expiring' : 'active';
+}
+
+export const isOwed = ({status}) => status === 'unpaid' || status === 'overdue';
+
+export function expenseStatus(expense, today) {
+  if (!isOwed(expense)) {
+    return expense.status;
+  }
+  return expense.dueDate < today ? 'overdue' : 'unpaid';
+}
