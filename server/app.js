@@ -1,0 +1,68 @@
+import {LANGUAGES} from '@foredue/domain/format';
+import express from 'express';
+import helmet from 'helmet';
+import {requireMember, requirePerson} from './auth/guards.js';
+import {accountRoutes, signInRoutes} from './auth/routes.js';
+import {calendarRoutes, feedRoutes} from './calendar/routes.js';
+import {categoryRoutes} from './categories/routes.js';
+import {companyRoutes} from './companies/routes.js';
+import {dashboardRoutes} from './dashboard/routes.js';
+import {documentRoutes} from './documents/routes.js';
+import {expenseRoutes} from './expenses/routes.js';
+import {fileRoutes} from './files/routes.js';
+import {answerError} from './http/errors.js';
+import {notFound} from './http/refusals.js';
+import {linkRoutes, sharedPageRoutes} from './links/routes.js';
+import {invitationRoutes, memberRoutes} from './members/routes.js';
+import {notificationRoutes} from './notifications/routes.js';
+import {planRoutes} from './plans/routes.js';
+import {reminderRoutes} from './reminders/routes.js';
+import {scanRoutes} from './scans/routes.js';
+import {healthRoutes} from './sweep/routes.js';
+import {whatsAppRoutes} from './whatsapp/routes.js';
+import {ownWorkspaceRoutes, workspaceRoutes} from './workspaces/routes.js';
+
+const OPEN_ROUTES = [healthRoutes, signInRoutes, sharedPageRoutes, feedRoutes];
+
+const PERSON_ROUTES = [accountRoutes, ownWorkspaceRoutes, invitationRoutes];
+
+const MEMBER_ROUTES = [
+  documentRoutes,
+  dashboardRoutes,
+  calendarRoutes,
+  expenseRoutes,
+  fileRoutes,
+  linkRoutes,
+  scanRoutes,
+  reminderRoutes,
+  notificationRoutes,
+  companyRoutes,
+  categoryRoutes,
+  memberRoutes,
+  workspaceRoutes,
+  planRoutes,
+];
+
+const startContext = services => (request, response, next) => {
+  response.set('Cache-Control', 'no-store');
+  response.locals.context = {
+    ...services,
+    now: services.clock.now(),
+    language: request.acceptsLanguages(...LANGUAGES) || LANGUAGES[0],
+  };
+  next();
+};
+
+export const createApp = services =>
+  express()
+    .set('trust proxy', services.settings.TRUSTED_PROXIES)
+    .disable('etag')
+    .use(helmet(), startContext({...services, startedAt: services.clock.now()}))
+    // The webhook's signature covers the raw body, so it comes before parsing.
+    .use(whatsAppRoutes)
+    .use(express.json({limit: '100kb'}))
+    .use(OPEN_ROUTES)
+    .use(requirePerson, PERSON_ROUTES)
+    .use(requireMember, MEMBER_ROUTES)
+    .use((_request, _response, next) => next(notFound()))
+    .use(answerError);

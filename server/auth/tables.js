@@ -1,0 +1,39 @@
+import {bigint, index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {idColumn, instant, partOf} from '../database/columns.js';
+
+export const people = pgTable('people', {
+  uid: idColumn(),
+  email: text().notNull().unique(),
+  lastWorkspaceId: uuid(),
+});
+
+export const signInCodes = pgTable('sign_in_codes', {
+  email: text().primaryKey(),
+  codeHash: text().notNull(),
+  tries: integer().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: idColumn(),
+    uid: partOf(() => people.uid),
+    workspaceId: uuid(),
+    tokenHash: text().notNull(),
+    previousTokenHash: text(),
+    expiresAt: instant().notNull(),
+  },
+  table => [
+    index().on(table.uid),
+    index().on(table.tokenHash),
+    index().on(table.previousTokenHash),
+  ],
+);
+
+// rate-limiter-flexible reads and writes this table, and expects these columns.
+export const rateLimits = pgTable('rate_limits', {
+  key: text().primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({mode: 'number'}),
+});

@@ -1,0 +1,98 @@
+import {addDays} from '@foredue/domain/dates';
+import {formatMoney} from '@foredue/domain/format';
+import {and, desc, eq} from 'drizzle-orm';
+import ical from 'ical-generator';
+import {documentsMatching} from '../documents/listing.js';
+import {documents} from '../documents/tables.js';
+import {expensesMatching} from '../expenses/listing.js';
+import {expenses} from '../expenses/tables.js';
+import {foundIn} from '../http/refusals.js';
+import {openInAppUrl} from '../links/urls.js';
+import {translatorFor} from '../locales/index.js';
+import {asMember} from '../members/access.js';
+import {updateMember} from '../members/members.js';
+import {members} from '../members/tables.js';
+import {hashOf, newSecret} from '../secrets.js';
+import {asDocumentFilters} from './items.js';
+
+// Calendar apps drop a feed that is too large, so it holds what is nearest.
+const MOST_COMING = 1000;
+const MOST_PAST = 200;
+
+/** Gives the member a new private address, which ends the last one. */
+export async function resetFeed(context) {
+  const token = newSecret();
+  await updateMember(context, context.uid, {feedTokenHash: hashOf(token)});
+  return {url: `${context.settings.PUBLIC_URL}/feeds/${token}.ics`};
+}
+
+async function nearest({db, today}, table, dayColumn, isInRange) {
+  const rows = (range, order, limit) =>
+    db.select().from(table).where(isInRange(range)).orderBy(order).limit(limit);
+  return [
+    ...(await rows({to: addDays(today, -1)}, desc(dayColumn), MOST_PAST)),
+    ...(await rows({from: today}, dayColumn, MOST_COMING)),
+  ];
+}
+
+async function expiryEvents(context, t) {
+  const rows = await nearest(context, documents, documents.sortDate, range =>
+    documentsMatching(context, asDocumentFilters(range)),
+  );
+  return rows.map(document => ({
+    // The lasting id makes a renewal move the event, not add another.
+    id: `document-${document.lastingId}`,
+    day: document.expiryDate,
+    sequence: document.feedSequence,
+    summary: t('calendar.expiry', {title: document.title}),
+    url: openInAppUrl(context, `documents/${document.id}`),
+  }));
+}
+
+async function expenseEvents(context, t) {
+  const rows = await nearest(context, expenses, expenses.dueDate, range =>
+    expensesMatching(context, range),
+  );
+  return rows.map(({id, title, amount, currency, ...expense}) => ({
+    id: `expense-${id}`,
+    day: expense.dueDate,
+    sequence: expense.feedSequence,
+    summary: t(`calendar.${expense.status}`, {
+      title,
+      amount: formatMoney(amount, currency, context.member.language),
+    }),
+    url: openInAppUrl(context, `expenses/${id}`),
+  }));
+}
+
+export async function renderFeed(visitor, token) {
+  const {uid, workspaceId, language} = await foundIn(
+    visitor.db
+      .select()
+      .from(members)
+      .where(
+        and(
+          eq(members.feedTokenHash, hashOf(token)),
+          eq(members.status, 'active'),
+        ),
+      ),
+  );
+  const context = await asMember({...visitor, uid}, workspaceId);
+  const t = translatorFor(language);
+  const events = [
+    ...(await expiryEvents(context, t)),
+    ...(await expenseEvents(context, t)),
+  ];
+  return ical({
+    name: `Foredue · ${context.workspace.name}`,
+    prodId: {company: 'Foredue', product: 'Foredue', language},
+    ttl: 60 * 60,
+    events: events.map(({day, ...event}) => ({
+      ...event,
+      allDay: true,
+      start: new Date(day),
+      stamp: context.now,
+      transparency: 'TRANSPARENT',
+    })),
+  }).toString();
+}

@@ -1,0 +1,50 @@
+import {pick} from '@foredue/domain/changes';
+import {FIRST_DAY} from '@foredue/domain/dates';
+import {dayPage, toPage} from '../database/paging.js';
+import {listDocuments} from '../documents/listing.js';
+import {listExpenses} from '../expenses/listing.js';
+import {FILING_FIELDS} from '../filing/columns.js';
+import {parse} from '../http/refusals.js';
+
+const NOTHING = {items: [], nextCursor: null};
+
+/** The calendar's filters as those of the documents list. */
+export const asDocumentFilters = ({from = FIRST_DAY, to, ...filters}) => ({
+  ...pick(filters, FILING_FIELDS),
+  expiresFrom: from,
+  expiresTo: to,
+});
+
+const sortValuesOf = item => [item.date, item.id];
+
+const byDateAndId = (one, other) =>
+  one.date + one.id < other.date + other.id ? -1 : 1;
+
+/** Expiries and expenses as one list. Both are paged by the same cursor. */
+export async function listCalendarItems(context, filters, query) {
+  const [documents, expenses] = await Promise.all([
+    filters.kind === 'expense'
+      ? NOTHING
+      : listDocuments(context, asDocumentFilters(filters), query),
+    filters.kind === 'document'
+      ? NOTHING
+      : listExpenses(context, filters, query),
+  ]);
+  const merged = [
+    ...documents.items.map(each => ({
+      ...each,
+      kind: 'document',
+      date: each.expiryDate,
+    })),
+    ...expenses.items.map(each => ({
+      ...each,
+      kind: 'expense',
+      date: each.dueDate,
+    })),
+  ].sort(byDateAndId);
+
+  const page = toPage(merged, parse(dayPage, query), sortValuesOf);
+  // When one kind fills the page alone, only its own list knows of more.
+  page.nextCursor ??= documents.nextCursor ?? expenses.nextCursor;
+  return page;
+}

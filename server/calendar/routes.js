@@ -1,0 +1,36 @@
+import {calendarFilters, calendarRange} from '@foredue/domain/schemas/calendar';
+import {Router} from 'express';
+import {answer, writeSecret} from '../http/handlers.js';
+import {parse} from '../http/refusals.js';
+import {countCalendar, countOverdue} from './counts.js';
+import {renderFeed, resetFeed} from './feed.js';
+import {listCalendarItems} from './items.js';
+
+export const calendarRoutes = Router()
+  .get(
+    '/calendar',
+    answer((context, {query}) =>
+      countCalendar(context, parse(calendarRange, query)),
+    ),
+  )
+  .get(
+    '/calendar/items',
+    answer((context, {query}) =>
+      listCalendarItems(context, parse(calendarFilters, query), query),
+    ),
+  )
+  .get(
+    '/calendar/overdue',
+    answer((context, {query}) =>
+      countOverdue(context, parse(calendarFilters, query)),
+    ),
+  )
+  .post('/calendar/feed', writeSecret(resetFeed));
+
+export const feedRoutes = Router().get(
+  '/feeds/:token.ics',
+  async ({params}, response) => {
+    const feed = await renderFeed(response.locals.context, params.token);
+    response.type('text/calendar').send(feed);
+  },
+);

@@ -1,0 +1,17 @@
+import {index, pgTable, text} from 'drizzle-orm/pg-core';
+import {idColumn, positionColumn} from '../database/columns.js';
+import {workspaceIdColumn} from '../workspaces/tables.js';
+
+export const categories = pgTable(
+  'categories',
+  {
+    id: idColumn(),
+    workspaceId: workspaceIdColumn(),
+    position: positionColumn(),
+    name: text().notNull(),
+    kind: text().notNull(),
+    // Which default category this began as, whatever it is now called.
+    preset: text(),
+  },
+  table => [index().on(table.workspaceId, table.position)],
+);

@@ -1,0 +1,68 @@
+import {isNameConfirmed} from '@foredue/domain/schemas/workspaces';
+import {count, eq, ne} from 'drizzle-orm';
+import {documents, isCurrent} from '../documents/tables.js';
+import {expenses} from '../expenses/tables.js';
+import {requireWritable} from '../filing/checks.js';
+import {requireUnused} from '../filing/usage.js';
+import {invalid} from '../http/refusals.js';
+import {allow, visible} from '../members/access.js';
+import {teamOf} from '../members/members.js';
+import {markWhatIsOverLimit, requireRoomFor} from '../plans/limits.js';
+import {
+  deleteRecord,
+  findRecord,
+  insertRecord,
+  updateRecord,
+} from '../workspaces/records.js';
+import {companies} from './tables.js';
+
+export async function createCompany(context, input) {
+  allow(context, 'manageWorkspace');
+  await requireRoomFor(context, 'companies');
+  return insertRecord(context, companies, input);
+}
+
+/** Changes a company or a branch. */
+export async function changePlace(context, table, id, changes) {
+  const place = await findRecord(context, table, id);
+  allow(context, 'manageWorkspace');
+  requireWritable(place);
+  return updateRecord(context, table, id, changes);
+}
+
+export async function deleteCompany(context, id, {confirmName}) {
+  const company = await findRecord(context, companies, id);
+  allow(context, 'manageWorkspace');
+  if (confirmName === undefined) {
+    await requireUnused(context, 'companyId', company, 'company_not_empty');
+  } else if (!isNameConfirmed(company.name, confirmName)) {
+    throw invalid({confirmName: 'nameNotConfirmed'});
+  }
+  await deleteRecord(context, companies, id);
+  await markWhatIsOverLimit(context);
+}
+
+/** Those responsible for the company's open items, and for how many. */
+export async function membersOfCompany(context, id) {
+  await findRecord(context, companies, id);
+  async function countsOf(table, isOpen) {
+    const rows = await context.db
+      .select({uid: table.responsibleUid, items: count()})
+      .from(table)
+      .where(visible(context, table, eq(table.companyId, id), isOpen))
+      .groupBy(table.responsibleUid);
+    return new Map(rows.map(row => [row.uid, row.items]));
+  }
+  const documentCounts = await countsOf(documents, isCurrent);
+  const expenseCounts = await countsOf(expenses, ne(expenses.status, 'paid'));
+
+  const items = (await teamOf(context))
+    .map(({uid, displayName}) => ({
+      uid,
+      displayName,
+      documents: documentCounts.get(uid) ?? 0,
+      expenses: expenseCounts.get(uid) ?? 0,
+    }))
+    .filter(member => member.documents + member.expenses > 0);
+  return {items, nextCursor: null};
+}

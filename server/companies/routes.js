@@ -1,0 +1,76 @@
+import {
+  branchFields,
+  branchFilters,
+  companyFields,
+  newBranch,
+  newCompany,
+  typedConfirmation,
+} from '@foredue/domain/schemas/workspaces';
+import {Router} from 'express';
+import {CREATED, answer, idIn, write} from '../http/handlers.js';
+import {parse} from '../http/refusals.js';
+import {findRecord, listRecords} from '../workspaces/records.js';
+import {createBranch, deleteBranch} from './branches.js';
+import {
+  changePlace,
+  createCompany,
+  deleteCompany,
+  membersOfCompany,
+} from './companies.js';
+import {branches, companies} from './tables.js';
+
+const show = table =>
+  answer((context, request) => findRecord(context, table, idIn(request)));
+
+const change = (table, schema) =>
+  write((context, request) =>
+    changePlace(context, table, idIn(request), parse(schema, request.body)),
+  );
+
+export const companyRoutes = Router()
+  .get(
+    '/companies',
+    answer((context, {query}) => listRecords(context, companies, {}, query)),
+  )
+  .post(
+    '/companies',
+    write(
+      (context, {body}) => createCompany(context, parse(newCompany, body)),
+      CREATED,
+    ),
+  )
+  .get('/companies/:id', show(companies))
+  .get(
+    '/companies/:id/members',
+    answer((context, request) => membersOfCompany(context, idIn(request))),
+  )
+  .patch('/companies/:id', change(companies, companyFields.partial()))
+  .delete(
+    '/companies/:id',
+    write((context, request) =>
+      deleteCompany(
+        context,
+        idIn(request),
+        parse(typedConfirmation, request.query),
+      ),
+    ),
+  )
+  .get(
+    '/branches',
+    answer((context, {query}) =>
+      listRecords(context, branches, parse(branchFilters, query), query),
+    ),
+  )
+  .post(
+    '/branches',
+    write(
+      (context, {body}) => createBranch(context, parse(newBranch, body)),
+      CREATED,
+    ),
+  )
+  .get('/branches/:id', show(branches))
+  .patch('/branches/:id', change(branches, branchFields.partial()))
+  .delete(
+    '/branches/:id',
+    write((context, request) => deleteBranch(context, idIn(request))),
+  );

@@ -1,0 +1,40 @@
+import {sql} from 'drizzle-orm';
+import {withConnection} from './connect.js';
+
+// Drizzle's own pool transaction never gives the connection back when BEGIN
+// fails, so the connection is taken and returned here.
+const inTransaction = (pool, work) =>
+  withConnection(pool, db => db.transaction(work));
+
+const keyOf = name => sql`hashtextextended(${name}, 0)`;
+
+const inLockedTransaction = (pool, name, work) =>
+  inTransaction(pool, async db => {
+    await db.execute(sql`select pg_advisory_xact_lock(${keyOf(name)})`);
+    return work(db);
+  });
+
+/**
+ * Runs the work as one transaction, after any other in the same workspace.
+ * Because a workspace's writes take turns, a rule that is checked and then
+ * acted on (a plan limit, the last Owner, renewing once) holds in a race.
+ */
+export const inWorkspaceTurn = (context, work) =>
+  inLockedTransaction(context.pools.queries, context.workspace.id, db =>
+    work({...context, db}),
+  );
+
+/** Waits until no other server process is doing the named work, then does it. */
+export const oneAtATime = ({pools}, name, work) =>
+  inLockedTransaction(pools.locks, name, () => work());
+
+/** Does the named work unless it is under way. A crash frees the name. */
+export const unlessUnderWay = ({pools}, name, work) =>
+  inTransaction(pools.locks, async db => {
+    const {rows} = await db.execute(
+      sql`select pg_try_advisory_xact_lock(${keyOf(name)}) as free`,
+    );
+    if (rows[0].free) {
+      await work();
+    }
+  });

@@ -1,0 +1,27 @@
+import {and, eq, gte, lte, sql} from 'drizzle-orm';
+
+// PostgreSQL takes at most 65,535 parameters in a statement.
+const ROWS_PER_INSERT = 1000;
+
+export async function insertAll(db, table, rows) {
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    await db.insert(table).values(rows.slice(start, start + ROWS_PER_INSERT));
+  }
+}
+
+/** Like inArray, with the values as one parameter however many they are. */
+export const isAnyOf = (column, values) =>
+  sql`${column} = any(${sql.param(values)})`;
+
+/** Each named filter that was given must equal the column of the same name. */
+export const matching = (table, filters, names) =>
+  and(...names.map(name => filters[name] && eq(table[name], filters[name])));
+
+/** Both ends are inclusive, and either may be left open. */
+export const within = (column, from, to) =>
+  and(from && gte(column, from), to && lte(column, to));
+
+export const countWhere = condition =>
+  sql`count(*) filter (where ${condition})`.mapWith(Number);
+
+export const first = async query => (await query)[0];

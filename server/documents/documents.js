@@ -1,0 +1,120 @@
+import {randomUUID} from 'node:crypto';
+import {changesTo, overwrittenBy, pick, touches} from '@foredue/domain/changes';
+import {changeFileKeys} from '@foredue/domain/files';
+import {wholeDocument} from '@foredue/domain/schemas/documents';
+import {desc, eq} from 'drizzle-orm';
+import {attachFiles} from '../files/files.js';
+import {allowItemChanges, allowNewItem} from '../filing/checks.js';
+import {FILING_FIELDS} from '../filing/columns.js';
+import {Refusal, foundIn, parse} from '../http/refusals.js';
+import {allow, ours} from '../members/access.js';
+import {planReminders} from '../reminders/planning.js';
+import {
+  insertRecord,
+  selectVisible,
+  updateRecord,
+} from '../workspaces/records.js';
+import {presentDocument, withDerivedColumns} from './rows.js';
+import {documents} from './tables.js';
+
+export const findDocument = (context, id) =>
+  foundIn(selectVisible(context, documents, id));
+
+/** A version that has been replaced is history, and stays as it was. */
+export function requireLatestVersion(document) {
+  if (document.nextVersionId) {
+    throw new Refusal(409, 'already_renewed');
+  }
+}
+
+const isVersionOf = (context, document) =>
+  ours(context, documents, eq(documents.lastingId, document.lastingId));
+
+export async function listVersions(context, id) {
+  const rows = await context.db
+    .select()
+    .from(documents)
+    .where(isVersionOf(context, await findDocument(context, id)))
+    .orderBy(desc(documents.version));
+  const items = rows.map(row => presentDocument(context, row));
+  return {items, nextCursor: null};
+}
+
+export async function insertVersion(context, version) {
+  parse(wholeDocument, version);
+  const values = withDerivedColumns(context, version);
+  const row = await insertRecord(context, documents, values);
+  await planReminders(context, row);
+  return presentDocument(context, row);
+}
+
+export async function updateVersion(context, document, changes) {
+  const changed = parse(wholeDocument, {...document, ...changes});
+  if (touches(changes, ['title', 'expiryDate', 'notRenewing'])) {
+    changed.feedSequence += 1;
+  }
+  const values = withDerivedColumns(context, changed);
+  const row = await updateRecord(context, documents, document.id, values);
+  await planReminders(context, row, document);
+  return presentDocument(context, row);
+}
+
+export async function createDocument(context, {id = randomUUID(), ...input}) {
+  await allowNewItem(context, 'document', input);
+  await attachFiles(context, input.fileKeys, 'fileKeys');
+  return insertVersion(context, {
+    reminderDays: context.workspace.defaultReminderDays,
+    currency: context.workspace.currency,
+    ...input,
+    id,
+    lastingId: id,
+    createdBy: context.uid,
+  });
+}
+
+function renewalProgress({uid, now}, document, renewalStarted) {
+  const wasStarted = Boolean(document.renewalStartedAt);
+  if (renewalStarted === undefined || renewalStarted === wasStarted) {
+    return {};
+  }
+  return {
+    renewalStartedAt: renewalStarted ? now : null,
+    renewalStartedBy: renewalStarted ? uid : null,
+  };
+}
+
+export async function changeDocument(context, id, input) {
+  const {previous, addFileKeys, removeFileKeys, renewalStarted, ...values} =
+    input;
+  const document = await findDocument(context, id);
+  const changes = changesTo(document, values);
+  await allowItemChanges(context, 'document', document, changes);
+  requireLatestVersion(document);
+  if (touches(changes, ['notRenewing'])) {
+    allow(context, 'manageItems');
+  }
+
+  await attachFiles(context, addFileKeys, 'addFileKeys');
+  const saved = await updateVersion(context, document, {
+    ...changes,
+    ...renewalProgress(context, document, renewalStarted),
+    fileKeys: changeFileKeys(document.fileKeys, {addFileKeys, removeFileKeys}),
+  });
+  if (touches(changes, FILING_FIELDS)) {
+    // The history moves with the document, and is seen by the same people.
+    await context.db
+      .update(documents)
+      .set(pick(changes, FILING_FIELDS))
+      .where(isVersionOf(context, document));
+  }
+  const overwritten = previous && overwrittenBy(changes, previous, document);
+  return {...saved, overwritten};
+}
+
+/** Deletes a document with all its versions. Its expenses stay. */
+export async function deleteDocument(context, id) {
+  const document = await findDocument(context, id);
+  allow(context, 'deleteItems');
+  requireLatestVersion(document);
+  await context.db.delete(documents).where(isVersionOf(context, document));
+}

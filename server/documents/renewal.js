@@ -1,0 +1,49 @@
+import {randomUUID} from 'node:crypto';
+import {renewedVersion} from '@foredue/domain/renewal';
+import {withLaterExpiryThan} from '@foredue/domain/schemas/documents';
+import {z} from 'zod';
+import {renewalCategory} from '../categories/categories.js';
+import {expenses} from '../expenses/tables.js';
+import {attachFiles} from '../files/files.js';
+import {allowItemChanges} from '../filing/checks.js';
+import {parse} from '../http/refusals.js';
+import {insertRecord} from '../workspaces/records.js';
+import {
+  findDocument,
+  insertVersion,
+  requireLatestVersion,
+  updateVersion,
+} from './documents.js';
+
+async function addRenewalExpense(context, version) {
+  await insertRecord(context, expenses, {
+    title: version.title,
+    amount: version.renewedFor,
+    currency: version.currency,
+    companyId: version.companyId,
+    branchId: version.branchId,
+    categoryId: (await renewalCategory(context)).id,
+    responsibleUid: version.responsibleUid,
+    documentId: version.id,
+    dueDate: context.today,
+  });
+}
+
+export async function renewDocument(context, id, renewal) {
+  const document = await findDocument(context, id);
+  await allowItemChanges(context, 'document', document, {});
+  requireLatestVersion(document);
+  parse(withLaterExpiryThan(document, z.looseObject({})), renewal);
+  await attachFiles(context, renewal.fileKeys, 'fileKeys');
+
+  const version = await insertVersion(context, {
+    ...renewedVersion(document, {id: randomUUID(), ...renewal}),
+    createdBy: context.uid,
+    feedSequence: document.feedSequence + 1,
+  });
+  await updateVersion(context, document, {nextVersionId: version.id});
+  if (version.renewedFor) {
+    await addRenewalExpense(context, version);
+  }
+  return version;
+}

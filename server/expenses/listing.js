@@ -1,0 +1,69 @@
+import {totalIn} from '@foredue/domain/money';
+import {CHOSEN_EXPENSE_STATUSES, expenseStatus} from '@foredue/domain/status';
+import {and, eq, gte, lt, sum} from 'drizzle-orm';
+import {pageByDay} from '../database/paging.js';
+import {matching, within} from '../database/queries.js';
+import {FILING_FIELDS} from '../filing/columns.js';
+import {visible} from '../members/access.js';
+import {expenses} from './tables.js';
+
+export const presentExpense = ({today}, row) => ({
+  ...row,
+  status: expenseStatus(row, today),
+  feedSequence: undefined,
+});
+
+const isOwed = eq(expenses.status, 'unpaid');
+
+// The domain's expenseStatus, as a condition.
+function hasStatus(status, today) {
+  if (status === 'overdue') {
+    return and(isOwed, lt(expenses.dueDate, today));
+  }
+  if (status === 'unpaid') {
+    return and(isOwed, gte(expenses.dueDate, today));
+  }
+  return status && eq(expenses.status, status);
+}
+
+/** The expenses that the member may see and that pass the list's filters. */
+export const expensesMatching = (context, filters) =>
+  visible(
+    context,
+    expenses,
+    within(expenses.dueDate, filters.from, filters.to),
+    hasStatus(filters.status, context.today),
+    filters.owed ? isOwed : undefined,
+    matching(expenses, filters, [...FILING_FIELDS, 'documentId']),
+  );
+
+export const listExpenses = (context, filters, query) =>
+  pageByDay(
+    context.db,
+    'dueDate',
+    {
+      table: expenses,
+      where: expensesMatching(context, filters),
+      present: row => presentExpense(context, row),
+    },
+    query,
+  );
+
+/** {planned, unpaid, paid}. What is overdue counts as unpaid. */
+export async function totalExpenses(context, filters) {
+  const {status, currency} = expenses;
+  const sums = await context.db
+    .select({status, currency, amount: sum(expenses.amount)})
+    .from(expenses)
+    .where(expensesMatching(context, filters))
+    .groupBy(status, currency);
+  return Object.fromEntries(
+    CHOSEN_EXPENSE_STATUSES.map(each => [
+      each,
+      totalIn(
+        context.workspace.currency,
+        sums.filter(row => row.status === each),
+      ),
+    ]),
+  );
+}

@@ -1,0 +1,60 @@
+import {
+  expenseChanges,
+  expenseFilters,
+  newExpense,
+  seriesScope,
+} from '@foredue/domain/schemas/expenses';
+import {Router} from 'express';
+import {CREATED, answer, idIn, write} from '../http/handlers.js';
+import {parse} from '../http/refusals.js';
+import {
+  changeExpense,
+  createExpense,
+  deleteExpense,
+  findExpense,
+} from './expenses.js';
+import {listExpenses, presentExpense, totalExpenses} from './listing.js';
+
+export const expenseRoutes = Router()
+  .get(
+    '/expenses',
+    answer((context, {query}) =>
+      listExpenses(context, parse(expenseFilters, query), query),
+    ),
+  )
+  .get(
+    '/expenses/totals',
+    answer((context, {query}) =>
+      totalExpenses(context, parse(expenseFilters, query)),
+    ),
+  )
+  .post(
+    '/expenses',
+    write(
+      (context, {body}) => createExpense(context, parse(newExpense, body)),
+      CREATED,
+    ),
+  )
+  .get(
+    '/expenses/:id',
+    answer(async (context, request) =>
+      presentExpense(context, await findExpense(context, idIn(request))),
+    ),
+  )
+  .patch(
+    '/expenses/:id',
+    write((context, request) =>
+      changeExpense(
+        context,
+        idIn(request),
+        parse(expenseChanges, request.body),
+        parse(seriesScope, request.query),
+      ),
+    ),
+  )
+  .delete(
+    '/expenses/:id',
+    write((context, request) =>
+      deleteExpense(context, idIn(request), parse(seriesScope, request.query)),
+    ),
+  );

@@ -1,0 +1,79 @@
+import {
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {idColumn, money} from '../database/columns.js';
+import {documents} from '../documents/tables.js';
+import {FILING_FIELDS, filingColumns} from '../filing/columns.js';
+
+/** What each new instance copies from its series. */
+export const REPEATED_FIELDS = [
+  ...FILING_FIELDS,
+  'documentId',
+  'title',
+  'amount',
+  'currency',
+  'recurrence',
+  'recurrenceEnd',
+];
+
+const repeatedColumns = () => ({
+  id: idColumn(),
+  ...filingColumns(),
+  documentId: uuid().references(() => documents.id, {onDelete: 'set null'}),
+  title: text().notNull(),
+  amount: money().notNull(),
+  currency: text().notNull(),
+  recurrence: text().notNull().default('none'),
+  recurrenceEnd: date(),
+  // Never 'overdue', which is worked out from the due date.
+  status: text().notNull().default('unpaid'),
+});
+
+export const expenseSeries = pgTable(
+  'expense_series',
+  {
+    ...repeatedColumns(),
+    anchorDate: date().notNull(),
+    anchorIndex: integer().notNull(),
+    nextIndex: integer().notNull(),
+    startedOn: date().notNull(),
+  },
+  table => [index().on(table.workspaceId), index().on(table.documentId)],
+);
+
+export const expenses = pgTable(
+  'expenses',
+  {
+    ...repeatedColumns(),
+    dueDate: date().notNull(),
+    paidAt: date(),
+    receiptKey: text(),
+    seriesId: uuid(),
+    seriesIndex: integer(),
+    feedSequence: integer().notNull().default(0),
+  },
+  table => [
+    index('expenses_by_due_date').on(
+      table.workspaceId,
+      table.dueDate,
+      table.id,
+      table.status,
+      table.currency,
+      table.amount,
+    ),
+    uniqueIndex().on(table.seriesId, table.seriesIndex),
+    index().on(table.workspaceId, table.status, table.dueDate),
+    index().on(table.responsibleUid, table.dueDate),
+    index().on(table.companyId, table.dueDate),
+    index().on(table.branchId, table.dueDate),
+    index().on(table.categoryId, table.dueDate),
+    index().on(table.documentId),
+    index().on(table.receiptKey),
+  ],
+);

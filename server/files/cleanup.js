@@ -1,0 +1,42 @@
+import {addTime} from '@foredue/domain/dates';
+import {eq, isNull, lte, or, sql} from 'drizzle-orm';
+import {documents} from '../documents/tables.js';
+import {expenses} from '../expenses/tables.js';
+import {ours} from '../members/access.js';
+import {files} from './tables.js';
+
+const DAYS_KEPT_UNUSED = 30;
+
+/** Starts the 30 days for each file that nothing refers to any more. */
+export async function markUnusedFiles(context) {
+  const {db, now} = context;
+  const keysIn = (table, key, ...conditions) =>
+    db
+      .select({key})
+      .from(table)
+      .where(ours(context, table, ...conditions));
+  const unused = keysIn(files, files.key, isNull(files.unusedSince))
+    .except(keysIn(documents, sql`unnest(${documents.fileKeys})`))
+    .except(keysIn(expenses, expenses.receiptKey));
+  await db
+    .update(files)
+    .set({unusedSince: now})
+    .where(sql`${files.key} in ${unused}`);
+}
+
+export async function removeUnusedFiles({db, now, fileStore}) {
+  const isDone = or(
+    isNull(files.workspaceId),
+    lte(files.unusedSince, addTime(now, -DAYS_KEPT_UNUSED, 'days')),
+  );
+  // Out of its workspace first, so that nobody attaches it while it goes.
+  const going = await db
+    .update(files)
+    .set({workspaceId: null})
+    .where(isDone)
+    .returning({key: files.key});
+  for (const {key} of going) {
+    await fileStore.remove(key);
+    await db.delete(files).where(eq(files.key, key));
+  }
+}

@@ -1,0 +1,60 @@
+import {buffer} from 'node:stream/consumers';
+import {typeOf} from '@foredue/domain/files';
+import {arrayContains, eq, exists, or} from 'drizzle-orm';
+import {isAnyOf} from '../database/queries.js';
+import {documents} from '../documents/tables.js';
+import {expenses} from '../expenses/tables.js';
+import {foundIn, invalid} from '../http/refusals.js';
+import {ours, visible} from '../members/access.js';
+import {files} from './tables.js';
+
+/** A key works for those who see what it is attached to, or for its uploader. */
+function selectFile(context, key) {
+  const {db, uid} = context;
+  const isOnVisible = (table, holdsKey) =>
+    exists(
+      db
+        .select({id: table.id})
+        .from(table)
+        .where(visible(context, table, holdsKey)),
+    );
+  const mayOpen = or(
+    eq(files.heldBy, uid),
+    isOnVisible(expenses, eq(expenses.receiptKey, key)),
+    isOnVisible(documents, arrayContains(documents.fileKeys, [key])),
+  );
+  return db
+    .select()
+    .from(files)
+    .where(ours(context, files, eq(files.key, key), mayOpen));
+}
+
+export const findFile = (context, key) => foundIn(selectFile(context, key));
+
+export async function attachFiles(context, keys = [], field) {
+  for (const key of keys) {
+    const [file] = await selectFile(context, key);
+    if (!file) {
+      throw invalid({[field]: 'notFound'});
+    }
+    await context.db
+      .update(files)
+      .set({heldBy: null, unusedSince: null})
+      .where(eq(files.key, key));
+  }
+}
+
+/** A document's files, in its order. */
+export async function filesOf({db}, {fileKeys}) {
+  const rows = await db
+    .select()
+    .from(files)
+    .where(isAnyOf(files.key, fileKeys));
+  return fileKeys.map(key => rows.find(row => row.key === key));
+}
+
+/** A file as the reader takes it. */
+export const contentOf = async ({fileStore}, key) => ({
+  bytes: await buffer(await fileStore.read(key, 'original')),
+  type: typeOf(key),
+});

@@ -1,0 +1,28 @@
+import {sql} from 'drizzle-orm';
+import {index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {instant} from '../database/columns.js';
+import {workspaces} from '../workspaces/tables.js';
+
+export const files = pgTable(
+  'files',
+  {
+    key: text().primaryKey(),
+    // The row outlives a deleted workspace until its bytes are removed.
+    workspaceId: uuid().references(() => workspaces.id, {onDelete: 'set null'}),
+    name: text().notNull(),
+    size: integer().notNull(),
+    // 'pending', 'ready' or 'none'.
+    thumbnail: text().notNull().default('pending'),
+    // The uploader, until the file is first attached.
+    heldBy: uuid(),
+    unusedSince: instant(),
+    createdAt: instant().notNull(),
+  },
+  table => [
+    index().on(table.workspaceId),
+    index().on(table.unusedSince),
+    index('files_without_thumbnail')
+      .on(table.createdAt)
+      .where(sql`thumbnail = 'pending'`),
+  ],
+);

@@ -1,0 +1,68 @@
+import {touches} from '@foredue/domain/changes';
+import {categories} from '../categories/tables.js';
+import {branches, companies} from '../companies/tables.js';
+import {Refusal, invalid} from '../http/refusals.js';
+import {allow} from '../members/access.js';
+import {requireResponsible} from '../members/members.js';
+import {selectRecord} from '../workspaces/records.js';
+
+async function referenced(context, table, item, field) {
+  const [row] = await selectRecord(context, table, item[field]);
+  if (!row) {
+    throw invalid({[field]: 'notFound'});
+  }
+  return row;
+}
+
+export function requireWritable({readOnly, name}) {
+  if (readOnly) {
+    throw new Refusal(403, 'read_only', {values: {name}});
+  }
+}
+
+/** The item's company and branch exist, belong together and are within the plan. */
+export async function requireWritablePlace(context, item) {
+  requireWritable(await referenced(context, companies, item, 'companyId'));
+  if (item.branchId) {
+    const branch = await referenced(context, branches, item, 'branchId');
+    if (branch.companyId !== item.companyId) {
+      throw invalid({branchId: 'branchOfOtherCompany'});
+    }
+    requireWritable(branch);
+  }
+}
+
+async function requireCategoryAndResponsible(context, kind, values) {
+  if (values.categoryId) {
+    const category = await referenced(
+      context,
+      categories,
+      values,
+      'categoryId',
+    );
+    if (category.kind !== kind) {
+      throw invalid({categoryId: 'invalid'});
+    }
+  }
+  if (values.responsibleUid) {
+    await requireResponsible(context, values.responsibleUid, 'responsibleUid');
+  }
+}
+
+/** The member may add this document or expense, filed as it is. */
+export async function allowNewItem(context, kind, item) {
+  allow(context, 'manageItems');
+  await requireWritablePlace(context, item);
+  await requireCategoryAndResponsible(context, kind, item);
+}
+
+/** The member may make these changes to a document or expense. */
+export async function allowItemChanges(context, kind, item, changes) {
+  const reassigns = touches(changes, ['responsibleUid']);
+  allow(context, reassigns ? 'manageItems' : 'editItems');
+  await requireWritablePlace(context, item);
+  if (touches(changes, ['companyId', 'branchId'])) {
+    await requireWritablePlace(context, {...item, ...changes});
+  }
+  await requireCategoryAndResponsible(context, kind, changes);
+}

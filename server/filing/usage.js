@@ -1,0 +1,29 @@
+import {eq, isNull} from 'drizzle-orm';
+import {documents} from '../documents/tables.js';
+import {expenses} from '../expenses/tables.js';
+import {Refusal} from '../http/refusals.js';
+import {translatorFor} from '../locales/index.js';
+import {ours} from '../members/access.js';
+
+/** Refuses, saying what uses it, when anything is filed under the record. */
+export async function requireUnused(context, field, record, code = 'in_use') {
+  const {db, language} = context;
+  const count = (table, ...conditions) =>
+    db.$count(
+      table,
+      ours(context, table, eq(table[field], record.id), ...conditions),
+    );
+  const counts = {
+    documents: await count(documents, isNull(documents.nextVersionId)),
+    expenses: await count(expenses),
+  };
+
+  const t = translatorFor(language);
+  const uses = Object.keys(counts)
+    .filter(kind => counts[kind] > 0)
+    .map(kind => t(`errors.uses.${kind}`, {count: counts[kind]}));
+  if (uses.length > 0) {
+    const list = new Intl.ListFormat(language).format(uses);
+    throw new Refusal(409, code, {values: {name: record.name, uses: list}});
+  }
+}

@@ -1,0 +1,52 @@
+// A route's work is a function of (context, request) that returns its answer.
+// The context holds the server's services, `now` and `language`; once the
+// caller is known, `uid`; and in a workspace, `workspace`, `member` and `today`.
+import {id} from '@foredue/domain/schemas/fields';
+import {inWorkspaceTurn} from '../database/locks.js';
+import {asMember} from '../members/access.js';
+import {onlyOnce} from './idempotency.js';
+import {notFound} from './refusals.js';
+
+export const CREATED = 201;
+
+export const answer =
+  (work, status = 200) =>
+  async (request, response) => {
+    const body = await work(response.locals.context, request);
+    if (body) {
+      response.status(status).json(body);
+    } else {
+      response.status(204).end();
+    }
+  };
+
+/** The caller's role and the plan are read again once their turn has come. */
+const inCallersTurn = (context, work) =>
+  inWorkspaceTurn(context, async turn =>
+    work(await asMember(turn, turn.workspace.id)),
+  );
+
+/** One transaction, whose answer is kept for a repeat of the request. */
+export const write = (work, status) =>
+  answer(
+    (context, request) =>
+      inCallersTurn(context, turn =>
+        onlyOnce(turn, request, () => work(turn, request)),
+      ),
+    status,
+  );
+
+/** One transaction, whose answer holds a secret and so is never stored. */
+export const writeSecret = work =>
+  answer(
+    (context, request) => inCallersTurn(context, turn => work(turn, request)),
+    CREATED,
+  );
+
+export function idIn(request) {
+  const {data} = id.safeParse(request.params.id);
+  if (!data) {
+    throw notFound();
+  }
+  return data;
+}

@@ -1,0 +1,36 @@
+/** A request turned down. The code is also its key in locales/errors.json. */
+export class Refusal extends Error {
+  constructor(status, code, {values, fields} = {}) {
+    super(code);
+    Object.assign(this, {status, code, values, fields});
+  }
+}
+
+/** Each field maps to a key of the domain's field problems. */
+export const invalid = fields => new Refusal(400, 'invalid', {fields});
+
+export const notFound = () => new Refusal(404, 'not_found');
+
+export async function foundIn(query) {
+  const [row] = await query;
+  if (!row) {
+    throw notFound();
+  }
+  return row;
+}
+
+const problemsOf = issue =>
+  issue.code === 'unrecognized_keys'
+    ? issue.keys.map(key => [issue.path[0] ?? key, 'unknownField'])
+    : [[issue.path[0] ?? 'body', issue.message]];
+
+export function parse(schema, input = {}) {
+  const {data, error} = schema.safeParse(input);
+  if (error) {
+    // Reversed, so that a field keeps the first of its problems.
+    throw invalid(
+      Object.fromEntries(error.issues.flatMap(problemsOf).reverse()),
+    );
+  }
+  return data;
+}

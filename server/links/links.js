@@ -1,0 +1,69 @@
+import {addTime} from '@foredue/domain/dates';
+import {and, desc, eq, gt, lte, sql} from 'drizzle-orm';
+import {findDocument} from '../documents/documents.js';
+import {documents} from '../documents/tables.js';
+import {allow} from '../members/access.js';
+import {hashOf, newSecret} from '../secrets.js';
+import {deleteRecord, findRecord, insertRecord} from '../workspaces/records.js';
+import {workspaces} from '../workspaces/tables.js';
+import {shareLinks} from './tables.js';
+import {sharedUrl} from './urls.js';
+
+const presentLink = (link, {version}) => ({
+  ...link,
+  version,
+  tokenHash: undefined,
+});
+
+const selectLiveLinks = ({db, now}, condition) =>
+  db
+    .select({link: shareLinks, document: documents, workspace: workspaces})
+    .from(shareLinks)
+    .innerJoin(documents, eq(documents.id, shareLinks.documentId))
+    .innerJoin(workspaces, eq(workspaces.id, shareLinks.workspaceId))
+    .where(and(gt(shareLinks.expiresAt, now), condition))
+    .orderBy(desc(shareLinks.createdAt));
+
+export async function createLink(context, documentId, {days}) {
+  const document = await findDocument(context, documentId);
+  allow(context, 'editItems');
+  const token = newSecret();
+  const link = await insertRecord(context, shareLinks, {
+    documentId,
+    tokenHash: hashOf(token),
+    createdBy: context.uid,
+    createdAt: context.now,
+    expiresAt: addTime(context.now, days, 'days'),
+  });
+  return {...presentLink(link, document), url: sharedUrl(context, token)};
+}
+
+/** The links to every version, so that a renewal hides none that still works. */
+export async function listLinks(context, documentId) {
+  const {lastingId} = await findDocument(context, documentId);
+  const rows = await selectLiveLinks(
+    context,
+    eq(documents.lastingId, lastingId),
+  );
+  const items = rows.map(({link, document}) => presentLink(link, document));
+  return {items, nextCursor: null};
+}
+
+export async function revokeLink(context, id) {
+  const link = await findRecord(context, shareLinks, id);
+  await findDocument(context, link.documentId);
+  allow(context, 'editItems');
+  await deleteRecord(context, shareLinks, id);
+}
+
+export const selectShared = (context, token) =>
+  selectLiveLinks(context, eq(shareLinks.tokenHash, hashOf(token)));
+
+export const countOpening = ({db}, link) =>
+  db
+    .update(shareLinks)
+    .set({openings: sql`${shareLinks.openings} + 1`})
+    .where(eq(shareLinks.id, link.id));
+
+export const forgetExpiredLinks = ({db, now}) =>
+  db.delete(shareLinks).where(lte(shareLinks.expiresAt, now));

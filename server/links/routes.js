@@ -1,0 +1,84 @@
+import {sharedFileName} from '@foredue/domain/files';
+import {newLink} from '@foredue/domain/schemas/documents';
+import {Router} from 'express';
+import {filesOf} from '../files/files.js';
+import {sendFile, sendThumbnail} from '../files/sending.js';
+import {answer, idIn, write, writeSecret} from '../http/handlers.js';
+import {foundIn, parse} from '../http/refusals.js';
+import {
+  countOpening,
+  createLink,
+  listLinks,
+  revokeLink,
+  selectShared,
+} from './links.js';
+import {deadLinkPage, openInAppPage, sharedDocumentPage} from './pages.js';
+
+export const linkRoutes = Router()
+  .post(
+    '/documents/:id/links',
+    writeSecret((context, request) =>
+      createLink(context, idIn(request), parse(newLink, request.body)),
+    ),
+  )
+  .get(
+    '/documents/:id/links',
+    answer((context, request) => listLinks(context, idIn(request))),
+  )
+  .delete(
+    '/links/:id',
+    write((context, request) => revokeLink(context, idIn(request))),
+  );
+
+async function showShared({params}, response) {
+  const {context} = response.locals;
+  const shared = await foundIn(selectShared(context, params.token));
+  const files = await filesOf(context, shared.document);
+  await countOpening(context, shared.link);
+  response.send(sharedDocumentPage(context, params.token, shared, files));
+}
+
+const serveShared =
+  send =>
+  async ({params}, response) => {
+    const {context} = response.locals;
+    const {document} = await foundIn(selectShared(context, params.token));
+    const files = await filesOf(context, document);
+    const file = await foundIn(files.filter(({key}) => key === params.key));
+    // The name that a file was uploaded under is the team's own business.
+    await send(response, {...file, name: sharedFileName(document, file.key)});
+  };
+
+/** Expired, revoked, deleted and unknown links all get this same page. */
+function showDeadLink(error, _request, response, next) {
+  if (error.status === 404) {
+    response.status(404).send(deadLinkPage(response.locals.context));
+  } else {
+    next(error);
+  }
+}
+
+const openInApp = screenOf => (request, response) =>
+  response.send(openInAppPage(response.locals.context, screenOf(request)));
+
+export const sharedPageRoutes = Router()
+  .use('/s', (_request, response, next) => {
+    response.set('X-Robots-Tag', 'noindex, nofollow');
+    next();
+  })
+  .get('/s/:token', showShared)
+  .get('/s/:token/files/:key', serveShared(sendFile))
+  .get('/s/:token/files/:key/thumbnail', serveShared(sendThumbnail))
+  .use('/s', showDeadLink)
+  .get(
+    '/open',
+    openInApp(() => ''),
+  )
+  .get(
+    '/open/documents/:id',
+    openInApp(request => `documents/${idIn(request)}`),
+  )
+  .get(
+    '/open/expenses/:id',
+    openInApp(request => `expenses/${idIn(request)}`),
+  );

@@ -1,0 +1,32 @@
+import {readFileSync, readdirSync} from 'node:fs';
+import path from 'node:path';
+import {LANGUAGES, formatDay} from '@foredue/domain/format';
+import en from '@foredue/domain/locales/en';
+import es from '@foredue/domain/locales/es';
+import {createInstance} from 'i18next';
+
+const FIELD_PROBLEMS = {en, es};
+
+/** Each file of a language's folder holds the keys that start with its name. */
+export function wordingOf(language) {
+  const folder = path.join(import.meta.dirname, language);
+  const files = readdirSync(folder).map(file => [
+    path.basename(file, '.json'),
+    JSON.parse(readFileSync(path.join(folder, file), 'utf8')),
+  ]);
+  return {...Object.fromEntries(files), problems: FIELD_PROBLEMS[language]};
+}
+
+const i18n = createInstance();
+await i18n.init({
+  resources: Object.fromEntries(
+    LANGUAGES.map(language => [language, {translation: wordingOf(language)}]),
+  ),
+  // The HTML templates escape whole sentences; text and JSON need no escaping.
+  interpolation: {escapeValue: false},
+});
+i18n.services.formatter.add('day', (day, language) =>
+  formatDay(day, language, 'long'),
+);
+
+export const translatorFor = language => i18n.getFixedT(language);

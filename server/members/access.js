@@ -1,0 +1,58 @@
+// Who the caller is in a workspace, what they may do and what they may see.
+import {todayIn} from '@foredue/domain/dates';
+import {can, roleAllows} from '@foredue/domain/permissions';
+import {and, eq, sql} from 'drizzle-orm';
+import {prepared} from '../database/prepared.js';
+import {Refusal} from '../http/refusals.js';
+import {workspaces} from '../workspaces/tables.js';
+import {members} from './tables.js';
+
+const findMembership = prepared('membership', db =>
+  db
+    .select({member: members, workspace: workspaces})
+    .from(members)
+    .innerJoin(workspaces, eq(workspaces.id, members.workspaceId))
+    .where(
+      and(
+        eq(members.workspaceId, sql.placeholder('workspaceId')),
+        eq(members.uid, sql.placeholder('uid')),
+        eq(members.status, 'active'),
+      ),
+    ),
+);
+
+export const inWorkspace = (context, workspace) => ({
+  ...context,
+  workspace,
+  today: todayIn(workspace.timeZone, context.now),
+});
+
+/** Role and membership are read afresh, never trusted from a token. */
+export async function asMember(context, workspaceId) {
+  const {db, uid} = context;
+  const [found] = await findMembership(db, {workspaceId, uid});
+  if (!found) {
+    throw new Refusal(403, 'not_a_member');
+  }
+  return {...inWorkspace(context, found.workspace), member: found.member};
+}
+
+export function allow({member}, action) {
+  if (!can(member, action)) {
+    const isOverLimit = roleAllows(member.role, action);
+    throw new Refusal(403, isOverLimit ? 'member_read_only' : 'forbidden');
+  }
+}
+
+/** The rows of a table that belong to the workspace. */
+export const ours = ({workspace}, table, ...conditions) =>
+  and(eq(table.workspaceId, workspace.id), ...conditions);
+
+/** The documents or expenses that the member may see. */
+export function visible(context, table, ...conditions) {
+  const {member} = context;
+  const isTheirs = can(member, 'seeAllItems')
+    ? undefined
+    : eq(table.responsibleUid, member.uid);
+  return ours(context, table, isTheirs, ...conditions);
+}

@@ -1,0 +1,49 @@
+import {withNumberForOptIn} from '@foredue/domain/schemas/members';
+import {eq} from 'drizzle-orm';
+import {z} from 'zod';
+import {Refusal, parse} from '../http/refusals.js';
+import {markWhatIsOverLimit} from '../plans/limits.js';
+import {allow} from './access.js';
+import {requireAnotherOwner} from './departures.js';
+import {findMember, presentMember, updateMember} from './members.js';
+import {members} from './tables.js';
+
+const wholeSettings = withNumberForOptIn(z.looseObject({}));
+
+async function changeRole(context, member, role) {
+  allow(context, 'manageWorkspace');
+  if (role !== member.role) {
+    await requireAnotherOwner(context, member);
+    await updateMember(context, member.uid, {role});
+    await markWhatIsOverLimit(context);
+  }
+}
+
+async function changeSettings(context, member, settings) {
+  if (member.uid !== context.uid) {
+    throw new Refusal(403, 'forbidden');
+  }
+  parse(wholeSettings, {...member, ...settings});
+  await updateMember(context, member.uid, {
+    ...settings,
+    channels: {...member.channels, ...settings.channels},
+  });
+  if (settings.language) {
+    // A person reads one language in all their workspaces.
+    await context.db
+      .update(members)
+      .set({language: settings.language})
+      .where(eq(members.uid, member.uid));
+  }
+}
+
+export async function changeMember(context, uid, {role, ...settings}) {
+  const member = await findMember(context, uid);
+  if (role) {
+    await changeRole(context, member, role);
+  }
+  if (Object.keys(settings).length > 0) {
+    await changeSettings(context, member, settings);
+  }
+  return presentMember(context, await findMember(context, uid));
+}

@@ -1,0 +1,125 @@
+import {randomUUID} from 'node:crypto';
+import {addTime} from '@foredue/domain/dates';
+import {rolesManagedBy} from '@foredue/domain/permissions';
+import {and, eq} from 'drizzle-orm';
+import {personWithEmail} from '../auth/people.js';
+import {countAgainstLimit} from '../auth/rateLimits.js';
+import {inWorkspaceTurn} from '../database/locks.js';
+import {first} from '../database/queries.js';
+import {Refusal, foundIn} from '../http/refusals.js';
+import {openInAppUrl} from '../links/urls.js';
+import {translatorFor} from '../locales/index.js';
+import {failureOf} from '../mail/sendFailure.js';
+import {markWhatIsOverLimit, requireRoomFor} from '../plans/limits.js';
+import {workspaces} from '../workspaces/tables.js';
+import {allow, asMember, ours} from './access.js';
+import {
+  hasOpenInvitation,
+  newMemberRow,
+  presentMember,
+  teamOf,
+} from './members.js';
+import {members} from './tables.js';
+
+const DAYS_OPEN = 14;
+
+function invitationLetter(context, invited) {
+  const {language, member, workspace} = context;
+  const t = translatorFor(language);
+  const values = {
+    inviter: member.displayName,
+    workspace: workspace.name,
+    role: t(`mail.invitation.roles.${invited.role}`),
+    email: invited.email,
+    days: DAYS_OPEN,
+  };
+  return {
+    language,
+    subject: t('mail.invitation.subject', values),
+    heading: t('mail.invitation.heading', values),
+    intro: t('mail.invitation.intro', values),
+    action: {label: t('mail.openApp'), url: openInAppUrl(context)},
+    footer: t('mail.invitation.footer', values),
+  };
+}
+
+/** Inviting an address again starts its invitation afresh. */
+async function takeSeat(context, {email, role, displayName}) {
+  const {db, now, member: inviter} = context;
+  const person = await personWithEmail(context, email);
+  const isThem = eq(members.uid, person.uid);
+  const [earlier] = await teamOf(context, isThem);
+  if (earlier?.status === 'active') {
+    throw new Refusal(409, 'invalid', {fields: {email: 'alreadyMember'}});
+  }
+  const roles = [role, earlier?.role ?? role];
+  if (!roles.every(each => rolesManagedBy(inviter).includes(each))) {
+    throw new Refusal(403, 'forbidden');
+  }
+
+  await db.delete(members).where(ours(context, members, isThem));
+  await requireRoomFor(context, 'members');
+  return first(
+    db
+      .insert(members)
+      .values({
+        ...newMemberRow(context, person, displayName),
+        role,
+        status: 'invited',
+        invitationId: randomUUID(),
+        invitationExpiresAt: addTime(now, DAYS_OPEN, 'days'),
+      })
+      .returning(),
+  );
+}
+
+/** The invitation stands even if its email fails: signing in shows it. */
+export async function invite(context, input) {
+  allow(context, 'invite');
+  const {workspace, mailer} = context;
+  await countAgainstLimit(context, 'invitationsFromWorkspace', workspace.id);
+  const invited = await inWorkspaceTurn(context, turn => takeSeat(turn, input));
+
+  const letter = invitationLetter(context, invited);
+  const sending = mailer.send({to: invited.email, letter});
+  const failure = await failureOf(context, sending);
+  return {...presentMember(context, invited), emailSent: !failure};
+}
+
+const isOpenToCaller = context =>
+  and(eq(members.uid, context.uid), hasOpenInvitation(context));
+
+export const invitationsOf = (context, ...conditions) =>
+  context.db
+    .select({
+      id: members.invitationId,
+      workspaceId: members.workspaceId,
+      workspaceName: workspaces.name,
+      role: members.role,
+      expiresAt: members.invitationExpiresAt,
+    })
+    .from(members)
+    .innerJoin(workspaces, eq(workspaces.id, members.workspaceId))
+    .where(and(isOpenToCaller(context), ...conditions))
+    .orderBy(members.position);
+
+export async function acceptInvitation(context, id) {
+  const isThisOne = eq(members.invitationId, id);
+  const {workspaceId} = await foundIn(invitationsOf(context, isThisOne));
+
+  const invited = {...context, workspace: {id: workspaceId}};
+  return inWorkspaceTurn(invited, async turn => {
+    await turn.db
+      .update(members)
+      .set({
+        status: 'active',
+        language: turn.language,
+        invitationId: null,
+        invitationExpiresAt: null,
+      })
+      .where(and(isOpenToCaller(turn), isThisOne));
+    const joined = await asMember(turn, workspaceId);
+    await markWhatIsOverLimit(joined);
+    return presentMember(joined, joined.member);
+  });
+}

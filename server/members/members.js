@@ -1,0 +1,87 @@
+import {pick} from '@foredue/domain/changes';
+import {can, canBeResponsible} from '@foredue/domain/permissions';
+import {eq, gt, ne, or, and} from 'drizzle-orm';
+import {pageByPosition} from '../database/paging.js';
+import {first} from '../database/queries.js';
+import {foundIn, invalid} from '../http/refusals.js';
+import {ours} from './access.js';
+import {members} from './tables.js';
+
+const KNOWN_TO_ALL = ['uid', 'displayName'];
+const KNOWN_TO_LEADS = [
+  ...KNOWN_TO_ALL,
+  'workspaceId',
+  'email',
+  'role',
+  'status',
+  'readOnly',
+  'language',
+  'channels',
+  'whatsapp',
+  'whatsappOptIn',
+  'invitationExpiresAt',
+];
+
+export function presentMember({member: viewer}, member) {
+  const seesAll = member.uid === viewer.uid || can(viewer, 'seeTeam');
+  return {
+    id: member.uid,
+    ...pick(member, seesAll ? KNOWN_TO_LEADS : KNOWN_TO_ALL),
+  };
+}
+
+export const newMemberRow = ({workspace, language}, person, displayName) => ({
+  workspaceId: workspace.id,
+  uid: person.uid,
+  email: person.email,
+  displayName: displayName ?? person.email.split('@')[0],
+  language,
+  channels: {inApp: true, email: true, whatsapp: false},
+});
+
+const inTeam = (context, ...conditions) =>
+  ours(context, members, ne(members.status, 'removed'), ...conditions);
+
+export const hasOpenInvitation = ({now}) =>
+  and(eq(members.status, 'invited'), gt(members.invitationExpiresAt, now));
+
+export const holdsSeat = context =>
+  or(eq(members.status, 'active'), hasOpenInvitation(context));
+
+/** Everyone who has joined or is invited. */
+export const teamOf = (context, ...conditions) =>
+  context.db
+    .select()
+    .from(members)
+    .where(inTeam(context, ...conditions))
+    .orderBy(members.position);
+
+export const findMember = (context, uid) =>
+  foundIn(teamOf(context, eq(members.uid, uid)));
+
+export const listMembers = (context, query) =>
+  pageByPosition(
+    context.db,
+    {
+      table: members,
+      where: inTeam(context),
+      present: member => presentMember(context, member),
+    },
+    query,
+  );
+
+export const updateMember = (context, uid, values) =>
+  first(
+    context.db
+      .update(members)
+      .set({...values, uid})
+      .where(ours(context, members, eq(members.uid, uid)))
+      .returning(),
+  );
+
+export async function requireResponsible(context, uid, field) {
+  const [member] = await teamOf(context, eq(members.uid, uid));
+  if (!member || !canBeResponsible(member)) {
+    throw invalid({[field]: 'cannotBeResponsible'});
+  }
+}

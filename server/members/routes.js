@@ -1,0 +1,69 @@
+import {
+  handover,
+  invitation,
+  memberChanges,
+} from '@foredue/domain/schemas/members';
+import {Router} from 'express';
+import {CREATED, answer, idIn, write} from '../http/handlers.js';
+import {parse} from '../http/refusals.js';
+import {presentWorkspace} from '../workspaces/workspaces.js';
+import {changeMember} from './changes.js';
+import {removeMember, responsibilitiesOf} from './departures.js';
+import {acceptInvitation, invitationsOf, invite} from './invitations.js';
+import {findMember, listMembers, presentMember} from './members.js';
+
+export const invitationRoutes = Router()
+  .get(
+    '/invitations',
+    answer(async context => ({
+      items: await invitationsOf(context),
+      nextCursor: null,
+    })),
+  )
+  .post(
+    '/invitations/:id/accept',
+    answer((context, request) => acceptInvitation(context, idIn(request))),
+  );
+
+export const memberRoutes = Router()
+  .get(
+    '/me',
+    answer(context => ({
+      member: presentMember(context, context.member),
+      workspace: presentWorkspace(context.workspace),
+      hasWhatsApp: Boolean(context.whatsApp),
+    })),
+  )
+  .get(
+    '/members',
+    answer((context, {query}) => listMembers(context, query)),
+  )
+  .post(
+    '/members',
+    answer(
+      (context, {body}) => invite(context, parse(invitation, body)),
+      CREATED,
+    ),
+  )
+  .get(
+    '/members/:id',
+    answer(async (context, request) =>
+      presentMember(context, await findMember(context, idIn(request))),
+    ),
+  )
+  .get(
+    '/members/:id/responsibilities',
+    answer((context, request) => responsibilitiesOf(context, idIn(request))),
+  )
+  .patch(
+    '/members/:id',
+    write((context, request) =>
+      changeMember(context, idIn(request), parse(memberChanges, request.body)),
+    ),
+  )
+  .delete(
+    '/members/:id',
+    write((context, request) =>
+      removeMember(context, idIn(request), parse(handover, request.query)),
+    ),
+  );

@@ -1,0 +1,39 @@
+import {
+  boolean,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {instant, positionColumn} from '../database/columns.js';
+import {workspaceIdColumn} from '../workspaces/tables.js';
+
+// A row outlives its person's removal, so that history can still name them.
+export const members = pgTable(
+  'members',
+  {
+    workspaceId: workspaceIdColumn(),
+    uid: uuid().notNull(),
+    position: positionColumn(),
+    email: text().notNull(),
+    displayName: text().notNull(),
+    role: text().notNull(),
+    status: text().notNull(),
+    readOnly: boolean().notNull().default(false),
+    language: text().notNull(),
+    channels: jsonb().notNull(),
+    whatsapp: text(),
+    whatsappOptIn: boolean().notNull().default(false),
+    pushToken: text(),
+    feedTokenHash: text(),
+    invitationId: uuid(),
+    invitationExpiresAt: instant(),
+  },
+  table => [
+    primaryKey({columns: [table.workspaceId, table.uid]}),
+    index().on(table.uid),
+    index().on(table.feedTokenHash),
+  ],
+);

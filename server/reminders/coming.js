@@ -1,0 +1,75 @@
+// The days on which a person will be reminded, for the phone's own alerts.
+import {MOST_ALERTS, STEP_KINDS, recipientsOf} from '@foredue/domain/reminders';
+import {and, eq, isNotNull, isNull, or, sql} from 'drizzle-orm';
+import {groupsOf} from '../collections.js';
+import {isAnyOf} from '../database/queries.js';
+import {documents} from '../documents/tables.js';
+import {visible} from '../members/access.js';
+import {teamOf} from '../members/members.js';
+import {channelsFor} from './deliveries.js';
+import {selectSteps} from './dispatch.js';
+import {isScheduled, reminderSteps} from './tables.js';
+import {headlineOf, onePerDocument} from './wording.js';
+
+const MOST_STEPS_READ = 2000;
+
+/** Asks the domain's rule about each case, so the rule is not written twice. */
+function reaches(uid, team) {
+  const responsibles = [null, ...team.map(member => member.uid)];
+  const cases = STEP_KINDS.flatMap(kind =>
+    [true, false].map(started => {
+      const uids = responsibles.filter(responsibleUid =>
+        recipientsOf(
+          kind,
+          {responsibleUid, renewalStartedAt: started},
+          team,
+        ).some(member => member.uid === uid),
+      );
+      return {kind, started, uids};
+    }),
+  );
+  const conditions = cases
+    .filter(({uids}) => uids.length > 0)
+    .map(({kind, started, uids}) =>
+      and(
+        eq(reminderSteps.kind, kind),
+        (started ? isNotNull : isNull)(documents.renewalStartedAt),
+        or(
+          isAnyOf(documents.responsibleUid, uids),
+          uids.includes(null) ? isNull(documents.responsibleUid) : undefined,
+        ),
+      ),
+    );
+  return or(...conditions) ?? sql`false`;
+}
+
+export async function listComingDays(context) {
+  if (!channelsFor(context, context.member).includes('inApp')) {
+    return {items: [], nextCursor: null};
+  }
+  const rows = await selectSteps(
+    context,
+    isScheduled(reminderSteps),
+    visible(context, documents),
+    reaches(context.uid, await teamOf(context)),
+  )
+    .orderBy(reminderSteps.fireDate)
+    .limit(MOST_STEPS_READ);
+  const days = groupsOf(rows, ({step}) => step.fireDate);
+  if (rows.length === MOST_STEPS_READ && days.length > 1) {
+    // The last day was cut short, and its count would be wrong.
+    days.pop();
+  }
+
+  const items = days.slice(0, MOST_ALERTS).map(steps => {
+    const due = onePerDocument(steps);
+    const [{step, document}] = due;
+    return {
+      date: step.fireDate,
+      count: due.length,
+      documentId: document.id,
+      headline: headlineOf({...context, today: step.fireDate}, document),
+    };
+  });
+  return {items, nextCursor: null};
+}

@@ -1,0 +1,68 @@
+import {addDays} from '@foredue/domain/dates';
+import {channelsOf} from '@foredue/domain/reminders';
+import {eq} from 'drizzle-orm';
+import {branches, companies} from '../companies/tables.js';
+import {isAnyOf} from '../database/queries.js';
+import {documents} from '../documents/tables.js';
+import {ours} from '../members/access.js';
+import {deliveries, reminderSteps} from './tables.js';
+
+// A week on, the Monday summary says the same thing.
+const DAYS_USEFUL = 6;
+
+export const serverChannels = ({whatsApp}) => ({
+  hasWhatsApp: Boolean(whatsApp),
+});
+
+export const channelsFor = (context, member) =>
+  channelsOf(member, serverChannels(context));
+
+/** What a notice needs to know of its document. */
+export const noticeFields = {
+  id: documents.id,
+  title: documents.title,
+  number: documents.number,
+  issuer: documents.issuer,
+  expiryDate: documents.expiryDate,
+  renewalCost: documents.renewalCost,
+  currency: documents.currency,
+  responsibleUid: documents.responsibleUid,
+  renewalStartedAt: documents.renewalStartedAt,
+};
+
+/** The inbox needs no sending, so its delivery is done as it is made. */
+export function newDelivery(context, {member, channel, step}) {
+  const {workspace, now, today} = context;
+  const lastDay = step?.expiryDate > today ? step.expiryDate : today;
+  return {
+    workspaceId: workspace.id,
+    stepId: step?.id,
+    recipientUid: member.uid,
+    channel,
+    usefulUntil: addDays(lastDay, DAYS_USEFUL),
+    ...(channel === 'inApp'
+      ? {state: 'sent', sentAt: now}
+      : {state: 'scheduled', nextAttemptAt: now}),
+  };
+}
+
+/** Rows of {delivery, step, document, place}. A summary has only the first. */
+export const selectNotices = (context, ...conditions) =>
+  context.db
+    .select({
+      delivery: deliveries,
+      step: reminderSteps,
+      document: noticeFields,
+      place: {company: companies.name, branch: branches.name},
+    })
+    .from(deliveries)
+    .leftJoin(reminderSteps, eq(reminderSteps.id, deliveries.stepId))
+    .leftJoin(documents, eq(documents.id, reminderSteps.documentId))
+    .leftJoin(companies, eq(companies.id, documents.companyId))
+    .leftJoin(branches, eq(branches.id, documents.branchId))
+    .where(ours(context, deliveries, ...conditions));
+
+export async function updateDeliveries({db}, notices, values) {
+  const ids = notices.map(({delivery}) => delivery.id);
+  await db.update(deliveries).set(values).where(isAnyOf(deliveries.id, ids));
+}

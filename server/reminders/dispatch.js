@@ -1,0 +1,106 @@
+// Turns the steps that have come due into deliveries.
+import {latestMorningIn} from '@foredue/domain/dates';
+import {recipientsOf} from '@foredue/domain/reminders';
+import {and, eq, getTableColumns, lte, min, ne, sql} from 'drizzle-orm';
+import {inWorkspaceTurn} from '../database/locks.js';
+import {insertAll, isAnyOf} from '../database/queries.js';
+import {documents} from '../documents/tables.js';
+import {ours} from '../members/access.js';
+import {teamOf} from '../members/members.js';
+import {forEachWorkspace} from '../sweep/eachWorkspace.js';
+import {workspaces} from '../workspaces/tables.js';
+import {channelsFor, newDelivery, noticeFields} from './deliveries.js';
+import {putInInbox} from './inbox.js';
+import {deliveries, isScheduled, reminderSteps} from './tables.js';
+
+/** Rows of {step, document}. */
+export const selectSteps = (context, ...conditions) =>
+  context.db
+    .select({step: reminderSteps, document: noticeFields})
+    .from(reminderSteps)
+    .innerJoin(documents, eq(documents.id, reminderSteps.documentId))
+    .where(ours(context, reminderSteps, ...conditions));
+
+/** A step once for each person and channel, as the team stands now. */
+export const addressed = (context, team, {step, document}) =>
+  recipientsOf(step.kind, document, team).flatMap(member =>
+    channelsFor(context, member).map(channel => ({
+      step,
+      document,
+      member,
+      channel,
+    })),
+  );
+
+/** Records each {step, document, member, channel} that has no delivery yet. */
+export async function deliverOnce(context, notices) {
+  const stepIds = [...new Set(notices.map(({step}) => step.id))];
+  const earlier = await context.db
+    .select()
+    .from(deliveries)
+    .where(
+      and(
+        isAnyOf(deliveries.stepId, stepIds),
+        ne(deliveries.state, 'cancelled'),
+      ),
+    );
+  const made = new Set(
+    earlier.map(each => `${each.stepId} ${each.recipientUid} ${each.channel}`),
+  );
+  const fresh = notices.filter(
+    ({step, member, channel}) =>
+      !made.has(`${step.id} ${member.uid} ${channel}`),
+  );
+
+  const rows = fresh.map(notice => newDelivery(context, notice));
+  await insertAll(context.db, deliveries, rows);
+  await putInInbox(
+    context,
+    fresh.filter(({channel}) => channel === 'inApp'),
+  );
+}
+
+async function dispatchWorkspace(context) {
+  const morning = latestMorningIn(context.workspace.timeZone, context.now);
+  const isDue = and(
+    isScheduled(reminderSteps),
+    lte(reminderSteps.fireDate, morning),
+  );
+  const due = await selectSteps(context, isDue);
+  const team = await teamOf(context);
+  await deliverOnce(
+    context,
+    due.flatMap(row => addressed(context, team, row)),
+  );
+  await context.db
+    .update(reminderSteps)
+    .set({state: 'done'})
+    .where(ours(context, reminderSteps, isDue));
+}
+
+export async function dispatchDueReminders(context) {
+  const {db, now} = context;
+  const nextFireDate = db
+    .select({day: min(reminderSteps.fireDate)})
+    .from(reminderSteps)
+    .where(
+      and(
+        eq(reminderSteps.workspaceId, workspaces.id),
+        isScheduled(reminderSteps),
+      ),
+    );
+  const all = await db
+    .select({
+      ...getTableColumns(workspaces),
+      nextFireDate: sql`${nextFireDate}`,
+    })
+    .from(workspaces);
+  const due = all.filter(
+    each =>
+      each.nextFireDate &&
+      each.nextFireDate <= latestMorningIn(each.timeZone, now),
+  );
+  await forEachWorkspace(context, due, each =>
+    inWorkspaceTurn(each, dispatchWorkspace),
+  );
+}

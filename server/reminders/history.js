@@ -1,0 +1,52 @@
+import {eq, ne} from 'drizzle-orm';
+import {findDocument} from '../documents/documents.js';
+import {ours} from '../members/access.js';
+import {members} from '../members/tables.js';
+import {selectNotices} from './deliveries.js';
+import {addressed, selectSteps} from './dispatch.js';
+import {reminderSteps} from './tables.js';
+
+const reminderOf = (step, recipient, delivery) => ({
+  id: delivery.id ?? `${step.id}-${recipient.uid}-${delivery.channel}`,
+  documentId: step.documentId,
+  kind: step.kind,
+  fireDate: step.fireDate,
+  channel: delivery.channel,
+  recipientUid: recipient.uid,
+  recipientName: recipient.displayName,
+  state: delivery.state,
+  sentAt: delivery.sentAt ?? null,
+  failureReason: delivery.failureReason ?? null,
+});
+
+/**
+ * What went to whom, and what would go if the team stayed as it is. The
+ * notices for the Owner and Managers are listed apart from the reminders.
+ */
+export async function listReminders(context, documentId) {
+  await findDocument(context, documentId);
+  const isItsStep = eq(reminderSteps.documentId, documentId);
+  const [everyone, delivered, notDone] = await Promise.all([
+    context.db.select().from(members).where(ours(context, members)),
+    selectNotices(context, isItsStep),
+    selectSteps(context, isItsStep, ne(reminderSteps.state, 'done')),
+  ]);
+
+  const past = delivered.map(({step, delivery}) => {
+    const recipient = everyone.find(({uid}) => uid === delivery.recipientUid);
+    return reminderOf(step, recipient, delivery);
+  });
+  const planned = notDone
+    .flatMap(row => addressed(context, everyone, row))
+    .map(({step, member, channel}) =>
+      reminderOf(step, member, {channel, state: step.state}),
+    );
+  const all = [...past, ...planned].sort((one, other) =>
+    one.fireDate.localeCompare(other.fireDate),
+  );
+  return {
+    items: all.filter(({kind}) => kind === 'reminder'),
+    escalations: all.filter(({kind}) => kind !== 'reminder'),
+    nextCursor: null,
+  };
+}

@@ -1,0 +1,118 @@
+// The Monday summary. It is worked out when it is sent, so a late one is true.
+import {addDays} from '@foredue/domain/dates';
+import {formatMoney} from '@foredue/domain/format';
+import {eq, isNull} from 'drizzle-orm';
+import {insertAll} from '../database/queries.js';
+import {documentsMatching, listDocuments} from '../documents/listing.js';
+import {documents} from '../documents/tables.js';
+import {expensesMatching, listExpenses} from '../expenses/listing.js';
+import {expenses} from '../expenses/tables.js';
+import {openInAppUrl} from '../links/urls.js';
+import {translatorFor} from '../locales/index.js';
+import {ours} from '../members/access.js';
+import {teamOf} from '../members/members.js';
+import {members} from '../members/tables.js';
+import {notify} from '../notifications/notifications.js';
+import {channelsFor, newDelivery} from './deliveries.js';
+import {deliveries, isScheduled} from './tables.js';
+import {documentItem, moreText} from './wording.js';
+
+const LISTED = {limit: 100};
+
+async function documentsPart(context, filters) {
+  const {items} = await listDocuments(context, filters, LISTED);
+  return {
+    count: await context.db.$count(
+      documents,
+      documentsMatching(context, filters),
+    ),
+    items: items.map(document => documentItem(context, document)),
+  };
+}
+
+async function overduePart(context, t) {
+  const filters = {status: 'overdue'};
+  const {items} = await listExpenses(context, filters, LISTED);
+  return {
+    count: await context.db.$count(
+      expenses,
+      expensesMatching(context, filters),
+    ),
+    items: items.map(({id, title, amount, currency, dueDate}) => ({
+      title,
+      status: t('summary.wasDue', {dueDate}),
+      tone: 'danger',
+      url: openInAppUrl(context, `expenses/${id}`),
+      lines: [formatMoney(amount, currency, context.member.language)],
+    })),
+  };
+}
+
+/** The summary of what the context's member may see, or null if it is empty. */
+export async function summaryMessage(context) {
+  const {member, today, workspace} = context;
+  const t = translatorFor(member.language);
+  const soon = {expiresFrom: today, expiresTo: addDays(today, 30)};
+  const parts = Object.entries({
+    expired: await documentsPart(context, {status: 'expired'}),
+    expiring: await documentsPart(context, soon),
+    overdue: await overduePart(context, t),
+  }).filter(([, part]) => part.items.length > 0);
+  if (parts.length === 0) {
+    return null;
+  }
+
+  const sections = parts.map(([name, {count, items}]) => ({
+    title: t(`summary.${name}`, {count}),
+    items,
+    more: moreText(t, count, items),
+  }));
+  const [{title, status}] = sections[0].items;
+  const counts = sections.map(section => section.title).join(', ');
+  const values = {workspace: workspace.name, counts};
+  return {
+    count: parts.reduce((all, [, part]) => all + part.count, 0),
+    mostUrgent: `${title} (${status})`,
+    inboxText: t('summary.inbox', values),
+    letter: {
+      language: member.language,
+      subject: t('summary.subject', values),
+      heading: t('summary.heading'),
+      intro: t('summary.intro', values),
+      sections,
+      action: {label: t('mail.openApp'), url: openInAppUrl(context)},
+      footer: t('reminders.footer', values),
+    },
+  };
+}
+
+export async function deliverSummary(context, member, channels) {
+  const message = await summaryMessage({...context, member});
+  if (!message) {
+    return;
+  }
+  const rows = channels.map(channel => newDelivery(context, {member, channel}));
+  await insertAll(context.db, deliveries, rows);
+  if (channels.includes('inApp')) {
+    const entry = {uid: member.uid, kind: 'summary', text: message.inboxText};
+    await notify(context, [entry]);
+  }
+}
+
+/** This week's summary takes the place of one that is still waiting to go. */
+export async function dispatchSummaries(context) {
+  await context.db
+    .update(deliveries)
+    .set({state: 'cancelled'})
+    .where(
+      ours(
+        context,
+        deliveries,
+        isScheduled(deliveries),
+        isNull(deliveries.stepId),
+      ),
+    );
+  for (const member of await teamOf(context, eq(members.status, 'active'))) {
+    await deliverSummary(context, member, channelsFor(context, member));
+  }
+}

@@ -1,0 +1,75 @@
+import {sql} from 'drizzle-orm';
+import {
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {idColumn, instant, partOf} from '../database/columns.js';
+import {documents} from '../documents/tables.js';
+import {workspaceIdColumn} from '../workspaces/tables.js';
+
+/** A planned day. Who hears of it, and how, is settled when the day comes. */
+export const reminderSteps = pgTable(
+  'reminder_steps',
+  {
+    id: idColumn(),
+    workspaceId: workspaceIdColumn(),
+    documentId: partOf(() => documents.id),
+    // A step is done for one expiry date, so a corrected date gets its own.
+    expiryDate: date().notNull(),
+    kind: text().notNull(),
+    fireDate: date().notNull(),
+    // 'scheduled', 'done' or 'cancelled'.
+    state: text().notNull().default('scheduled'),
+  },
+  table => [
+    uniqueIndex('reminder_steps_once').on(
+      table.documentId,
+      table.expiryDate,
+      table.kind,
+      table.fireDate,
+    ),
+    index('reminder_steps_scheduled')
+      .on(table.workspaceId, table.fireDate)
+      .where(sql`state = 'scheduled'`),
+  ],
+);
+
+/** One step, or one week's summary, for one person by one channel. */
+export const deliveries = pgTable(
+  'deliveries',
+  {
+    id: idColumn(),
+    workspaceId: workspaceIdColumn(),
+    // null for a summary.
+    stepId: uuid().references(() => reminderSteps.id, {onDelete: 'cascade'}),
+    recipientUid: uuid().notNull(),
+    channel: text().notNull(),
+    // 'scheduled', 'sent', 'failed' or 'cancelled'.
+    state: text().notNull(),
+    usefulUntil: date().notNull(),
+    attempts: integer().notNull().default(0),
+    nextAttemptAt: instant(),
+    sentAt: instant(),
+    failureReason: text(),
+    whatsAppMessageId: text(),
+  },
+  table => [
+    index().on(table.stepId),
+    index('deliveries_waiting')
+      .on(table.workspaceId, table.channel, table.nextAttemptAt)
+      .where(sql`state = 'scheduled'`),
+    index('deliveries_failing')
+      .on(table.workspaceId)
+      .where(sql`failure_reason is not null`),
+    index('deliveries_by_whatsapp_message')
+      .on(table.whatsAppMessageId)
+      .where(sql`whats_app_message_id is not null`),
+  ],
+);
+
+export const isScheduled = table => sql`${table.state} = 'scheduled'`;

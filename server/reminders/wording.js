@@ -1,0 +1,122 @@
+// What notices say. The context's `member` is the person who will read them.
+import {daysBetween} from '@foredue/domain/dates';
+import {formatMoney} from '@foredue/domain/format';
+import {groupsOf} from '../collections.js';
+import {openInAppUrl} from '../links/urls.js';
+import {translatorFor} from '../locales/index.js';
+
+// Past this an email grows so large that mail servers begin to refuse it.
+const MOST_LISTED = 500;
+
+const compare = (one, other) => Number(one > other) - Number(one < other);
+
+/** The latest step of each document, with the most urgent document first. */
+export function onePerDocument(notices) {
+  const sorted = [...notices].sort(
+    (one, other) =>
+      compare(one.document.expiryDate, other.document.expiryDate) ||
+      compare(one.document.title, other.document.title) ||
+      compare(other.step.fireDate, one.step.fireDate),
+  );
+  return groupsOf(sorted, ({document}) => document.id).map(
+    ([latest]) => latest,
+  );
+}
+
+/** Says the true days left, however late the notice is. */
+function expiryText({member, today}, key, {title, expiryDate}) {
+  const daysLeft = daysBetween(today, expiryDate);
+  const tense = ['past', 'today', 'coming'][Math.sign(daysLeft) + 1];
+  return translatorFor(member.language)(`reminders.${key}.${tense}`, {
+    title,
+    expiryDate,
+    count: Math.abs(daysLeft),
+  });
+}
+
+export const headlineOf = (context, document) =>
+  expiryText(context, 'headline', document);
+
+export function inboxText(context, {step, document}) {
+  const t = translatorFor(context.member.language);
+  const isUnattended = step.kind !== 'reminder' && !document.renewalStartedAt;
+  return t(isUnattended ? 'reminders.inboxNotStarted' : 'reminders.inbox', {
+    headline: headlineOf(context, document),
+    expiryDate: document.expiryDate,
+  });
+}
+
+export function documentItem(context, document, lines = []) {
+  return {
+    title: document.title,
+    status: expiryText(context, 'status', document),
+    tone: document.expiryDate > context.today ? 'warning' : 'danger',
+    url: openInAppUrl(context, `documents/${document.id}`),
+    lines,
+  };
+}
+
+function detailsOf({member}, team, {step, document, place}) {
+  const t = translatorFor(member.language);
+  const {renewalCost, currency, renewalStartedAt} = document;
+  const responsible = team.find(({uid}) => uid === document.responsibleUid);
+  const joined = (...parts) => parts.filter(Boolean).join(' · ');
+  return [
+    joined(place.company, place.branch),
+    joined(document.number, document.issuer),
+    renewalCost &&
+      t('reminders.cost', {
+        amount: formatMoney(renewalCost, currency, member.language),
+      }),
+    responsible
+      ? t('reminders.responsible', {name: responsible.displayName})
+      : t('reminders.nobodyResponsible'),
+    renewalStartedAt
+      ? t('reminders.started')
+      : step.kind !== 'reminder' && t('reminders.notStarted'),
+  ].filter(Boolean);
+}
+
+/**
+ * A message is {letter, count, mostUrgent}: the whole of it for email, and for
+ * WhatsApp, whose template has no room for a list, a count and one item.
+ */
+export function remindersMessage(context, team, allNotices) {
+  const {language} = context.member;
+  const t = translatorFor(language);
+  const notices = onePerDocument(allNotices);
+  const count = notices.length;
+  const mostUrgent = headlineOf(context, notices[0].document);
+  const values = {workspace: context.workspace.name, count};
+  const items = notices
+    .slice(0, MOST_LISTED)
+    .map(each =>
+      documentItem(context, each.document, detailsOf(context, team, each)),
+    );
+  const isAlone = count === 1;
+
+  return {
+    count,
+    mostUrgent,
+    letter: {
+      language,
+      subject: isAlone
+        ? mostUrgent
+        : t('reminders.subjectAndMore', {
+            headline: mostUrgent,
+            more: count - 1,
+          }),
+      heading: isAlone ? mostUrgent : t('reminders.heading', values),
+      intro: t('reminders.intro', values),
+      sections: [{items, more: moreText(t, count, items)}],
+      action: {
+        label: t('mail.openApp'),
+        url: isAlone ? items[0].url : openInAppUrl(context),
+      },
+      footer: t('reminders.footer', values),
+    },
+  };
+}
+
+export const moreText = (t, count, items) =>
+  count > items.length && t('reminders.more', {more: count - items.length});

@@ -1,0 +1,30 @@
+import {newScan} from '@foredue/domain/schemas/documents';
+import {Router} from 'express';
+import {sendPicture} from '../files/sending.js';
+import {CREATED, answer, idIn, write} from '../http/handlers.js';
+import {foundIn, parse} from '../http/refusals.js';
+import {findScan, startScan} from './scans.js';
+
+async function showPage(request, response) {
+  const scan = await findScan(response.locals.context, idIn(request));
+  const {page} = await foundIn(
+    (scan.pages ?? []).filter(
+      each => String(each.page) === request.params.page,
+    ),
+  );
+  await sendPicture(response, scan.fileKey, `page-${page}`);
+}
+
+export const scanRoutes = Router()
+  .post(
+    '/scans',
+    write(
+      (context, {body}) => startScan(context, parse(newScan, body)),
+      CREATED,
+    ),
+  )
+  .get(
+    '/scans/:id',
+    answer((context, request) => findScan(context, idIn(request))),
+  )
+  .get('/scans/:id/pages/:page', showPage);

@@ -1,0 +1,78 @@
+import {addTime, monthOf} from '@foredue/domain/dates';
+import {SCAN_SECONDS} from '@foredue/domain/files';
+import {and, eq, lte} from 'drizzle-orm';
+import {contentOf, findFile} from '../files/files.js';
+import {allow} from '../members/access.js';
+import {requireRoomFor} from '../plans/limits.js';
+import {writesMonthFirst} from '../reader/region.js';
+import {queueJob} from '../sweep/queue.js';
+import {findRecord, insertRecord} from '../workspaces/records.js';
+import {workspaces} from '../workspaces/tables.js';
+import {scans} from './tables.js';
+
+const isPending = eq(scans.state, 'pending');
+
+export async function startScan(context, {fileKey}) {
+  await findFile(context, fileKey);
+  allow(context, 'editItems');
+  await requireRoomFor(context, 'scans');
+  const scan = await insertRecord(context, scans, {
+    fileKey,
+    month: monthOf(context.today),
+    createdAt: context.now,
+  });
+  await queueJob(context, 'scan', scan.id);
+  return scan;
+}
+
+/** A scan is seen by those who may open its file. */
+export async function findScan(context, id) {
+  const scan = await findRecord(context, scans, id);
+  await findFile(context, scan.fileKey);
+  return scan;
+}
+
+/** Gives back the quota of scans that the phone has stopped waiting for. */
+export const failLateScans = ({db, clock}) =>
+  db
+    .update(scans)
+    .set({state: 'failed', failureReason: 'timeout'})
+    .where(
+      and(
+        isPending,
+        lte(scans.createdAt, addTime(clock.now(), -SCAN_SECONDS, 'seconds')),
+      ),
+    );
+
+async function read(context, {fileKey, timeZone}) {
+  try {
+    const {fields, pages} = await context.reader.read({
+      ...(await contentOf(context, fileKey)),
+      monthFirst: writesMonthFirst({timeZone}),
+    });
+    for (const {page, jpeg} of pages) {
+      await context.fileStore.write(fileKey, `page-${page}`, [jpeg]);
+    }
+    const sizes = pages.map(({page, width, height}) => ({page, width, height}));
+    return {state: 'done', result: fields, pages: sizes};
+  } catch (error) {
+    context.log.info({err: error}, 'a scan failed');
+    return {state: 'failed', failureReason: error.reason ?? 'broken'};
+  }
+}
+
+export async function runScan(context, id) {
+  const {db} = context;
+  const isStillWanted = and(eq(scans.id, id), isPending);
+  await failLateScans(context);
+  const [scan] = await db
+    .select({fileKey: scans.fileKey, timeZone: workspaces.timeZone})
+    .from(scans)
+    .innerJoin(workspaces, eq(workspaces.id, scans.workspaceId))
+    .where(isStillWanted);
+  if (scan) {
+    const outcome = await read(context, scan);
+    await failLateScans(context);
+    await db.update(scans).set(outcome).where(isStillWanted);
+  }
+}

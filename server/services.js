@@ -1,0 +1,27 @@
+import {closeDatabase, connectDatabase} from './database/connect.js';
+import {createAccessTokens} from './auth/accessTokens.js';
+import {createFolderStore} from './files/folderStore.js';
+import {createMailer} from './mail/mailer.js';
+import {createReader} from './reader/reader.js';
+import {createWhatsApp} from './whatsapp/client.js';
+
+/** The real services, from which the server is built. */
+export const createServices = (settings, log) => ({
+  ...connectDatabase(settings.DATABASE_URL, log),
+  settings,
+  log,
+  clock: {now: () => new Date()},
+  accessTokens: createAccessTokens(settings.JWT_SECRET),
+  mailer: createMailer(settings),
+  whatsApp: settings.WHATSAPP_TOKEN ? createWhatsApp(settings) : null,
+  fileStore: createFolderStore(settings.FILES_DIR),
+  reader: createReader(),
+  // No store is bound, so every purchase is refused.
+  purchaseVerifier: null,
+});
+
+export async function closeServices(services) {
+  services.mailer.close();
+  await services.reader.close();
+  await closeDatabase(services);
+}

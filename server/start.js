@@ -1,0 +1,34 @@
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import {createApp} from './app.js';
+import {migrateDatabase} from './database/migrate.js';
+import {closeServices} from './services.js';
+import {queueJob} from './sweep/queue.js';
+import {ALL_TASKS, startWorkers} from './sweep/workers.js';
+
+export async function listen(handler, {port, host}) {
+  const server = createServer(handler).listen(port, host);
+  await once(server, 'listening');
+
+  async function close() {
+    // A kept-alive connection is closed as soon as its request is answered.
+    const closingIdle = setInterval(() => server.closeIdleConnections(), 20);
+    await once(server.close(), 'close');
+    clearInterval(closingIdle);
+  }
+  return {port: server.address().port, close};
+}
+
+/** Migrates, then serves and works. `stop` finishes what is in flight. */
+export async function startServer(services, address) {
+  await migrateDatabase(services);
+  const workers = await startWorkers(services, ALL_TASKS);
+  await queueJob(services, 'sweep', 'at start');
+  const api = await listen(createApp(services), address);
+
+  async function stop() {
+    await Promise.all([api.close(), workers.stop()]);
+    await closeServices(services);
+  }
+  return {port: api.port, stop};
+}

@@ -1,0 +1,40 @@
+// What each workspace has done for it once a day, from 06:00 its own time.
+import {latestMorningIn, mondayOf} from '@foredue/domain/dates';
+import {and, eq} from 'drizzle-orm';
+import {inWorkspaceTurn} from '../database/locks.js';
+import {refreshStatuses} from '../documents/listing.js';
+import {fillSeries} from '../expenses/series.js';
+import {markUnusedFiles} from '../files/cleanup.js';
+import {dispatchSummaries} from '../reminders/summary.js';
+import {workspaces} from '../workspaces/tables.js';
+import {forEachWorkspace} from './eachWorkspace.js';
+
+async function runDailyJob(context) {
+  const {id, timeZone, dailyJobOn: lastRunOn} = context.workspace;
+  const morning = latestMorningIn(timeZone, context.now);
+  const claim = await context.db
+    .update(workspaces)
+    .set({dailyJobOn: morning})
+    .where(and(eq(workspaces.id, id), eq(workspaces.dailyJobOn, lastRunOn)));
+  if (claim.rowCount === 0) {
+    // Another server process got here first.
+    return;
+  }
+
+  await refreshStatuses(context);
+  await fillSeries(context);
+  await markUnusedFiles(context);
+  if (mondayOf(morning) > lastRunOn) {
+    await dispatchSummaries(context);
+  }
+}
+
+export async function runDailyJobs(context) {
+  const all = await context.db.select().from(workspaces);
+  const due = all.filter(
+    each => each.dailyJobOn < latestMorningIn(each.timeZone, context.now),
+  );
+  await forEachWorkspace(context, due, each =>
+    inWorkspaceTurn(each, runDailyJob),
+  );
+}

@@ -1,0 +1,14 @@
+import pMap from 'p-map';
+import {inWorkspace} from '../members/access.js';
+
+// Fewer than the pool's connections, so the API answers during a busy morning.
+const WORKSPACES_AT_ONCE = 4;
+
+/** One workspace's failure is thrown only after the others have had their turn. */
+export const forEachWorkspace = (context, workspaces, work) =>
+  pMap(
+    workspaces,
+    workspace =>
+      work(inWorkspace({...context, now: context.clock.now()}, workspace)),
+    {concurrency: WORKSPACES_AT_ONCE, stopOnError: false},
+  );

@@ -1,0 +1,56 @@
+import {forgetExpiredCodes} from '../auth/codes.js';
+import {forgetSpentLimits} from '../auth/rateLimits.js';
+import {forgetExpiredSessions} from '../auth/sessions.js';
+import {removeUnusedFiles} from '../files/cleanup.js';
+import {queueLostThumbnails} from '../files/thumbnails.js';
+import {forgetOldWrites} from '../http/idempotency.js';
+import {forgetExpiredLinks} from '../links/links.js';
+import {reviewEndedPurchases} from '../plans/entitlements.js';
+import {dispatchDueReminders} from '../reminders/dispatch.js';
+import {sendWaitingDeliveries} from '../reminders/sending.js';
+import {failLateScans} from '../scans/scans.js';
+import {applyWhatsAppFailures} from '../whatsapp/failures.js';
+import {runDailyJobs} from './dailyJob.js';
+import {heartbeats} from './tables.js';
+
+const STEPS = [
+  dispatchDueReminders,
+  runDailyJobs,
+  sendWaitingDeliveries,
+  applyWhatsAppFailures,
+  reviewEndedPurchases,
+  failLateScans,
+  queueLostThumbnails,
+  removeUnusedFiles,
+  forgetExpiredCodes,
+  forgetExpiredSessions,
+  forgetExpiredLinks,
+  forgetSpentLimits,
+  forgetOldWrites,
+];
+
+/**
+ * Does whatever is due and not yet done. It is safe at any time and from any
+ * number of processes. A step that fails does not keep the others from running,
+ * but the sweep then does not count as finished, which /health reports.
+ */
+export async function sweep(services) {
+  const errors = [];
+  for (const step of STEPS) {
+    try {
+      await step({...services, now: services.clock.now()});
+    } catch (error) {
+      services.log.error({err: error, step: step.name}, 'a sweep step failed');
+      errors.push(error);
+    }
+  }
+  if (errors.length > 0) {
+    throw new AggregateError(errors, 'The sweep did not finish');
+  }
+
+  const beatAt = services.clock.now();
+  await services.db
+    .insert(heartbeats)
+    .values({name: 'sweep', beatAt})
+    .onConflictDoUpdate({target: heartbeats.name, set: {beatAt}});
+}

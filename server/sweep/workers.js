@@ -1,0 +1,42 @@
+import {Logger, parseCrontab, run} from 'graphile-worker';
+import {makeThumbnail} from '../files/thumbnails.js';
+import {runScan} from '../scans/scans.js';
+import {sweep} from './sweep.js';
+
+export const FILE_TASKS = {
+  scan: {work: runScan},
+  thumbnail: {work: makeThumbnail},
+};
+
+export const ALL_TASKS = {
+  ...FILE_TASKS,
+  // Three may overlap: both channels can hang and leave one sweep to carry on.
+  sweep: {
+    work: sweep,
+    concurrency: 3,
+    crontab: '* * * * * sweep ?max=1&jobKey=sweep',
+  },
+};
+
+const LOG_LEVELS = {error: 'error', warning: 'warn'};
+
+/** Each task has a runner of its own, so a line of scans never delays a sweep. */
+export async function startWorkers(services, tasks) {
+  const logger = new Logger(
+    () => (level, message) =>
+      services.log[LOG_LEVELS[level] ?? 'debug'](message),
+  );
+  const runners = await Promise.all(
+    Object.entries(tasks).map(([name, {work, concurrency = 1, crontab = ''}]) =>
+      run({
+        taskList: {[name]: ({subject}) => work(services, subject)},
+        parsedCronItems: parseCrontab(crontab),
+        pgPool: services.pools.jobs,
+        noHandleSignals: true,
+        concurrency,
+        logger,
+      }),
+    ),
+  );
+  return {stop: () => Promise.all(runners.map(runner => runner.stop()))};
+}

@@ -1,0 +1,69 @@
+import {SendFailure} from '../mail/sendFailure.js';
+
+const TIMEOUT_MS = 15_000;
+
+// The Cloud API's error codes for rate limits and its own passing faults.
+const PASSING = [
+  1, 2, 4, 80007, 130429, 131000, 131016, 131056, 131057, 133004,
+];
+const DEAD_TOKEN = [0, 190];
+const UNDELIVERABLE = 131026;
+
+export function failureFor(code, cause) {
+  if (DEAD_TOKEN.includes(code)) {
+    // The operator can replace the token, so the message is kept.
+    return new SendFailure('whatsapp_setup', {cause});
+  }
+  if (!Number.isInteger(code) || PASSING.includes(code)) {
+    return new SendFailure('whatsapp_unavailable', {cause});
+  }
+  const reason =
+    code === UNDELIVERABLE ? 'whatsapp_undeliverable' : 'whatsapp_refused';
+  return new SendFailure(reason, {permanent: true, cause});
+}
+
+export function createWhatsApp(settings) {
+  const url = `${settings.WHATSAPP_API_URL}/${settings.WHATSAPP_PHONE_NUMBER_ID}/messages`;
+
+  async function post(message) {
+    try {
+      const response = await fetch(url, {
+        method: 'POST',
+        headers: {
+          Authorization: `Bearer ${settings.WHATSAPP_TOKEN}`,
+          'Content-Type': 'application/json',
+        },
+        body: JSON.stringify(message),
+        signal: AbortSignal.timeout(TIMEOUT_MS),
+      });
+      return await response.json();
+    } catch (error) {
+      throw failureFor(undefined, error);
+    }
+  }
+
+  return {
+    /** Gives the message's id. That means accepted: it may yet fail by webhook. */
+    async send({to, language, parameters}) {
+      const {messages, error} = await post({
+        messaging_product: 'whatsapp',
+        to,
+        type: 'template',
+        template: {
+          name: settings.WHATSAPP_TEMPLATE,
+          language: {code: language},
+          components: [
+            {
+              type: 'body',
+              parameters: parameters.map(text => ({type: 'text', text})),
+            },
+          ],
+        },
+      });
+      if (!messages) {
+        throw failureFor(error?.code, new Error(error?.message));
+      }
+      return messages[0].id;
+    },
+  };
+}

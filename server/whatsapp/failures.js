@@ -1,0 +1,65 @@
+import {addTime} from '@foredue/domain/dates';
+import {and, eq, lt} from 'drizzle-orm';
+import {inWorkspaceTurn} from '../database/locks.js';
+import {inWorkspace} from '../members/access.js';
+import {teamOf} from '../members/members.js';
+import {members} from '../members/tables.js';
+import {selectNotices} from '../reminders/deliveries.js';
+import {recordFailure} from '../reminders/failures.js';
+import {deliveries} from '../reminders/tables.js';
+import {workspaces} from '../workspaces/tables.js';
+import {failureFor} from './client.js';
+import {whatsAppFailures} from './tables.js';
+
+const wasSentAs = messageId =>
+  and(
+    eq(deliveries.whatsAppMessageId, messageId),
+    eq(deliveries.state, 'sent'),
+  );
+
+/** A failure that is reported twice finds nothing sent the second time. */
+async function applyFailure(context, {messageId, code, uid}) {
+  const notices = await selectNotices(context, wasSentAs(messageId));
+  const [member] = await teamOf(context, eq(members.uid, uid));
+  await recordFailure(context, member, notices, failureFor(code));
+}
+
+export async function applyWhatsAppFailures(context) {
+  const {db, now} = context;
+  const {messageId, code, reportedAt} = whatsAppFailures;
+  const failures = await db
+    .selectDistinct({
+      messageId,
+      code,
+      uid: deliveries.recipientUid,
+      workspace: workspaces,
+    })
+    .from(whatsAppFailures)
+    .innerJoin(deliveries, wasSentAs(messageId))
+    .innerJoin(workspaces, eq(workspaces.id, deliveries.workspaceId));
+  for (const failure of failures) {
+    await inWorkspaceTurn(inWorkspace(context, failure.workspace), turn =>
+      applyFailure(turn, failure),
+    );
+  }
+  await db
+    .delete(whatsAppFailures)
+    .where(lt(reportedAt, addTime(now, -1, 'day')));
+}
+
+export async function reportStatuses(context, statuses) {
+  const failures = statuses
+    .filter(({status}) => status === 'failed')
+    .map(({id, errors}) => ({
+      messageId: id,
+      code: errors[0]?.code,
+      reportedAt: context.now,
+    }));
+  if (failures.length > 0) {
+    await context.db
+      .insert(whatsAppFailures)
+      .values(failures)
+      .onConflictDoNothing();
+    await applyWhatsAppFailures(context);
+  }
+}

@@ -1,0 +1,56 @@
+import {
+  newWorkspace,
+  typedConfirmation,
+  workspaceChanges,
+} from '@foredue/domain/schemas/workspaces';
+import {Router} from 'express';
+import {inWorkspaceTurn} from '../database/locks.js';
+import {CREATED, answer, idIn, write} from '../http/handlers.js';
+import {notFound, parse} from '../http/refusals.js';
+import {
+  changeWorkspace,
+  createWorkspace,
+  deleteWorkspace,
+  presentWorkspace,
+  workspacesOf,
+} from './workspaces.js';
+
+export const ownWorkspaceRoutes = Router()
+  .get(
+    '/workspaces',
+    answer(async context => ({
+      items: await workspacesOf(context, context.uid),
+      nextCursor: null,
+    })),
+  )
+  .post(
+    '/workspaces',
+    answer(
+      (context, {body}) => createWorkspace(context, parse(newWorkspace, body)),
+      CREATED,
+    ),
+  );
+
+export const workspaceRoutes = Router()
+  .param('id', (request, {locals}, next) =>
+    idIn(request) === locals.context.workspace.id ? next() : next(notFound()),
+  )
+  .get(
+    '/workspaces/:id',
+    answer(({workspace}) => presentWorkspace(workspace)),
+  )
+  .patch(
+    '/workspaces/:id',
+    write((context, {body}) =>
+      changeWorkspace(context, parse(workspaceChanges, body)),
+    ),
+  )
+  .delete(
+    '/workspaces/:id',
+    // Not a `write`: no workspace is left in which to keep the answer.
+    answer((context, {query}) =>
+      inWorkspaceTurn(context, turn =>
+        deleteWorkspace(turn, parse(typedConfirmation, query)),
+      ),
+    ),
+  );

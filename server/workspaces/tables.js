@@ -1,0 +1,18 @@
+import {date, integer, pgTable, text} from 'drizzle-orm/pg-core';
+import {idColumn, instant, partOf} from '../database/columns.js';
+
+export const workspaces = pgTable('workspaces', {
+  id: idColumn(),
+  name: text().notNull(),
+  currency: text().notNull(),
+  timeZone: text().notNull(),
+  defaultReminderDays: integer().array().notNull(),
+  // The plan in force: the larger of the granted one and the purchased one.
+  planId: text().notNull().default('free'),
+  grantedPlanId: text().notNull().default('free'),
+  // The last day whose 06:00 job has run.
+  dailyJobOn: date().notNull(),
+  createdAt: instant().notNull(),
+});
+
+export const workspaceIdColumn = () => partOf(() => workspaces.id);

@@ -1,0 +1,86 @@
+import {randomUUID} from 'node:crypto';
+import {pick} from '@foredue/domain/changes';
+import {latestMorningIn} from '@foredue/domain/dates';
+import {DEFAULT_REMINDER_DAYS} from '@foredue/domain/reminders';
+import {isNameConfirmed} from '@foredue/domain/schemas/workspaces';
+import {and, eq} from 'drizzle-orm';
+import {signedInPerson} from '../auth/people.js';
+import {addDefaultCategories} from '../categories/categories.js';
+import {inWorkspaceTurn} from '../database/locks.js';
+import {invalid} from '../http/refusals.js';
+import {allow} from '../members/access.js';
+import {newMemberRow} from '../members/members.js';
+import {members} from '../members/tables.js';
+import {workspaces} from './tables.js';
+
+export const presentWorkspace = workspace =>
+  pick(workspace, [
+    'id',
+    'name',
+    'currency',
+    'timeZone',
+    'planId',
+    'defaultReminderDays',
+    'createdAt',
+  ]);
+
+export async function workspacesOf({db}, uid) {
+  const rows = await db
+    .select({workspace: workspaces, role: members.role})
+    .from(members)
+    .innerJoin(workspaces, eq(workspaces.id, members.workspaceId))
+    .where(and(eq(members.uid, uid), eq(members.status, 'active')))
+    .orderBy(members.position);
+  return rows.map(({workspace, role}) => ({
+    ...presentWorkspace(workspace),
+    role,
+  }));
+}
+
+export async function createWorkspace(context, input) {
+  const {id = randomUUID(), displayName, ...fields} = input;
+  const person = await signedInPerson(context);
+
+  return inWorkspaceTurn({...context, workspace: {id}}, async turn => {
+    const [workspace] = await turn.db
+      .insert(workspaces)
+      .values({
+        ...fields,
+        id,
+        defaultReminderDays: DEFAULT_REMINDER_DAYS,
+        dailyJobOn: latestMorningIn(fields.timeZone, turn.now),
+        createdAt: turn.now,
+      })
+      .returning();
+    await turn.db.insert(members).values({
+      ...newMemberRow(turn, person, displayName),
+      role: 'owner',
+      status: 'active',
+    });
+    await addDefaultCategories(turn);
+    return presentWorkspace(workspace);
+  });
+}
+
+export async function changeWorkspace(context, changes) {
+  const {id} = context.workspace;
+  const onlyDefaults = Object.keys(changes).every(
+    field => field === 'defaultReminderDays',
+  );
+  allow(context, onlyDefaults ? 'manageDefaults' : 'manageWorkspace');
+  const [workspace] = await context.db
+    .update(workspaces)
+    .set({...changes, id})
+    .where(eq(workspaces.id, id))
+    .returning();
+  return presentWorkspace(workspace);
+}
+
+export async function deleteWorkspace(context, {confirmName}) {
+  const {db, workspace} = context;
+  allow(context, 'manageWorkspace');
+  if (!isNameConfirmed(workspace.name, confirmName)) {
+    throw invalid({confirmName: 'nameNotConfirmed'});
+  }
+  await db.delete(workspaces).where(eq(workspaces.id, workspace.id));
+}
