@@ -1,0 +1,74 @@
+import {personWithEmail} from '../server/auth/people.js';
+
+async function bodyOf(response) {
+  const bytes = Buffer.from(await response.arrayBuffer());
+  const type = response.headers.get('Content-Type') ?? '';
+  if (type.includes('json')) {
+    return JSON.parse(bytes);
+  }
+  return type.startsWith('text/') ? bytes.toString() : bytes;
+}
+
+/**
+ * Calls the API over HTTP. `call` gives {status, body, headers} whatever the
+ * answer; `get`, `post`, `patch` and `delete` give the body, or throw.
+ */
+export function createApiClient(baseUrl, getAccessToken = () => null) {
+  async function call(method, path, body, headers) {
+    const token = await getAccessToken();
+    const isJson = body !== undefined && !(body instanceof FormData);
+    const response = await fetch(baseUrl + path, {
+      method,
+      body: isJson ? JSON.stringify(body) : body,
+      headers: {
+        ...(token && {Authorization: `Bearer ${token}`}),
+        ...(isJson && {'Content-Type': 'application/json'}),
+        ...headers,
+      },
+    });
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: await bodyOf(response),
+    };
+  }
+
+  const succeeding = method => async (path, body, headers) => {
+    const answer = await call(method, path, body, headers);
+    if (answer.status >= 400) {
+      const problem = JSON.stringify(answer.body);
+      throw new Error(`${method} ${path} gave ${answer.status}: ${problem}`);
+    }
+    return answer.body;
+  };
+
+  return {
+    call,
+    get: succeeding('GET'),
+    post: succeeding('POST'),
+    patch: succeeding('PATCH'),
+    delete: succeeding('DELETE'),
+    async upload(bytes, name) {
+      const {fileKey} = await succeeding('POST')(
+        '/files',
+        fileForm(bytes, name),
+      );
+      return fileKey;
+    },
+  };
+}
+
+export function fileForm(bytes, name) {
+  const form = new FormData();
+  form.append('file', new Blob([bytes]), name);
+  return form;
+}
+
+/** A client that is signed in with no code, and whose token never runs out. */
+export async function clientFor({url, services}, email, workspaceId = null) {
+  const {uid} = await personWithEmail(services, email);
+  const person = {uid, email, workspaceId};
+  const issueToken = () =>
+    services.accessTokens.issue(person, services.clock.now());
+  return {...person, ...createApiClient(url, issueToken)};
+}

@@ -1,0 +1,47 @@
+// The demo workspace. Days count from today, so it never looks stale.
+
+export const WORKSPACE = {name: 'Harbor Group', currency: 'USD', planId: 'pro'};
+
+export const LOGINS = {
+  owner: {email: 'owner@harbor.example', displayName: 'Olivia Hart'},
+  manager: {email: 'manager@harbor.example', displayName: 'Marcus Bell'},
+  member: {email: 'member@harbor.example', displayName: 'Mina Okafor'},
+  viewer: {email: 'viewer@harbor.example', displayName: 'Victor Reyes'},
+};
+
+export const COMPANIES = [
+  {
+    name: 'Harbor Foods',
+    taxId: '84-2917365',
+    branches: ['Head office', 'Dock Street'],
+  },
+  {name: 'Northline Logistics', taxId: '61-4408127', branches: ['Depot 2']},
+];
+
+// `place` is a company or a branch. A document with `wasRenewed` has a history.
+// prettier-ignore
+export const DOCUMENTS = [
+  {title: 'Fire safety permit', category: 'permit', place: 'Dock Street', number: 'FS-88213', issuer: 'Port Alder Fire Department', daysLeft: -3, renewalCost: '350', responsible: 'member'},
+  {title: 'Trade licence', category: 'licence', place: 'Head office', number: 'TL-2026/004417', issuer: 'City Commerce Office', daysLeft: 7, renewalCost: '500', responsible: 'owner', wasRenewed: true, notes: 'Bring the current lease and last year’s receipt.'},
+  {title: 'Fleet insurance', category: 'insurance', place: 'Northline Logistics', number: 'MP-7741-0932', issuer: 'Meridian Mutual', daysLeft: 24, renewalCost: '2350', responsible: 'manager'},
+  {title: 'Food handling permit', category: 'permit', place: 'Dock Street', number: 'FH-20417', issuer: 'County Health Department', daysLeft: 30, renewalCost: '180', responsible: 'member'},
+  {title: 'Waste collection contract', category: 'contract', place: 'Dock Street', number: 'WC-5520', issuer: 'Greenway Services', daysLeft: 58, renewalCost: '1440'},
+  {title: 'Goods vehicle operator licence', category: 'licence', place: 'Depot 2', number: 'OL-1093776', issuer: 'State Transport Authority', daysLeft: 96, renewalCost: '640', responsible: 'manager'},
+  {title: 'Public liability insurance', category: 'insurance', place: 'Harbor Foods', number: 'PL-3300-1871', issuer: 'Meridian Mutual', daysLeft: 131, renewalCost: '1890', responsible: 'manager'},
+  {title: 'Warehouse lease', category: 'lease', place: 'Depot 2', number: 'L-0412', issuer: 'Quayside Estates', daysLeft: 174, reminderDays: [120, 90, 30], responsible: 'owner'},
+  {title: 'Forklift inspection certificate', category: 'certificate', place: 'Depot 2', number: 'LI-66092', issuer: 'Safelift Inspections', daysLeft: 205, renewalCost: '220', responsible: 'member'},
+  {title: 'ISO 9001 certificate', category: 'certificate', place: 'Northline Logistics', number: 'QMS-771204', issuer: 'Veritas Certification', daysLeft: 312, renewalCost: '3100', currency: 'EUR'},
+  {title: 'Articles of association', category: 'registration', place: 'Harbor Foods', number: 'CR-2014/001755', issuer: 'Companies Registry', daysLeft: null},
+];
+
+// Whatever is already due is paid, unless it is marked `isLate`.
+// prettier-ignore
+export const EXPENSES = [
+  {title: 'Office rent', category: 'rent', place: 'Head office', amount: '3200', firstDue: -89, recurrence: 'monthly', responsible: 'manager'},
+  {title: 'Electricity', category: 'utilities', place: 'Depot 2', amount: '1120', firstDue: -79, recurrence: 'monthly', responsible: 'member'},
+  {title: 'Route planning software', category: 'software', place: 'Northline Logistics', amount: '89', currency: 'EUR', firstDue: -65, recurrence: 'monthly'},
+  {title: 'Business rates', category: 'tax', place: 'Harbor Foods', amount: '1875.50', firstDue: -50, recurrence: 'quarterly'},
+  {title: 'Seasonal staff', category: 'payroll', place: 'Dock Street', amount: '2640', firstDue: -24},
+  {title: 'Water', category: 'utilities', place: 'Dock Street', amount: '214.80', firstDue: -1},
+  {title: 'Cold room repair', category: 'other', place: 'Dock Street', amount: '465', firstDue: -12, isLate: true, responsible: 'member'},
+];
