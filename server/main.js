@@ -13,6 +13,7 @@ const log = pino({
 try {
   const settings = readSettings(process.env);
   const server = await startServer(createServices(settings, log), {
+    host: settings.HOST,
     port: settings.PORT,
   });
   log.info({port: server.port}, 'Foredue is listening');

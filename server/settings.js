@@ -7,7 +7,7 @@ const address = (protocol, example) =>
 const webAddress = address(/^https?$/, 'https://example.com').transform(url =>
   url.replace(/\/+$/, ''),
 );
-const wholeNumber = z.coerce.number('must be a number').int().min(0);
+const wholeNumber = z.coerce.number('must be a whole number').int().min(0);
 
 const serverSettings = z.object({
   DATABASE_URL: text,
@@ -16,7 +16,8 @@ const serverSettings = z.object({
   MAIL_FROM: text,
   PUBLIC_URL: webAddress,
   FILES_DIR: text.transform(folder => path.resolve(folder)),
-  PORT: wholeNumber.default(3000),
+  HOST: text.optional(),
+  PORT: wholeNumber.max(65535, 'must be at most 65535').default(3000),
   TRUSTED_PROXIES: wholeNumber.default(0),
 });
 

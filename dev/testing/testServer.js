@@ -1,7 +1,3 @@
-import {randomBytes} from 'node:crypto';
-import {mkdtemp, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
 import express from 'express';
 import pino from 'pino';
 import {createApp} from '../../server/app.js';
@@ -10,14 +6,8 @@ import {closeServices} from '../../server/services.js';
 import {listen} from '../../server/start.js';
 import {sweep} from '../../server/sweep/sweep.js';
 import {FILE_TASKS, startWorkers} from '../../server/sweep/workers.js';
-import {
-  createDatabaseIfMissing,
-  databaseNamed,
-  dropDatabase,
-} from '../databases.js';
-import {startMailbox} from '../mailbox.js';
 import {createLocalServices} from '../services.js';
-import {startFakeWhatsApp} from '../whatsApp.fake.js';
+import {startSurroundings} from './surroundings.js';
 
 function stoppedClock(start) {
   let instant = start;
@@ -38,27 +28,20 @@ export async function startTestServer({
   hasWhatsApp = true,
   readsFiles = false,
 } = {}) {
-  const databaseUrl = databaseNamed(
-    `foredue_test_${randomBytes(6).toString('hex')}`,
-  );
-  await createDatabaseIfMissing(databaseUrl);
-  const filesDir = await mkdtemp(path.join(tmpdir(), 'foredue-test-'));
-  const mailbox = await startMailbox();
-  const whatsApp = await startFakeWhatsApp();
+  const {settings, mailbox, whatsApp, remove} = await startSurroundings({
+    hasWhatsApp,
+  });
 
   // It listens first, since the services need to know the address.
   const front = express();
   const api = await listen(front, {port: 0, host: '127.0.0.1'});
   const url = `http://127.0.0.1:${api.port}`;
   const clock = stoppedClock(now);
-  const settings = {
-    DATABASE_URL: databaseUrl,
-    SMTP_URL: mailbox.url,
-    PUBLIC_URL: url,
-    FILES_DIR: filesDir,
-    ...(hasWhatsApp && whatsApp.settings),
-  };
-  const services = createLocalServices(settings, pino({level: 'error'}), clock);
+  const services = createLocalServices(
+    {...settings, PUBLIC_URL: url},
+    pino({level: 'error'}),
+    clock,
+  );
   await migrateDatabase(services);
   front.use(createApp(services));
   const workers = await startWorkers(services, readsFiles ? FILE_TASKS : {});
@@ -77,12 +60,7 @@ export async function startTestServer({
     async stop() {
       await Promise.all([api.close(), workers.stop()]);
       await closeServices(services);
-      await Promise.all([
-        mailbox.close(),
-        whatsApp.close(),
-        dropDatabase(databaseUrl),
-        rm(filesDir, {recursive: true}),
-      ]);
+      await remove();
     },
   };
 }

@@ -1,0 +1,43 @@
+import {randomBytes} from 'node:crypto';
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {
+  createDatabaseIfMissing,
+  databaseNamed,
+  dropDatabase,
+} from '../databases.js';
+import {startMailbox} from '../mailbox.js';
+import {LOCAL_SETTINGS} from '../services.js';
+import {startFakeWhatsApp} from '../whatsApp.fake.js';
+
+/** All that a server needs around it, empty, and the settings that lead there. */
+export async function startSurroundings({hasWhatsApp = true} = {}) {
+  const databaseUrl = databaseNamed(
+    `foredue_test_${randomBytes(6).toString('hex')}`,
+  );
+  await createDatabaseIfMissing(databaseUrl);
+  const filesDir = await mkdtemp(path.join(tmpdir(), 'foredue-test-'));
+  const mailbox = await startMailbox();
+  const whatsApp = await startFakeWhatsApp();
+
+  return {
+    mailbox,
+    whatsApp,
+    settings: {
+      ...LOCAL_SETTINGS,
+      DATABASE_URL: databaseUrl,
+      SMTP_URL: mailbox.url,
+      PUBLIC_URL: 'https://foredue.example',
+      FILES_DIR: filesDir,
+      ...(hasWhatsApp && whatsApp.settings),
+    },
+    remove: () =>
+      Promise.all([
+        mailbox.close(),
+        whatsApp.close(),
+        dropDatabase(databaseUrl),
+        rm(filesDir, {recursive: true}),
+      ]),
+  };
+}
