@@ -11,12 +11,14 @@ async function bodyOf(response) {
 
 /**
  * Calls the API over HTTP. `call` gives {status, body, headers} whatever the
- * answer; `get`, `post`, `patch` and `delete` give the body, or throw.
+ * answer; `get`, `post`, `patch` and `delete` give the body, or throw an error
+ * that has the refusal's `status`, `code` and `fields`.
  */
 export function createApiClient(baseUrl, getAccessToken = () => null) {
   async function call(method, path, body, headers) {
     const token = await getAccessToken();
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isRaw = body instanceof FormData || body instanceof Blob;
+    const isJson = body !== undefined && !isRaw;
     const response = await fetch(baseUrl + path, {
       method,
       body: isJson ? JSON.stringify(body) : body,
@@ -37,7 +39,11 @@ export function createApiClient(baseUrl, getAccessToken = () => null) {
     const answer = await call(method, path, body, headers);
     if (answer.status >= 400) {
       const problem = JSON.stringify(answer.body);
-      throw new Error(`${method} ${path} gave ${answer.status}: ${problem}`);
+      const {code, fields} = answer.body.error ?? {};
+      throw Object.assign(
+        new Error(`${method} ${path} gave ${answer.status}: ${problem}`),
+        {status: answer.status, code, fields},
+      );
     }
     return answer.body;
   };
@@ -48,6 +54,18 @@ export function createApiClient(baseUrl, getAccessToken = () => null) {
     post: succeeding('POST'),
     patch: succeeding('PATCH'),
     delete: succeeding('DELETE'),
+    /** Every item of a list, from page to page. */
+    async list(path, filters) {
+      const query = new URLSearchParams(filters);
+      const items = [];
+      let page;
+      do {
+        page = await succeeding('GET')(`${path}?${query}`);
+        items.push(...page.items);
+        query.set('cursor', page.nextCursor);
+      } while (page.nextCursor);
+      return items;
+    },
     async upload(bytes, name) {
       const {fileKey} = await succeeding('POST')(
         '/files',

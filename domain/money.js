@@ -4,10 +4,12 @@ import currencyCodes from 'currency-codes';
 export const CURRENCIES = currencyCodes.codes();
 
 const MOST_WHOLE_DIGITS = 12;
-const PLAIN = /^(\d*)(?:[.,](\d{0,2}))?$/;
-// Groups of two digits are how India writes large numbers: 1,20,000.
-const GROUPED =
-  /^([1-9]\d{0,2}([,. '])(?:\d{2,3}\2)*\d{3})(?:([.,])(\d{0,2}))?$/;
+
+// The ways to write the whole part: 1200, 1,200,000 and, in India, 1,20,000.
+const PLAIN = /^\d*$/;
+const IN_THOUSANDS = /^[1-9]\d{0,2}([,. '])\d{3}(\1\d{3})*$/;
+const IN_LAKHS = /^[1-9]\d?(,\d{2})+,\d{3}$/;
+
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 const ARABIC_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹';
@@ -20,23 +22,17 @@ const inPlainCharacters = typed =>
     .replace(/[’٬]/g, "'")
     .trim();
 
-function splitAmount(text) {
-  const plain = PLAIN.exec(text);
-  if (plain) {
-    return {whole: plain[1], cents: plain[2]};
-  }
-  const grouped = GROUPED.exec(text);
-  if (grouped && grouped[2] !== grouped[3]) {
-    return {whole: grouped[1].replace(/\D/g, ''), cents: grouped[4]};
-  }
-  return null;
-}
+const isWhole = text =>
+  [PLAIN, IN_THOUSANDS, IN_LAKHS].some(way => way.test(text));
 
-function whyUnreadable(text) {
-  if (/^[-−]\d/.test(text)) {
-    return 'amountNotPositive';
+function splitAmount(text) {
+  if (isWhole(text)) {
+    return {whole: text, decimals: ''};
   }
-  return /^\d*[.,]\d{3,}$/.test(text) ? 'amountDecimals' : 'amount';
+  const [, whole, mark, decimals] = /^(.*)([.,])(\d*)$/.exec(text) ?? [];
+  return mark && isWhole(whole) && !whole.includes(mark)
+    ? {whole, decimals}
+    : null;
 }
 
 /** Reads an amount as people type it. Gives {amount} or {problem}. */
@@ -45,14 +41,18 @@ export function readAmount(typed) {
   if (THOUSANDS_OR_DECIMALS.test(text)) {
     return {problem: 'amountAmbiguous'};
   }
-  const parts = splitAmount(text);
-  if (!parts || !/\d/.test(text)) {
-    return {problem: whyUnreadable(text)};
+  const parts = /\d/.test(text) && splitAmount(text);
+  if (!parts) {
+    return {problem: /^[-−]/.test(text) ? 'amountNotPositive' : 'amount'};
   }
-  if (parts.whole.length > MOST_WHOLE_DIGITS) {
+  if (parts.decimals.length > 2) {
+    return {problem: 'amountDecimals'};
+  }
+  const digits = parts.whole.replace(/\D/g, '');
+  if (digits.length > MOST_WHOLE_DIGITS) {
     return {problem: 'amountTooLarge'};
   }
-  const cents = BigInt(parts.whole + (parts.cents ?? '').padEnd(2, '0'));
+  const cents = BigInt(digits + parts.decimals.padEnd(2, '0'));
   return cents > 0
     ? {amount: fromCents(cents)}
     : {problem: 'amountNotPositive'};

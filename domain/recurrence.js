@@ -1,37 +1,42 @@
-import {addMonths} from './dates.js';
+import {LAST_DAY, addMonths} from './dates.js';
 
 const MONTHS_APART = {monthly: 1, quarterly: 3, yearly: 12};
 
 export const RECURRENCES = ['none', ...Object.keys(MONTHS_APART)];
 
 // A series is {recurrence, recurrenceEnd, anchorDate, anchorIndex, nextIndex}.
-// Its instances are numbered, and the one numbered anchorIndex falls on
-// anchorDate. Every date counts from there, so the 31st survives February.
+// An instance's index is the months since the first, whatever the rhythm. The
+// one at anchorIndex falls on anchorDate, and every date counts from there, so
+// the 31st survives February.
 
-export const dueDateAt = ({recurrence, anchorDate, anchorIndex}, index) =>
-  addMonths(anchorDate, (index - anchorIndex) * MONTHS_APART[recurrence]);
+export const dueDateAt = ({anchorDate, anchorIndex}, index) =>
+  addMonths(anchorDate, index - anchorIndex);
 
-const isPastEnd = (series, day) =>
-  Boolean(series.recurrenceEnd) && day > series.recurrenceEnd;
+export const indexAfter = ({recurrence}, index) =>
+  index + MONTHS_APART[recurrence];
+
+export const isPastEnd = (series, day) =>
+  day > (series.recurrenceEnd ?? LAST_DAY);
 
 /** The instances not yet made that fall before 12 months from the given day. */
 export function comingInstances(series, fromDay) {
   const horizon = addMonths(fromDay, 12);
   const instances = [];
-  for (let seriesIndex = series.nextIndex; ; seriesIndex += 1) {
-    const dueDate = dueDateAt(series, seriesIndex);
+  for (let index = series.nextIndex; ; index = indexAfter(series, index)) {
+    const dueDate = dueDateAt(series, index);
     if (dueDate >= horizon || isPastEnd(series, dueDate)) {
       return instances;
     }
-    instances.push({seriesIndex, dueDate});
+    instances.push({seriesIndex: index, dueDate});
   }
 }
 
 /** Where a shortened series carries on if its end is later moved out again. */
 export function nextIndexWithinEnd(series) {
+  const step = MONTHS_APART[series.recurrence];
   let index = series.nextIndex;
-  while (index > 0 && isPastEnd(series, dueDateAt(series, index - 1))) {
-    index -= 1;
+  while (index > step && isPastEnd(series, dueDateAt(series, index - step))) {
+    index -= step;
   }
   return index;
 }

@@ -45,11 +45,12 @@ export const searchTermsOf = query =>
     ...new Set([pieces.join(''), pieces.join(' ')]),
   ]);
 
+/** A blank search finds everything, and punctuation alone finds nothing. */
 export function matchesSearch(document, query) {
   const terms = searchTermsOf(query);
+  if (terms.length === 0) {
+    return query.trim() === '';
+  }
   const text = searchTextOf(document);
-  return (
-    terms.length > 0 &&
-    terms.every(spellings => spellings.some(word => text.includes(word)))
-  );
+  return terms.every(spellings => spellings.some(word => text.includes(word)));
 }

@@ -10,8 +10,7 @@ import {dashboardRoutes} from './dashboard/routes.js';
 import {documentRoutes} from './documents/routes.js';
 import {expenseRoutes} from './expenses/routes.js';
 import {fileRoutes} from './files/routes.js';
-import {answerError} from './http/errors.js';
-import {notFound} from './http/refusals.js';
+import {answerError, answerNotFound} from './http/errors.js';
 import {linkRoutes, sharedPageRoutes} from './links/routes.js';
 import {invitationRoutes, memberRoutes} from './members/routes.js';
 import {notificationRoutes} from './notifications/routes.js';
@@ -43,6 +42,9 @@ const MEMBER_ROUTES = [
   planRoutes,
 ];
 
+// A body under another type's name must be read or refused, never passed over.
+const isNoUpload = request => !request.is('multipart');
+
 const startContext = services => (request, response, next) => {
   response.set('Cache-Control', 'no-store');
   response.locals.context = {
@@ -60,9 +62,8 @@ export const createApp = services =>
     .use(helmet(), startContext({...services, startedAt: services.clock.now()}))
     // The webhook's signature covers the raw body, so it comes before parsing.
     .use(whatsAppRoutes)
-    .use(express.json({limit: '100kb'}))
+    .use(express.json({limit: '100kb', type: isNoUpload}))
     .use(OPEN_ROUTES)
     .use(requirePerson, PERSON_ROUTES)
     .use(requireMember, MEMBER_ROUTES)
-    .use((_request, _response, next) => next(notFound()))
-    .use(answerError);
+    .use(answerNotFound, answerError);

@@ -54,3 +54,8 @@ export async function startBusiness(server, workspaceFields) {
       addToTeam(server, owner, {email: addressFor(role), role, displayName}),
   };
 }
+
+/** One field of each item on a page of a list. */
+export const valuesOf = ({items}, field) => items.map(item => item[field]);
+
+export const titlesOf = page => valuesOf(page, 'title');

@@ -83,8 +83,10 @@ export const fileKey = z
     new RegExp(`^[0-9a-f-]{36}\\.(${Object.keys(FILE_TYPES).join('|')})$`),
   );
 
+const single = z.union([z.string(), z.number(), z.boolean()]).nullish();
+
 /** The values that an edit's author saw before changing them. */
-export const previous = z.record(z.string(), z.unknown());
+export const previous = z.record(z.string(), single.or(z.array(single)));
 
 /** Adds the rule that one day, when given, is not before another. */
 export const withDaysInOrder = (schema, [earlier, later], message) =>

@@ -1,6 +1,7 @@
 import {changesTo, overwrittenBy, touches} from '@foredue/domain/changes';
 import {canSee} from '@foredue/domain/permissions';
 import {withEndAfterDue} from '@foredue/domain/schemas/expenses';
+import {isOwed} from '@foredue/domain/status';
 import {z} from 'zod';
 import {documents} from '../documents/tables.js';
 import {attachFiles} from '../files/files.js';
@@ -16,11 +17,12 @@ import {presentExpense} from './listing.js';
 import {
   changeLaterInstances,
   endSeriesAt,
+  seriesOf,
   startSeries,
   unpaidAfter,
   updateExpense,
 } from './series.js';
-import {expenses} from './tables.js';
+import {SCHEDULE_FIELDS, expenses} from './tables.js';
 
 const wholeExpense = withEndAfterDue(z.looseObject({}));
 
@@ -65,45 +67,49 @@ export async function createExpense(context, input) {
   return presentExpense(context, await withItsSeries(context, expense));
 }
 
-const withItsSeries = (context, expense, paidAhead) =>
-  expense.recurrence === 'none'
-    ? expense
-    : startSeries(context, expense, paidAhead);
+const withItsSeries = (context, expense) =>
+  expense.recurrence === 'none' ? expense : startSeries(context, expense);
 
-/** Another rhythm is another series, which skips the months already paid. */
-async function restartSeries(context, before, saved) {
-  const paidAhead = before.seriesId ? await endSeriesAt(context, before) : [];
-  const alone = await updateExpense(context, saved, {
-    seriesId: null,
-    seriesIndex: null,
-    recurrenceEnd: saved.recurrenceEnd,
-  });
-  return withItsSeries(context, alone, paidAhead);
-}
-
+/** The edit can be made to this instance, or to all that it would reach. */
 async function allowScope(context, expense, changes, scope) {
-  const seriesField = ['recurrence', 'recurrenceEnd'].find(
-    field => field in changes,
-  );
-  if (scope === 'one' && seriesField) {
-    throw invalid({[seriesField]: 'seriesOnly'});
+  if (scope === 'one') {
+    const field = SCHEDULE_FIELDS.find(each => each in changes);
+    if (field) {
+      throw invalid({[field]: 'seriesOnly'});
+    }
+    return;
   }
-  const reached = scope === 'future' ? await unpaidAfter(context, expense) : [];
-  if (!reached.every(later => canSee(context.member, later))) {
+  const reached = [
+    await seriesOf(context, expense),
+    ...(await unpaidAfter(context, expense)),
+  ];
+  if (!reached.every(each => canSee(context.member, each))) {
     throw new Refusal(403, 'forbidden');
   }
 }
 
+/** An expense that turned overdue since its author saw it was not edited. */
+const asStored = previous =>
+  isOwed(previous) ? {...previous, status: 'unpaid'} : previous;
+
 export async function changeExpense(context, id, input, {scope}) {
-  const {previous, ...values} = input;
+  const {previous, ...edit} = input;
   const expense = await findExpense(context, id);
-  const changes = changesTo(expense, values);
-  const changed = {...expense, ...changes};
+  const changes = changesTo(expense, edit);
+  const values = {
+    ...changes,
+    ...dependentFields(context, {...expense, ...changes}),
+  };
+  const reschedules = touches(changes, SCHEDULE_FIELDS);
+  const reachesLater = expense.seriesId && scope === 'future';
+
   await allowItemChanges(context, 'expense', expense, changes);
-  if (touches(changes, ['recurrence', 'recurrenceEnd'])) {
-    // These add and delete expenses.
+  if (reschedules) {
+    // Another schedule adds and deletes expenses.
     allow(context, 'manageItems');
-    parse(wholeExpense, changed);
+  }
+  if (reschedules || (reachesLater && changes.dueDate)) {
+    parse(wholeExpense, {...expense, ...values});
   }
   if (expense.seriesId) {
     await allowScope(context, expense, changes, scope);
@@ -111,16 +117,18 @@ export async function changeExpense(context, id, input, {scope}) {
   await linkedDocument(context, changes);
   await attachReceipt(context, changes);
 
-  let saved = await updateExpense(context, expense, {
-    ...changes,
-    ...dependentFields(context, changed),
-  });
-  if (changes.recurrence) {
-    saved = await restartSeries(context, expense, saved);
-  } else if (expense.seriesId && scope === 'future') {
-    await changeLaterInstances(context, saved, changes);
+  if (reachesLater && changes.recurrence === 'none') {
+    await endSeriesAt(context, expense);
+    Object.assign(values, {seriesId: null, seriesIndex: null});
+  } else if (reachesLater) {
+    await changeLaterInstances(context, expense, edit);
   }
-  const overwritten = previous && overwrittenBy(changes, previous, expense);
+  let saved = await updateExpense(context, expense, values);
+  if (changes.recurrence && !saved.seriesId) {
+    saved = await withItsSeries(context, saved);
+  }
+  const overwritten =
+    previous && overwrittenBy(changes, asStored(previous), expense);
   return {...presentExpense(context, saved), overwritten};
 }
 

@@ -1,30 +1,60 @@
 import {changesTo, pick, touches} from '@foredue/domain/changes';
-import {addDays, monthOf} from '@foredue/domain/dates';
+import {LAST_DAY, addDays, periodOf} from '@foredue/domain/dates';
 import {
   comingInstances,
   dueDateAt,
+  indexAfter,
+  isPastEnd,
   nextIndexWithinEnd,
 } from '@foredue/domain/recurrence';
-import {and, eq, gt, lt, ne} from 'drizzle-orm';
-import {insertAll} from '../database/queries.js';
+import {and, eq, exists, gt, isNull, lt, lte, ne, or} from 'drizzle-orm';
 import {ours} from '../members/access.js';
 import {
   deleteRecord,
+  findRecord,
   insertRecord,
   updateRecord,
 } from '../workspaces/records.js';
-import {REPEATED_FIELDS, expenseSeries, expenses} from './tables.js';
+import {
+  REPEATED_FIELDS,
+  SCHEDULE_FIELDS,
+  expenseSeries,
+  expenses,
+} from './tables.js';
 
-const isNotPaid = ne(expenses.status, 'paid');
+const COPIED_FIELDS = [...REPEATED_FIELDS, ...SCHEDULE_FIELDS];
 
-const comesAfter = expense =>
+const isUnpaidAfter = expense =>
   and(
     eq(expenses.seriesId, expense.seriesId),
     gt(expenses.seriesIndex, expense.seriesIndex),
+    ne(expenses.status, 'paid'),
+  );
+
+export const unpaidAfter = ({db}, expense) =>
+  db.select().from(expenses).where(isUnpaidAfter(expense));
+
+export const seriesOf = (context, expense) =>
+  findRecord(context, expenseSeries, expense.seriesId);
+
+/** The series that have not ended, and have an instance to be edited through. */
+export const isRunning = ({db, today}) =>
+  and(
+    or(
+      isNull(expenseSeries.recurrenceEnd),
+      gt(expenseSeries.recurrenceEnd, today),
+    ),
+    exists(
+      db
+        .select({id: expenses.id})
+        .from(expenses)
+        .where(eq(expenses.seriesId, expenseSeries.id)),
+    ),
   );
 
 /** Paying one instance says nothing of the others. */
-const repeatedStatus = status => (status === 'paid' ? undefined : status);
+const repeatedStatus = ({status}) =>
+  status && status !== 'paid' ? {status} : {};
 
 export function updateExpense(context, expense, changes) {
   const movesEvent = touches(changesTo(expense, changes), [
@@ -40,34 +70,34 @@ export function updateExpense(context, expense, changes) {
   });
 }
 
-async function addInstances(context, series, fromDay, paidAhead = []) {
+async function addInstances(context, series, fromDay) {
   const instances = comingInstances(series, fromDay);
   if (instances.length === 0) {
     return;
   }
-  const repeated = pick(series, [...REPEATED_FIELDS, 'workspaceId', 'status']);
-  const paidMonths = paidAhead.map(({dueDate}) => monthOf(dueDate));
-  const rows = instances
-    .filter(({dueDate}) => !paidMonths.includes(monthOf(dueDate)))
-    .map(instance => ({...repeated, ...instance, seriesId: series.id}));
-  await insertAll(context.db, expenses, rows);
-  // The count only ever moves on, so a deleted instance does not come back.
+  const copied = pick(series, [...COPIED_FIELDS, 'workspaceId', 'status']);
+  await context.db
+    .insert(expenses)
+    .values(instances.map(each => ({...copied, ...each, seriesId: series.id})))
+    // A month that was paid ahead keeps the instance that it has.
+    .onConflictDoNothing();
+  // The series moves on past them, so a deleted instance does not come back.
   await updateRecord(context, expenseSeries, series.id, {
-    nextIndex: series.nextIndex + instances.length,
+    nextIndex: indexAfter(series, instances.at(-1).seriesIndex),
   });
 }
 
 /** Makes an expense the first of a new series, and gives it back as such. */
-export async function startSeries(context, expense, paidAhead) {
+export async function startSeries(context, expense) {
   const series = await insertRecord(context, expenseSeries, {
-    ...pick(expense, REPEATED_FIELDS),
-    status: repeatedStatus(expense.status),
+    ...pick(expense, COPIED_FIELDS),
+    ...repeatedStatus(expense),
     anchorDate: expense.dueDate,
     anchorIndex: 0,
-    nextIndex: 1,
+    nextIndex: indexAfter(expense, 0),
     startedOn: context.today,
   });
-  await addInstances(context, series, expense.dueDate, paidAhead);
+  await addInstances(context, series, expense.dueDate);
   return updateExpense(context, expense, {seriesId: series.id, seriesIndex: 0});
 }
 
@@ -84,64 +114,75 @@ export async function fillSeries(context) {
   }
 }
 
-export const unpaidAfter = ({db}, expense) =>
-  db
-    .select()
-    .from(expenses)
-    .where(and(comesAfter(expense), isNotPaid));
-
-/** Ends the series short of this expense. Gives the later ones that were paid. */
-export async function endSeriesAt(context, expense) {
-  const {db} = context;
-  await db.delete(expenses).where(and(comesAfter(expense), isNotPaid));
-  await deleteRecord(context, expenseSeries, expense.seriesId);
-  await db
-    .update(expenses)
-    .set({recurrenceEnd: addDays(expense.dueDate, -1)})
-    .where(
-      and(
-        eq(expenses.seriesId, expense.seriesId),
-        lt(expenses.dueDate, expense.dueDate),
-      ),
-    );
-  return db.select().from(expenses).where(comesAfter(expense));
-}
-
-/** Carries a change on to the unpaid instances after it, made or still to come. */
-export async function changeLaterInstances(context, expense, changes) {
-  const repeated = pick({...changes, status: repeatedStatus(changes.status)}, [
-    ...REPEATED_FIELDS,
-    'status',
-  ]);
-  if (touches(changes, ['companyId', 'branchId'])) {
-    Object.assign(repeated, pick(expense, ['companyId', 'branchId']));
-  }
-  const anchor = changes.dueDate && {
-    recurrence: expense.recurrence,
-    anchorDate: changes.dueDate,
-    anchorIndex: expense.seriesIndex,
-  };
-
-  for (const later of await unpaidAfter(context, expense)) {
-    const dueDate = anchor
-      ? dueDateAt(anchor, later.seriesIndex)
-      : later.dueDate;
-    if (expense.recurrenceEnd && dueDate > expense.recurrenceEnd) {
-      await deleteRecord(context, expenses, later.id);
-    } else {
-      await updateExpense(context, later, {...repeated, dueDate});
-    }
-  }
+/** Stores a changed series, and shows its schedule on its instances. */
+async function saveSeries(context, series) {
+  const isUpToEnd = lte(expenses.dueDate, series.recurrenceEnd ?? LAST_DAY);
   await context.db
     .update(expenses)
-    .set({recurrenceEnd: expense.recurrenceEnd})
-    .where(eq(expenses.seriesId, expense.seriesId));
+    .set(pick(series, SCHEDULE_FIELDS))
+    .where(and(eq(expenses.seriesId, series.id), isUpToEnd));
+  return updateRecord(context, expenseSeries, series.id, {
+    ...series,
+    nextIndex: nextIndexWithinEnd(series),
+  });
+}
 
-  const update = values =>
-    updateRecord(context, expenseSeries, expense.seriesId, values);
-  const series = await update({...repeated, ...anchor});
-  if (series && touches(changes, ['recurrenceEnd', 'dueDate'])) {
-    const resumed = await update({nextIndex: nextIndexWithinEnd(series)});
-    await addInstances(context, resumed, context.today);
+/** Ends the series with the month before this expense's. What is paid stays. */
+export async function endSeriesAt(context, expense) {
+  await context.db.delete(expenses).where(isUnpaidAfter(expense));
+  const series = await seriesOf(context, expense);
+  const month = periodOf(dueDateAt(series, expense.seriesIndex), 'month');
+  if (!isPastEnd(series, month.from)) {
+    await saveSeries(context, {
+      ...series,
+      recurrenceEnd: addDays(month.from, -1),
+    });
+  }
+}
+
+/** What an edit of one instance says of those after it. */
+function carriedBy(edit, expense) {
+  // A branch belongs to one company, so the two move together.
+  const place = ['companyId', 'branchId'];
+  return {
+    ...(touches(edit, place) && pick(expense, place)),
+    ...pick(edit, REPEATED_FIELDS),
+    ...repeatedStatus(changesTo(expense, edit)),
+  };
+}
+
+/** Carries an edit on to the unpaid instances after it, made or still to come. */
+export async function changeLaterInstances(context, expense, edit) {
+  const changes = changesTo(expense, edit);
+  const carried = carriedBy(edit, expense);
+  const series = {
+    ...(await seriesOf(context, expense)),
+    ...carried,
+    ...pick(changes, SCHEDULE_FIELDS),
+  };
+  if (changes.dueDate) {
+    series.anchorDate = changes.dueDate;
+    series.anchorIndex = expense.seriesIndex;
+  }
+  if (changes.recurrence) {
+    await context.db.delete(expenses).where(isUnpaidAfter(expense));
+    series.nextIndex = indexAfter(series, expense.seriesIndex);
+  }
+
+  for (const later of await unpaidAfter(context, expense)) {
+    const dueDate = changes.dueDate
+      ? dueDateAt(series, later.seriesIndex)
+      : later.dueDate;
+    // One that was put off past the end is still owed for its own month.
+    if (isPastEnd(series, dueDateAt(series, later.seriesIndex))) {
+      await deleteRecord(context, expenses, later.id);
+    } else {
+      await updateExpense(context, later, {...carried, dueDate});
+    }
+  }
+
+  const saved = await saveSeries(context, series);
+  if (touches(changes, ['dueDate', ...SCHEDULE_FIELDS])) {
+    await addInstances(context, saved, context.today);
   }
 }

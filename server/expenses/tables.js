@@ -18,9 +18,10 @@ export const REPEATED_FIELDS = [
   'title',
   'amount',
   'currency',
-  'recurrence',
-  'recurrenceEnd',
 ];
+
+/** These belong to a series as a whole. */
+export const SCHEDULE_FIELDS = ['recurrence', 'recurrenceEnd'];
 
 const repeatedColumns = () => ({
   id: idColumn(),
@@ -54,7 +55,7 @@ export const expenses = pgTable(
     dueDate: date().notNull(),
     paidAt: date(),
     receiptKey: text(),
-    seriesId: uuid(),
+    seriesId: uuid().references(() => expenseSeries.id, {onDelete: 'set null'}),
     seriesIndex: integer(),
     feedSequence: integer().notNull().default(0),
   },

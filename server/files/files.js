@@ -9,7 +9,7 @@ import {ours, visible} from '../members/access.js';
 import {files} from './tables.js';
 
 /** A key works for those who see what it is attached to, or for its uploader. */
-function selectFile(context, key) {
+function mayOpen(context, key) {
   const {db, uid} = context;
   const isOnVisible = (table, holdsKey) =>
     exists(
@@ -18,29 +18,31 @@ function selectFile(context, key) {
         .from(table)
         .where(visible(context, table, holdsKey)),
     );
-  const mayOpen = or(
-    eq(files.heldBy, uid),
-    isOnVisible(expenses, eq(expenses.receiptKey, key)),
-    isOnVisible(documents, arrayContains(documents.fileKeys, [key])),
+  return ours(
+    context,
+    files,
+    eq(files.key, key),
+    or(
+      eq(files.heldBy, uid),
+      isOnVisible(expenses, eq(expenses.receiptKey, key)),
+      isOnVisible(documents, arrayContains(documents.fileKeys, [key])),
+    ),
   );
-  return db
-    .select()
-    .from(files)
-    .where(ours(context, files, eq(files.key, key), mayOpen));
 }
 
-export const findFile = (context, key) => foundIn(selectFile(context, key));
+export const findFile = (context, key) =>
+  foundIn(context.db.select().from(files).where(mayOpen(context, key)));
 
 export async function attachFiles(context, keys = [], field) {
   for (const key of keys) {
-    const [file] = await selectFile(context, key);
-    if (!file) {
-      throw invalid({[field]: 'notFound'});
-    }
-    await context.db
+    // One statement, so that the clean-up cannot take the file in between.
+    const {rowCount} = await context.db
       .update(files)
       .set({heldBy: null, unusedSince: null})
-      .where(eq(files.key, key));
+      .where(mayOpen(context, key));
+    if (rowCount === 0) {
+      throw invalid({[field]: 'notFound'});
+    }
   }
 }
 

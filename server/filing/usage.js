@@ -1,6 +1,7 @@
 import {eq, isNull} from 'drizzle-orm';
 import {documents} from '../documents/tables.js';
-import {expenses} from '../expenses/tables.js';
+import {isRunning} from '../expenses/series.js';
+import {expenseSeries, expenses} from '../expenses/tables.js';
 import {Refusal} from '../http/refusals.js';
 import {translatorFor} from '../locales/index.js';
 import {ours} from '../members/access.js';
@@ -17,6 +18,9 @@ export async function requireUnused(context, field, record, code = 'in_use') {
     documents: await count(documents, isNull(documents.nextVersionId)),
     expenses: await count(expenses),
   };
+  if (counts.expenses === 0) {
+    counts.series = await count(expenseSeries, isRunning(context));
+  }
 
   const t = translatorFor(language);
   const uses = Object.keys(counts)

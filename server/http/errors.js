@@ -1,5 +1,5 @@
 import {translatorFor} from '../locales/index.js';
-import {Refusal} from './refusals.js';
+import {Refusal, notFound} from './refusals.js';
 
 const UNIQUE_VIOLATION = '23505';
 
@@ -19,6 +19,8 @@ function asRefusal(error) {
   }
   return null;
 }
+
+export const answerNotFound = (_request, _response, next) => next(notFound());
 
 export function answerError(error, request, response, _next) {
   const {log, language} = response.locals.context;

@@ -3,6 +3,7 @@ import {newLink} from '@foredue/domain/schemas/documents';
 import {Router} from 'express';
 import {filesOf} from '../files/files.js';
 import {sendFile, sendThumbnail} from '../files/sending.js';
+import {answerNotFound} from '../http/errors.js';
 import {answer, idIn, write, writeSecret} from '../http/handlers.js';
 import {foundIn, parse} from '../http/refusals.js';
 import {
@@ -49,9 +50,9 @@ const serveShared =
     await send(response, {...file, name: sharedFileName(document, file.key)});
   };
 
-/** Expired, revoked, deleted and unknown links all get this same page. */
+/** Expired, revoked, deleted, mangled and unknown links get the same page. */
 function showDeadLink(error, _request, response, next) {
-  if (error.status === 404) {
+  if (error.status < 500) {
     response.status(404).send(deadLinkPage(response.locals.context));
   } else {
     next(error);
@@ -69,7 +70,7 @@ export const sharedPageRoutes = Router()
   .get('/s/:token', showShared)
   .get('/s/:token/files/:key', serveShared(sendFile))
   .get('/s/:token/files/:key/thumbnail', serveShared(sendThumbnail))
-  .use('/s', showDeadLink)
+  .use('/s', answerNotFound, showDeadLink)
   .get(
     '/open',
     openInApp(() => ''),

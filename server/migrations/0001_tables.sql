@@ -216,6 +216,7 @@ CREATE TABLE "deliveries" (
 	"useful_until" date NOT NULL,
 	"attempts" integer DEFAULT 0 NOT NULL,
 	"next_attempt_at" timestamp with time zone,
+	"bundle_id" text,
 	"sent_at" timestamp with time zone,
 	"failure_reason" text,
 	"whats_app_message_id" text
@@ -285,6 +286,7 @@ ALTER TABLE "expenses" ADD CONSTRAINT "expenses_company_id_companies_id_fk" FORE
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_series_id_expense_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."expense_series"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answered_writes" ADD CONSTRAINT "answered_writes_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "share_links" ADD CONSTRAINT "share_links_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -339,6 +341,7 @@ CREATE INDEX "notifications_document_id_index" ON "notifications" USING btree ("
 CREATE INDEX "entitlements_workspace_id_index" ON "entitlements" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "deliveries_step_id_index" ON "deliveries" USING btree ("step_id");--> statement-breakpoint
 CREATE INDEX "deliveries_waiting" ON "deliveries" USING btree ("workspace_id","channel","next_attempt_at") WHERE state = 'scheduled';--> statement-breakpoint
+CREATE INDEX "deliveries_of_summaries" ON "deliveries" USING btree ("recipient_uid","useful_until") WHERE step_id is null;--> statement-breakpoint
 CREATE INDEX "deliveries_failing" ON "deliveries" USING btree ("workspace_id") WHERE failure_reason is not null;--> statement-breakpoint
 CREATE INDEX "deliveries_by_whatsapp_message" ON "deliveries" USING btree ("whats_app_message_id") WHERE whats_app_message_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "reminder_steps_once" ON "reminder_steps" USING btree ("document_id","expiry_date","kind","fire_date");--> statement-breakpoint

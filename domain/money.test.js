@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {fromCents, readAmount, sumAmounts, toCents, totalIn} from './money.js';
+
+const READ = [
+  ['1200', '1200.00'],
+  ['1200.5', '1200.50'],
+  ['1200,50', '1200.50'],
+  ['1,200.50', '1200.50'],
+  ['1.200,50', '1200.50'],
+  ['1 200,50', '1200.50'],
+  ['1\u202f200', '1200.00'],
+  ['1’200.50', '1200.50'],
+  ['1,200,000', '1200000.00'],
+  ['1.200.000', '1200000.00'],
+  ['1,20,000', '120000.00'],
+  ['١٢٠٠٫٥', '1200.50'],
+  [' .5 ', '0.50'],
+  ['12.', '12.00'],
+  ['007', '7.00'],
+  ['999999999999.99', '999999999999.99'],
+];
+
+for (const [typed, amount] of READ) {
+  test(`"${typed}" is read as ${amount}`, () => {
+    assert.deepEqual(readAmount(typed), {amount});
+  });
+}
+
+const REFUSED = {
+  amountAmbiguous: ['1,200', '1.200', '120,000'],
+  amountDecimals: ['1200.505', '0.125', '1,200.505'],
+  amountNotPositive: ['0', '0,00', '-5', '−5', '-.5'],
+  amountTooLarge: ['1000000000000'],
+  amount: ['.', '$12', '1e3', '1.200.50', '1,2,3', '12.05.202', '1,200,50,000'],
+};
+
+for (const [problem, examples] of Object.entries(REFUSED)) {
+  for (const typed of examples) {
+    test(`"${typed}" is refused with the ${problem} message`, () => {
+      assert.deepEqual(readAmount(typed), {problem});
+    });
+  }
+}
+
+test('a sum is exact where floating point is not', () => {
+  const amounts = Array(1001).fill('999999999999.99');
+
+  assert.equal(sumAmounts(amounts), '1000999999999989.99');
+});
+
+test('an amount below zero keeps its sign and its cents', () => {
+  assert.equal(fromCents(toCents('1.00') - toCents('1.05')), '-0.05');
+});
+
+test('a total counts one currency and lists the others apart', () => {
+  const total = totalIn('USD', [
+    {currency: 'USD', amount: '0.10'},
+    {currency: 'EUR', amount: '5.00'},
+    {currency: 'USD', amount: '0.20'},
+    {currency: 'GBP', amount: null},
+  ]);
+
+  assert.deepEqual(total, {
+    currency: 'USD',
+    amount: '0.30',
+    others: [{currency: 'EUR', amount: '5.00'}],
+  });
+});

@@ -1,0 +1,170 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {pick} from '@foredue/domain/changes';
+import problems from '@foredue/domain/locales/en';
+import {certificatePdf} from '../../dev/sampleDocuments/certificate.js';
+import {startBusiness, valuesOf} from '../../dev/testing/business.js';
+import {shareTestServer} from '../../dev/testing/sharedServer.js';
+
+const server = await shareTestServer();
+
+async function withLicence(fields) {
+  const business = await startBusiness(server);
+  const licence = await business.addDocument({
+    expiryDate: '2025-03-20',
+    ...fields,
+  });
+  const path = `/documents/${licence.id}`;
+  const renew = renewal =>
+    business.owner.post(`${path}/renew`, {
+      expiryDate: '2026-03-20',
+      ...renewal,
+    });
+  return {...business, licence, path, renew};
+}
+
+test('a renewal makes an active version 2 and archives version 1', async () => {
+  const {owner, path, renew} = await withLicence();
+
+  await renew();
+
+  const history = await owner.get(`${path}/versions`);
+  assert.deepEqual(valuesOf(history, 'version'), [2, 1]);
+  assert.deepEqual(valuesOf(history, 'status'), ['active', 'archived']);
+});
+
+test('the new version keeps what the renewal does not give', async () => {
+  const fields = {
+    number: 'TL-1',
+    issuer: 'Port',
+    reminderDays: [90],
+    notes: 'Hall 2',
+  };
+  const {licence, renew} = await withLicence(fields);
+  const kept = [...Object.keys(fields), 'title', 'categoryId', 'lastingId'];
+
+  assert.deepEqual(pick(await renew(), kept), pick(licence, kept));
+});
+
+test('each version has its own files', async () => {
+  const {owner, path, renew} = await withLicence();
+  const pdf = await certificatePdf();
+  const oldKey = await owner.upload(pdf, 'old.pdf');
+  const newKey = await owner.upload(pdf, 'new.pdf');
+  await owner.patch(path, {addFileKeys: [oldKey]});
+
+  await renew({fileKeys: [newKey]});
+
+  const history = await owner.get(`${path}/versions`);
+  assert.deepEqual(valuesOf(history, 'fileKeys'), [[newKey], [oldKey]]);
+});
+
+test('a renewal’s cost is an unpaid Renewal expense, due today', async () => {
+  const {owner, categories, renew} = await withLicence();
+
+  const renewed = await renew({cost: '500'});
+
+  const expected = {
+    amount: '500.00',
+    status: 'unpaid',
+    dueDate: '2025-03-01',
+    documentId: renewed.id,
+    categoryId: categories.find(({name}) => name === 'Renewal').id,
+  };
+  const {items} = await owner.get('/expenses');
+  assert.deepEqual(
+    items.map(each => pick(each, Object.keys(expected))),
+    [expected],
+  );
+});
+
+test('the cost starts as the document’s renewal cost', async () => {
+  const {owner, renew} = await withLicence({renewalCost: '480'});
+
+  await renew();
+
+  assert.deepEqual(valuesOf(await owner.get('/expenses'), 'amount'), [
+    '480.00',
+  ]);
+});
+
+test('a renewal that cost nothing makes no expense', async () => {
+  const {owner, renew} = await withLicence({renewalCost: '480'});
+
+  await renew({cost: null});
+
+  assert.deepEqual((await owner.get('/expenses')).items, []);
+});
+
+test('the new expiry must be later than the old one', async () => {
+  const {renew} = await withLicence();
+
+  await assert.rejects(renew({expiryDate: '2025-03-20'}), {
+    fields: {expiryDate: problems.expiryNotLater},
+  });
+});
+
+test('a refused renewal leaves the document as it was', async () => {
+  const {owner, licence, path, renew} = await withLicence();
+
+  await assert.rejects(renew({id: licence.id, cost: '500'}), {status: 409});
+
+  assert.deepEqual((await owner.get(`${path}/versions`)).items, [licence]);
+});
+
+test('of renewals made at the same moment, one succeeds', async () => {
+  const {owner, renew} = await withLicence({renewalCost: '500'});
+
+  const outcomes = await Promise.allSettled([renew(), renew(), renew()]);
+
+  assert.deepEqual(
+    outcomes.flatMap(({reason}) => reason?.code ?? []),
+    ['already_renewed', 'already_renewed'],
+  );
+  assert.equal((await owner.get('/expenses')).items.length, 1);
+});
+
+test('the new version’s renewal has not been started', async () => {
+  const {owner, path, renew} = await withLicence();
+  await owner.patch(path, {renewalStarted: true});
+
+  assert.equal((await renew()).renewalStartedAt, null);
+});
+
+test('a replaced version can no longer be edited', async () => {
+  const {owner, path, renew} = await withLicence();
+  await renew();
+
+  await assert.rejects(owner.patch(path, {notes: 'Late'}), {
+    status: 409,
+    code: 'already_renewed',
+  });
+});
+
+test('whoever takes a document over sees its history too', async () => {
+  const {owner, addPerson, path, renew} = await withLicence();
+  const member = await addPerson('member');
+  const renewed = await renew();
+
+  await owner.patch(`/documents/${renewed.id}`, {responsibleUid: member.uid});
+
+  assert.equal((await member.get(path)).version, 1);
+});
+
+test('deleting a document deletes its history', async () => {
+  const {owner, path, renew} = await withLicence();
+
+  await owner.delete(`/documents/${(await renew()).id}`);
+
+  await assert.rejects(owner.get(path), {status: 404});
+});
+
+test('deleting a document keeps its expenses', async () => {
+  const {owner, renew} = await withLicence({renewalCost: '500'});
+
+  await owner.delete(`/documents/${(await renew()).id}`);
+
+  assert.deepEqual(valuesOf(await owner.get('/expenses'), 'documentId'), [
+    null,
+  ]);
+});
