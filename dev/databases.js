@@ -27,8 +27,11 @@ async function run(connectionString, statement) {
   }
 }
 
-const quotedNameIn = url =>
-  pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
+const administer = statement => run(databaseNamed('postgres'), statement);
+
+const nameIn = url => decodeURIComponent(new URL(url).pathname.slice(1));
+
+const quotedNameIn = url => pg.escapeIdentifier(nameIn(url));
 
 export async function createDatabaseIfMissing(url) {
   try {
@@ -37,15 +40,38 @@ export async function createDatabaseIfMissing(url) {
     if (error.code !== NO_SUCH_DATABASE) {
       throw error;
     }
-    await run(
-      databaseNamed('postgres'),
+    await administer(
       `create database ${quotedNameIn(url)} encoding 'UTF8' template template0`,
     );
   }
 }
 
 export const dropDatabase = url =>
-  run(
-    databaseNamed('postgres'),
-    `drop database ${quotedNameIn(url)} with (force)`,
-  );
+  administer(`drop database ${quotedNameIn(url)} with (force)`);
+
+/** Ends every connection to the database, and waits until they are gone. */
+export async function cutConnections(url) {
+  const end = waitMs =>
+    administer(
+      `select pg_terminate_backend(pid, ${waitMs}) from pg_stat_activity
+       where datname = ${pg.escapeLiteral(nameIn(url))} and usename = current_user`,
+    );
+  // All at once first, since waiting ends them one after another.
+  await end(0);
+  await end(5000);
+}
+
+/** For the length of the work, the database is as good as switched off. */
+export async function whileRefusingConnections(url, work) {
+  const allow = isAllowed =>
+    administer(
+      `alter database ${quotedNameIn(url)} allow_connections ${isAllowed}`,
+    );
+  await allow(false);
+  try {
+    await cutConnections(url);
+    await work();
+  } finally {
+    await allow(true);
+  }
+}

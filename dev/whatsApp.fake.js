@@ -25,14 +25,9 @@ function faultIn(request, parameters) {
   return parameters.some(text => /[\n\t]| {5}/.test(text)) ? 132018 : null;
 }
 
-function reportFailure(serverUrl, {id, to}, code) {
-  const status = {
-    id,
-    status: 'failed',
-    recipient_id: to.slice(1),
-    errors: [{code}],
-  };
-  const value = {messaging_product: 'whatsapp', statuses: [status]};
+/** Calls the server's webhook with news of messages, signed as the API signs it. */
+function report(serverUrl, news) {
+  const value = {messaging_product: 'whatsapp', ...news};
   const body = JSON.stringify({
     object: 'whatsapp_business_account',
     entry: [{id: '1', changes: [{field: 'messages', value}]}],
@@ -50,11 +45,29 @@ function reportFailure(serverUrl, {id, to}, code) {
   });
 }
 
-export async function startFakeWhatsApp() {
-  // While `refusesWith` holds an error code, every message gets it.
-  const fake = {messages: [], refusesWith: null, reportFailure};
+const reportFailure = (serverUrl, {id, to}, code) =>
+  report(serverUrl, {
+    statuses: [
+      {id, status: 'failed', recipient_id: to.slice(1), errors: [{code}]},
+    ],
+  });
 
-  function receive(request, response) {
+export async function startFakeWhatsApp() {
+  const emptyAndWorking = () => ({
+    messages: [],
+    // The sender is answered only once this is done.
+    onMessage: null,
+    // While this holds an error code, every message gets it.
+    refusesWith: null,
+  });
+  const fake = {
+    ...emptyAndWorking(),
+    reset: () => Object.assign(fake, emptyAndWorking()),
+    report,
+    reportFailure,
+  };
+
+  async function receive(request, response) {
     const {to, template} = request.body;
     const parameters = template.components[0].parameters.map(({text}) => text);
     const code = fake.refusesWith ?? faultIn(request, parameters);
@@ -65,7 +78,9 @@ export async function startFakeWhatsApp() {
     }
     const id = `wamid.${randomUUID()}`;
     const language = template.language.code;
-    fake.messages.push({id, to, language, parameters, date: new Date()});
+    const message = {id, to, language, parameters, date: new Date()};
+    fake.messages.push(message);
+    await fake.onMessage?.(message);
     response.json({
       messaging_product: 'whatsapp',
       contacts: [{input: to, wa_id: to.slice(1)}],

@@ -14,6 +14,10 @@ const ESCALATIONS = {notStarted: -3, lastDay: -1, expired: 1};
 
 export const STEP_KINDS = ['reminder', ...Object.keys(ESCALATIONS)];
 
+export const isEscalation = ({kind}) => kind in ESCALATIONS;
+
+export const CHANNELS = ['inApp', 'email', 'whatsapp'];
+
 /** The reminders and escalations that a document has from today on. */
 export function plannedSteps(document, today) {
   if (!document.expiryDate || isArchived(document)) {

@@ -4,11 +4,18 @@ import {SettingsError, readSettings} from './settings.js';
 import {startServer} from './start.js';
 
 // A failed query's own message holds its parameters, which are customers' data.
-const log = pino({
-  serializers: {
-    err: error => pino.stdSerializers.err(error.params ? error.cause : error),
-  },
-});
+const describeError = error =>
+  error instanceof AggregateError
+    ? {message: error.message, errors: error.errors.map(describeError)}
+    : pino.stdSerializers.err(error.params ? error.cause : error);
+
+const log = pino({serializers: {err: describeError}});
+
+// graphile-worker does not wait for the query that closes a job. Were that to
+// end the process, every restart of the database could take the API with it.
+process.on('unhandledRejection', error =>
+  log.error({err: error}, 'background work failed'),
+);
 
 try {
   const settings = readSettings(process.env);
@@ -16,8 +23,8 @@ try {
     host: settings.HOST,
     port: settings.PORT,
   });
-  log.info({port: server.port}, 'Foredue is listening');
   process.once('SIGTERM', server.stop).once('SIGINT', server.stop);
+  log.info({port: server.port}, 'Foredue is listening');
 } catch (error) {
   if (error instanceof SettingsError) {
     console.error(`Foredue cannot start: ${error.message}.`);

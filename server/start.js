@@ -22,9 +22,10 @@ export async function listen(handler, {port, host}) {
 /** Migrates, then serves and works. `stop` finishes what is in flight. */
 export async function startServer(services, address) {
   await migrateDatabase(services);
+  // First, so that a port in use ends the process before anything is being sent.
+  const api = await listen(createApp(services), address);
   const workers = await startWorkers(services, ALL_TASKS);
   await queueJob(services, 'sweep', 'at start');
-  const api = await listen(createApp(services), address);
 
   async function stop() {
     await Promise.all([api.close(), workers.stop()]);

@@ -1,11 +1,14 @@
 import {spawn} from 'node:child_process';
+import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import path from 'node:path';
 import {createInterface} from 'node:readline';
 import pino from 'pino';
 import {closeServices} from '../../server/services.js';
+import {queueJob} from '../../server/sweep/queue.js';
 import {createLocalServices} from '../services.js';
 import {startSurroundings} from './surroundings.js';
+import {until} from './until.js';
 
 const ENTRY = path.join(import.meta.dirname, '../../server/main.js');
 
@@ -54,6 +57,13 @@ export async function startDeployment(options) {
   const services = createLocalServices(settings, pino({level: 'error'}));
   const processes = [];
 
+  /** Has some process sweep now, and not at the next full minute. */
+  async function startSweep() {
+    const subject = randomUUID();
+    await queueJob(services, 'sweep', subject);
+    return subject;
+  }
+
   return {
     ...surroundings,
     services,
@@ -62,10 +72,28 @@ export async function startDeployment(options) {
       processes.push(server);
       return {...server, services, url: await server.listening};
     },
+    startSweep,
+    /** Starts a sweep, and waits until it has ended well. */
+    async sweep() {
+      const subject = await startSweep();
+      await until(async () => {
+        const {rowCount} = await services.pools.queries.query(
+          'select from graphile_worker.jobs where key = $1',
+          [`sweep ${subject}`],
+        );
+        return rowCount === 0;
+      });
+    },
     async stop() {
       await Promise.all(processes.map(server => server.kill()));
       await closeServices(services);
       await remove();
     },
   };
+}
+
+/** A time zone in which it is now midday, so that today's reminders are due. */
+export function middayTimeZone() {
+  const hoursWest = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
 }

@@ -1,5 +1,6 @@
 import {eq} from 'drizzle-orm';
 import {inWorkspaceTurn} from '../database/locks.js';
+import {answeredWrites} from '../http/tables.js';
 import {asMember} from '../members/access.js';
 import {removeMember, requireAnotherOwner} from '../members/departures.js';
 import {members} from '../members/tables.js';
@@ -25,5 +26,6 @@ export async function deleteAccount(context) {
     .update(members)
     .set({status: 'removed', email: '', displayName: ''})
     .where(eq(members.uid, uid));
+  await db.delete(answeredWrites).where(eq(answeredWrites.uid, uid));
   await db.delete(people).where(eq(people.uid, uid));
 }

@@ -2,12 +2,21 @@ import {createTransport} from 'nodemailer';
 import {renderLetter} from './letter.js';
 import {SendFailure} from './sendFailure.js';
 
-// A 5xx to any other command, such as a wrong password, is the server's own
-// trouble. An operator can mend it, so the message is kept and tried again.
 const REFUSALS = {'RCPT TO': 'address_refused', DATA: 'message_refused'};
 
+// "Sign in first", or a refusal on grounds of policy such as "relay denied".
+const SENDER_NOT_ALLOWED = /^530|^5\d\d[ -]5\.7\./;
+
+/**
+ * Only a refusal of the address or the message is final. What an operator can
+ * mend, such as a wrong password, keeps the message to be tried again.
+ */
 function asSendFailure(cause) {
-  const refusal = cause.responseCode >= 500 && REFUSALS[cause.command];
+  const {responseCode, response, command} = cause;
+  const refusal =
+    responseCode >= 500 &&
+    !SENDER_NOT_ALLOWED.test(response) &&
+    REFUSALS[command];
   return refusal
     ? new SendFailure(refusal, {permanent: true, cause})
     : new SendFailure('mail_unavailable', {cause});

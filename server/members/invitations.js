@@ -78,7 +78,9 @@ export async function invite(context, input) {
   allow(context, 'invite');
   const {workspace, mailer} = context;
   await countAgainstLimit(context, 'invitationsFromWorkspace', workspace.id);
-  const invited = await inWorkspaceTurn(context, turn => takeSeat(turn, input));
+  const invited = await inWorkspaceTurn(context, async turn =>
+    takeSeat(await asMember(turn, workspace.id), input),
+  );
 
   const letter = invitationLetter(context, invited);
   const sending = mailer.send({to: invited.email, letter});

@@ -3,7 +3,7 @@
 // does not, and rejects when the store cannot be reached.
 import {addTime} from '@foredue/domain/dates';
 import {PLANS, largerPlan} from '@foredue/domain/plans';
-import {and, eq, lte} from 'drizzle-orm';
+import {and, desc, eq, lte} from 'drizzle-orm';
 import {inWorkspaceTurn} from '../database/locks.js';
 import {Refusal} from '../http/refusals.js';
 import {allow, ours} from '../members/access.js';
@@ -12,7 +12,11 @@ import {markWhatIsOverLimit, usageOf} from './limits.js';
 import {entitlements} from './tables.js';
 
 const entitlementsOf = context =>
-  context.db.select().from(entitlements).where(ours(context, entitlements));
+  context.db
+    .select()
+    .from(entitlements)
+    .where(ours(context, entitlements))
+    .orderBy(desc(entitlements.endsAt));
 
 export async function describePlan(context) {
   const {planId} = context.workspace;

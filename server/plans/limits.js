@@ -71,7 +71,11 @@ export async function markWhatIsOverLimit(context) {
     order: [desc(not(isAnyOf(branches.companyId, readOnlyCompanies)))],
   });
   await mark('members', 'uid', {
-    order: [desc(eq(members.role, 'owner'))],
+    // An invitation can run out unseen, so it must keep nobody read-only.
+    order: [
+      desc(eq(members.status, 'active')),
+      desc(eq(members.role, 'owner')),
+    ],
     isExempt: member => member.role === 'owner',
   });
 }

@@ -21,6 +21,7 @@ export const channelsFor = (context, member) =>
 export const noticeFields = {
   id: documents.id,
   title: documents.title,
+  status: documents.status,
   number: documents.number,
   issuer: documents.issuer,
   expiryDate: documents.expiryDate,

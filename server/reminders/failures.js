@@ -1,44 +1,71 @@
 import {addTime} from '@foredue/domain/dates';
-import {channelsFor, updateDeliveries} from './deliveries.js';
+import {eq, gte} from 'drizzle-orm';
+import {ours} from '../members/access.js';
+import {updateDeliveries} from './deliveries.js';
 import {deliverOnce} from './dispatch.js';
 import {deliverSummary} from './summary.js';
+import {deliveries, isSummary} from './tables.js';
 
 const LONGEST_WAIT_MINUTES = 60;
+
+/** WhatsApp can report a failure after the document has been dealt with. */
+const isStillTrue = ({step, document}) =>
+  !step ||
+  (document.status !== 'archived' && document.expiryDate === step.expiryDate);
+
+const hasSummaryInInbox = (context, {recipientUid, usefulUntil}) =>
+  context.db.$count(
+    deliveries,
+    ours(
+      context,
+      deliveries,
+      isSummary,
+      eq(deliveries.recipientUid, recipientUid),
+      eq(deliveries.channel, 'inApp'),
+      gte(deliveries.usefulUntil, usefulUntil),
+    ),
+  );
 
 /** Someone who turned the inbox off still gets there what failed elsewhere. */
 async function fallBackOnInbox(context, member, notices) {
   const [{step, delivery}] = notices;
   if (step) {
-    const inApp = notices.map(each => ({...each, member, channel: 'inApp'}));
+    const inApp = notices
+      .filter(isStillTrue)
+      .map(each => ({...each, member, channel: 'inApp'}));
     await deliverOnce(context, inApp);
-  } else if (
-    delivery.attempts === 0 &&
-    !channelsFor(context, member).includes('inApp')
-  ) {
+  } else if (!(await hasSummaryInInbox(context, delivery))) {
     await deliverSummary(context, member, ['inApp']);
   }
 }
 
 /** Records that one message, which carried these notices, did not arrive. */
 export async function recordFailure(context, member, notices, failure) {
-  const {now, today} = context;
-  const attempts =
-    1 +
-    notices.reduce(
-      (least, {delivery}) => Math.min(least, delivery.attempts),
-      Infinity,
-    );
-  const waitMinutes = Math.min(2 ** (attempts - 1), LONGEST_WAIT_MINUTES);
-  const failed = {attempts, failureReason: failure.reason, sentAt: null};
-  const isWorthRetrying = ({delivery}) =>
-    !failure.permanent && delivery.usefulUntil >= today;
+  if (notices.length === 0) {
+    return;
+  }
+  // The newest notice sets the pace for those that go with it.
+  const earlierAttempts = notices
+    .map(({delivery}) => delivery.attempts)
+    .reduce((least, attempts) => Math.min(least, attempts));
+  const waitMinutes = Math.min(2 ** earlierAttempts, LONGEST_WAIT_MINUTES);
+  const isWorthRetrying = notice =>
+    !failure.permanent &&
+    notice.delivery.usefulUntil >= context.today &&
+    isStillTrue(notice);
 
-  await updateDeliveries(context, notices, {...failed, state: 'failed'});
+  await updateDeliveries(context, notices, {
+    state: 'failed',
+    attempts: earlierAttempts + 1,
+    failureReason: failure.reason,
+    bundleId: null,
+    sentAt: null,
+  });
   await updateDeliveries(context, notices.filter(isWorthRetrying), {
     state: 'scheduled',
-    nextAttemptAt: addTime(now, waitMinutes, 'minutes'),
+    nextAttemptAt: addTime(context.now, waitMinutes, 'minutes'),
   });
-  if (member && notices.length > 0) {
+  if (member) {
     await fallBackOnInbox(context, member, notices);
   }
 }

@@ -1,3 +1,4 @@
+import {CHANNELS, isEscalation} from '@foredue/domain/reminders';
 import {eq, ne} from 'drizzle-orm';
 import {findDocument} from '../documents/documents.js';
 import {ours} from '../members/access.js';
@@ -41,12 +42,15 @@ export async function listReminders(context, documentId) {
     .map(({step, member, channel}) =>
       reminderOf(step, member, {channel, state: step.state}),
     );
-  const all = [...past, ...planned].sort((one, other) =>
-    one.fireDate.localeCompare(other.fireDate),
+  const all = [...past, ...planned].sort(
+    (one, other) =>
+      one.fireDate.localeCompare(other.fireDate) ||
+      one.recipientName.localeCompare(other.recipientName) ||
+      CHANNELS.indexOf(one.channel) - CHANNELS.indexOf(other.channel),
   );
   return {
-    items: all.filter(({kind}) => kind === 'reminder'),
-    escalations: all.filter(({kind}) => kind !== 'reminder'),
+    items: all.filter(each => !isEscalation(each)),
+    escalations: all.filter(isEscalation),
     nextCursor: null,
   };
 }

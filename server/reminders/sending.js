@@ -3,12 +3,13 @@ import {recipientsOf} from '@foredue/domain/reminders';
 import {and, eq, inArray, lte} from 'drizzle-orm';
 import pMap from 'p-map';
 import {groupsOf} from '../collections.js';
-import {inWorkspaceTurn, unlessUnderWay} from '../database/locks.js';
+import {inWorkspaceTurn} from '../database/locks.js';
 import {isAnyOf} from '../database/queries.js';
 import {failureOf} from '../mail/sendFailure.js';
 import {teamOf} from '../members/members.js';
 import {hashOf} from '../secrets.js';
 import {forEachWorkspace} from '../sweep/eachWorkspace.js';
+import {unlessUnderWay} from '../sweep/exclusive.js';
 import {workspaces} from '../workspaces/tables.js';
 import {SEND_BY_CHANNEL} from './channels.js';
 import {channelsFor, selectNotices, updateDeliveries} from './deliveries.js';
@@ -49,6 +50,16 @@ async function readdress(context, team, stale) {
   );
 }
 
+/** The same deliveries make the same id, and so the same Message-ID. */
+const bundleIdOf = notices =>
+  notices[0].delivery.bundleId ??
+  hashOf(
+    notices
+      .map(({delivery}) => delivery.id)
+      .sort()
+      .join(),
+  );
+
 async function sendBundle(context, team, notices) {
   const [{step, delivery}] = notices;
   const member = recipientIn(team, notices[0]);
@@ -61,23 +72,17 @@ async function sendBundle(context, team, notices) {
     return;
   }
 
-  // The same deliveries make the same id, so a repeat after a crash is known.
-  const id = hashOf(
-    notices
-      .map(each => each.delivery.id)
-      .sort()
-      .join(),
+  const bundleId = bundleIdOf(notices);
+  await inWorkspaceTurn(context, turn =>
+    updateDeliveries(turn, notices, {bundleId}),
   );
-  const sending = SEND_BY_CHANNEL[delivery.channel](theirs, message, id);
+  await context.renewClaim();
+  const sending = SEND_BY_CHANNEL[delivery.channel](theirs, message, bundleId);
   const failure = await failureOf(context, sending);
   await inWorkspaceTurn(context, async turn => {
     if (failure) {
-      await recordFailure(
-        turn,
-        member,
-        await stillWaiting(turn, notices),
-        failure,
-      );
+      const failed = await stillWaiting(turn, notices);
+      await recordFailure(turn, member, failed, failure);
     } else {
       await updateDeliveries(turn, notices, {
         ...(await sending),
@@ -111,10 +116,11 @@ async function sendInWorkspace(context, isWaiting) {
   }
 
   // When anything is due for a person, all that waits for them goes with it.
+  // A bundle that was on the wire at a crash goes again as it was.
   const bundles = groupsOf(
     waiting,
     ({delivery, step}) =>
-      `${delivery.recipientUid} ${step ? 'steps' : 'summary'}`,
+      `${delivery.recipientUid} ${step ? 'steps' : 'summary'} ${delivery.bundleId}`,
   ).filter(bundle =>
     bundle.some(({delivery}) => delivery.nextAttemptAt <= context.now),
   );
@@ -125,7 +131,7 @@ async function sendInWorkspace(context, isWaiting) {
 }
 
 const sendOnChannel = (context, channel) =>
-  unlessUnderWay(context, `send ${channel}`, async () => {
+  unlessUnderWay(context, `send ${channel}`, async renewClaim => {
     const {db, clock} = context;
     const isWaiting = and(
       eq(deliveries.channel, channel),
@@ -139,7 +145,7 @@ const sendOnChannel = (context, channel) =>
       .select()
       .from(workspaces)
       .where(inArray(workspaces.id, withDueDeliveries));
-    await forEachWorkspace(context, due, each =>
+    await forEachWorkspace({...context, renewClaim}, due, each =>
       sendInWorkspace(each, isWaiting),
     );
   });
@@ -149,7 +155,5 @@ export const sendWaitingDeliveries = context =>
   pMap(
     Object.keys(SEND_BY_CHANNEL),
     channel => sendOnChannel(context, channel),
-    {
-      stopOnError: false,
-    },
+    {stopOnError: false},
   );

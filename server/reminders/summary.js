@@ -1,7 +1,7 @@
 // The Monday summary. It is worked out when it is sent, so a late one is true.
 import {addDays} from '@foredue/domain/dates';
 import {formatMoney} from '@foredue/domain/format';
-import {eq, isNull} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import {insertAll} from '../database/queries.js';
 import {documentsMatching, listDocuments} from '../documents/listing.js';
 import {documents} from '../documents/tables.js';
@@ -14,7 +14,7 @@ import {teamOf} from '../members/members.js';
 import {members} from '../members/tables.js';
 import {notify} from '../notifications/notifications.js';
 import {channelsFor, newDelivery} from './deliveries.js';
-import {deliveries, isScheduled} from './tables.js';
+import {deliveries, isScheduled, isSummary} from './tables.js';
 import {documentItem, moreText} from './wording.js';
 
 const LISTED = {limit: 100};
@@ -104,14 +104,7 @@ export async function dispatchSummaries(context) {
   await context.db
     .update(deliveries)
     .set({state: 'cancelled'})
-    .where(
-      ours(
-        context,
-        deliveries,
-        isScheduled(deliveries),
-        isNull(deliveries.stepId),
-      ),
-    );
+    .where(ours(context, deliveries, isScheduled(deliveries), isSummary));
   for (const member of await teamOf(context, eq(members.status, 'active'))) {
     await deliverSummary(context, member, channelsFor(context, member));
   }

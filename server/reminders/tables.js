@@ -1,4 +1,4 @@
-import {sql} from 'drizzle-orm';
+import {isNull, sql} from 'drizzle-orm';
 import {
   date,
   index,
@@ -54,6 +54,8 @@ export const deliveries = pgTable(
     usefulUntil: date().notNull(),
     attempts: integer().notNull().default(0),
     nextAttemptAt: instant(),
+    // Set from the moment its message sets out, unless that is known to have failed.
+    bundleId: text(),
     sentAt: instant(),
     failureReason: text(),
     whatsAppMessageId: text(),
@@ -63,6 +65,9 @@ export const deliveries = pgTable(
     index('deliveries_waiting')
       .on(table.workspaceId, table.channel, table.nextAttemptAt)
       .where(sql`state = 'scheduled'`),
+    index('deliveries_of_summaries')
+      .on(table.recipientUid, table.usefulUntil)
+      .where(sql`step_id is null`),
     index('deliveries_failing')
       .on(table.workspaceId)
       .where(sql`failure_reason is not null`),
@@ -71,5 +76,7 @@ export const deliveries = pgTable(
       .where(sql`whats_app_message_id is not null`),
   ],
 );
+
+export const isSummary = isNull(deliveries.stepId);
 
 export const isScheduled = table => sql`${table.state} = 'scheduled'`;

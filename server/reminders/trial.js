@@ -1,3 +1,4 @@
+import {CHANNELS} from '@foredue/domain/reminders';
 import {countAgainstLimit} from '../auth/rateLimits.js';
 import {translatorFor} from '../locales/index.js';
 import {failureOf} from '../mail/sendFailure.js';
@@ -45,7 +46,6 @@ async function tryChannel(context, channel) {
 /** Sends the caller a reminder about nothing, and says how each channel did. */
 export async function sendTestReminder(context) {
   await countAgainstLimit(context, 'testRemindersForPerson', context.uid);
-  const channels = ['inApp', ...Object.keys(SEND_BY_CHANNEL)];
-  const outcomes = channels.map(channel => tryChannel(context, channel));
+  const outcomes = CHANNELS.map(channel => tryChannel(context, channel));
   return {items: await Promise.all(outcomes), nextCursor: null};
 }

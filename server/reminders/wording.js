@@ -1,6 +1,7 @@
 // What notices say. The context's `member` is the person who will read them.
 import {daysBetween} from '@foredue/domain/dates';
 import {formatMoney} from '@foredue/domain/format';
+import {isEscalation} from '@foredue/domain/reminders';
 import {groupsOf} from '../collections.js';
 import {openInAppUrl} from '../links/urls.js';
 import {translatorFor} from '../locales/index.js';
@@ -16,7 +17,8 @@ export function onePerDocument(notices) {
     (one, other) =>
       compare(one.document.expiryDate, other.document.expiryDate) ||
       compare(one.document.title, other.document.title) ||
-      compare(other.step.fireDate, one.step.fireDate),
+      compare(other.step.fireDate, one.step.fireDate) ||
+      compare(isEscalation(other.step), isEscalation(one.step)),
   );
   return groupsOf(sorted, ({document}) => document.id).map(
     ([latest]) => latest,
@@ -39,7 +41,7 @@ export const headlineOf = (context, document) =>
 
 export function inboxText(context, {step, document}) {
   const t = translatorFor(context.member.language);
-  const isUnattended = step.kind !== 'reminder' && !document.renewalStartedAt;
+  const isUnattended = isEscalation(step) && !document.renewalStartedAt;
   return t(isUnattended ? 'reminders.inboxNotStarted' : 'reminders.inbox', {
     headline: headlineOf(context, document),
     expiryDate: document.expiryDate,
@@ -73,7 +75,7 @@ function detailsOf({member}, team, {step, document, place}) {
       : t('reminders.nobodyResponsible'),
     renewalStartedAt
       ? t('reminders.started')
-      : step.kind !== 'reminder' && t('reminders.notStarted'),
+      : isEscalation(step) && t('reminders.notStarted'),
   ].filter(Boolean);
 }
 

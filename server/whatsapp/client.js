@@ -4,14 +4,16 @@ const TIMEOUT_MS = 15_000;
 
 // The Cloud API's error codes for rate limits and its own passing faults.
 const PASSING = [
-  1, 2, 4, 80007, 130429, 131000, 131016, 131056, 131057, 133004,
+  1, 2, 4, 80007, 130429, 131000, 131016, 131048, 131056, 131057, 133004,
+  2494100,
 ];
-const DEAD_TOKEN = [0, 190];
+// A dead token, a missing permission, an unpaid bill, an unregistered sender.
+const SETUP_FAULTS = [0, 3, 10, 190, 200, 131005, 131042, 133010];
 const UNDELIVERABLE = 131026;
 
 export function failureFor(code, cause) {
-  if (DEAD_TOKEN.includes(code)) {
-    // The operator can replace the token, so the message is kept.
+  if (SETUP_FAULTS.includes(code)) {
+    // The operator can mend these, so the message is kept.
     return new SendFailure('whatsapp_setup', {cause});
   }
   if (!Number.isInteger(code) || PASSING.includes(code)) {
@@ -47,11 +49,12 @@ export function createWhatsApp(settings) {
     async send({to, language, parameters}) {
       const {messages, error} = await post({
         messaging_product: 'whatsapp',
+        recipient_type: 'individual',
         to,
         type: 'template',
         template: {
           name: settings.WHATSAPP_TEMPLATE,
-          language: {code: language},
+          language: {policy: 'deterministic', code: language},
           components: [
             {
               type: 'body',
