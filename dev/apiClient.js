@@ -49,6 +49,7 @@ export function createApiClient(baseUrl, getAccessToken = () => null) {
   };
 
   return {
+    getAccessToken,
     call,
     get: succeeding('GET'),
     post: succeeding('POST'),
