@@ -1,0 +1,15 @@
+const CALLS = {
+  create: ({kind}) => ({method: 'POST', url: `/${kind}s`}),
+  change: ({kind, id}) => ({method: 'PATCH', url: `/${kind}s/${id}`}),
+  renew: ({id}) => ({method: 'POST', url: `/documents/${id}/renew`}),
+  delete: ({kind, id}) => ({method: 'DELETE', url: `/${kind}s/${id}`}),
+};
+
+/** Sends a write to a document, expense or message. Safe to repeat. */
+export const sendEdit = (client, edit) =>
+  client.request({
+    ...CALLS[edit.action](edit),
+    data: edit.body,
+    params: {scope: edit.scope},
+    headers: {'Idempotency-Key': edit.key},
+  });

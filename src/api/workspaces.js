@@ -1,0 +1,29 @@
+import {fetchWholeList} from './client';
+
+export const fetchWorkspaces = client => fetchWholeList(client, '/workspaces');
+
+export const createWorkspace = (client, values) =>
+  client.post('/workspaces', values);
+
+export const changeWorkspace = (client, id, changes) =>
+  client.patch(`/workspaces/${id}`, changes);
+
+export const deleteWorkspace = (client, id, confirmName) =>
+  client.delete(`/workspaces/${id}`, {confirmName});
+
+/** The caller, the workspace, and all that its records refer to by id. */
+export async function fetchDirectory(client) {
+  const [self, companies, branches, categories, members] = await Promise.all([
+    client.get('/me'),
+    fetchWholeList(client, '/companies'),
+    fetchWholeList(client, '/branches'),
+    fetchWholeList(client, '/categories'),
+    fetchWholeList(client, '/members'),
+  ]);
+  return {...self, companies, branches, categories, members};
+}
+
+export const fetchPlan = client => client.get('/plan');
+
+export const sendPurchase = (client, entitlement) =>
+  client.post('/plan/purchases', entitlement);

@@ -1,0 +1,51 @@
+import {createStore} from 'zustand';
+import {ApiError, createSender} from '../api/client';
+
+const CHECK_EVERY_MS = 5000;
+
+/** Knows whether the server can be reached. One that times out cannot. */
+export function createConnection({serverUrl, connectivity}) {
+  const store = createStore(() => ({isOnline: true}));
+  const sendOverHttp = createSender(serverUrl);
+
+  async function attempt(config) {
+    try {
+      const body = await sendOverHttp(config);
+      store.setState({isOnline: true});
+      return body;
+    } catch (error) {
+      if (error instanceof ApiError) {
+        store.setState({isOnline: error.code !== 'offline'});
+      }
+      throw error;
+    }
+  }
+
+  // Any answer will do, so what the health check says is of no interest.
+  const check = () => attempt({url: '/health'}).catch(() => {});
+  const isOnline = () => store.getState().isOnline;
+  const checkIfOffline = async () => (isOnline() ? undefined : check());
+
+  const timer = setInterval(checkIfOffline, CHECK_EVERY_MS);
+  const unsubscribe = connectivity.subscribe(isConnected =>
+    isConnected ? checkIfOffline() : store.setState({isOnline: false}),
+  );
+
+  return {
+    store,
+    isOnline,
+    checkIfOffline,
+    attempt,
+    /** Fails at once while offline, so that no screen waits for a timeout. */
+    send: config =>
+      isOnline() ? attempt(config) : Promise.reject(new ApiError('offline')),
+    onReconnect: listener =>
+      store.subscribe(
+        (now, before) => now.isOnline && !before.isOnline && listener(),
+      ),
+    close() {
+      clearInterval(timer);
+      unsubscribe();
+    },
+  };
+}

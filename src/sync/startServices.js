@@ -1,0 +1,67 @@
+import {createStore} from 'zustand';
+import {createConnection} from '../stores/connection';
+import {createQueries, refetch} from '../stores/queries';
+import {openSession} from '../stores/session';
+import {eraseCaches, eraseFormerWorkspaces} from './erasing';
+import {openWorkspaceServices} from './workspaceServices';
+
+function servicesOutsideWorkspaces(base) {
+  const queries = createQueries();
+  return {
+    ...base,
+    queries,
+    sync: () => base.connection.checkIfOffline().then(() => refetch(queries)),
+    close: () => queries.cancelQueries(),
+  };
+}
+
+async function openServices(base) {
+  const {device, person} = base;
+  if (person) {
+    // With no signal this is left until the next launch.
+    eraseFormerWorkspaces(base).catch(() => {});
+  }
+  if (person?.workspaceId) {
+    return openWorkspaceServices(base);
+  }
+  await eraseCaches(device);
+  return servicesOutsideWorkspaces(base);
+}
+
+/**
+ * Starts the app's workings. The store holds the services for whoever is signed
+ * in, and gets a whole new set when the person or their workspace changes.
+ */
+export async function startServices(device) {
+  const connection = createConnection(device);
+  const session = await openSession(device, connection);
+
+  function openForCurrentPerson() {
+    const {person} = session.store.getState();
+    const client = person && session.clientFor(person);
+    return openServices({device, connection, session, person, client});
+  }
+
+  const first = await openForCurrentPerson();
+  const store = createStore(() => first);
+
+  async function followSession() {
+    const current = store.getState();
+    if (current.person?.scope !== session.store.getState().person?.scope) {
+      await current.close();
+      store.setState(await openForCurrentPerson(), true);
+    }
+  }
+  let following = followSession();
+  const unsubscribe = session.store.subscribe(() => {
+    following = following.finally(followSession);
+  });
+
+  async function stop() {
+    unsubscribe();
+    connection.close();
+    await following;
+    await store.getState().close();
+  }
+  return {store, stop};
+}

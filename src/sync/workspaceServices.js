@@ -1,0 +1,43 @@
+import {openDownloads} from '../stores/downloads';
+import {openQueries, refetch} from '../stores/queries';
+import {openRecords} from '../stores/records';
+import {createUploads} from '../stores/uploads';
+import {openOutbox} from './outbox';
+
+const RESEND_EVERY_MS = 30_000;
+
+/** All that the phone keeps for one person in one workspace. */
+export async function openWorkspaceServices(base) {
+  const services = {...base};
+  services.queries = await openQueries(services);
+  services.records = await openRecords(services);
+  services.downloads = await openDownloads(services);
+  services.uploads = createUploads(services);
+  services.outbox = await openOutbox(services, fetchChanges);
+  const {connection, queries, downloads, outbox} = services;
+
+  function fetchChanges() {
+    downloads.followRenewals();
+    return refetch(queries, {queryKey: ['server']});
+  }
+
+  /** Sends what waits here, and fetches what changed elsewhere. */
+  async function sync() {
+    await connection.checkIfOffline();
+    outbox.flush();
+    await fetchChanges();
+  }
+
+  const timer = setInterval(outbox.flush, RESEND_EVERY_MS);
+  const unsubscribe = connection.onReconnect(sync);
+  outbox.flush();
+  downloads.followRenewals();
+
+  function close() {
+    clearInterval(timer);
+    unsubscribe();
+    outbox.close();
+    return queries.cancelQueries();
+  }
+  return {...services, sync, close};
+}
