@@ -1,0 +1,34 @@
+import {StyleSheet} from 'react-native';
+import {useFormat} from '../hooks/useFormat';
+import {space} from '../styles/theme';
+import Card from './Card';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** A total in the workspace's currency, with other currencies apart below. */
+export default function Figure({label, total, onPress}) {
+  const format = useFormat();
+  const others = total && format.others(total);
+  return (
+    <Card style={styles.card}>
+      <Touchable style={styles.figure} onPress={onPress}>
+        <Text variant="caption" color="muted">
+          {label}
+        </Text>
+        <Text variant="amount" numberOfLines={1} adjustsFontSizeToFit>
+          {total ? format.money(total.amount, total.currency) : '—'}
+        </Text>
+        {others && (
+          <Text variant="caption" color="muted">
+            {others}
+          </Text>
+        )}
+      </Touchable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexGrow: 1},
+  figure: {flexGrow: 1, gap: 2, padding: space.gap},
+});

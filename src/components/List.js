@@ -1,0 +1,45 @@
+import {FlashList} from '@shopify/flash-list';
+import {StyleSheet, View} from 'react-native';
+import {usePullToRefresh} from '../hooks/usePullToRefresh';
+import {space} from '../styles/theme';
+import EmptyState from './EmptyState';
+import Loaded from './Loaded';
+
+const NOTHING = [];
+// Rows arrive above the first one when a search is cleared, and must show.
+const STAY_AT_TOP = {disabled: true};
+
+const keyOf = item => item.id;
+
+const Gap = () => <View style={styles.gap} />;
+
+/** A long list of {data, error, loadMore}. `empty` is EmptyState's props. */
+export default function List({list, empty, ...props}) {
+  return (
+    <FlashList
+      data={list.data ?? NOTHING}
+      keyExtractor={keyOf}
+      onEndReached={list.loadMore}
+      ItemSeparatorComponent={Gap}
+      ListEmptyComponent={
+        <Loaded query={list}>{() => <EmptyState {...empty} />}</Loaded>
+      }
+      contentContainerStyle={styles.content}
+      maintainVisibleContentPosition={STAY_AT_TOP}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={usePullToRefresh()}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The last row can be scrolled clear of a floating button.
+  content: {
+    paddingHorizontal: space.m,
+    paddingTop: space.gap,
+    paddingBottom: 88,
+  },
+  gap: {height: space.s},
+});

@@ -1,0 +1,63 @@
+import {useTranslation} from 'react-i18next';
+import {useOptions} from '../../hooks/useOptions';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {Select, SelectField} from './Pickers';
+import {useField} from './useField';
+
+/** What a new document or expense starts with. One company needs no choosing. */
+export function useNewFiling() {
+  const {workspace, companies} = useWorkspace();
+  return {
+    categoryId: null,
+    companyId: companies.length === 1 ? companies[0].id : null,
+    branchId: null,
+    responsibleUid: null,
+    currency: workspace.currency,
+  };
+}
+
+/** Category, company and branch. */
+export function FilingFields({kind}) {
+  const {t} = useTranslation();
+  const options = useOptions();
+  const company = useField('companyId');
+  const branch = useField('branchId');
+  const branches = company.value ? options.branchesOf(company.value) : [];
+
+  function changeCompany(companyId) {
+    if (companyId !== company.value) {
+      company.onChange(companyId);
+      branch.onChange(null);
+    }
+  }
+
+  return (
+    <>
+      <SelectField name="categoryId" options={options.categoriesOf(kind)} />
+      <Select
+        {...company}
+        options={options.companies}
+        onChange={changeCompany}
+      />
+      {branches.length > 0 && (
+        <Select {...branch} options={branches} none={t('common.noBranch')} />
+      )}
+    </>
+  );
+}
+
+export function ResponsibleField({hint}) {
+  const {t} = useTranslation();
+  const {can, nameOf} = useWorkspace();
+  const field = useField('responsibleUid');
+  return (
+    <Select
+      {...field}
+      options={useOptions().responsibles}
+      shown={nameOf(field.value)}
+      none={t('common.nobody')}
+      hint={hint}
+      disabled={!can('manageItems')}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useFormState} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useSheets} from '../../hooks/useSheets';
+import Banner from '../Banner';
+import Button from '../Button';
+import Screen from '../Screen';
+import Scroll from '../Scroll';
+import {FormControlContext} from './useField';
+
+function LeavingGuard({form}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const sheets = useSheets();
+  const {isDirty} = useFormState({control: form.control});
+
+  usePreventRemove(isDirty, async ({data}) => {
+    const mayLeave =
+      form.isSaving.current ||
+      (await sheets.confirm({
+        title: t('common.discard.title'),
+        text: t('common.discard.text'),
+        confirm: t('common.discard.confirm'),
+        cancel: t('common.discard.cancel'),
+      }));
+    if (mayLeave) {
+      navigation.dispatch(data.action);
+    }
+  });
+  return null;
+}
+
+/** A field with a problem may be scrolled out of sight, so they are named here. */
+export function SubmitButton({form, ...button}) {
+  const {t} = useTranslation();
+  const {errors, isSubmitting} = useFormState({control: form.control});
+  const {root, ...fieldErrors} = errors;
+  const isLongForm = Object.keys(form.getValues()).length > 4;
+  const fields = Object.keys(fieldErrors)
+    .map(name => t(`common.fields.${name}`))
+    .join(', ');
+  return (
+    <>
+      {root && <Banner tone="danger" text={root.message} />}
+      {isLongForm && fields !== '' && (
+        <Banner tone="danger" text={t('common.checkFields', {fields})} />
+      )}
+      <Button
+        title={t('common.save')}
+        isBusy={isSubmitting}
+        onPress={form.submit}
+        {...button}
+      />
+    </>
+  );
+}
+
+/** A screen for a form from useScreenForm. `submit` is its Button's props. */
+export default function FormScreen({form, submit, children, ...screen}) {
+  return (
+    <Screen footer={<SubmitButton form={form} {...submit} />} {...screen}>
+      <LeavingGuard form={form} />
+      <FormControlContext value={form.control}>
+        <Scroll refreshControl={undefined}>{children}</Scroll>
+      </FormControlContext>
+    </Screen>
+  );
+}

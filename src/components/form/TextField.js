@@ -1,0 +1,50 @@
+import {StyleSheet} from 'react-native';
+import {TextInput} from 'react-native-paper';
+import {radius, space} from '../../styles/theme';
+import Field from './Field';
+import {asField} from './useField';
+
+export const AS_EMAIL = {
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+};
+
+export const AS_AMOUNT = {inputMode: 'decimal'};
+
+export const AS_CODE = {autoCapitalize: 'characters', autoCorrect: false};
+
+export function TextBox({
+  label,
+  hint,
+  error,
+  value,
+  onChange,
+  inputRef,
+  ...input
+}) {
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <TextInput
+        ref={inputRef}
+        mode="outlined"
+        aria-label={label}
+        value={value ?? ''}
+        onChangeText={onChange}
+        error={Boolean(error)}
+        outlineStyle={styles.outline}
+        style={!input.multiline && styles.line}
+        contentStyle={input.multiline && styles.lines}
+        {...input}
+      />
+    </Field>
+  );
+}
+
+export default asField(TextBox);
+
+const styles = StyleSheet.create({
+  outline: {borderRadius: radius.card},
+  line: {height: 48},
+  lines: {minHeight: 96, paddingTop: space.gap, paddingBottom: space.gap},
+});

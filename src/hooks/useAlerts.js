@@ -1,0 +1,112 @@
+import {morningOf} from '@foredue/domain/dates';
+import {useNavigation} from '@react-navigation/native';
+import {useQuery} from '@tanstack/react-query';
+import {useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {fetchComingDays, fetchNotifications} from '../api/reminders';
+import {openTarget} from '../navigation/targets';
+import {useOnReturn} from './useOnReturn';
+import {useServerList, useServerQuery} from './useServerQuery';
+import {useDevice, useServices} from './useServices';
+import {useWorkspace} from './useWorkspace';
+
+const INBOX_POLL_MS = 20_000;
+
+export const useInbox = options =>
+  useServerList(['inbox'], fetchNotifications, options);
+
+/** Asks the first time, and looks again on each return from the system's settings. */
+export function useAlertPermission() {
+  const {alerts, push} = useDevice();
+  const {data, refetch} = useQuery({
+    queryKey: ['alertPermission'],
+    async queryFn() {
+      const permission = await alerts.permission();
+      return permission === 'undetermined'
+        ? push.requestPermission()
+        : permission === 'granted';
+    },
+  });
+  useOnReturn(refetch);
+  return {isGranted: data === true, isDenied: data === false};
+}
+
+/** Nothing can wake a closed app, so the phone holds the coming reminders itself. */
+function useScheduledAlerts() {
+  const {t} = useTranslation();
+  const {alerts} = useDevice();
+  const {timeZone, name} = useWorkspace().workspace;
+  const {isGranted} = useAlertPermission();
+  const {data: days} = useServerQuery(['comingDays'], fetchComingDays, {
+    subscribed: true,
+  });
+
+  useEffect(() => {
+    if (days && isGranted) {
+      alerts.replaceScheduled(
+        days.map(({date, count, documentId, headline}) => ({
+          id: `reminders-${date}`,
+          at: morningOf(date, timeZone).getTime(),
+          title: headline,
+          body:
+            count > 1
+              ? t('reminders.alertMore', {more: count - 1, workspace: name})
+              : name,
+          data: {kind: 'reminder', targetId: documentId},
+        })),
+      );
+    }
+  }, [alerts, days, isGranted, name, t, timeZone]);
+}
+
+function useInboxAlerts() {
+  const {alerts} = useDevice();
+  const {name} = useWorkspace().workspace;
+  const {data: entries} = useInbox({
+    subscribed: true,
+    refetchInterval: INBOX_POLL_MS,
+  });
+  const newestSeen = useRef(null);
+
+  useEffect(() => {
+    if (!entries) {
+      return;
+    }
+    const fresh = entries.filter(
+      ({position, read}) =>
+        !read && position > (newestSeen.current ?? Infinity),
+    );
+    for (const {id, kind, text, targetId} of fresh) {
+      alerts.show({
+        id,
+        title: name,
+        body: text,
+        data: {kind, targetId: targetId ?? ''},
+      });
+    }
+    newestSeen.current = Math.max(
+      newestSeen.current,
+      entries[0]?.position ?? 0,
+    );
+  }, [alerts, entries, name]);
+}
+
+export function useAlerts() {
+  const navigation = useNavigation();
+  const {device, sync} = useServices();
+  useScheduledAlerts();
+  useInboxAlerts();
+
+  useEffect(
+    () => device.alerts.onOpen(data => openTarget(navigation, data)),
+    [device, navigation],
+  );
+  useEffect(
+    () =>
+      device.push.onMessage(message => {
+        device.alerts.show(message);
+        sync();
+      }),
+    [device, sync],
+  );
+}

@@ -1,0 +1,43 @@
+import {can} from '@foredue/domain/permissions';
+import {createContext, useContext} from 'react';
+
+export const WorkspaceContext = createContext(null);
+
+/**
+ * {workspace, me, today, companies, branches, categories, members, hasWhatsApp}
+ * and the functions below.
+ */
+export const useWorkspace = () => useContext(WorkspaceContext);
+
+const nameIn = entry => entry?.name ?? entry?.displayName;
+
+const byName = entries =>
+  [...entries].sort((one, other) => nameIn(one).localeCompare(nameIn(other)));
+
+export function describeWorkspace(directory, today) {
+  const {member: me, companies, branches, categories, members} = directory;
+  const byId = new Map(
+    [...companies, ...branches, ...categories, ...members].map(each => [
+      each.id,
+      each,
+    ]),
+  );
+  const readOnlyPlaceOf = ({companyId, branchId}) =>
+    [byId.get(companyId), byId.get(branchId)].find(place => place?.readOnly);
+
+  return {
+    ...directory,
+    companies: byName(companies),
+    branches: byName(branches),
+    members: byName(members),
+    me,
+    today,
+    /** A company, branch, category or member. */
+    find: id => byId.get(id),
+    nameOf: id => nameIn(byId.get(id)),
+    readOnlyPlaceOf,
+    can: action => can(me, action),
+    canEdit: item =>
+      can(me, 'editItems') && !item.nextVersionId && !readOnlyPlaceOf(item),
+  };
+}

@@ -1,0 +1,50 @@
+import {createStackNavigator} from '@react-navigation/stack';
+import Layers from '../components/sheets/Layers';
+import {useServices} from '../hooks/useServices';
+import {
+  NEWCOMER_SCREENS,
+  SIGNED_OUT_SCREENS,
+  WORKSPACE_SCREENS,
+} from './screens';
+import WorkspaceGate from './WorkspaceGate';
+
+const Stack = createStackNavigator();
+
+export const LINKING = {
+  prefixes: ['foredue://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {Document: 'documents/:id', Expense: 'expenses/:id'},
+  },
+};
+
+function Screens({screens, stackProps}) {
+  return (
+    <Layers>
+      <Stack.Navigator {...stackProps}>
+        <Stack.Group screenOptions={{headerShown: false}}>
+          {Object.entries(screens).map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </Layers>
+  );
+}
+
+export default function Routes({stackProps}) {
+  const {person} = useServices();
+  if (!person?.workspaceId) {
+    return (
+      <Screens
+        screens={person ? NEWCOMER_SCREENS : SIGNED_OUT_SCREENS}
+        stackProps={stackProps}
+      />
+    );
+  }
+  return (
+    <WorkspaceGate>
+      <Screens screens={WORKSPACE_SCREENS} stackProps={stackProps} />
+    </WorkspaceGate>
+  );
+}

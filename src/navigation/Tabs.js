@@ -1,0 +1,82 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Icon from '../components/Icon';
+import Text from '../components/Text';
+import {useAlerts} from '../hooks/useAlerts';
+import {useTellServer} from '../hooks/useTellServer';
+import CalendarScreen from '../screens/calendar/CalendarScreen';
+import DashboardScreen from '../screens/dashboard/DashboardScreen';
+import DocumentsScreen from '../screens/documents/DocumentsScreen';
+import ExpensesScreen from '../screens/expenses/ExpensesScreen';
+import MoreScreen from '../screens/more/MoreScreen';
+
+const Tab = createBottomTabNavigator();
+
+const BAR_HEIGHT = 56;
+
+const TABS = {
+  Dashboard: {screen: DashboardScreen, icon: 'view-dashboard-outline'},
+  Documents: {screen: DocumentsScreen, icon: 'file-document-outline'},
+  Calendar: {screen: CalendarScreen, icon: 'calendar-month-outline'},
+  Expenses: {screen: ExpensesScreen, icon: 'wallet-outline'},
+  More: {screen: MoreScreen, icon: 'dots-grid'},
+};
+
+const optionsFor = (title, icon) => ({
+  title,
+  tabBarAccessibilityLabel: title,
+  tabBarIcon: ({focused}) => (
+    <Icon
+      name={focused ? icon.replace('-outline', '') : icon}
+      color={focused ? 'primary' : 'muted'}
+      size={24}
+    />
+  ),
+  tabBarLabel: ({focused}) => (
+    <Text
+      variant={focused ? 'tag' : 'caption'}
+      color={focused ? 'primary' : 'muted'}
+      allowFontScaling={false}
+      style={styles.label}>
+      {title}
+    </Text>
+  ),
+});
+
+/** Work that goes on whichever screen is showing. */
+function Background() {
+  useAlerts();
+  useTellServer();
+  return null;
+}
+
+export default function Tabs() {
+  const {t} = useTranslation();
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <>
+      <Background />
+      <Tab.Navigator
+        screenOptions={{
+          headerShown: false,
+          tabBarStyle: {height: BAR_HEIGHT + bottom},
+        }}>
+        {Object.entries(TABS).map(([name, {screen, icon}]) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={screen}
+            options={optionsFor(t(`common.screens.${name}`), icon)}
+          />
+        ))}
+      </Tab.Navigator>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Five labels must fit across the narrowest phone.
+  label: {fontSize: 11, marginHorizontal: -8},
+});

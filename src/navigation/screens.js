@@ -1,0 +1,74 @@
+import Code from '../screens/account/CodeScreen';
+import Invitations from '../screens/account/InvitationsScreen';
+import NewWorkspace from '../screens/account/NewWorkspaceScreen';
+import SignIn from '../screens/account/SignInScreen';
+import Welcome from '../screens/account/WelcomeScreen';
+import Workspaces from '../screens/account/WorkspacesScreen';
+import Overdue from '../screens/calendar/OverdueScreen';
+import BranchForm from '../screens/companies/BranchFormScreen';
+import Categories from '../screens/companies/CategoriesScreen';
+import CategoryForm from '../screens/companies/CategoryFormScreen';
+import Companies from '../screens/companies/CompaniesScreen';
+import CompanyForm from '../screens/companies/CompanyFormScreen';
+import Company from '../screens/companies/CompanyScreen';
+import DeleteCompany from '../screens/companies/DeleteCompanyScreen';
+import Attention from '../screens/dashboard/AttentionScreen';
+import Inbox from '../screens/dashboard/InboxScreen';
+import DocumentForm from '../screens/documents/DocumentFormScreen';
+import Document from '../screens/documents/DocumentScreen';
+import Reminders from '../screens/documents/RemindersScreen';
+import Renew from '../screens/documents/RenewScreen';
+import ExpenseForm from '../screens/expenses/ExpenseFormScreen';
+import Expense from '../screens/expenses/ExpenseScreen';
+import Viewer from '../screens/files/ViewerScreen';
+import Changes from '../screens/more/ChangesScreen';
+import Plan from '../screens/more/PlanScreen';
+import DeleteWorkspace from '../screens/settings/DeleteWorkspaceScreen';
+import Name from '../screens/settings/NameScreen';
+import ReminderDays from '../screens/settings/ReminderDaysScreen';
+import Settings from '../screens/settings/SettingsScreen';
+import WhatsApp from '../screens/settings/WhatsAppScreen';
+import WorkspaceForm from '../screens/settings/WorkspaceFormScreen';
+import Invite from '../screens/team/InviteScreen';
+import Team from '../screens/team/TeamScreen';
+import Tabs from './Tabs';
+
+// Each screen's route has its name, and the first of a set shows first.
+
+export const SIGNED_OUT_SCREENS = {SignIn, Code};
+
+export const NEWCOMER_SCREENS = {Welcome, NewWorkspace, Invitations};
+
+export const WORKSPACE_SCREENS = {
+  Tabs,
+  Attention,
+  BranchForm,
+  Categories,
+  CategoryForm,
+  Changes,
+  Companies,
+  Company,
+  CompanyForm,
+  DeleteCompany,
+  DeleteWorkspace,
+  Document,
+  DocumentForm,
+  Expense,
+  ExpenseForm,
+  Inbox,
+  Invitations,
+  Invite,
+  Name,
+  NewWorkspace,
+  Overdue,
+  Plan,
+  ReminderDays,
+  Reminders,
+  Renew,
+  Settings,
+  Team,
+  Viewer,
+  WhatsApp,
+  WorkspaceForm,
+  Workspaces,
+};

@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+import Button from '../../components/Button';
+import SideBySide from '../../components/SideBySide';
+import {useServices} from '../../hooks/useServices';
+import Doorway from './Doorway';
+import {useDeleteAccount, useSignOut} from './useLeaving';
+import WaysIn from './WaysIn';
+
+export default function WelcomeScreen() {
+  const {t} = useTranslation();
+  const {email} = useServices().person;
+  const signOut = useSignOut();
+  const deleteAccount = useDeleteAccount();
+  return (
+    <Doorway
+      title={t('account.welcome')}
+      text={t('account.signedInAs', {email})}>
+      <WaysIn />
+      <SideBySide>
+        <Button
+          look="text"
+          title={t('account.signOut')}
+          onPress={signOut.run}
+        />
+        <Button
+          look="text"
+          color="muted"
+          title={t('account.delete')}
+          onPress={deleteAccount.run}
+        />
+      </SideBySide>
+    </Doorway>
+  );
+}

@@ -1,0 +1,50 @@
+import {useTranslation} from 'react-i18next';
+import {changeMember, deleteAccount} from '../../api/members';
+import {useAction} from '../../hooks/useAction';
+import {useServices} from '../../hooks/useServices';
+import {useSheets} from '../../hooks/useSheets';
+import {eraseFormerWorkspaces} from '../../sync/erasing';
+
+export function useSignOut() {
+  const {t} = useTranslation();
+  const {device, session, client, person, outbox} = useServices();
+  const sheets = useSheets();
+
+  return useAction(async () => {
+    const edits = outbox?.store.getState().edits ?? [];
+    const count = edits.filter(({state}) => state !== 'overwrote').length;
+    const isSure =
+      count === 0 ||
+      (await sheets.confirm({
+        title: t('account.unsentTitle', {count}),
+        text: t('account.unsentText'),
+        confirm: t('account.signOutAnyway'),
+      }));
+    if (!isSure) {
+      return;
+    }
+    if (person.workspaceId && (await device.push.getToken())) {
+      // Having no signal must not keep anyone signed in.
+      await changeMember(client, person.uid, {pushToken: null}).catch(() => {});
+    }
+    await session.signOut();
+  });
+}
+
+export function useDeleteAccount() {
+  const {t} = useTranslation();
+  const services = useServices();
+  const sheets = useSheets();
+
+  return useAction(async () => {
+    const isSure = await sheets.confirm({
+      title: t('account.deleteTitle'),
+      text: t('account.deleteText'),
+      confirm: t('account.delete'),
+    });
+    if (isSure) {
+      await deleteAccount(services.client);
+      await eraseFormerWorkspaces(services).finally(services.session.signOut);
+    }
+  });
+}

@@ -1,0 +1,29 @@
+import {branchFields} from '@foredue/domain/schemas/workspaces';
+import {useTranslation} from 'react-i18next';
+import {deleteBranch, saveBranch} from '../../api/companies';
+import FormScreen from '../../components/form/FormScreen';
+import TextField from '../../components/form/TextField';
+import {ReadOnlyNotice} from '../../components/RecordNotices';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {useWriteForm} from '../../hooks/useWriteForm';
+import {useDeleteAction} from './useDeleteAction';
+
+export default function BranchFormScreen({route}) {
+  const {t} = useTranslation();
+  const {nameOf} = useWorkspace();
+  const {id, companyId, name = '', city = ''} = route.params.branch;
+  const form = useWriteForm(branchFields, {name, city}, (client, values) =>
+    saveBranch(client, id, id ? values : {...values, companyId}),
+  );
+  return (
+    <FormScreen
+      form={form}
+      title={t(id ? 'companies.editBranch' : 'companies.addBranch')}
+      subtitle={nameOf(companyId)}
+      actions={[useDeleteAction(deleteBranch, {id, name})]}>
+      <ReadOnlyNotice place={{branchId: id}} />
+      <TextField name="name" />
+      <TextField name="city" />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,138 @@
+import {periodOf} from '@foredue/domain/dates';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {fetchCompanyMembers} from '../../api/companies';
+import Card from '../../components/Card';
+import Chip, {ChipGroup} from '../../components/Chip';
+import MonthStepper from '../../components/dates/MonthStepper';
+import Facts from '../../components/Facts';
+import List from '../../components/List';
+import {ReadOnlyNotice} from '../../components/RecordNotices';
+import {renderRecordCard} from '../../components/RecordRow';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import {useAdding} from '../../hooks/useAdding';
+import {useRecordList} from '../../hooks/useRecords';
+import {useServerQuery} from '../../hooks/useServerQuery';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {space} from '../../styles/theme';
+import {documentList, expenseList} from '../../sync/lists';
+import {useItemCounts} from '../team/useMemberMenu';
+import Branches from './Branches';
+import {useDeleteCompany} from './DeleteCompanyScreen';
+
+function useTabs(companyId, day) {
+  const {t} = useTranslation();
+  const countsOf = useItemCounts();
+  const documents = useMemo(() => documentList({companyId}), [companyId]);
+  const expenses = useMemo(
+    () => expenseList({companyId, ...periodOf(day, 'month')}),
+    [companyId, day],
+  );
+  return {
+    documents: {
+      list: useRecordList(documents),
+      renderItem: renderRecordCard,
+      empty: {
+        icon: 'file-document-outline',
+        title: t('documents.empty'),
+        action: useAdding('document', {companyId}),
+      },
+    },
+    expenses: {
+      list: useRecordList(expenses),
+      renderItem: renderRecordCard,
+      empty: {
+        icon: 'wallet-outline',
+        title: t('expenses.empty'),
+        action: useAdding('expense', {companyId}),
+      },
+    },
+    members: {
+      list: useServerQuery(['companyMembers', companyId], client =>
+        fetchCompanyMembers(client, companyId),
+      ),
+      keyExtractor: ({uid}) => uid,
+      renderItem: ({item}) => (
+        <Card>
+          <Row
+            icon="account-outline"
+            title={item.displayName}
+            detail={countsOf(item)}
+          />
+        </Card>
+      ),
+      empty: {
+        icon: 'account-outline',
+        title: t('companies.noMembers'),
+        text: t('companies.noMembersText'),
+      },
+    },
+  };
+}
+
+export default function CompanyScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const {find, can, today} = useWorkspace();
+  const {id} = route.params;
+  // It can be deleted while this screen is open.
+  const company = find(id) ?? {id};
+  const [tab, setTab] = useState('documents');
+  const [day, setDay] = useState(today);
+  const tabs = useTabs(id, day);
+  const remove = useDeleteCompany(navigation, company);
+  const isOwner = can('manageWorkspace');
+
+  return (
+    <Screen
+      title={company.name}
+      actions={[
+        isOwner &&
+          !company.readOnly && {
+            icon: 'pencil-outline',
+            label: t('common.edit'),
+            onPress: () => navigation.navigate('CompanyForm', {company}),
+          },
+        isOwner && {
+          icon: 'trash-can-outline',
+          label: t('common.delete'),
+          onPress: remove.run,
+        },
+      ]}>
+      <List
+        {...tabs[tab]}
+        ListHeaderComponent={
+          <View style={styles.top}>
+            <ReadOnlyNotice place={{companyId: id}} />
+            <Facts
+              facts={{
+                name: company.name,
+                taxId: company.taxId,
+                notes: company.notes,
+              }}
+            />
+            <Branches company={company} />
+            <ChipGroup>
+              {Object.keys(tabs).map(name => (
+                <Chip
+                  key={name}
+                  title={t(`companies.tabs.${name}`)}
+                  isChosen={name === tab}
+                  onPress={() => setTab(name)}
+                />
+              ))}
+            </ChipGroup>
+            {tab === 'expenses' && (
+              <Card>
+                <MonthStepper day={day} onChange={setDay} />
+              </Card>
+            )}
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({top: {gap: space.s, marginBottom: space.s}});

@@ -1,0 +1,130 @@
+import {useTranslation} from 'react-i18next';
+import {fetchAttention} from '../../api/reminders';
+import Banner from '../../components/Banner';
+import Card from '../../components/Card';
+import EmptyState from '../../components/EmptyState';
+import Figure from '../../components/Figure';
+import Loaded from '../../components/Loaded';
+import {ReadOnlyNotice} from '../../components/RecordNotices';
+import RecordRow from '../../components/RecordRow';
+import Screen from '../../components/Screen';
+import Scroll from '../../components/Scroll';
+import Section from '../../components/Section';
+import SideBySide from '../../components/SideBySide';
+import {useAdding} from '../../hooks/useAdding';
+import {useInbox} from '../../hooks/useAlerts';
+import {useFormat} from '../../hooks/useFormat';
+import {useServerQuery} from '../../hooks/useServerQuery';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {useNoCompanies} from '../companies/CompaniesScreen';
+import AlertsOffBanner from './AlertsOffBanner';
+import StatusCounts from './StatusCounts';
+import {next90Days, useDashboard} from './useDashboard';
+
+function AttentionBanner({onPress}) {
+  const {t} = useTranslation();
+  const {data} = useServerQuery(['attentionCount'], client =>
+    fetchAttention(client, {limit: 1}),
+  );
+  return (
+    data?.total > 0 && (
+      <Banner
+        text={t('dashboard.attention', {count: data.total})}
+        onPress={onPress}
+      />
+    )
+  );
+}
+
+function NothingDue() {
+  const {t} = useTranslation();
+  const {companies} = useWorkspace();
+  const noCompanies = useNoCompanies();
+  const add = useAdding('document');
+  return companies.length === 0 ? (
+    <EmptyState {...noCompanies} />
+  ) : (
+    <EmptyState
+      icon="calendar-check-outline"
+      title={t('dashboard.nothingDue')}
+      text={t('dashboard.nothingDueText')}
+      action={add}
+    />
+  );
+}
+
+export default function DashboardScreen({navigation}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {workspace, today, can} = useWorkspace();
+  const dashboard = useDashboard();
+  const hasUnread = useInbox().data?.some(entry => !entry.read);
+  const showDocuments = filters =>
+    navigation.navigate('Documents', {filters, openedAt: Date.now()});
+
+  return (
+    <Screen
+      title={workspace.name}
+      subtitle={format.heading(today, 'weekday')}
+      actions={[
+        {
+          icon: hasUnread ? 'bell-badge' : 'bell-outline',
+          label: t(hasUnread ? 'dashboard.inboxUnread' : 'dashboard.inbox'),
+          onPress: () => navigation.navigate('Inbox'),
+        },
+      ]}
+      overlap={
+        <StatusCounts counts={dashboard.data?.counts} onPress={showDocuments} />
+      }>
+      <Scroll>
+        <Loaded query={dashboard}>
+          {({unpaid, renewalCost, nextDue}) => (
+            <>
+              <SideBySide>
+                <Figure
+                  label={t('dashboard.unpaid')}
+                  total={unpaid}
+                  onPress={() =>
+                    navigation.navigate('Expenses', {
+                      day: today,
+                      filters: {owed: true},
+                    })
+                  }
+                />
+                <Figure
+                  label={t('dashboard.renewals')}
+                  total={renewalCost}
+                  onPress={() => showDocuments(next90Days(today))}
+                />
+              </SideBySide>
+              <AlertsOffBanner />
+              <ReadOnlyNotice />
+              {can('seeTeam') && (
+                <AttentionBanner
+                  onPress={() => navigation.navigate('Attention')}
+                />
+              )}
+              {nextDue.length === 0 ? (
+                <NothingDue />
+              ) : (
+                <Section
+                  title={t('dashboard.nextDue')}
+                  action={{
+                    title: t('common.seeAll'),
+                    onPress: () =>
+                      navigation.navigate('Calendar', {view: 'agenda'}),
+                  }}>
+                  <Card>
+                    {nextDue.map(record => (
+                      <RecordRow key={record.id} record={record} />
+                    ))}
+                  </Card>
+                </Section>
+              )}
+            </>
+          )}
+        </Loaded>
+      </Scroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,131 @@
+import {pick} from '@foredue/domain/changes';
+import {
+  documentFields,
+  withExpiryAfterIssue,
+} from '@foredue/domain/schemas/documents';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import Card from '../../components/Card';
+import CurrencyField from '../../components/form/CurrencyField';
+import {
+  FilingFields,
+  ResponsibleField,
+  useNewFiling,
+} from '../../components/form/FilingFields';
+import FormScreen from '../../components/form/FormScreen';
+import {DayField, DayPicker} from '../../components/form/Pickers';
+import ReminderDaysField from '../../components/form/ReminderDaysField';
+import TextField, {AS_AMOUNT, AS_CODE} from '../../components/form/TextField';
+import {useField} from '../../components/form/useField';
+import {recordForm} from '../../components/RecordScreen';
+import Section from '../../components/Section';
+import SideBySide from '../../components/SideBySide';
+import SwitchRow from '../../components/SwitchRow';
+import {useSave} from '../../hooks/useSave';
+import {useScreenForm} from '../../hooks/useScreenForm';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {changing, creating} from '../../sync/edits';
+import ScanButton from '../scan/ScanButton';
+import FilesField from './FilesField';
+
+// null means "Does not expire", so a blank expiry is never an oversight.
+const NOT_CHOSEN = '';
+
+const schema = withExpiryAfterIssue(
+  documentFields.extend({
+    expiryDate: z
+      .string()
+      .min(1, 'expiryOrNever')
+      .nullable()
+      .pipe(documentFields.shape.expiryDate),
+    fileKeys: z.array(z.string()),
+  }),
+);
+
+const SCANNED_FIELDS = {
+  expiryDate: 'expiryDate',
+  title: 'title',
+  number: 'number',
+  issuer: 'issuer',
+  issueDate: 'issueDate',
+  amount: 'renewalCost',
+};
+
+function ExpiryFields() {
+  const {t} = useTranslation();
+  const expiry = useField('expiryDate');
+  const expires = expiry.value !== null;
+  return (
+    <>
+      {expires && <DayPicker {...expiry} value={expiry.value || null} />}
+      <Card>
+        <SwitchRow
+          title={t('documents.doesNotExpire')}
+          value={!expires}
+          onChange={never => expiry.onChange(never ? null : NOT_CHOSEN)}
+        />
+      </Card>
+      {expires && <ReminderDaysField name="reminderDays" />}
+    </>
+  );
+}
+
+function DocumentForm({document, initialValues, navigation}) {
+  const {t} = useTranslation();
+  const {workspace} = useWorkspace();
+  const save = useSave();
+  const blank = {
+    ...useNewFiling(),
+    title: '',
+    number: '',
+    issuer: '',
+    issueDate: null,
+    expiryDate: NOT_CHOSEN,
+    reminderDays: workspace.defaultReminderDays,
+    renewalCost: '',
+    notes: '',
+    fileKeys: [],
+  };
+  const form = useScreenForm({
+    schema,
+    defaultValues: pick(
+      {...blank, ...initialValues, ...document},
+      Object.keys(blank),
+    ),
+    async onSubmit(values) {
+      if (document) {
+        await save(changing(document, values));
+        navigation.goBack();
+      } else {
+        navigation.replace('Document', {
+          id: await save(creating('document', values)),
+        });
+      }
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(document ? 'documents.edit' : 'documents.add')}>
+      <ScanButton form={form} fields={SCANNED_FIELDS} />
+      <TextField name="title" />
+      <FilingFields kind="document" />
+      <Section title={t('documents.expirySection')} />
+      <ExpiryFields />
+      <ResponsibleField hint={t('documents.responsibleHint')} />
+      <Section title={t('documents.detailsSection')} />
+      <TextField name="number" {...AS_CODE} />
+      <TextField name="issuer" />
+      <DayField name="issueDate" />
+      <SideBySide>
+        <TextField name="renewalCost" {...AS_AMOUNT} />
+        <CurrencyField name="currency" />
+      </SideBySide>
+      <TextField name="notes" multiline />
+      <FilesField documentId={document?.id} hint={t('files.limits')} />
+    </FormScreen>
+  );
+}
+
+export default recordForm('document', DocumentForm);

@@ -1,0 +1,56 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useAction} from '../../hooks/useAction';
+import {useSave} from '../../hooks/useSave';
+import {useSheets} from '../../hooks/useSheets';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {changing, deleting} from '../../sync/edits';
+
+/** The header action for archiving and deleting, or null if neither is allowed. */
+export function useDocumentMenu(document) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {can, canEdit} = useWorkspace();
+  const sheets = useSheets();
+  const save = useSave();
+  const {title, notRenewing} = document;
+
+  async function remove() {
+    const isSure = await sheets.confirm({
+      title: t('common.deleteNamed', {name: title}),
+      text: t('documents.deleteText'),
+      confirm: t('common.delete'),
+    });
+    if (isSure) {
+      navigation.goBack();
+      await save(deleting(document), t('common.deleted'));
+    }
+  }
+
+  const actions = [
+    canEdit(document) &&
+      can('manageItems') && {
+        icon: notRenewing ? 'archive-arrow-up-outline' : 'archive-outline',
+        title: t(
+          notRenewing ? 'documents.trackAgain' : 'documents.notRenewing',
+        ),
+        detail: t(
+          notRenewing
+            ? 'documents.trackAgainHint'
+            : 'documents.notRenewingHint',
+        ),
+        onPress: () => save(changing(document, {notRenewing: !notRenewing})),
+      },
+    can('deleteItems') &&
+      !document.nextVersionId && {
+        icon: 'trash-can-outline',
+        color: 'danger',
+        title: t('common.delete'),
+        onPress: remove,
+      },
+  ];
+  const menu = useAction(() => sheets.menu({title}, actions));
+  return actions.some(Boolean)
+    ? {icon: 'dots-vertical', label: t('common.moreActions'), onPress: menu.run}
+    : null;
+}

@@ -1,0 +1,111 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Facts from '../../components/Facts';
+import RecordNotices from '../../components/RecordNotices';
+import RecordRow from '../../components/RecordRow';
+import {recordScreen} from '../../components/RecordScreen';
+import Screen from '../../components/Screen';
+import Scroll from '../../components/Scroll';
+import Section from '../../components/Section';
+import {StatusTag} from '../../components/Tag';
+import Text from '../../components/Text';
+import {useAction} from '../../hooks/useAction';
+import {joined, useFormat} from '../../hooks/useFormat';
+import {useRecord} from '../../hooks/useRecords';
+import {useSave} from '../../hooks/useSave';
+import {useSheets} from '../../hooks/useSheets';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {deleting} from '../../sync/edits';
+import RecordFiles from '../files/RecordFiles';
+import {useMarkPaid} from './useMarkPaid';
+import {useSeriesScope} from './useSeriesScope';
+
+function useDelete(expense, navigation) {
+  const {t} = useTranslation();
+  const sheets = useSheets();
+  const askScope = useSeriesScope();
+  const save = useSave();
+  const title = t('common.deleteNamed', {name: expense.title});
+
+  return useAction(async () => {
+    const scope =
+      expense.recurrence === 'none'
+        ? (await sheets.confirm({title, confirm: t('common.delete')})) && 'one'
+        : await askScope(title);
+    if (scope) {
+      navigation.goBack();
+      await save(deleting(expense, scope), t('common.deleted'));
+    }
+  });
+}
+
+function Expense({expense, navigation}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {can, canEdit, nameOf} = useWorkspace();
+  const markPaid = useMarkPaid(expense);
+  const remove = useDelete(expense, navigation);
+  const {data: document} = useRecord('document', expense.documentId);
+  const {id, dueDate, paidAt, recurrenceEnd, receiptKey} = expense;
+
+  return (
+    <Screen
+      title={t('expenses.one')}
+      actions={[
+        canEdit(expense) && {
+          icon: 'pencil-outline',
+          label: t('common.edit'),
+          onPress: () => navigation.navigate('ExpenseForm', {id}),
+        },
+        can('deleteItems') && {
+          icon: 'trash-can-outline',
+          label: t('common.delete'),
+          onPress: remove.run,
+        },
+      ]}
+      footer={markPaid && <Button {...markPaid} />}>
+      <Scroll>
+        <RecordNotices record={expense} />
+        <Card isPadded style={styles.summary}>
+          <Text variant="strong">{expense.title}</Text>
+          <Text variant="figure">
+            {format.money(expense.amount, expense.currency)}
+          </Text>
+          <StatusTag status={expense.status} />
+        </Card>
+        <Facts
+          facts={{
+            dueDate: joined(
+              format.day(dueDate),
+              !paidAt && format.distance(dueDate),
+            ),
+            paidAt: paidAt && format.day(paidAt),
+            recurrence: t(`expenses.recurrences.${expense.recurrence}`),
+            recurrenceEnd: recurrenceEnd && format.day(recurrenceEnd),
+            categoryId: nameOf(expense.categoryId),
+            companyId: format.place(expense),
+            responsibleUid: format.person(expense.responsibleUid),
+          }}
+        />
+        {document && (
+          <Section title={t('common.fields.documentId')}>
+            <Card>
+              <RecordRow record={document} />
+            </Card>
+          </Section>
+        )}
+        {Boolean(receiptKey) && (
+          <Section title={t('common.fields.receiptKey')}>
+            <RecordFiles record={expense} fileKeys={[receiptKey]} />
+          </Section>
+        )}
+      </Scroll>
+    </Screen>
+  );
+}
+
+export default recordScreen('expense', Expense);
+
+const styles = StyleSheet.create({summary: {alignItems: 'center'}});

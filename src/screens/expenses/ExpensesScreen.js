@@ -1,0 +1,127 @@
+import {monthOf, periodOf} from '@foredue/domain/dates';
+import {isOwed} from '@foredue/domain/status';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {fetchExpenseTotals} from '../../api/expenses';
+import AddButton from '../../components/AddButton';
+import Card from '../../components/Card';
+import MonthStepper from '../../components/dates/MonthStepper';
+import Figure from '../../components/Figure';
+import {ActiveFilters, FilterSheet, without} from '../../components/Filters';
+import List from '../../components/List';
+import Screen from '../../components/Screen';
+import SideBySide from '../../components/SideBySide';
+import {useAdding} from '../../hooks/useAdding';
+import {useRecordList, useTally} from '../../hooks/useRecords';
+import {useSheets} from '../../hooks/useSheets';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {space} from '../../styles/theme';
+import {expenseList} from '../../sync/lists';
+import {shiftTotal, where} from '../../sync/tallies';
+import {renderActionableRow} from '../calendar/ActionableRow';
+
+const NO_FILTERS = {};
+const FILTERS = ['status', 'companyId', 'branchId', 'categoryId'];
+
+function Totals({day, filters, onChange}) {
+  const {t} = useTranslation();
+  const anyStatus = without(filters, ['status', 'owed']);
+  const summed = {...anyStatus, ...periodOf(day, 'month')};
+  const {data, shifts} = useTally(
+    ['expenseTotals', summed],
+    client => fetchExpenseTotals(client, summed),
+    expenseList(summed),
+  );
+  return (
+    <View style={styles.totals}>
+      <SideBySide>
+        <Figure
+          label={t('common.status.unpaid')}
+          total={data && shiftTotal(data.unpaid, where(shifts, isOwed))}
+          onPress={() => onChange({...anyStatus, owed: true})}
+        />
+        <Figure
+          label={t('common.status.paid')}
+          total={
+            data &&
+            shiftTotal(
+              data.paid,
+              where(shifts, ({status}) => status === 'paid'),
+            )
+          }
+          onPress={() => onChange({...anyStatus, status: 'paid'})}
+        />
+      </SideBySide>
+    </View>
+  );
+}
+
+export default function ExpensesScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const {today, can} = useWorkspace();
+  const sheets = useSheets();
+  // The month and filters live in the route, so that the Dashboard can set them.
+  const {day = today, filters = NO_FILTERS} = route.params ?? {};
+  const setFilters = next => next && navigation.setParams({filters: next});
+  const list = useRecordList(
+    useMemo(
+      () => expenseList({...filters, ...periodOf(day, 'month')}),
+      [filters, day],
+    ),
+  );
+  const add = useAdding('expense', {
+    dueDate: monthOf(day) === monthOf(today) ? today : day,
+  });
+  const filtering = {names: FILTERS, kind: 'expense', filters};
+
+  return (
+    <Screen
+      title={t('common.screens.Expenses')}
+      actions={[
+        can('seeReports') && {
+          title: t('common.screens.Compare'),
+          onPress: () => navigation.navigate('Compare'),
+        },
+        {
+          icon: 'tune-variant',
+          label: t('common.filters'),
+          onPress: async () =>
+            setFilters(await sheets.open(FilterSheet, filtering)),
+        },
+      ]}
+      overlap={
+        <Card>
+          <MonthStepper
+            day={day}
+            onChange={next => navigation.setParams({day: next})}
+          />
+        </Card>
+      }>
+      <ActiveFilters
+        {...filtering}
+        names={['owed', ...FILTERS]}
+        onChange={setFilters}
+      />
+      <List
+        list={list}
+        renderItem={renderActionableRow}
+        ListHeaderComponent={
+          <Totals day={day} filters={filters} onChange={setFilters} />
+        }
+        empty={{
+          icon: 'wallet-outline',
+          title: t(
+            Object.keys(filters).length > 0
+              ? 'expenses.noMatches'
+              : 'expenses.empty',
+          ),
+          action: add,
+        }}
+      />
+      {add && list.data?.length !== 0 && <AddButton {...add} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({totals: {marginBottom: space.gap}});

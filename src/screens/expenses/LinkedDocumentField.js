@@ -1,0 +1,76 @@
+import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Card from '../../components/Card';
+import {Picker} from '../../components/form/Pickers';
+import {useField} from '../../components/form/useField';
+import Loaded from '../../components/Loaded';
+import RecordRow from '../../components/RecordRow';
+import Row from '../../components/Row';
+import SearchField from '../../components/SearchField';
+import Sheet from '../../components/sheets/Sheet';
+import {useRecord, useRecordList} from '../../hooks/useRecords';
+import {useSheets} from '../../hooks/useSheets';
+import {documentList} from '../../sync/lists';
+
+const MOST_SHOWN = 30;
+
+/** Closes with a document, or with null for none. */
+function DocumentSheet({title, onClose}) {
+  const {t} = useTranslation();
+  const [query, setQuery] = useState('');
+  const list = useRecordList(
+    useMemo(() => documentList({q: query || undefined}), [query]),
+    {limit: MOST_SHOWN},
+  );
+  return (
+    <Sheet isTall title={title} onClose={onClose}>
+      <SearchField
+        placeholder={t('documents.search')}
+        onSearch={setQuery}
+        Input={BottomSheetTextInput}
+      />
+      <Loaded query={list}>
+        {documents => (
+          <Card>
+            <Row
+              title={t('common.none')}
+              end={null}
+              onPress={() => onClose(null)}
+            />
+            {documents.slice(0, MOST_SHOWN).map(each => (
+              <RecordRow
+                key={each.id}
+                record={each}
+                onPress={() => onClose(each)}
+              />
+            ))}
+          </Card>
+        )}
+      </Loaded>
+    </Sheet>
+  );
+}
+
+export default function LinkedDocumentField() {
+  const {t} = useTranslation();
+  const sheets = useSheets();
+  const field = useField('documentId');
+  const responsible = useField('responsibleUid');
+  const {data: linked} = useRecord('document', field.value);
+
+  function link(document) {
+    field.onChange(document?.id ?? null);
+    responsible.onChange(responsible.value ?? document?.responsibleUid ?? null);
+  }
+
+  return (
+    <Picker
+      {...field}
+      shown={field.value && (linked?.title ?? t('documents.one'))}
+      placeholder={t('common.none')}
+      ask={() => sheets.open(DocumentSheet, {title: field.label})}
+      onChange={link}
+    />
+  );
+}

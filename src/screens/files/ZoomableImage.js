@@ -1,0 +1,81 @@
+import {StyleSheet, View} from 'react-native';
+import {
+  GestureDetector,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+const MOST_ZOOM = 6;
+const DOUBLE_TAP_ZOOM = 2.5;
+
+/** Keeps the picture's edge from being dragged inside the frame. */
+function withinFrame(offset, frameLength, scale) {
+  'worklet';
+  const slack = (frameLength * (scale - 1)) / 2;
+  return clamp(offset, -slack, slack);
+}
+
+export default function ZoomableImage({uri, label}) {
+  const frame = useSharedValue({width: 0, height: 0});
+  const scale = useSharedValue(1);
+  const x = useSharedValue(0);
+  const y = useSharedValue(0);
+
+  const gesture = useSimultaneousGestures(
+    usePinchGesture({
+      onUpdate: ({scaleChange}) => {
+        'worklet';
+        scale.set(clamp(scale.get() * scaleChange, 1, MOST_ZOOM));
+      },
+    }),
+    usePanGesture({
+      onUpdate: ({changeX, changeY}) => {
+        'worklet';
+        x.set(withinFrame(x.get() + changeX, frame.get().width, scale.get()));
+        y.set(withinFrame(y.get() + changeY, frame.get().height, scale.get()));
+      },
+    }),
+    useTapGesture({
+      numberOfTaps: 2,
+      onActivate: () => {
+        'worklet';
+        scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_ZOOM));
+      },
+    }),
+  );
+  const zoomed = useAnimatedStyle(() => ({
+    transform: [
+      {translateX: withinFrame(x.get(), frame.get().width, scale.get())},
+      {translateY: withinFrame(y.get(), frame.get().height, scale.get())},
+      {scale: scale.get()},
+    ],
+  }));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        collapsable={false}
+        style={styles.frame}
+        onLayout={({nativeEvent: {layout}}) =>
+          frame.set({width: layout.width, height: layout.height})
+        }>
+        <Animated.Image
+          source={{uri}}
+          accessibilityLabel={label}
+          resizeMode="contain"
+          style={[styles.frame, zoomed]}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({frame: {flex: 1, overflow: 'hidden'}});

@@ -1,0 +1,53 @@
+import {useTranslation} from 'react-i18next';
+import Card from '../../components/Card';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import Scroll from '../../components/Scroll';
+import {joined} from '../../hooks/useFormat';
+import {useWorkspace} from '../../hooks/useWorkspace';
+
+export default function MoreScreen({navigation}) {
+  const {t} = useTranslation();
+  const {workspace, me, can} = useWorkspace();
+  const rowFor = (screen, icon) => ({
+    icon,
+    title: t(`common.screens.${screen}`),
+    onPress: () => navigation.navigate(screen),
+  });
+
+  return (
+    <Screen
+      title={t('common.screens.More')}
+      overlap={
+        <Card>
+          <Row
+            {...rowFor('Workspaces', 'briefcase-outline')}
+            title={workspace.name}
+            titleLines={1}
+            detail={joined(t(`team.roles.${me.role}`), t('account.switch'))}
+          />
+        </Card>
+      }>
+      <Scroll>
+        <Card>
+          <Row {...rowFor('Companies', 'domain')} />
+          {can('manageDefaults') && (
+            <Row {...rowFor('Categories', 'shape-outline')} />
+          )}
+          {can('seeTeam') && (
+            <Row {...rowFor('Team', 'account-group-outline')} />
+          )}
+          <Row {...rowFor('Chat', 'message-outline')} />
+          {can('seeReports') && <Row {...rowFor('Reports', 'chart-bar')} />}
+        </Card>
+        <Card>
+          <Row {...rowFor('Settings', 'cog-outline')} />
+          <Row
+            {...rowFor('Plan', 'star-outline')}
+            detail={t(`plan.names.${workspace.planId}`)}
+          />
+        </Card>
+      </Scroll>
+    </Screen>
+  );
+}

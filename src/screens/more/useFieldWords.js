@@ -1,0 +1,55 @@
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../hooks/useFormat';
+import {useCurrentRecords} from '../../hooks/useRecords';
+import {useWorkspace} from '../../hooks/useWorkspace';
+
+// These parts of an edit mean nothing to the person who made it.
+const UNSPOKEN = [
+  'id',
+  'previous',
+  'threadId',
+  'mentions',
+  'fileKeys',
+  'addFileKeys',
+  'removeFileKeys',
+];
+
+/** Gives a function that puts an edit's values into words, by field, for Facts. */
+export function useFieldWords() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {nameOf} = useWorkspace();
+  const records = useCurrentRecords();
+  const yesOrNo = value => t(value ? 'common.yes' : 'common.no');
+  const wording = {
+    companyId: nameOf,
+    branchId: nameOf,
+    categoryId: nameOf,
+    responsibleUid: format.person,
+    documentId: id => records.get(id)?.title ?? t('documents.one'),
+    issueDate: format.day,
+    expiryDate: format.day,
+    dueDate: format.day,
+    paidAt: format.day,
+    recurrenceEnd: format.day,
+    reminderDays: days =>
+      days.map(count => t('common.days', {count})).join(', '),
+    recurrence: value => t(`expenses.recurrences.${value}`),
+    status: value => t(`common.status.${value}`),
+    receiptKey: () => t('files.count', {count: 1}),
+    notRenewing: yesOrNo,
+    renewalStarted: yesOrNo,
+  };
+
+  return (values, whenEmpty) =>
+    Object.fromEntries(
+      Object.entries(values)
+        .filter(
+          ([field, value]) => !UNSPOKEN.includes(field) && value !== undefined,
+        )
+        .map(([field, value]) => [
+          field,
+          (value !== null && (wording[field] ?? String)(value)) || whenEmpty,
+        ]),
+    );
+}

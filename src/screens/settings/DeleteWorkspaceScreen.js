@@ -1,0 +1,19 @@
+import {useTranslation} from 'react-i18next';
+import {deleteWorkspace} from '../../api/workspaces';
+import TypedConfirmation from '../../components/form/TypedConfirmation';
+import {useWrite} from '../../hooks/useAction';
+import {useWorkspace} from '../../hooks/useWorkspace';
+
+export default function DeleteWorkspaceScreen() {
+  const {t} = useTranslation();
+  const write = useWrite();
+  const {id, name} = useWorkspace().workspace;
+  return (
+    <TypedConfirmation
+      title={t('settings.deleteWorkspace')}
+      name={name}
+      warning={t('settings.deleteWorkspaceText', {name})}
+      onDelete={confirmName => write(deleteWorkspace, id, confirmName)}
+    />
+  );
+}

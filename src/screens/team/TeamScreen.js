@@ -1,0 +1,73 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import List from '../../components/List';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import Tag from '../../components/Tag';
+import {joined} from '../../hooks/useFormat';
+import {useIsOnline} from '../../hooks/useServices';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {space} from '../../styles/theme';
+import {useMemberMenu} from './useMemberMenu';
+
+function MemberTags({member: {role, status, readOnly, invitationExpiresAt}}) {
+  const {t} = useTranslation();
+  const hasLapsed = new Date(invitationExpiresAt) < new Date();
+  return (
+    <View style={styles.tags}>
+      <Tag tone="primary" title={t(`team.roles.${role}`)} />
+      {status === 'invited' && (
+        <Tag
+          tone="warning"
+          title={t(hasLapsed ? 'team.lapsed' : 'team.notJoined')}
+        />
+      )}
+      {readOnly && <Tag title={t('plan.readOnly')} />}
+    </View>
+  );
+}
+
+export default function TeamScreen({navigation}) {
+  const {t} = useTranslation();
+  const {members, me, can} = useWorkspace();
+  const isOnline = useIsOnline();
+  const menuFor = useMemberMenu();
+  return (
+    <Screen
+      title={t('common.screens.Team')}
+      footer={
+        can('invite') && (
+          <Button
+            icon="account-plus-outline"
+            title={t(isOnline ? 'team.invite' : 'team.inviteOffline')}
+            disabled={!isOnline}
+            onPress={() => navigation.navigate('Invite')}
+          />
+        )
+      }>
+      <List
+        list={{data: members.filter(({role}) => role)}}
+        renderItem={({item}) => (
+          <Card>
+            <Row
+              icon="account-outline"
+              title={joined(
+                item.displayName,
+                item.uid === me.uid && t('common.you'),
+              )}
+              detail={item.email}
+              end={<MemberTags member={item} />}
+              {...menuFor(item)}
+            />
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: {alignItems: 'flex-end', gap: space.xs},
+});
