@@ -1,12 +1,15 @@
 const isSame = (one, other) =>
   JSON.stringify(one ?? null) === JSON.stringify(other ?? null);
 
-export const pick = (record, fields) =>
-  Object.fromEntries(
-    fields
-      .filter(field => record[field] !== undefined)
-      .map(field => [field, record[field]]),
-  );
+export function pick(record, fields) {
+  const picked = {};
+  for (const field of fields) {
+    if (record[field] !== undefined) {
+      picked[field] = record[field];
+    }
+  }
+  return picked;
+}
 
 export const touches = (changes, fields) =>
   fields.some(field => changes[field] !== undefined);

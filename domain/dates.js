@@ -3,6 +3,7 @@
 import moment from 'moment-timezone';
 
 const DAY = 'YYYY-MM-DD';
+const DAY_MS = 24 * 60 * 60 * 1000;
 const MORNING_HOUR = 6;
 
 export const FIRST_DAY = '1900-01-01';
@@ -11,9 +12,6 @@ export const LAST_DAY = '2999-12-31';
 export const isTimeZone = name => moment.tz.zone(name)?.name === name;
 
 export const timeZoneNames = () => moment.tz.names();
-
-export const utcOffsetOf = (timeZone, now) =>
-  moment.tz(now, timeZone).format('Z');
 
 export const todayIn = (timeZone, now) => moment.tz(now, timeZone).format(DAY);
 
@@ -31,7 +29,8 @@ export const morningOf = (day, timeZone) =>
 
 const utc = day => moment.utc(Date.parse(day));
 
-export const addDays = (day, count) => utc(day).add(count, 'days').format(DAY);
+export const addDays = (day, count) =>
+  new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, DAY.length);
 
 export const addMonths = (day, count) =>
   utc(day).add(count, 'months').format(DAY);

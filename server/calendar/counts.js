@@ -1,113 +1,82 @@
-import {addDays, monthOf} from '@foredue/domain/dates';
+import {addDays} from '@foredue/domain/dates';
 import {totalIn} from '@foredue/domain/money';
-import {expenseStatus} from '@foredue/domain/status';
-import {count, lte, sum} from 'drizzle-orm';
+import {EXPENSE_STATUSES} from '@foredue/domain/status';
+import {sql} from 'drizzle-orm';
 import {groupsOf} from '../collections.js';
-import {countWhere} from '../database/queries.js';
 import {documentsMatching} from '../documents/listing.js';
 import {documents} from '../documents/tables.js';
 import {expensesMatching} from '../expenses/listing.js';
 import {expenses} from '../expenses/tables.js';
 import {asDocumentFilters} from './items.js';
 
-const EMPTY_DAY = {
-  expired: 0,
-  expiring: 0,
-  active: 0,
-  overdue: 0,
-  unpaid: 0,
-  planned: 0,
-  paid: 0,
-};
+const STATUSES = ['expired', 'expiring', 'active', ...EXPENSE_STATUSES];
 
-// A tally is {date, counts: {status: n}, currency, renewalCost?, unpaid?}.
+// Each half groups in the order of its index, so PostgreSQL sorts nothing.
+const talliesOf = (context, filters) => sql`
+  select sort_date as date, currency, 'document' as status, count(*) as items,
+    count(*) filter (where expiring_from <= ${context.today}) as not_active,
+    sum(renewal_cost) as amount, sort_date < ${context.today} as is_past
+  from ${documents}
+  where ${filters.kind !== 'expense'}
+    and ${documentsMatching(context, asDocumentFilters(filters))}
+  group by sort_date, currency
+  union all
+  select due_date, currency, status, count(*), 0,
+    sum(amount), due_date < ${context.today}
+  from ${expenses}
+  where ${filters.kind !== 'document'} and ${expensesMatching(context, filters)}
+  group by due_date, currency, status`;
 
-async function tallyDocuments(context, filters) {
-  const {db, today} = context;
-  const rows = await db
-    .select({
-      date: documents.sortDate,
-      currency: documents.currency,
-      all: count(),
-      inWindow: countWhere(lte(documents.expiringFrom, today)),
-      renewalCost: sum(documents.renewalCost),
-    })
-    .from(documents)
-    .where(documentsMatching(context, asDocumentFilters(filters)))
-    .groupBy(documents.sortDate, documents.currency);
-  return rows.map(({all, inWindow, ...tally}) => ({
-    ...tally,
-    expiries: all,
-    counts:
-      tally.date < today
-        ? {expired: all}
-        : {expiring: inWindow, active: all - inWindow},
-  }));
-}
+/** A row for each day, and then one for each currency of each month. */
+const sumsOf = tallies => sql`
+  select date, to_char(date, 'YYYY-MM') as month, currency,
+    sum(not_active) filter (where is_past) as expired,
+    sum(not_active) filter (where not is_past) as expiring,
+    sum(items - not_active) filter (where status = 'document') as active,
+    sum(items) filter (where status = 'unpaid' and is_past) as overdue,
+    sum(items) filter (where status = 'unpaid' and not is_past) as unpaid,
+    sum(items) filter (where status = 'planned') as planned,
+    sum(items) filter (where status = 'paid') as paid,
+    sum(items) filter (where status = 'document') as expiries,
+    sum(amount) filter (where status = 'document') as cost,
+    sum(amount) filter (where status = 'unpaid') as owed
+  from (${tallies}) tallies
+  group by grouping sets ((date), (month, currency))
+  order by date, month`;
 
-async function tallyExpenses(context, filters) {
-  const {dueDate, status, currency} = expenses;
-  const rows = await context.db
-    .select({
-      dueDate,
-      status,
-      currency,
-      all: count(),
-      amount: sum(expenses.amount),
-    })
-    .from(expenses)
-    .where(expensesMatching(context, filters))
-    .groupBy(dueDate, status, currency);
-  return rows.map(row => ({
-    date: row.dueDate,
-    currency: row.currency,
-    unpaid: row.status === 'unpaid' ? row.amount : null,
-    counts: {[expenseStatus(row, context.today)]: row.all},
-  }));
-}
-
-function sumDay(tallies) {
-  const day = {date: tallies[0].date, ...EMPTY_DAY};
-  for (const {counts} of tallies) {
-    for (const status of Object.keys(counts)) {
-      day[status] += counts[status];
-    }
+function presentDay(row) {
+  const day = {date: row.date};
+  for (const status of STATUSES) {
+    day[status] = Number(row[status]);
   }
   return day;
 }
 
-function sumMonth({workspace}, tallies) {
+function presentMonth({workspace}, rows) {
   const totalOf = field =>
     totalIn(
       workspace.currency,
-      tallies.map(tally => ({
-        currency: tally.currency,
-        amount: tally[field] ?? null,
-      })),
+      rows.map(row => ({currency: row.currency, amount: row[field]})),
     );
   return {
-    month: monthOf(tallies[0].date),
-    expiries: tallies.reduce((all, {expiries = 0}) => all + expiries, 0),
-    renewalCost: totalOf('renewalCost'),
-    unpaid: totalOf('unpaid'),
+    month: rows[0].month,
+    expiries: rows.reduce((all, row) => all + Number(row.expiries), 0),
+    renewalCost: totalOf('cost'),
+    unpaid: totalOf('owed'),
   };
 }
 
 /** Counts for each day and sums for each month that has anything. */
 export async function countCalendar(context, filters) {
-  const tallies = (
-    await Promise.all([
-      filters.kind === 'expense' ? [] : tallyDocuments(context, filters),
-      filters.kind === 'document' ? [] : tallyExpenses(context, filters),
-    ])
-  )
-    .flat()
-    .sort((one, other) => (one.date < other.date ? -1 : 1));
+  const {rows} = await context.db.execute(sumsOf(talliesOf(context, filters)));
+  const days = rows.filter(row => row.date);
+  const months = groupsOf(
+    rows.filter(row => row.month),
+    row => row.month,
+  );
   return {
-    days: groupsOf(tallies, ({date}) => date).map(sumDay),
-    months: groupsOf(tallies, ({date}) => monthOf(date)).map(month =>
-      sumMonth(context, month),
-    ),
+    days: days.map(presentDay),
+    months: months.map(month => presentMonth(context, month)),
   };
 }
 

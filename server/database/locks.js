@@ -27,14 +27,3 @@ export const inWorkspaceTurn = (context, work) =>
 /** Waits until no other server process is doing the named work, then does it. */
 export const oneAtATime = ({pools}, name, work) =>
   inLockedTransaction(pools.locks, name, () => work());
-
-/** Does the named work unless it is under way. A crash frees the name. */
-export const unlessUnderWay = ({pools}, name, work) =>
-  inTransaction(pools.locks, async db => {
-    const {rows} = await db.execute(
-      sql`select pg_try_advisory_xact_lock(${keyOf(name)}) as free`,
-    );
-    if (rows[0].free) {
-      await work();
-    }
-  });

@@ -20,14 +20,28 @@ export const dayPage = pageSchema(day, id);
 const positionPage = pageSchema(z.string().regex(/^\d{1,15}$/));
 
 /** The rows after the cursor, and one more to show whether a page follows. */
-export function rowsAfter(select, {where, columns, descending}, page) {
+function rowsAfter(
+  db,
+  {table, fields, where, descending, idsFirst},
+  columns,
+  page,
+) {
+  const order = columns.map(column => (descending ? desc : asc)(column));
+  const inOrder = (selection, condition) =>
+    db
+      .select(selection)
+      .from(table)
+      .where(condition)
+      .orderBy(...order);
   const isAfterCursor =
     page.cursor &&
     sql`${columns} ${descending ? sql`<` : sql`>`} ${page.cursor}`;
-  return select
-    .where(and(where, isAfterCursor))
-    .orderBy(...columns.map(column => (descending ? desc : asc)(column)))
-    .limit(page.limit + 1);
+  const ofPage = selection =>
+    inOrder(selection, and(where, isAfterCursor)).limit(page.limit + 1);
+
+  return idsFirst
+    ? inOrder(fields, sql`${table.id} = any(array${ofPage({id: table.id})})`)
+    : ofPage(fields);
 }
 
 export function toPage(rows, page, sortValuesOf, present = row => row) {
@@ -40,17 +54,32 @@ export function toPage(rows, page, sortValuesOf, present = row => row) {
 }
 
 async function pageOf(db, list, sortFields, page) {
-  const {table, fields, present, ...order} = list;
-  const columns = sortFields.map(name => table[name]);
-  const select = db.select(fields).from(table);
-  const rows = await rowsAfter(select, {...order, columns}, page);
-  return toPage(rows, page, row => sortFields.map(name => row[name]), present);
+  const sortValuesOf = row => sortFields.map(name => row[name]);
+  const rows = await rowsAfter(db, list, sortValuesOf(list.table), page);
+  return toPage(rows, page, sortValuesOf, list.present);
 }
 
-/** A page of {table, where, descending?, fields?, present?}, by a day. */
+/**
+ * A page of {table, where, descending?, fields?, present?, idsFirst?}, by a day.
+ * `idsFirst` suits a condition that passes over many rows and that an index can
+ * answer alone: only the page's own rows are then read from the table.
+ */
 export const pageByDay = (db, dayField, list, query) =>
   pageOf(db, list, [dayField, 'id'], parse(dayPage, query));
 
 /** The same, in the order in which the rows were made. */
 export const pageByPosition = (db, list, query) =>
   pageOf(db, list, ['position'], parse(positionPage, query));
+
+/** A page by a day as JSON text, where the list's `json` gives each item's. */
+export async function jsonPageByDay(db, dayField, {json, ...list}, query) {
+  const fields = {json, id: list.table.id, [dayField]: list.table[dayField]};
+  const present = row => row.json;
+  const {items, nextCursor} = await pageByDay(
+    db,
+    dayField,
+    {fields, present, ...list},
+    query,
+  );
+  return `{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+}

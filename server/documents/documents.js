@@ -1,24 +1,37 @@
 import {randomUUID} from 'node:crypto';
 import {changesTo, overwrittenBy, pick, touches} from '@foredue/domain/changes';
 import {changeFileKeys} from '@foredue/domain/files';
+import {canSee} from '@foredue/domain/permissions';
 import {wholeDocument} from '@foredue/domain/schemas/documents';
-import {desc, eq} from 'drizzle-orm';
+import {and, desc, eq, sql} from 'drizzle-orm';
+import {prepared} from '../database/prepared.js';
 import {attachFiles} from '../files/files.js';
 import {allowItemChanges, allowNewItem} from '../filing/checks.js';
 import {FILING_FIELDS} from '../filing/columns.js';
 import {Refusal, foundIn, parse} from '../http/refusals.js';
 import {allow, ours} from '../members/access.js';
 import {planReminders} from '../reminders/planning.js';
-import {
-  insertRecord,
-  selectVisible,
-  updateRecord,
-} from '../workspaces/records.js';
+import {insertRecord, updateRecord} from '../workspaces/records.js';
 import {presentDocument, withDerivedColumns} from './rows.js';
 import {documents} from './tables.js';
 
-export const findDocument = (context, id) =>
-  foundIn(selectVisible(context, documents, id));
+const selectDocument = prepared('document', db =>
+  db
+    .select()
+    .from(documents)
+    .where(
+      and(
+        eq(documents.workspaceId, sql.placeholder('workspaceId')),
+        eq(documents.id, sql.placeholder('id')),
+      ),
+    ),
+);
+
+/** A document that the member may not see does not exist. */
+export async function findDocument({db, workspace, member}, id) {
+  const rows = await selectDocument(db, {workspaceId: workspace.id, id});
+  return foundIn(rows.filter(row => canSee(member, row)));
+}
 
 /** A version that has been replaced is history, and stays as it was. */
 export function requireLatestVersion(document) {

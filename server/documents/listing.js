@@ -16,11 +16,11 @@ import {
   or,
   sql,
 } from 'drizzle-orm';
-import {pageByDay} from '../database/paging.js';
+import {jsonPageByDay, pageByDay} from '../database/paging.js';
 import {countWhere, matching, within} from '../database/queries.js';
 import {FILING_FIELDS} from '../filing/columns.js';
 import {ours, visible} from '../members/access.js';
-import {presentDocument} from './rows.js';
+import {documentJson, presentDocument} from './rows.js';
 import {documents, isCurrent} from './tables.js';
 
 export const expiresWithin = (from, to) =>
@@ -67,30 +67,40 @@ export function documentsMatching(context, filters) {
   );
 }
 
-export const listDocuments = (context, filters, query) =>
-  pageByDay(
+const listOf = (context, filters) => ({
+  table: documents,
+  where: documentsMatching(context, filters),
+  descending: filters.order === 'desc',
+  idsFirst: Boolean(filters.q),
+});
+
+export function listDocuments(context, filters, query) {
+  const present = row => presentDocument(context, row);
+  return pageByDay(
     context.db,
     'sortDate',
-    {
-      table: documents,
-      where: documentsMatching(context, filters),
-      descending: filters.order === 'desc',
-      present: row => presentDocument(context, row),
-    },
+    {present, ...listOf(context, filters)},
     query,
   );
+}
+
+/** The same page as JSON text, which spares the API most of its work on it. */
+export function listDocumentsAsJson(context, filters, query) {
+  const list = {json: documentJson(context), ...listOf(context, filters)};
+  return jsonPageByDay(context.db, 'sortDate', list, query);
+}
 
 export async function countByStatus(context, filters = {}) {
   const {db, today} = context;
-  const [{all, expiring, expired}] = await db
+  const [{all, notActive, expired}] = await db
     .select({
       all: count(),
-      expiring: countWhere(STATUS_BY_DATE.expiring(today)),
+      notActive: countWhere(lte(documents.expiringFrom, today)),
       expired: countWhere(STATUS_BY_DATE.expired(today)),
     })
     .from(documents)
     .where(documentsMatching(context, {...filters, status: undefined}));
-  return {active: all - expiring - expired, expiring, expired};
+  return {active: all - notActive, expiring: notActive - expired, expired};
 }
 
 /** The daily status job: brings each stored status up to today's. */

@@ -227,3 +227,37 @@ test('a search follows an edit', async () => {
   ]);
   assert.deepEqual(titlesOf(await owner.get('/documents?q=lease')), []);
 });
+
+test('text that grows when it is folded for search can still be saved', async () => {
+  const {owner, addDocument} = await startBusiness(server);
+  const random = createRandom(1);
+  const korean = () =>
+    String.fromCharCode(
+      ...Array.from({length: 120}, () => random.between(0xac00, 0xd7a3)),
+    );
+
+  const saved = await addDocument({
+    title: korean(),
+    number: korean(),
+    issuer: korean(),
+  });
+
+  await assertListed({q: saved.title}, [saved], owner);
+});
+
+test('the list gives a document just as its own address does', async () => {
+  const {owner, addDocument} = await startBusiness(server);
+  server.clock.set('2025-03-01T09:00:00.120Z');
+  const first = await addDocument({
+    notes: 'A "B"\n\\ \u0007 🙂',
+    renewalCost: '10.50',
+  });
+  const {id} = await owner.post(`/documents/${first.id}/renew`, {
+    expiryDate: '2026-03-20',
+  });
+  await owner.patch(`/documents/${id}`, {renewalStarted: true});
+
+  assert.deepEqual(await owner.list('/documents'), [
+    await owner.get(`/documents/${id}`),
+  ]);
+});

@@ -14,7 +14,7 @@ import {
   findDocument,
   listVersions,
 } from './documents.js';
-import {countByStatus, listDocuments} from './listing.js';
+import {countByStatus, listDocumentsAsJson} from './listing.js';
 import {renewDocument} from './renewal.js';
 import {presentDocument} from './rows.js';
 
@@ -22,7 +22,7 @@ export const documentRoutes = Router()
   .get(
     '/documents',
     answer((context, {query}) =>
-      listDocuments(context, parse(documentFilters, query), query),
+      listDocumentsAsJson(context, parse(documentFilters, query), query),
     ),
   )
   .get(

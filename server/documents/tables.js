@@ -12,6 +12,9 @@ import {
 import {idColumn, instant, money} from '../database/columns.js';
 import {filingColumns} from '../filing/columns.js';
 
+// By default a GIN index puts new entries on a list that each look-up must scan.
+const NO_BACKLOG = {fastupdate: 'off'};
+
 export const documents = pgTable(
   'documents',
   {
@@ -49,29 +52,49 @@ export const documents = pgTable(
       .generatedAlwaysAs(sql`coalesce(expiry_date, '2999-12-31')`),
     feedSequence: integer().notNull().default(0),
   },
+  // Lists, counts and sums each have an index that holds all that they read.
   table => [
-    index('documents_current_by_expiry')
-      .on(
-        table.workspaceId,
-        table.sortDate,
-        table.id,
-        table.expiringFrom,
-        table.currency,
-        table.renewalCost,
-      )
-      .where(sql`status <> 'archived'`),
     index('documents_by_expiry').on(
       table.workspaceId,
       table.sortDate,
       table.id,
+      table.status,
+      table.searchText,
     ),
-    index('documents_search').using('gin', table.searchText.op('gin_trgm_ops')),
-    index('documents_by_file').using('gin', table.fileKeys),
-    uniqueIndex().on(table.lastingId, table.version),
-    index().on(table.responsibleUid, table.sortDate),
-    index().on(table.companyId, table.sortDate),
+    index('documents_counts')
+      .on(table.workspaceId, table.sortDate, table.expiringFrom)
+      .where(sql`status <> 'archived'`),
+    index('documents_costs')
+      .on(
+        table.workspaceId,
+        table.sortDate,
+        table.currency,
+        table.expiringFrom,
+        table.renewalCost,
+      )
+      .where(sql`status <> 'archived'`),
+    index('documents_by_responsible').on(
+      table.responsibleUid,
+      table.workspaceId,
+      table.sortDate,
+      table.status,
+      table.expiringFrom,
+    ),
+    index('documents_by_company').on(
+      table.companyId,
+      table.workspaceId,
+      table.sortDate,
+      table.status,
+      table.expiringFrom,
+      table.responsibleUid,
+    ),
     index().on(table.branchId, table.sortDate),
     index().on(table.categoryId, table.sortDate),
+    index('documents_search')
+      .using('gin', table.searchText.op('gin_trgm_ops'))
+      .with(NO_BACKLOG),
+    index('documents_by_file').using('gin', table.fileKeys).with(NO_BACKLOG),
+    uniqueIndex().on(table.lastingId, table.version),
   ],
 );
 

@@ -2,7 +2,7 @@ import {pipeline} from 'node:stream/promises';
 import {typeOf} from '@foredue/domain/files';
 import {notFound} from '../http/refusals.js';
 
-async function stream(content, response) {
+export async function stream(content, response) {
   try {
     await pipeline(content, response);
   } catch (error) {

@@ -14,7 +14,8 @@ export const answer =
   async (request, response) => {
     const body = await work(response.locals.context, request);
     if (body) {
-      response.status(status).json(body);
+      // A string is JSON that is already written.
+      response.status(status).type('json').send(body);
     } else {
       response.status(204).end();
     }

@@ -185,6 +185,35 @@ CREATE TABLE "members" (
 	CONSTRAINT "members_workspace_id_uid_pk" PRIMARY KEY("workspace_id","uid")
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"thread_id" text NOT NULL,
+	"position" bigint NOT NULL,
+	"author_uid" uuid NOT NULL,
+	"text" text NOT NULL,
+	"mentions" uuid[] NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "read_marks" (
+	"workspace_id" uuid NOT NULL,
+	"thread_id" text NOT NULL,
+	"uid" uuid NOT NULL,
+	"read_up_to" integer DEFAULT 0 NOT NULL,
+	"message_count" integer NOT NULL,
+	CONSTRAINT "read_marks_workspace_id_thread_id_uid_pk" PRIMARY KEY("workspace_id","thread_id","uid")
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"workspace_id" uuid NOT NULL,
+	"thread_id" text NOT NULL,
+	"lasting_id" uuid,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "threads_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"message_count" integer NOT NULL,
+	CONSTRAINT "threads_workspace_id_thread_id_pk" PRIMARY KEY("workspace_id","thread_id")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"workspace_id" uuid NOT NULL,
@@ -292,6 +321,10 @@ ALTER TABLE "answered_writes" ADD CONSTRAINT "answered_writes_workspace_id_works
 ALTER TABLE "share_links" ADD CONSTRAINT "share_links_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "share_links" ADD CONSTRAINT "share_links_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_fk" FOREIGN KEY ("workspace_id","thread_id") REFERENCES "public"."threads"("workspace_id","thread_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_marks" ADD CONSTRAINT "read_marks_thread_fk" FOREIGN KEY ("workspace_id","thread_id") REFERENCES "public"."threads"("workspace_id","thread_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_lasting_id_documents_id_fk" FOREIGN KEY ("lasting_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -307,22 +340,24 @@ CREATE INDEX "categories_workspace_id_position_index" ON "categories" USING btre
 CREATE INDEX "branches_workspace_id_position_index" ON "branches" USING btree ("workspace_id","position");--> statement-breakpoint
 CREATE INDEX "branches_company_id_index" ON "branches" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "companies_workspace_id_position_index" ON "companies" USING btree ("workspace_id","position");--> statement-breakpoint
-CREATE INDEX "documents_current_by_expiry" ON "documents" USING btree ("workspace_id","sort_date","id","expiring_from","currency","renewal_cost") WHERE status <> 'archived';--> statement-breakpoint
-CREATE INDEX "documents_by_expiry" ON "documents" USING btree ("workspace_id","sort_date","id");--> statement-breakpoint
-CREATE INDEX "documents_search" ON "documents" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
-CREATE INDEX "documents_by_file" ON "documents" USING gin ("file_keys");--> statement-breakpoint
-CREATE UNIQUE INDEX "documents_lasting_id_version_index" ON "documents" USING btree ("lasting_id","version");--> statement-breakpoint
-CREATE INDEX "documents_responsible_uid_sort_date_index" ON "documents" USING btree ("responsible_uid","sort_date");--> statement-breakpoint
-CREATE INDEX "documents_company_id_sort_date_index" ON "documents" USING btree ("company_id","sort_date");--> statement-breakpoint
+CREATE INDEX "documents_by_expiry" ON "documents" USING btree ("workspace_id","sort_date","id","status","search_text");--> statement-breakpoint
+CREATE INDEX "documents_counts" ON "documents" USING btree ("workspace_id","sort_date","expiring_from") WHERE status <> 'archived';--> statement-breakpoint
+CREATE INDEX "documents_costs" ON "documents" USING btree ("workspace_id","sort_date","currency","expiring_from","renewal_cost") WHERE status <> 'archived';--> statement-breakpoint
+CREATE INDEX "documents_by_responsible" ON "documents" USING btree ("responsible_uid","workspace_id","sort_date","status","expiring_from");--> statement-breakpoint
+CREATE INDEX "documents_by_company" ON "documents" USING btree ("company_id","workspace_id","sort_date","status","expiring_from","responsible_uid");--> statement-breakpoint
 CREATE INDEX "documents_branch_id_sort_date_index" ON "documents" USING btree ("branch_id","sort_date");--> statement-breakpoint
 CREATE INDEX "documents_category_id_sort_date_index" ON "documents" USING btree ("category_id","sort_date");--> statement-breakpoint
+CREATE INDEX "documents_search" ON "documents" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "documents_by_file" ON "documents" USING gin ("file_keys") WITH (fastupdate=off);--> statement-breakpoint
+CREATE UNIQUE INDEX "documents_lasting_id_version_index" ON "documents" USING btree ("lasting_id","version");--> statement-breakpoint
 CREATE INDEX "expense_series_workspace_id_index" ON "expense_series" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "expense_series_document_id_index" ON "expense_series" USING btree ("document_id");--> statement-breakpoint
-CREATE INDEX "expenses_by_due_date" ON "expenses" USING btree ("workspace_id","due_date","id","status","currency","amount");--> statement-breakpoint
+CREATE INDEX "expenses_by_due_date" ON "expenses" USING btree ("workspace_id","due_date","id");--> statement-breakpoint
+CREATE INDEX "expenses_amounts" ON "expenses" USING btree ("workspace_id","due_date","currency","status","amount");--> statement-breakpoint
+CREATE INDEX "expenses_by_responsible" ON "expenses" USING btree ("responsible_uid","workspace_id","due_date","status");--> statement-breakpoint
+CREATE INDEX "expenses_by_company" ON "expenses" USING btree ("company_id","workspace_id","due_date","status","responsible_uid");--> statement-breakpoint
 CREATE UNIQUE INDEX "expenses_series_id_series_index_index" ON "expenses" USING btree ("series_id","series_index");--> statement-breakpoint
 CREATE INDEX "expenses_workspace_id_status_due_date_index" ON "expenses" USING btree ("workspace_id","status","due_date");--> statement-breakpoint
-CREATE INDEX "expenses_responsible_uid_due_date_index" ON "expenses" USING btree ("responsible_uid","due_date");--> statement-breakpoint
-CREATE INDEX "expenses_company_id_due_date_index" ON "expenses" USING btree ("company_id","due_date");--> statement-breakpoint
 CREATE INDEX "expenses_branch_id_due_date_index" ON "expenses" USING btree ("branch_id","due_date");--> statement-breakpoint
 CREATE INDEX "expenses_category_id_due_date_index" ON "expenses" USING btree ("category_id","due_date");--> statement-breakpoint
 CREATE INDEX "expenses_document_id_index" ON "expenses" USING btree ("document_id");--> statement-breakpoint
@@ -335,6 +370,10 @@ CREATE INDEX "share_links_document_id_index" ON "share_links" USING btree ("docu
 CREATE INDEX "share_links_workspace_id_index" ON "share_links" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "members_uid_index" ON "members" USING btree ("uid");--> statement-breakpoint
 CREATE INDEX "members_feed_token_hash_index" ON "members" USING btree ("feed_token_hash");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_workspace_id_thread_id_position_index" ON "messages" USING btree ("workspace_id","thread_id","position");--> statement-breakpoint
+CREATE INDEX "read_marks_uid_index" ON "read_marks" USING btree ("uid");--> statement-breakpoint
+CREATE INDEX "threads_workspace_id_position_index" ON "threads" USING btree ("workspace_id","position");--> statement-breakpoint
+CREATE INDEX "threads_lasting_id_index" ON "threads" USING btree ("lasting_id");--> statement-breakpoint
 CREATE INDEX "notifications_workspace_id_uid_position_index" ON "notifications" USING btree ("workspace_id","uid","position");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("workspace_id","uid") WHERE not read;--> statement-breakpoint
 CREATE INDEX "notifications_document_id_index" ON "notifications" USING btree ("document_id");--> statement-breakpoint
