@@ -1,0 +1,147 @@
+// How a report looks in print. pdfkit's own tables can't repeat a header row.
+import path from 'node:path';
+import PDFDocument from 'pdfkit';
+
+const fontFile = name =>
+  path.join(import.meta.dirname, `../../assets/fonts/${name}.ttf`);
+
+const REGULAR = fontFile('Inter-Regular');
+const STRONG = fontFile('Inter-SemiBold');
+
+const STYLES = {
+  // Montserrat has no Greek, so it never prints what a user wrote.
+  title: {font: fontFile('Montserrat-Bold'), size: 20, ink: '#1A508C'},
+  note: {font: REGULAR, size: 9, ink: '#64748B'},
+  header: {font: STRONG, size: 8, ink: '#FFFFFF', fill: '#1A508C'},
+  row: {font: REGULAR, size: 8, ink: '#1E293B'},
+  total: {font: STRONG, size: 9, ink: '#1E293B', fill: '#E6F0FA'},
+};
+
+const HAIRLINE = '#E2E8F0';
+const MARGIN = 36;
+const FOOT_HEIGHT = 20;
+const PADDING = 4;
+
+// pdfkit keeps the layout of every word for good, unless it is given font
+// features. That is 1.5 GB for 100,000 rows of titles, numbers and amounts, so
+// those are laid out each time, with the slow features turned off.
+const UNSHAPED = Object.fromEntries(
+  ['calt', 'ccmp', 'dnom', 'frac', 'kern', 'locl', 'mark', 'mkmk', 'numr'].map(
+    feature => [feature, false],
+  ),
+);
+
+// Inter has no other scripts. Left in, an Arabic or Hebrew word would also make
+// pdfkit print the number beside it backwards.
+const UNPRINTABLE =
+  /[^\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Common}\p{sc=Inherited}]/gu;
+
+const printable = text => text.normalize().replace(UNPRINTABLE, '□');
+
+const inStyle = (pdf, {font, size, ink}) => pdf.font(font, size).fillColor(ink);
+
+const sharesOf = columns => columns.reduce((all, {share}) => all + share, 0);
+
+/** Gives each {share, align?, isVaried?} its place across the page. */
+function placeCells({page}, columns, texts) {
+  const pointsAShare = (page.width - 2 * MARGIN) / sharesOf(columns);
+  return columns.map(({share, align, isVaried}, index) => ({
+    text: printable(texts[index]),
+    x: MARGIN + sharesOf(columns.slice(0, index)) * pointsAShare + PADDING,
+    options: {
+      width: share * pointsAShare - 2 * PADDING,
+      align,
+      features: isVaried ? {...UNSHAPED} : undefined,
+    },
+  }));
+}
+
+function layOutRow(pdf, columns, texts, style) {
+  const cells = placeCells(inStyle(pdf, style), columns, texts);
+  const heights = cells.map(cell =>
+    pdf.heightOfString(cell.text, cell.options),
+  );
+  return {cells, style, height: Math.max(...heights) + 2 * PADDING};
+}
+
+function drawRow(pdf, {cells, style, height}) {
+  const top = pdf.y;
+  const width = pdf.page.width - 2 * MARGIN;
+  if (style.fill) {
+    pdf.rect(MARGIN, top, width, height).fill(style.fill);
+  } else {
+    pdf.rect(MARGIN, top + height, width, 0.5).fill(HAIRLINE);
+  }
+  inStyle(pdf, style);
+  for (const {text, x, options} of cells) {
+    pdf.text(text, x, top + PADDING, options);
+  }
+  pdf.y = top + height;
+}
+
+/** A4 pages on their side. `footerOf(pageNumber)` ends each of them. */
+export function startPaper({title, language, footerOf}) {
+  const pdf = new PDFDocument({
+    size: 'A4',
+    layout: 'landscape',
+    margin: MARGIN,
+    font: REGULAR,
+    lang: language,
+    info: {Title: title, Creator: 'Foredue'},
+    autoFirstPage: false,
+  });
+  let pageNumber = 0;
+
+  function turnPage() {
+    pageNumber += 1;
+    pdf.addPage();
+    const footerTop = pdf.page.maxY() - FOOT_HEIGHT + 2 * PADDING;
+    inStyle(pdf, STYLES.note);
+    pdf.text(footerOf(pageNumber), MARGIN, footerTop, {align: 'right'});
+    pdf.y = MARGIN;
+  }
+
+  const fits = height => pdf.y + height <= pdf.page.maxY() - FOOT_HEIGHT;
+
+  /** A table of columns that each have a `label`, repeated on every page. */
+  function startTable(columns) {
+    const labels = columns.map(({label}) => label);
+    const header = layOutRow(pdf, columns, labels, STYLES.header);
+    let headedPage = null;
+    pdf.moveDown(1.5);
+
+    function add(row) {
+      const headerHeight = headedPage === pageNumber ? 0 : header.height;
+      if (!fits(headerHeight + row.height)) {
+        turnPage();
+      }
+      if (headedPage !== pageNumber) {
+        drawRow(pdf, header);
+        headedPage = pageNumber;
+      }
+      drawRow(pdf, row);
+    }
+
+    const totalColumns = [{share: 1}, {share: 3, align: 'right'}];
+    return {
+      addRow: texts => add(layOutRow(pdf, columns, texts, STYLES.row)),
+      addTotal: texts => add(layOutRow(pdf, totalColumns, texts, STYLES.total)),
+    };
+  }
+
+  turnPage();
+  inStyle(pdf, STYLES.title).text(title);
+
+  return {
+    addNote: text =>
+      inStyle(pdf, STYLES.note).moveDown(0.3).text(printable(text)),
+    startTable,
+    /** The bytes of the pages that were finished since it was last asked. */
+    takeFinished: () => pdf.read(),
+    /** Ends the file, and gives a stream of the bytes not yet taken. */
+    finish() {
+      pdf.end();
+      return pdf;
+    },
+  };
+}

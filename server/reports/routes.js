@@ -1,0 +1,56 @@
+import {REPORTS, exportFileName} from '@foredue/domain/reports';
+import {comparisonFilters, reportFormat} from '@foredue/domain/schemas/reports';
+import {Router} from 'express';
+import {stream} from '../files/sending.js';
+import {answer} from '../http/handlers.js';
+import {parse} from '../http/refusals.js';
+import {compareExpenses} from './comparison.js';
+import {writeCsv} from './csv.js';
+import {defineReport} from './definitions.js';
+import {writePdf} from './pdf.js';
+import {allRows, pageOfRows} from './rows.js';
+import {summarise} from './summary.js';
+import {wordingFor} from './wording.js';
+
+const WRITERS = {csv: writeCsv, pdf: writePdf};
+
+/** A page of rows. The first also has the figures for the whole report. */
+async function pageOfReport(context, report, query) {
+  const [page, summary] = await Promise.all([
+    pageOfRows(context, report, query),
+    query.cursor ? {} : summarise(context, report),
+  ]);
+  return {...summary, ...page};
+}
+
+async function sendExport(response, report, format) {
+  const {context} = response.locals;
+  const batches = await allRows(context, report);
+  const wording = await wordingFor(context, report);
+  response.attachment(exportFileName(wording.title, context.today, format));
+  await stream(WRITERS[format](context, {report, wording, batches}), response);
+}
+
+const sendReport =
+  type =>
+  async ({query}, response) => {
+    const {context} = response.locals;
+    const report = defineReport(context, type, query);
+    const {format} = parse(reportFormat, query);
+    if (format === 'json') {
+      response.json(await pageOfReport(context, report, query));
+    } else {
+      await sendExport(response, report, format);
+    }
+  };
+
+export const reportRoutes = Router().get(
+  '/reports/comparison',
+  answer((context, {query}) =>
+    compareExpenses(context, parse(comparisonFilters, query)),
+  ),
+);
+
+for (const type of Object.keys(REPORTS)) {
+  reportRoutes.get(`/reports/${type}`, sendReport(type));
+}

@@ -1,0 +1,86 @@
+import {formatDay, formatMoney} from '@foredue/domain/format';
+import {formatPeriod} from '@foredue/domain/reports';
+import {categories} from '../categories/tables.js';
+import {branches, companies} from '../companies/tables.js';
+import {documents} from '../documents/tables.js';
+import {translatorFor} from '../locales/index.js';
+import {ours} from '../members/access.js';
+import {members} from '../members/tables.js';
+import {selectVisible} from '../workspaces/records.js';
+
+// What each column and filter of an export holds.
+export const FIELD_TYPES = {
+  title: 'text',
+  number: 'text',
+  issuer: 'text',
+  q: 'text',
+  companyId: 'name',
+  branchId: 'name',
+  categoryId: 'name',
+  responsibleUid: 'name',
+  documentId: 'name',
+  status: 'status',
+  owed: 'owed',
+  days: 'days',
+  issueDate: 'day',
+  expiryDate: 'day',
+  expiresFrom: 'day',
+  expiresTo: 'day',
+  dueDate: 'day',
+  paidAt: 'day',
+  from: 'day',
+  to: 'day',
+  renewalCost: 'amount',
+  amount: 'amount',
+  currency: 'text',
+};
+
+async function loadNames(context, {documentId}) {
+  const namesIn = (table, id = table.id, name = table.name) =>
+    context.db.select({id, name}).from(table).where(ours(context, table));
+  const found = await Promise.all([
+    namesIn(companies),
+    namesIn(branches),
+    namesIn(categories),
+    namesIn(members, members.uid, members.displayName),
+    documentId ? selectVisible(context, documents, documentId) : [],
+  ]);
+  return new Map(found.flat().map(each => [each.id, each.name ?? each.title]));
+}
+
+/** A report's values in words, in the language of the request. */
+export async function wordingFor(context, report) {
+  const {language} = context;
+  const translate = translatorFor(language);
+  const t = (key, values) => translate(`reports.${key}`, values);
+  const names = await loadNames(context, report.filters);
+  const money = ({amount, currency}) => formatMoney(amount, currency, language);
+
+  const byType = {
+    text: text => text,
+    name: id => names.get(id) ?? t('unknown'),
+    status: status => t(`status.${status}`),
+    owed: () => t('status.owed'),
+    days: count => t('days', {count}),
+    day: day => formatDay(day, language),
+    amount: (amount, {currency}) => money({amount, currency}),
+  };
+  const label = field => t(`fields.${field}`);
+  const value = (record, field) =>
+    (record[field] ?? false) === false
+      ? ''
+      : byType[FIELD_TYPES[field]](record[field], record);
+
+  return {
+    t,
+    label,
+    value,
+    title: t(`titles.${report.type}`),
+    filters: Object.keys(FIELD_TYPES)
+      .filter(field => value(report.filters, field))
+      .map(field => `${label(field)}: ${value(report.filters, field)}`),
+    group: group => value(group, 'status') || formatPeriod(group, language),
+    count: count => t(`counts.${report.kind}`, {count}),
+    total: total => [total, ...total.others].map(money).join(' + '),
+  };
+}

@@ -1,0 +1,10 @@
+import axios from 'axios';
+
+export const fetchReport = (client, type, params) =>
+  client.get(`/reports/${type}`, params);
+
+export const downloadReport = (client, type, params, path) =>
+  client.download({url: axios.getUri({url: `/reports/${type}`, params}), path});
+
+export const fetchComparison = (client, params) =>
+  client.get('/reports/comparison', params);

@@ -1,0 +1,42 @@
+import {EXPORT_TYPES, exportFileName} from '@foredue/domain/reports';
+import {useTranslation} from 'react-i18next';
+import {v4 as uuid} from 'uuid';
+import {downloadReport} from '../../api/reports';
+import Button from '../../components/Button';
+import SideBySide from '../../components/SideBySide';
+import {useAction} from '../../hooks/useAction';
+import {useIsOnline, useServices} from '../../hooks/useServices';
+import {useWorkspace} from '../../hooks/useWorkspace';
+
+function ExportButton({type, params, format, look}) {
+  const {t} = useTranslation();
+  const {client, device} = useServices();
+  const {today} = useWorkspace();
+  const isOnline = useIsOnline();
+
+  const share = useAction(async () => {
+    const path = `exports/${uuid()}.${format}`;
+    const name = exportFileName(t(`reports.titles.${type}`), today, format);
+    await downloadReport(client, type, {...params, format}, path);
+    await device.share.files([{path, name, type: EXPORT_TYPES[format]}]);
+  });
+
+  return (
+    <Button
+      look={look}
+      title={t('reports.export', {format: format.toUpperCase()})}
+      disabled={!isOnline}
+      isBusy={share.isRunning}
+      onPress={share.run}
+    />
+  );
+}
+
+export default function ExportButtons(report) {
+  return (
+    <SideBySide>
+      <ExportButton {...report} format="csv" look="outlined" />
+      <ExportButton {...report} format="pdf" look="filled" />
+    </SideBySide>
+  );
+}
