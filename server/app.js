@@ -13,9 +13,11 @@ import {fileRoutes} from './files/routes.js';
 import {answerError, answerNotFound} from './http/errors.js';
 import {linkRoutes, sharedPageRoutes} from './links/routes.js';
 import {invitationRoutes, memberRoutes} from './members/routes.js';
+import {messageRoutes} from './messages/routes.js';
 import {notificationRoutes} from './notifications/routes.js';
 import {planRoutes} from './plans/routes.js';
 import {reminderRoutes} from './reminders/routes.js';
+import {reportRoutes} from './reports/routes.js';
 import {scanRoutes} from './scans/routes.js';
 import {healthRoutes} from './sweep/routes.js';
 import {whatsAppRoutes} from './whatsapp/routes.js';
@@ -35,6 +37,8 @@ const MEMBER_ROUTES = [
   scanRoutes,
   reminderRoutes,
   notificationRoutes,
+  messageRoutes,
+  reportRoutes,
   companyRoutes,
   categoryRoutes,
   memberRoutes,

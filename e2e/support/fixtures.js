@@ -65,6 +65,7 @@ export const test = base.extend({
       const page = await context.newPage();
       page.on('pageerror', error => crashes.push(error.stack));
       await page.goto(origin);
+      await page.getByRole('button').first().waitFor();
       return phoneOn(page);
     });
 

@@ -55,6 +55,7 @@ export function phoneOn(page) {
       await tap('Pick a PDF or file');
       await (await chooser).setFiles(files);
     },
+    deny: what => page.evaluate(denied => window.standIns.deny(denied), what),
     setOffline: isOffline => page.context().setOffline(isOffline),
     /** The app itself still loads, as it does on a phone with no signal. */
     cutOffServer: () => page.route('**/api/**', route => route.abort()),

@@ -14,6 +14,7 @@ export default function Row({
   titleLines = 3,
   detail,
   color,
+  badge,
   end,
   action,
   ...touch
@@ -39,6 +40,7 @@ export default function Row({
             </Text>
           )}
         </View>
+        {badge}
         {end}
         {hasChevron && <Icon name="chevron-right" color="muted" />}
       </Body>

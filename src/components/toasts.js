@@ -51,7 +51,12 @@ export function Toasts() {
   const {bottom} = useSafeAreaInsets();
   return (
     <View style={[styles.area, {bottom: bottom + ABOVE_FOOT}]}>
-      <FlashMessage position="bottom" MessageComponent={Toast} />
+      {/* Animated, it drops a message that comes while the last one fades. */}
+      <FlashMessage
+        animated={false}
+        position="bottom"
+        MessageComponent={Toast}
+      />
     </View>
   );
 }

@@ -8,6 +8,7 @@ import Overdue from '../screens/calendar/OverdueScreen';
 import BranchForm from '../screens/companies/BranchFormScreen';
 import Categories from '../screens/companies/CategoriesScreen';
 import CategoryForm from '../screens/companies/CategoryFormScreen';
+import {CHAT_SCREENS} from '../screens/chat';
 import Companies from '../screens/companies/CompaniesScreen';
 import CompanyForm from '../screens/companies/CompanyFormScreen';
 import Company from '../screens/companies/CompanyScreen';
@@ -23,6 +24,7 @@ import Expense from '../screens/expenses/ExpenseScreen';
 import Viewer from '../screens/files/ViewerScreen';
 import Changes from '../screens/more/ChangesScreen';
 import Plan from '../screens/more/PlanScreen';
+import {REPORT_SCREENS} from '../screens/reports';
 import DeleteWorkspace from '../screens/settings/DeleteWorkspaceScreen';
 import Name from '../screens/settings/NameScreen';
 import ReminderDays from '../screens/settings/ReminderDaysScreen';
@@ -71,4 +73,6 @@ export const WORKSPACE_SCREENS = {
   WhatsApp,
   WorkspaceForm,
   Workspaces,
+  ...CHAT_SCREENS,
+  ...REPORT_SCREENS,
 };

@@ -6,6 +6,7 @@ import Row from '../../components/Row';
 import SwitchRow from '../../components/SwitchRow';
 import {useAction} from '../../hooks/useAction';
 import {useServices} from '../../hooks/useServices';
+import {UnreadTag} from '../chat';
 
 export default function DocumentTools({document}) {
   const {t} = useTranslation();
@@ -31,6 +32,7 @@ export default function DocumentTools({document}) {
         icon="message-outline"
         title={t('documents.thread')}
         detail={t('documents.threadText')}
+        badge={<UnreadTag threadId={lastingId} />}
         onPress={() => navigation.navigate('Thread', {threadId: lastingId})}
       />
       <SwitchRow

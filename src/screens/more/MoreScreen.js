@@ -5,6 +5,7 @@ import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import {joined} from '../../hooks/useFormat';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {UnreadTag} from '../chat';
 
 export default function MoreScreen({navigation}) {
   const {t} = useTranslation();
@@ -37,7 +38,7 @@ export default function MoreScreen({navigation}) {
           {can('seeTeam') && (
             <Row {...rowFor('Team', 'account-group-outline')} />
           )}
-          <Row {...rowFor('Chat', 'message-outline')} />
+          <Row {...rowFor('Chat', 'message-outline')} badge={<UnreadTag />} />
           {can('seeReports') && <Row {...rowFor('Reports', 'chart-bar')} />}
         </Card>
         <Card>

@@ -1,0 +1,82 @@
+import {setPlan} from '../dev/people.js';
+import {expect, test} from './support/fixtures.js';
+import {pickedLicence} from './support/samples.js';
+import {openDocument, startDocument} from './support/steps.js';
+
+async function scan(phone, licence) {
+  await phone.tap('Scan with AI');
+  await phone.pickFiles(await pickedLicence(licence));
+}
+
+test('a scanned licence fills the form only once its values are accepted', async ({
+  business,
+  openPhone,
+}) => {
+  const licence = {number: 'TL-7731/2025', expiryDate: '2026-03-20'};
+  const phone = await openPhone(business.owner);
+  await startDocument(phone, '');
+  await scan(phone, licence);
+  await expect(phone.button('Number')).toContainText('TL-7731/2025');
+  await expect(phone.button('Expiry date')).toContainText('20 March 2026');
+  await phone.tap('Back');
+  await expect(phone.field('Number')).toHaveValue('');
+
+  await scan(phone, licence);
+  await phone.tap(/^Use \d values$/);
+  await expect(phone.field('Number')).toHaveValue('TL-7731/2025');
+  await expect(phone.button('Expiry date')).toContainText('20 Mar 2026');
+});
+
+test('when the reader is unreachable the file stays and the form is editable', async ({
+  business,
+  openPhone,
+}) => {
+  const phone = await openPhone(business.owner);
+  await phone.page.route('**/api/scans', route => route.fulfill({status: 503}));
+  await startDocument(phone, '');
+  await scan(phone);
+
+  await expect(phone.text('Could not read; fill in manually')).toBeVisible();
+  await expect(phone.text('licence.pdf')).toBeVisible();
+  await expect(phone.field('Title')).toBeEditable();
+});
+
+test('a corrected value replaces the typed one, with a warning', async ({
+  business,
+  openPhone,
+}) => {
+  await business.addDocument({expiryDate: '2025-03-20', number: 'OLD-1'});
+  const phone = await openPhone(business.owner);
+  await openDocument(phone);
+  await phone.tap('Renew');
+  await scan(phone);
+  await phone.tap('Edit: Number');
+  await phone.type('Correct value', 'NEW-2');
+
+  await expect(phone.text('Replaces “OLD-1” in the form')).toBeVisible();
+  await phone.tap(/^Use \d values$/);
+  await expect(phone.field('Number')).toHaveValue('NEW-2');
+});
+
+test('a scan past the quota opens the Plan screen', async ({
+  server,
+  business,
+  openPhone,
+}) => {
+  await setPlan(server, business.id, 'free');
+  const fileKey = await business.owner.upload(
+    (await pickedLicence()).buffer,
+    'earlier.pdf',
+  );
+  for (let used = 0; used < 10; used += 1) {
+    await business.owner.post('/scans', {fileKey});
+  }
+  const phone = await openPhone(business.owner);
+  await startDocument(phone, '');
+  await scan(phone);
+
+  await expect(
+    phone.text('You have used this month’s 10 AI scans.'),
+  ).toBeVisible();
+  await expect(phone.heading('Plan')).toBeVisible();
+});
