@@ -18,7 +18,11 @@ test('with WhatsApp off, a reminder comes in the app and by email only', async (
   await phone.control('switch', 'Send me reminders on WhatsApp').click();
   await phone.tap('Save');
   await phone.control('switch', 'WhatsApp').click();
-  await expect(phone.control('switch', 'WhatsApp')).not.toBeChecked();
+  await expect
+    .poll(() => member.get('/me'))
+    .toMatchObject({
+      member: {whatsappOptIn: true, channels: {whatsapp: false}},
+    });
 
   await server.sweep();
 

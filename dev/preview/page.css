@@ -36,6 +36,11 @@ body {
   outline: none;
 }
 
+/* It also grows a field of several lines with its text. */
+#phone textarea {
+  field-sizing: content;
+}
+
 @media (min-width: 500px) {
   #phone {
     width: 390px;

@@ -13,6 +13,7 @@ export default function Row({
   title,
   titleLines = 3,
   detail,
+  detailLines,
   color,
   badge,
   end,
@@ -35,7 +36,7 @@ export default function Row({
             {title}
           </Text>
           {Boolean(detail) && (
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" numberOfLines={detailLines}>
               {detail}
             </Text>
           )}

@@ -2,13 +2,17 @@ import {useMutation} from '@tanstack/react-query';
 import {showError} from '../components/toasts';
 import {useServices} from './useServices';
 
-/** {run, isRunning} for something that a tap sets off. A failure is a toast. */
+/** Something that a tap sets off with `run(argument)`. A failure is a toast. */
 export function useAction(action) {
-  const {mutate, isPending} = useMutation({
+  const {mutate, isPending, variables} = useMutation({
     mutationFn: action,
     onError: showError,
   });
-  return {run: argument => mutate(argument), isRunning: isPending};
+  return {
+    run: argument => mutate(argument),
+    isRunning: isPending,
+    runningWith: isPending ? variables : undefined,
+  };
 }
 
 /**

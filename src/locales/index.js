@@ -10,7 +10,10 @@ export const LANGUAGE_NAMES = {en: 'English', es: 'Español'};
 
 /** Starts in the language chosen in Settings, or else in the phone's. */
 export async function startLanguage({storage, locale}) {
-  const chosen = await storage.preferences.getItem('language');
+  // A preference that cannot be read must not keep the app from starting.
+  const chosen = await storage.preferences
+    .getItem('language')
+    .catch(() => null);
   const phones = LANGUAGES.find(
     code => code === locale.languageTag.split('-')[0],
   );

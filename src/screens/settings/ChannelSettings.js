@@ -68,7 +68,7 @@ export default function ChannelSettings() {
           <SwitchRow
             key={channel}
             {...rowFor(channel)}
-            value={me.channels[channel]}
+            value={change.runningWith?.[channel] ?? me.channels[channel]}
             onChange={isOn => change.run({[channel]: isOn})}
           />
         ))}
