@@ -10,13 +10,18 @@ export class ApiError extends Error {
     Object.assign(this, {code, status, fields});
   }
 
-  /** The server understood and said no, so sending it again changes nothing. */
+  /** Whether trying again would change nothing. */
   get isRefusal() {
-    return (
-      this.status >= 400 && this.status < 500 && this.code !== 'signed_out'
-    );
+    const wasTurnedDown =
+      this.status >= 400 && this.status < 500 && this.code !== 'signed_out';
+    return wasTurnedDown || this.code === 'file_missing';
   }
 }
+
+export const withLanguage = headers => ({
+  'Accept-Language': i18next.language,
+  ...headers,
+});
 
 function asApiError({response}) {
   if (!response) {
@@ -34,7 +39,7 @@ export function createSender(serverUrl) {
   const http = axios.create({baseURL: serverUrl, timeout: TIMEOUT_MS});
 
   return async function send(config) {
-    const headers = {'Accept-Language': i18next.language, ...config.headers};
+    const headers = withLanguage(config.headers);
     const response = await http({...config, headers}).catch(error => {
       throw axios.isCancel(error) ? error : asApiError(error);
     });

@@ -1,6 +1,13 @@
-import {fetchWholeList} from './client';
+import {ApiError, fetchWholeList, withLanguage} from './client';
 
-const UPLOAD_TIMEOUT_MS = 5 * 60_000;
+// On Android this limits the whole call. It lets 20 MB through at 35 KB a second.
+const UPLOAD_TIMEOUT_MS = 10 * 60_000;
+
+// A download's body goes to disk, so its status is all that tells why it failed.
+const CODES_BY_STATUS = {
+  401: 'signed_out',
+  404: 'not_found',
+};
 
 export function uploadFile(client, {part, name, onProgress}) {
   const data = new FormData();
@@ -10,11 +17,23 @@ export function uploadFile(client, {part, name, onProgress}) {
     method: 'POST',
     url: '/files',
     data,
-    // Without this, axios on a phone labels the form as URL-encoded.
-    headers: {'Content-Type': 'multipart/form-data'},
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: ({progress = 0}) => onProgress(progress),
   });
+}
+
+export async function downloadFile(device, {url, path, headers}) {
+  const {status, size} = await device.files
+    .download({
+      url: device.serverUrl + url,
+      path,
+      headers: withLanguage(headers),
+    })
+    .catch(() => Promise.reject(new ApiError('offline')));
+  if (status !== 200) {
+    throw new ApiError(CODES_BY_STATUS[status] ?? 'unavailable');
+  }
+  return {size};
 }
 
 export const fetchFileNames = (client, documentId) =>

@@ -37,10 +37,13 @@ function useScheduledAlerts() {
   const {alerts} = useDevice();
   const {timeZone, name} = useWorkspace().workspace;
   const {isGranted} = useAlertPermission();
-  const {data: days} = useServerQuery(['comingDays'], fetchComingDays, {
-    subscribed: true,
-  });
+  const {data: days, dataUpdatedAt} = useServerQuery(
+    ['comingDays'],
+    fetchComingDays,
+    {subscribed: true},
+  );
 
+  // After every sync, even with the same days, since the system can drop alerts.
   useEffect(() => {
     if (days && isGranted) {
       alerts.replaceScheduled(
@@ -56,39 +59,43 @@ function useScheduledAlerts() {
         })),
       );
     }
-  }, [alerts, days, isGranted, name, t, timeZone]);
+  }, [alerts, days, dataUpdatedAt, isGranted, name, t, timeZone]);
 }
 
+/** Shows what reaches the inbox while the app is open. */
 function useInboxAlerts() {
-  const {alerts} = useDevice();
+  const {device, sync} = useServices();
   const {name} = useWorkspace().workspace;
-  const {data: entries} = useInbox({
+  // Not kept, or each launch would repeat the alerts that fired since the last.
+  const {data: page} = useServerQuery(['newestInInbox'], fetchNotifications, {
+    meta: {},
     subscribed: true,
     refetchInterval: INBOX_POLL_MS,
   });
   const newestSeen = useRef(null);
 
   useEffect(() => {
-    if (!entries) {
+    if (!page) {
       return;
     }
-    const fresh = entries.filter(
-      ({position, read}) =>
-        !read && position > (newestSeen.current ?? Infinity),
+    const newest = page.items[0]?.position ?? 0;
+    const seen = newestSeen.current ?? newest;
+    newestSeen.current = Math.max(seen, newest);
+    const fresh = page.items.filter(
+      ({position, read}) => !read && position > seen,
     );
     for (const {id, kind, text, targetId} of fresh) {
-      alerts.show({
+      device.alerts.show({
         id,
         title: name,
         body: text,
         data: {kind, targetId: targetId ?? ''},
       });
     }
-    newestSeen.current = Math.max(
-      newestSeen.current,
-      entries[0]?.position ?? 0,
-    );
-  }, [alerts, entries, name]);
+    if (fresh.length > 0) {
+      sync();
+    }
+  }, [device, sync, page, name]);
 }
 
 export function useAlerts() {

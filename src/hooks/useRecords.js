@@ -5,7 +5,7 @@ import {fetchDocument} from '../api/documents';
 import {fetchExpense} from '../api/expenses';
 import {withWaitingEdits} from '../sync/effects';
 import {absorbPage, asOf, recordsIn} from '../sync/lists';
-import {shiftsBetween, where} from '../sync/tallies';
+import {recordsAt, shiftsBetween, where} from '../sync/tallies';
 import {usePages, useServerQuery} from './useServerQuery';
 import {useEdits, useIsOnline, useServices} from './useServices';
 import {useWorkspace} from './useWorkspace';
@@ -15,16 +15,16 @@ const NOT_KEPT = {meta: {}, gcTime: 5 * 60_000};
 
 const RecordsContext = createContext(null);
 
-const useSavedRecords = () =>
-  useStore(useServices().records.store, state => state.byId);
+const useSavedRecords = () => useStore(useServices().records.store);
 
 export function RecordsProvider({children}) {
   const {today} = useWorkspace();
-  const byId = useSavedRecords();
+  const {byId} = useSavedRecords();
   const edits = useEdits();
   const current = useMemo(() => {
-    const edited = [...withWaitingEdits(byId, edits)];
-    return new Map(edited.map(([id, record]) => [id, asOf(today, record)]));
+    const edited = withWaitingEdits(byId, edits);
+    edited.forEach((record, id) => edited.set(id, asOf(today, record)));
+    return edited;
   }, [byId, edits, today]);
   return <RecordsContext value={current}>{children}</RecordsContext>;
 }
@@ -98,14 +98,18 @@ export function useRecordList(list, {limit, ...options} = {}) {
 /** {data, error, shifts} for counts or sums over a list. See ../sync/tallies. */
 export function useTally(key, fetch, list, options) {
   const {today} = useWorkspace();
-  const byId = useSavedRecords();
+  const saved = useSavedRecords();
   const current = useCurrentRecords();
-  const {data, error} = useServerQuery(key, datedBy(today, fetch), options);
-  const fetchedOn = data?.fetchedOn ?? today;
-  const shifts = useMemo(
-    () => shiftsBetween({byId, fetchedOn}, current),
-    [byId, fetchedOn, current],
+  const {data, error, dataUpdatedAt} = useServerQuery(
+    key,
+    datedBy(today, fetch),
+    options,
   );
+  const fetchedOn = data?.fetchedOn ?? today;
+  const shifts = useMemo(() => {
+    const counted = recordsAt(dataUpdatedAt, saved);
+    return shiftsBetween({counted, fetchedOn}, {current, today});
+  }, [dataUpdatedAt, saved, fetchedOn, current, today]);
   return {data, error, shifts: list ? where(shifts, list.holds) : shifts};
 }
 

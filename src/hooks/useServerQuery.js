@@ -30,11 +30,16 @@ export function usePages(key, fetchPage, options) {
     }),
   );
   const {data, error, hasNextPage, fetchNextPage} = query;
-  return {
-    pages: data?.pages,
-    error,
-    loadMore: () => hasNextPage && fetchNextPage({cancelRefetch: false}),
-  };
+
+  async function loadMore() {
+    const ask = () => fetchNextPage({cancelRefetch: false});
+    // While the pages are being fetched again, asking only waits for that.
+    const after = hasNextPage && (await ask());
+    if (after.isSuccess && after.data.pages.length === data.pages.length) {
+      await ask();
+    }
+  }
+  return {pages: data?.pages, error, loadMore};
 }
 
 /** {data, error, loadMore} for a list that `fetch(client, {cursor})` pages. */

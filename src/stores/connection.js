@@ -6,6 +6,7 @@ const CHECK_EVERY_MS = 5000;
 /** Knows whether the server can be reached. One that times out cannot. */
 export function createConnection({serverUrl, connectivity}) {
   const store = createStore(() => ({isOnline: true}));
+  const isOnline = () => store.getState().isOnline;
   const sendOverHttp = createSender(serverUrl);
 
   async function attempt(config) {
@@ -21,10 +22,26 @@ export function createConnection({serverUrl, connectivity}) {
     }
   }
 
-  // Any answer will do, so what the health check says is of no interest.
-  const check = () => attempt({url: '/health'}).catch(() => {});
-  const isOnline = () => store.getState().isOnline;
-  const checkIfOffline = async () => (isOnline() ? undefined : check());
+  /**
+   * Whether the server is well. Any answer means online. No answer changes
+   * nothing, since a later check may have got through while this one hung.
+   */
+  async function checkHealth() {
+    const failure = await sendOverHttp({url: '/health'}).then(
+      () => null,
+      error => error,
+    );
+    if (failure?.code !== 'offline') {
+      store.setState({isOnline: true});
+    }
+    return !failure;
+  }
+
+  async function checkIfOffline() {
+    if (!isOnline()) {
+      await checkHealth();
+    }
+  }
 
   const timer = setInterval(checkIfOffline, CHECK_EVERY_MS);
   const unsubscribe = connectivity.subscribe(isConnected =>
@@ -34,6 +51,7 @@ export function createConnection({serverUrl, connectivity}) {
   return {
     store,
     isOnline,
+    checkHealth,
     checkIfOffline,
     attempt,
     /** Fails at once while offline, so that no screen waits for a timeout. */

@@ -1,36 +1,38 @@
-import {openShelf} from './shelf';
+import {openCacheShelf} from './shelf';
 
-const MOST_CHARACTERS = 2_000_000;
+export const MOST_CACHED_CHARACTERS = 2_000_000;
+// One answer must not push out all the others, nor pass Android's 2 MB a row.
+const MOST_CHARACTERS_IN_A_VALUE = 500_000;
+
+const sizeOf = entry => JSON.stringify(entry).length;
 
 /** A shelf of limited size, which drops what was saved longest ago. */
-export async function openDiskCache(storage, scope, name) {
-  const shelf = openShelf(storage, scope, name);
+export async function openDiskCache(services, name) {
+  const shelf = openCacheShelf(services, name);
   const stored = (await shelf.readAll()).sort(
     ([, one], [, other]) => one.savedAt - other.savedAt,
   );
-  const sizeOf = entry => JSON.stringify(entry).length;
   // In the order of saving, since a Map keeps the order of insertion.
   const sizes = new Map(stored.map(([key, entry]) => [key, sizeOf(entry)]));
 
-  // A full disk must not break the screen whose data could not be kept.
-  const ignoringFailure = writing => writing.catch(() => {});
-
   function remove(keys) {
     keys.forEach(key => sizes.delete(key));
-    return ignoringFailure(shelf.remove(keys));
+    return shelf.remove(keys);
   }
 
-  async function write(values) {
-    const entries = values.map(([key, value]) => [
-      key,
-      {value, savedAt: Date.now()},
-    ]);
-    for (const [key, entry] of entries) {
-      sizes.delete(key);
-      sizes.set(key, sizeOf(entry));
+  function write(values) {
+    const entries = [];
+    for (const [key, value] of values) {
+      const entry = {value, savedAt: Date.now()};
+      const size = sizeOf(entry);
+      if (size <= MOST_CHARACTERS_IN_A_VALUE) {
+        entries.push([key, entry]);
+        sizes.delete(key);
+        sizes.set(key, size);
+      }
     }
-    await ignoringFailure(shelf.write(entries));
-    await remove(oldestBeyond(MOST_CHARACTERS, [...sizes]));
+    shelf.write(entries);
+    return remove(oldestBeyond(MOST_CACHED_CHARACTERS, [...sizes]));
   }
 
   return {stored: stored.map(([, entry]) => entry), write, remove};
@@ -41,10 +43,11 @@ export function oldestBeyond(limit, sizes) {
   let total = sizes.reduce((sum, [, size]) => sum + size, 0);
   const going = [];
   for (const [key, size] of sizes) {
-    if (total > limit) {
-      going.push(key);
-      total -= size;
+    if (total <= limit) {
+      break;
     }
+    going.push(key);
+    total -= size;
   }
   return going;
 }

@@ -1,21 +1,25 @@
 import {createStore} from 'zustand';
+import {ApiError} from '../api/client';
 import {fetchVersions} from '../api/documents';
 import {originalOf, thumbnailOf} from '../api/files';
 import {oldestBeyond} from './diskCache';
-import {openShelf} from './shelf';
+import {openCacheShelf} from './shelf';
+import {takingTurns} from './turns';
 
 export const MOST_DOWNLOADED_BYTES = 200 * 1024 * 1024;
 
 /** Opened files, kept up to a size, and the documents pinned to this phone. */
-export async function openDownloads({device, person, client, records}) {
-  const {cache} = device.storage;
-  const fileShelf = openShelf(cache, person.scope, 'downloads');
-  const pinShelf = openShelf(cache, person.scope, 'pins');
+export async function openDownloads(services) {
+  const {device, person, client, records, closing} = services;
+  const fileShelf = openCacheShelf(services, 'downloads');
+  const pinShelf = openCacheShelf(services, 'pins');
   const kept = new Map(await fileShelf.readAll());
   const arriving = new Map();
   // The newest known version of each pinned document, by its lasting id.
   const pins = new Map(await pinShelf.readAll());
   const store = createStore(() => ({pinnedIds: [...pins.keys()]}));
+  const inTurn = takingTurns();
+
   const {byId} = records.store.getState();
   records.update({seen: [...pins.values()].filter(({id}) => !byId.has(id))});
 
@@ -34,19 +38,29 @@ export async function openDownloads({device, person, client, records}) {
     }
   }
 
-  async function markUsed(name, {size}) {
+  function markUsed(name, {size}) {
     kept.set(name, {size, usedAt: Date.now()});
-    await fileShelf.write([[name, kept.get(name)]]);
+    return fileShelf.write([[name, kept.get(name)]]);
+  }
+
+  async function admit(name, file) {
+    if (closing.aborted) {
+      // It has arrived after a sign-out, which has already cleared the others.
+      await device.files.remove(pathOf(name));
+      throw new ApiError('signed_out');
+    }
+    await markUsed(name, file);
     await makeRoom();
   }
 
   async function obtain({url, name}) {
     const path = pathOf(name);
-    const isHere = kept.has(name) && (await device.files.uriOf(path));
-    await markUsed(
-      name,
-      isHere ? kept.get(name) : await client.download({url, path}),
-    );
+    const file = kept.get(name);
+    if (file && (await device.files.uriOf(path))) {
+      markUsed(name, file);
+    } else {
+      await admit(name, await client.download({url, path}));
+    }
     return path;
   }
 
@@ -59,48 +73,58 @@ export async function openDownloads({device, person, client, records}) {
     return arriving.get(source.name);
   }
 
-  async function pin(document) {
-    for (const key of document.fileKeys) {
+  /** Gives the document's newest version, once its files are on this phone. */
+  async function bringNewestVersion({id}) {
+    const versions = await fetchVersions(client.cancelledBy(closing), id);
+    const seen = versions.map(version => ({...version, kind: 'document'}));
+    records.update({seen});
+    const [newest] = seen;
+    for (const key of newest.fileKeys) {
       await fetch(originalOf(key));
       // A file that has no thumbnail is shown as itself.
       await fetch(thumbnailOf(key)).catch(() => {});
     }
+    return newest;
+  }
+
+  async function setPin(document) {
     pins.set(document.lastingId, document);
-    await pinShelf.write([[document.lastingId, document]]);
     store.setState({pinnedIds: [...pins.keys()]});
+    await pinShelf.write([[document.lastingId, document]]);
   }
 
   async function unpin({lastingId}) {
     pins.delete(lastingId);
-    await pinShelf.remove([lastingId]);
     store.setState({pinnedIds: [...pins.keys()]});
+    await pinShelf.remove([lastingId]);
   }
 
-  async function pinNewestVersion({id}) {
-    const [newest] = await fetchVersions(client, id);
-    const document = {...newest, kind: 'document'};
-    if (!records.store.getState().byId.has(document.id)) {
-      records.update({seen: [document]});
+  async function followRenewals() {
+    for (const document of pins.values()) {
+      try {
+        const newest = await bringNewestVersion(document);
+        if (pins.has(document.lastingId)) {
+          await setPin(newest);
+        }
+      } catch (error) {
+        // On any other failure the pin stays, and the next sync tries again.
+        if (error.status === 404) {
+          records.update({gone: [document.id]});
+          await unpin(document);
+        }
+      }
     }
-    await pin(document);
   }
 
   return {
     store,
     fetch,
-    pin: pinNewestVersion,
+    pin: async document => setPin(await bringNewestVersion(document)),
     unpin,
+    followRenewals: () => inTurn(followRenewals),
     /** A file that this phone uploaded need not be downloaded again. */
     async adopt(uri, name) {
-      await markUsed(name, await device.files.keep({uri}, pathOf(name)));
-    },
-    async followRenewals() {
-      for (const document of [...pins.values()]) {
-        // On any other failure the pin stays, and the next sync tries again.
-        await pinNewestVersion(document).catch(
-          error => error.status === 404 && unpin(document),
-        );
-      }
+      await admit(name, await device.files.keep({uri}, pathOf(name)));
     },
   };
 }

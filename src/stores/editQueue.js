@@ -1,5 +1,6 @@
 import {v4 as uuid} from 'uuid';
 import {createStore} from 'zustand';
+import {ApiError} from '../api/client';
 import {openShelf} from './shelf';
 
 /**
@@ -9,46 +10,58 @@ import {openShelf} from './shelf';
  */
 export async function openEditQueue({device, person}) {
   const shelf = openShelf(device.storage.outbox, person.scope, 'edits');
-  const stored = (await shelf.readAll())
+  const entries = await shelf.readAll().catch(() => null);
+  const wasRead = entries !== null;
+  const stored = (entries ?? [])
     .map(([, edit]) => edit)
     .sort((one, other) => one.order - other.order);
   const store = createStore(() => ({edits: stored}));
   const all = () => store.getState().edits;
+  const find = ({key}) => all().find(edit => edit.key === key);
   let lastOrder = stored.at(-1)?.order ?? 0;
 
-  return {
-    store,
-    all,
-    /** Edits that are added together share a `batch`. */
-    async add(drafts) {
-      const batch = uuid();
-      const edits = drafts.map(draft => ({
-        ...draft,
-        key: uuid(),
-        batch,
-        order: ++lastOrder,
-        state: 'waiting',
-        authorUid: person.uid,
-        madeAt: new Date().toISOString(),
-      }));
-      await shelf.write(edits.map(edit => [edit.key, edit]));
-      store.setState({edits: [...all(), ...edits]});
-      return edits;
-    },
-    async update({key}, changes) {
-      const edit = all().find(each => each.key === key);
-      if (edit) {
-        const next = {...edit, ...changes};
-        await shelf.write([[key, next]]);
-        store.setState({
-          edits: all().map(each => (each.key === key ? next : each)),
-        });
-      }
-    },
-    async remove(edits) {
-      const keys = edits.map(edit => edit.key);
-      store.setState({edits: all().filter(({key}) => !keys.includes(key))});
-      await shelf.remove(keys);
-    },
-  };
+  /** Edits that are added together share a `batch`. */
+  async function add(drafts) {
+    if (!wasRead) {
+      // They would overtake the edits that are on the disk.
+      throw new ApiError('storage');
+    }
+    const batch = uuid();
+    const edits = drafts.map(draft => ({
+      ...draft,
+      key: uuid(),
+      batch,
+      order: ++lastOrder,
+      state: 'waiting',
+      authorUid: person.uid,
+      madeAt: new Date().toISOString(),
+    }));
+    await shelf
+      .write(edits.map(edit => [edit.key, edit]))
+      .catch(() => Promise.reject(new ApiError('storage')));
+    store.setState({edits: [...all(), ...edits]});
+    return edits;
+  }
+
+  // If the disk fails in these two, the next launch sends the edit again and
+  // gets the same answer. So they go on, and a full disk holds nothing up.
+
+  async function update(edit, changes) {
+    const current = find(edit);
+    if (current) {
+      const next = {...current, ...changes};
+      store.setState({
+        edits: all().map(each => (each === current ? next : each)),
+      });
+      await shelf.write([[edit.key, next]]).catch(() => {});
+    }
+  }
+
+  async function remove(edits) {
+    const keys = edits.map(edit => edit.key);
+    store.setState({edits: all().filter(({key}) => !keys.includes(key))});
+    await shelf.remove(keys).catch(() => {});
+  }
+
+  return {store, wasRead, all, find, add, update, remove};
 }

@@ -14,22 +14,21 @@ export const createQueries = queryCache =>
   });
 
 /** A query client whose queries marked `meta.isKept` outlive a restart. */
-export async function openQueries({device, person}) {
-  const disk = await openDiskCache(
-    device.storage.cache,
-    person.scope,
-    'queries',
-  );
+export async function openQueries(services) {
+  // No screen shows without the directory, so nothing else may push it out.
+  const directory = await openDiskCache(services, 'directory');
+  const others = await openDiskCache(services, 'queries');
   const queries = createQueries(
     new QueryCache({
       onSuccess(data, {meta, queryHash, queryKey}) {
         if (meta?.isKept) {
+          const disk = queryKey[1] === 'directory' ? directory : others;
           disk.write([[queryHash, {queryKey, data}]]);
         }
       },
     }),
   );
-  for (const {value, savedAt} of disk.stored) {
+  for (const {value, savedAt} of [...directory.stored, ...others.stored]) {
     queries.setQueryData(value.queryKey, value.data, {updatedAt: savedAt});
   }
   return queries;

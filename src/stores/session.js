@@ -1,6 +1,8 @@
 import {jwtDecode} from 'jwt-decode';
 import {createStore} from 'zustand';
 import {ApiError, clientOver} from '../api/client';
+import {downloadFile} from '../api/files';
+import {takingTurns} from './turns';
 
 const RENEW_EARLY_MS = 30_000;
 
@@ -16,116 +18,122 @@ function isRunningOut({accessToken, receivedAt}) {
   return Date.now() > receivedAt + (exp - iat) * 1000 - RENEW_EARLY_MS;
 }
 
+const bearerOf = ({accessToken}) => ({Authorization: `Bearer ${accessToken}`});
+
+/** Who is signed in, and the tokens that their calls carry. */
 export async function openSession(device, connection) {
-  let tokens = await device.tokens.load();
-  let refreshing = null;
+  // With a keychain that cannot be read, the person can still sign in again.
+  let tokens = await device.tokens.load().catch(() => null);
   const store = createStore(() => ({person: tokens && personIn(tokens)}));
-  const open = clientOver(connection.attempt);
+  const anyone = clientOver(connection.attempt);
+  // Apart, so that signing out never waits for the network.
+  const inKeychainTurn = takingTurns();
+  const inRefreshTurn = takingTurns();
 
   async function hold(pair) {
-    const next = pair && {...pair, receivedAt: Date.now()};
-    await (next ? device.tokens.save(next) : device.tokens.clear());
+    const next = {...pair, receivedAt: Date.now()};
+    // If it cannot be saved, the session still lasts until the app closes.
+    await device.tokens.save(next).catch(() => {});
     tokens = next;
-    store.setState({person: tokens && personIn(tokens)});
+    store.setState({person: personIn(next)});
+  }
+
+  async function forget() {
+    await device.tokens.clear();
+    tokens = null;
+    store.setState({person: null});
   }
 
   async function rotate(workspaceId) {
-    const {refreshToken} = tokens;
-    const isStillHeld = () => tokens?.refreshToken === refreshToken;
+    const sent = tokens;
+    if (!sent) {
+      throw new ApiError('signed_out');
+    }
+    const unlessSignedOutSince = change =>
+      inKeychainTurn(() => tokens === sent && change());
     try {
-      const pair = await open.post('/auth/refresh', {
-        refreshToken,
+      const pair = await anyone.post('/auth/refresh', {
+        refreshToken: sent.refreshToken,
         workspaceId,
       });
-      if (isStillHeld()) {
-        await hold(pair);
-      }
+      await unlessSignedOutSince(() => hold(pair));
     } catch (error) {
       // Only the server's own refusal signs a person out, never the network.
-      if (error.code === 'signed_out' && isStillHeld()) {
-        await hold(null);
+      if (error.code === 'signed_out') {
+        await unlessSignedOutSince(forget);
       }
       throw error;
     }
   }
 
-  /** However many calls need a new token at once, one request fetches it. */
-  function refresh(workspaceId) {
-    refreshing ??= rotate(workspaceId).finally(() => {
-      refreshing = null;
-    });
-    return refreshing;
-  }
-
-  /** Runs a call with an access token, and once more if that was too old. */
-  async function withToken({scope}, call) {
-    function current() {
-      // What was meant for one workspace must never reach another.
-      if (store.getState().person?.scope !== scope) {
-        throw new ApiError('signed_out');
-      }
-      return tokens;
-    }
-
-    if (isRunningOut(current()) && connection.isOnline()) {
-      await refresh();
-    }
-    const used = current();
-    try {
-      return await call(used.accessToken);
-    } catch (error) {
-      // A refresh also moves a removed person out of the workspace.
-      if (!['signed_out', 'not_a_member'].includes(error.code)) {
-        throw error;
-      }
-      if (current() === used) {
-        await refresh();
-      }
-      return call(current().accessToken);
-    }
-  }
-
-  const bearer = token => ({Authorization: `Bearer ${token}`});
-
-  async function download({url, path}, token) {
+  function requireOnline() {
     if (!connection.isOnline()) {
       throw new ApiError('offline');
     }
-    const {status, size} = await device.files
-      .download({url: device.serverUrl + url, path, headers: bearer(token)})
-      .catch(() => Promise.reject(new ApiError('offline')));
-    if (status !== 200) {
-      throw new ApiError(
-        {401: 'signed_out', 404: 'not_found'}[status] ?? 'unavailable',
-      );
+  }
+
+  /** Of the calls that find the same tokens too old, only the first asks. */
+  const refresh = old =>
+    inRefreshTurn(async () => {
+      if (tokens === old) {
+        requireOnline();
+        // A person who is no longer in that workspace is given another, or none.
+        await rotate(personIn(old).workspaceId).catch(error =>
+          error.code === 'not_found' ? rotate() : Promise.reject(error),
+        );
+      }
+    });
+
+  /** What was meant for one person and workspace must never reach another. */
+  function tokensOf({scope}) {
+    if (store.getState().person?.scope !== scope) {
+      throw new ApiError('signed_out');
     }
-    return {size};
+    return tokens;
+  }
+
+  /** Runs `call(headers)` as the person, and once more if the token was too old. */
+  async function callAs(person, call) {
+    requireOnline();
+    if (isRunningOut(tokensOf(person))) {
+      await refresh(tokens);
+    }
+    const used = tokensOf(person);
+    try {
+      return await call(bearerOf(used));
+    } catch (error) {
+      if (!['signed_out', 'not_a_member'].includes(error.code)) {
+        throw error;
+      }
+      await refresh(used);
+      return call(bearerOf(tokensOf(person)));
+    }
   }
 
   return {
     store,
     clientFor: person => ({
       ...clientOver(config =>
-        withToken(person, token =>
-          connection.send({
-            ...config,
-            headers: {...config.headers, ...bearer(token)},
-          }),
+        callAs(person, bearer =>
+          connection.send({...config, headers: {...config.headers, ...bearer}}),
         ),
       ),
-      download: target => withToken(person, token => download(target, token)),
+      download: target =>
+        callAs(person, headers => downloadFile(device, {...target, headers})),
     }),
-    requestCode: email => open.post('/auth/code', {email}),
-    signIn: async answer => hold(await open.post('/auth/verify', answer)),
-    async switchWorkspace(workspaceId) {
-      await refreshing;
-      await refresh(workspaceId);
+    requestCode: email => anyone.post('/auth/code', {email}),
+    async signIn(answer) {
+      const pair = await anyone.post('/auth/verify', answer);
+      await inKeychainTurn(() => hold(pair));
     },
+    switchWorkspace: workspaceId => inRefreshTurn(() => rotate(workspaceId)),
     async signOut() {
-      const {refreshToken} = tokens;
-      await hold(null);
-      // With no signal the session stays on the server, but its token is gone.
-      open.post('/auth/sign-out', {refreshToken}).catch(() => {});
+      const refreshToken = tokens?.refreshToken;
+      await inKeychainTurn(forget);
+      if (refreshToken) {
+        // With no signal the session stays on the server, but its token is gone.
+        anyone.post('/auth/sign-out', {refreshToken}).catch(() => {});
+      }
     },
   };
 }

@@ -1,32 +1,86 @@
 // A shelf is the part of a device storage that holds one kind of thing for one
 // scope. Keys are "<scope>/<name>/<key>", and values are JSON.
+import {takingTurns} from './turns';
+
+// The SQLite of older Androids takes at most 999 values in one statement.
+const MOST_KEYS_IN_A_CALL = 500;
+
+// AsyncStorage runs calls side by side, so a removal could overtake a write.
+const turnsByStorage = new WeakMap();
+
+function inTurnOn(storage, work) {
+  if (!turnsByStorage.has(storage)) {
+    turnsByStorage.set(storage, takingTurns());
+  }
+  return turnsByStorage.get(storage)(work);
+}
+
+async function inParts(keys, call) {
+  const results = [];
+  for (let start = 0; start < keys.length; start += MOST_KEYS_IN_A_CALL) {
+    results.push(await call(keys.slice(start, start + MOST_KEYS_IN_A_CALL)));
+  }
+  return results;
+}
 
 const keysUnder = async (storage, prefix) =>
   (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
 
+const removeKeys = (storage, keys) =>
+  inParts(keys, part => storage.removeMany(part));
+
 export function openShelf(storage, scope, name) {
   const prefix = `${scope}/${name}/`;
+
+  async function readAll() {
+    const keys = await keysUnder(storage, prefix);
+    const parts = await inParts(keys, part => storage.getMany(part));
+    return parts
+      .flatMap(Object.entries)
+      .map(([key, json]) => [key.slice(prefix.length), JSON.parse(json)]);
+  }
+
   return {
-    async readAll() {
-      const stored = await storage.getMany(await keysUnder(storage, prefix));
-      return Object.entries(stored).map(([key, json]) => [
-        key.slice(prefix.length),
-        JSON.parse(json),
-      ]);
+    readAll: () => inTurnOn(storage, readAll),
+    /** Stores all of the [key, value] pairs, or none. */
+    write(entries) {
+      const values = Object.fromEntries(
+        entries.map(([key, value]) => [prefix + key, JSON.stringify(value)]),
+      );
+      return inTurnOn(storage, () => storage.setMany(values));
     },
-    write: entries =>
-      storage.setMany(
-        Object.fromEntries(
-          entries.map(([key, value]) => [prefix + key, JSON.stringify(value)]),
-        ),
-      ),
-    remove: keys => storage.removeMany(keys.map(key => prefix + key)),
+    remove(keys) {
+      const prefixed = keys.map(key => prefix + key);
+      return inTurnOn(storage, () => removeKeys(storage, prefixed));
+    },
   };
 }
 
-export const scopesIn = async storage => [
-  ...new Set((await storage.getAllKeys()).map(key => key.split('/')[0])),
-];
+/**
+ * A shelf for what can be fetched again, so a full or broken disk costs only
+ * the copy. Once its services close it takes nothing, as it may have been erased.
+ */
+export function openCacheShelf({device, person, closing}, name) {
+  const shelf = openShelf(device.storage.cache, person.scope, name);
+  return {
+    readAll: () => shelf.readAll().catch(() => []),
+    async write(entries) {
+      if (!closing.aborted) {
+        await shelf.write(entries).catch(() => {});
+      }
+    },
+    remove: keys => shelf.remove(keys).catch(() => {}),
+  };
+}
 
-export const eraseScope = async (storage, scope) =>
-  storage.removeMany(await keysUnder(storage, `${scope}/`));
+export async function scopesIn(storage) {
+  const keys = await inTurnOn(storage, () => storage.getAllKeys());
+  return [...new Set(keys.map(key => key.split('/')[0]))];
+}
+
+export const eraseScope = (storage, scope) =>
+  inTurnOn(storage, async () =>
+    removeKeys(storage, await keysUnder(storage, `${scope}/`)),
+  );
+
+export const eraseAll = storage => inTurnOn(storage, () => storage.clear());

@@ -10,42 +10,48 @@ const RETRY_DELAYS_MS = [500, 1000, 2000];
 /** Until the server has given a file its key, it goes by a local one. */
 export const isLocalKey = fileKey => fileKey.startsWith('local-');
 
-function requireAcceptable(extension, size) {
-  const problem =
-    (!extension && 'file_type') ||
-    (size === 0 && 'file_empty') ||
-    (size > MOST_FILE_BYTES && 'file_too_large');
-  if (problem) {
-    throw new ApiError(problem);
-  }
-}
+const problemWith = (extension, size) =>
+  (!extension && 'file_type') ||
+  (size === 0 && 'file_empty') ||
+  (size > MOST_FILE_BYTES && 'file_too_large');
 
 /**
  * Picked files and their progress: {name, progress, error, fileKey} by local
  * key. It is no queue: what still has to be uploaded is known to the outbox.
  */
-export function createUploads({device, person, client, connection, downloads}) {
+export function createUploads(services) {
+  const {device, person, connection, downloads, closing} = services;
+  const client = services.client.cancelledBy(closing);
   const store = createStore(() => ({}));
-  const sending = new Map();
+  const started = new Map();
   const folder = `outbox/${person.scope}`;
   const pathOf = localKey => `${folder}/${localKey}`;
+  const find = localKey => store.getState()[localKey];
 
   const note = (localKey, state) =>
-    store.setState(all => ({[localKey]: {...all[localKey], ...state}}));
+    store.setState({[localKey]: {...find(localKey), ...state}});
+
+  // What cannot be removed now goes with the whole folder at a later launch.
+  const removePath = path => device.files.remove(path).catch(() => {});
 
   async function sendOnce(localKey) {
-    await connection.checkIfOffline();
     const path = pathOf(localKey);
+    const uri = await device.files.uriOf(path);
+    if (!uri) {
+      throw new ApiError('file_missing');
+    }
+    await connection.checkIfOffline();
     const {fileKey} = await uploadFile(client, {
       part: await device.files.formPart({
         path,
         name: localKey,
         type: typeOf(localKey),
       }),
-      name: store.getState()[localKey].name,
+      name: find(localKey).name,
       onProgress: progress => note(localKey, {progress}),
     });
-    await downloads.adopt(await device.files.uriOf(path), fileKey);
+    // With no room for a copy, it is downloaded when it is opened.
+    await downloads.adopt(uri, fileKey).catch(() => {});
     return fileKey;
   }
 
@@ -56,8 +62,8 @@ export function createUploads({device, person, client, connection, downloads}) {
       note(localKey, {fileKey, progress: null});
       return fileKey;
     } catch (error) {
-      if (error.isRefusal || !delay) {
-        sending.delete(localKey);
+      if (error.isRefusal || !delay || closing.aborted) {
+        started.delete(localKey);
         note(localKey, {error, progress: null});
         throw error;
       }
@@ -69,6 +75,7 @@ export function createUploads({device, person, client, connection, downloads}) {
   return {
     store,
     pathOf,
+    find,
     note,
     /** Copies a picked file to where the system won't clear it. */
     async keep(picked) {
@@ -77,20 +84,29 @@ export function createUploads({device, person, client, connection, downloads}) {
       );
       const localKey = `local-${uuid()}.${extension}`;
       const {size} = await device.files.keep(picked, pathOf(localKey));
-      requireAcceptable(extension, size);
+      const problem = problemWith(extension, size);
+      if (problem) {
+        await removePath(pathOf(localKey));
+        throw new ApiError(problem);
+      }
       note(localKey, {name: picked.name});
       return localKey;
     },
     /** Resolves to the server's key. Asking again does not upload again. */
     upload(localKey) {
-      if (!sending.has(localKey)) {
-        sending.set(localKey, sendWithRetries(localKey, RETRY_DELAYS_MS));
+      if (!started.has(localKey)) {
+        started.set(localKey, sendWithRetries(localKey, RETRY_DELAYS_MS));
       }
-      return sending.get(localKey);
+      return started.get(localKey);
+    },
+    /** Makes the next `upload` send the file anew. */
+    forgetUpload(localKey) {
+      started.delete(localKey);
+      note(localKey, {fileKey: null});
     },
     /** The server's key for a file, as soon as it has one. */
-    bestKeyOf: fileKey => store.getState()[fileKey]?.fileKey ?? fileKey,
-    remove: localKey => device.files.remove(pathOf(localKey)),
-    removeAll: () => device.files.remove(folder),
+    bestKeyOf: fileKey => find(fileKey)?.fileKey ?? fileKey,
+    remove: localKey => removePath(pathOf(localKey)),
+    removeAll: () => removePath(folder),
   };
 }

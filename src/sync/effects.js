@@ -8,8 +8,22 @@ const NEW_RECORDS = {
   expense: () => ({status: 'unpaid', recurrence: 'none'}),
 };
 
+// The parts of a change that tell the server what to do, and are no fields.
+const INSTRUCTIONS = [
+  'previous',
+  'addFileKeys',
+  'removeFileKeys',
+  'renewalStarted',
+];
+
 // The server works out the later dates and statuses of a series.
 const OWN_TO_AN_INSTANCE = ['dueDate', 'status', 'paidAt', 'receiptKey'];
+
+const without = (values, fields) =>
+  pick(
+    values,
+    Object.keys(values).filter(field => !fields.includes(field)),
+  );
 
 const laterInSeries = (byId, record, {scope}) =>
   scope === 'future'
@@ -21,10 +35,15 @@ const laterInSeries = (byId, record, {scope}) =>
       )
     : [];
 
+const versionsOf = (byId, {lastingId}) =>
+  [...byId.values()].filter(other => other.lastingId === lastingId);
+
 function changed(record, {body, madeAt, authorUid}) {
-  const next = {...record, ...pick(body, Object.keys(body))};
+  const next = {...record, ...without(body, INSTRUCTIONS)};
   if (record.kind === 'document') {
     next.fileKeys = changeFileKeys(record.fileKeys, body);
+  } else if (next.status !== 'paid') {
+    next.paidAt = null;
   }
   if (body.renewalStarted !== undefined) {
     next.renewalStartedAt = body.renewalStarted ? madeAt : null;
@@ -35,7 +54,8 @@ function changed(record, {body, madeAt, authorUid}) {
 
 /** Gives {seen, gone}: the records as they become, and the ids that go. */
 export function effectOf(edit, byId) {
-  const {kind, action, id, body} = edit;
+  const {kind, action, id, body, file} = edit;
+  const record = byId.get(id);
   if (action === 'create') {
     return {
       seen: NEW_RECORDS[kind]
@@ -43,26 +63,42 @@ export function effectOf(edit, byId) {
         : [],
     };
   }
-  const record = byId.get(id);
   if (!record) {
     return {};
   }
   const later = laterInSeries(byId, record, edit);
   if (action === 'delete') {
-    return {gone: [record, ...later].map(each => each.id)};
+    const going =
+      kind === 'document' ? versionsOf(byId, record) : [record, ...later];
+    return {gone: going.map(each => each.id)};
   }
   if (action === 'renew') {
     const version = {...renewedVersion(record, body), nextVersionId: null};
     return {seen: [{...record, nextVersionId: version.id}, version]};
   }
-  const repeated = Object.keys(body).filter(
-    field => !OWN_TO_AN_INSTANCE.includes(field),
-  );
+  // When only its reply was lost, a list can bring the file while it still waits.
+  if (file && record.fileKeys?.includes(file.fileKey)) {
+    return {seen: [record]};
+  }
+  const repeated = without(body, [...INSTRUCTIONS, ...OWN_TO_AN_INSTANCE]);
   return {
     seen: [
       changed(record, edit),
-      ...later.map(each => ({...each, ...pick(body, repeated)})),
+      ...later.map(each => ({...each, ...repeated})),
     ],
+  };
+}
+
+/** The same for an edit that the server has taken, with the record that it gave. */
+export function confirmedEffectOf(edit, saved, byId) {
+  const {seen = [], gone} = effectOf(edit, byId);
+  const isRecord = Boolean(saved.id) && edit.kind in NEW_RECORDS;
+  return {
+    seen: [
+      ...(isRecord ? [{...saved, kind: edit.kind}] : []),
+      ...seen.filter(({id}) => id !== saved.id),
+    ],
+    gone,
   };
 }
 

@@ -1,10 +1,13 @@
 import {fetchWorkspaces} from '../api/workspaces';
-import {eraseScope, scopesIn} from '../stores/shelf';
+import {eraseAll, eraseScope, scopesIn} from '../stores/shelf';
 
-/** Leaves only the edits and files that have not reached the server. */
+/**
+ * Leaves only the edits and files that have not reached the server. A part
+ * that fails stops no other, and is tried again at each signed-out launch.
+ */
 export const eraseCaches = ({storage, files, alerts}) =>
-  Promise.all([
-    storage.cache.clear(),
+  Promise.allSettled([
+    eraseAll(storage.cache),
     files.remove('downloads'),
     files.remove('exports'),
     alerts.clear(),
@@ -14,8 +17,7 @@ export const eraseCaches = ({storage, files, alerts}) =>
 export async function eraseFormerWorkspaces({device, person, client}) {
   const {cache, outbox} = device.storage;
   const theirs = [
-    ...(await scopesIn(cache)),
-    ...(await scopesIn(outbox)),
+    ...new Set([...(await scopesIn(cache)), ...(await scopesIn(outbox))]),
   ].filter(scope => scope.startsWith(person.uid));
   const workspaces = await fetchWorkspaces(client);
   const former = theirs.filter(

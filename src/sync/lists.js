@@ -1,7 +1,7 @@
 // The server's lists, as rules that the phone can apply to the records it has.
 // A list is {key, fetchPage, holds, kind?, descending?}.
-import {LAST_DAY} from '@foredue/domain/dates';
-import {matchesSearch} from '@foredue/domain/search';
+import {FIRST_DAY, LAST_DAY} from '@foredue/domain/dates';
+import {searchTermsOf, searchTextOf} from '@foredue/domain/search';
 import {documentStatus, expenseStatus, isOwed} from '@foredue/domain/status';
 import {fetchCalendarItems} from '../api/calendar';
 import {fetchDocuments} from '../api/documents';
@@ -14,39 +14,55 @@ const EXACT_FILTERS = [
   'branchId',
   'categoryId',
   'responsibleUid',
+  'documentId',
 ];
 
 export const dateOf = record =>
   record.kind === 'document' ? record.expiryDate : record.dueDate;
 
-const datedRecords = new WeakMap();
-
-/** The record with its status on that day. Kept, since lists ask very often. */
-export function asOf(day, record) {
-  if (datedRecords.get(record)?.day !== day) {
-    const statusOf =
-      record.kind === 'document' ? documentStatus : expenseStatus;
-    datedRecords.set(record, {
-      day,
-      dated: {...record, status: statusOf(record, day)},
-    });
-  }
-  return datedRecords.get(record).dated;
+/** Keeps what is worked out from a record, since lists go through thousands. */
+function onceForEachRecord(workOut) {
+  const results = new WeakMap();
+  return record => {
+    if (!results.has(record)) {
+      results.set(record, workOut(record));
+    }
+    return results.get(record);
+  };
 }
 
-function passes(record, filters) {
+const copiesByDay = onceForEachRecord(() => ({}));
+const searchTextIn = onceForEachRecord(searchTextOf);
+
+/** The record with its status on that day. Asking again gives the same object. */
+export function asOf(day, record) {
+  const statusOf = record.kind === 'document' ? documentStatus : expenseStatus;
+  const copies = copiesByDay(record);
+  copies[day] ??= {...record, status: statusOf(record, day)};
+  return copies[day];
+}
+
+function foundBy(query) {
+  const terms = searchTermsOf(query);
+  return record =>
+    terms.length > 0 &&
+    terms.every(spellings =>
+      spellings.some(word => searchTextIn(record).includes(word)),
+    );
+}
+
+/** Gives a test of whether a record passes the filters. */
+function passing(filters) {
   const {from, to, q, owed, status} = filters;
-  const date = dateOf(record);
-  return (
-    EXACT_FILTERS.every(
-      name => !filters[name] || filters[name] === record[name],
-    ) &&
+  const exact = EXACT_FILTERS.filter(name => filters[name]);
+  const isFound = q && foundBy(q);
+  return record =>
+    exact.every(name => filters[name] === record[name]) &&
     (record.status !== 'archived' || status === 'archived') &&
-    (!from || date >= from) &&
-    (!to || date <= to) &&
+    (!from || dateOf(record) >= from) &&
+    (!to || dateOf(record) <= to) &&
     (!owed || record.kind === 'document' || isOwed(record)) &&
-    (!q || matchesSearch(record, q))
-  );
+    (!q || isFound(record));
 }
 
 const listOf = (name, fetch, filters) => ({
@@ -56,24 +72,24 @@ const listOf = (name, fetch, filters) => ({
 
 export function documentList(filters) {
   const {expiresFrom: from, expiresTo: to} = filters;
-  const rules = {...filters, from, to, kind: 'document'};
   return {
     ...listOf('documents', fetchDocuments, filters),
     kind: 'document',
     descending: filters.order === 'desc',
-    holds: record => passes(record, rules),
+    holds: passing({...filters, from, to, kind: 'document'}),
   };
 }
 
 export const expenseList = filters => ({
   ...listOf('expenses', fetchExpenses, filters),
   kind: 'expense',
-  holds: record => record.kind === 'expense' && passes(record, filters),
+  holds: passing({...filters, kind: 'expense'}),
 });
 
 export const calendarList = filters => ({
   ...listOf('calendarItems', fetchCalendarItems, filters),
-  holds: record => Boolean(dateOf(record)) && passes(record, filters),
+  // What has no date passes no range.
+  holds: passing({...filters, from: filters.from ?? FIRST_DAY}),
 });
 
 const placeOf = record => `${dateOf(record) ?? LAST_DAY} ${record.id}`;

@@ -2,6 +2,7 @@ import {createStore} from 'zustand';
 import {createConnection} from '../stores/connection';
 import {createQueries, refetch} from '../stores/queries';
 import {openSession} from '../stores/session';
+import {takingTurns} from '../stores/turns';
 import {eraseCaches, eraseFormerWorkspaces} from './erasing';
 import {openWorkspaceServices} from './workspaceServices';
 
@@ -49,19 +50,19 @@ export async function startServices(device) {
     const current = store.getState();
     if (current.person?.scope !== session.store.getState().person?.scope) {
       await current.close();
+      // The last workspace's alerts name its documents, and lead nowhere now.
+      device.alerts.clear().catch(() => {});
       store.setState(await openForCurrentPerson(), true);
     }
   }
-  let following = followSession();
-  const unsubscribe = session.store.subscribe(() => {
-    following = following.finally(followSession);
-  });
+  const inTurn = takingTurns();
+  const unsubscribe = session.store.subscribe(() => inTurn(followSession));
+  inTurn(followSession);
 
-  async function stop() {
+  function stop() {
     unsubscribe();
     connection.close();
-    await following;
-    await store.getState().close();
+    return inTurn(() => store.getState().close());
   }
   return {store, stop};
 }

@@ -1,20 +1,36 @@
-// The server's counts and sums were true on the day that they were fetched, and
-// know nothing of waiting edits. These bring them up to date. A shift is
+// The server's counts and sums were true when they were fetched, and know nothing
+// of the days and edits since. These bring them up to date. A shift is
 // {record, sign}: a record to take out of a figure (-1) or to put in (+1).
 import {monthOf} from '@foredue/domain/dates';
 import {totalIn} from '@foredue/domain/money';
 import {isOwed} from '@foredue/domain/status';
 import {asOf, dateOf} from './lists';
 
-export function shiftsBetween({byId, fetchedOn}, current) {
+/** The records as they were before the edits that this phone has sent since. */
+export function recordsAt(instant, {byId, replaced}) {
+  const since = replaced.filter(({at}) => at > instant).reverse();
+  const earlier = new Map(byId);
+  since.forEach(({id, record}) =>
+    record ? earlier.set(id, record) : earlier.delete(id),
+  );
+  return earlier;
+}
+
+/** From the records that a figure counted on its day, to those of today. */
+export function shiftsBetween({counted, fetchedOn}, {current, today}) {
   const shifts = [];
-  for (const id of new Set([...byId.keys(), ...current.keys()])) {
-    const before = byId.has(id) && asOf(fetchedOn, byId.get(id));
+  counted.forEach((record, id) => {
+    const before = asOf(fetchedOn, record);
     const now = current.get(id);
-    if (!before || !now || now.isWaiting || now.status !== before.status) {
+    if (now !== asOf(today, record) || now.status !== before.status) {
       shifts.push({record: before, sign: -1}, {record: now, sign: 1});
     }
-  }
+  });
+  current.forEach((record, id) => {
+    if (!counted.has(id)) {
+      shifts.push({record, sign: 1});
+    }
+  });
   return shifts.filter(({record}) => record);
 }
 

@@ -6,9 +6,17 @@ import {openOutbox} from './outbox';
 
 const RESEND_EVERY_MS = 30_000;
 
-/** All that the phone keeps for one person in one workspace. */
+// What failed is asked for again too, such as a file that was opened offline.
+const isWorthAskingAgain = ({queryKey, state}) =>
+  queryKey[0] === 'server' || state.status === 'error';
+
+/**
+ * All that the phone keeps for one person in one workspace. `closing` is a
+ * signal that ends their calls when that person signs out or moves on.
+ */
 export async function openWorkspaceServices(base) {
-  const services = {...base};
+  const closer = new AbortController();
+  const services = {...base, closing: closer.signal};
   services.queries = await openQueries(services);
   services.records = await openRecords(services);
   services.downloads = await openDownloads(services);
@@ -18,7 +26,7 @@ export async function openWorkspaceServices(base) {
 
   function fetchChanges() {
     downloads.followRenewals();
-    return refetch(queries, {queryKey: ['server']});
+    return refetch(queries, {predicate: isWorthAskingAgain});
   }
 
   /** Sends what waits here, and fetches what changed elsewhere. */
@@ -36,7 +44,7 @@ export async function openWorkspaceServices(base) {
   function close() {
     clearInterval(timer);
     unsubscribe();
-    outbox.close();
+    closer.abort();
     return queries.cancelQueries();
   }
   return {...services, sync, close};

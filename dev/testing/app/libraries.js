@@ -1,0 +1,15 @@
+// Each library's own Jest set-up, in place of its native half.
+import {jest} from '@jest/globals';
+import '@shopify/flash-list/jestSetup';
+import 'react-native-gesture-handler/jestSetup';
+import {setUpTests} from 'react-native-reanimated';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Metro takes its source too. Its compiled worklets do not run.
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
+
+setUpTests();

@@ -1,0 +1,172 @@
+// A phone that runs the app's services against the real server, with no screens.
+import {afterEach, beforeEach, jest} from '@jest/globals';
+import {startLanguage} from '../../../src/locales';
+import {withWaitingEdits} from '../../../src/sync/effects';
+import {startServices} from '../../../src/sync/startServices';
+import {createMemoryDevice} from './memoryDevice';
+import {startNetwork} from './network';
+import {SERVER_NOW, SERVER_URL, lastCodeFor, tokensFor} from './server';
+import {until} from '../until';
+
+const cleanUps = [];
+
+export const afterTheTest = cleanUp => cleanUps.unshift(cleanUp);
+
+// The phone's clock starts where the server's stands and runs by itself. A test
+// can also move it on, with jest.advanceTimersByTime.
+beforeEach(() =>
+  jest.useFakeTimers({
+    now: SERVER_NOW,
+    advanceTimers: 5,
+    doNotFake: [
+      'nextTick',
+      'queueMicrotask',
+      'setImmediate',
+      'clearImmediate',
+      'hrtime',
+      'performance',
+    ],
+  }),
+);
+
+afterEach(async () => {
+  for (const cleanUp of cleanUps.splice(0)) {
+    await cleanUp();
+  }
+  jest.useRealTimers();
+});
+
+/** A phone whose app is closed, and on which the person, if any, has signed in. */
+export async function preparePhone(person) {
+  const network = await startNetwork(SERVER_URL);
+  afterTheTest(network.close);
+  const {reportSignal, ...hardware} = createMemoryDevice(network.url);
+  if (person) {
+    await hardware.device.tokens.save(await tokensFor(person));
+  }
+  function setSignal(hasSignal) {
+    network.setCut(!hasSignal);
+    reportSignal(hasSignal);
+  }
+  return {
+    ...hardware,
+    network,
+    goOffline: () => setSignal(false),
+    goOnline: () => setSignal(true),
+  };
+}
+
+/**
+ * The device as one run of the app has it. When its `stepsLeft` are used up, no
+ * call to the disk or keychain happens or returns, as when an app is killed.
+ */
+function deviceDuring(run, device) {
+  const whileAlive = part =>
+    new Proxy(part, {
+      get:
+        (_, method) =>
+        (...details) =>
+          run.stepsLeft-- > 0
+            ? part[method](...details)
+            : new Promise(() => {}),
+    });
+  const {cache, outbox} = device.storage;
+  return {
+    ...device,
+    tokens: whileAlive(device.tokens),
+    files: whileAlive(device.files),
+    storage: {cache: whileAlive(cache), outbox: whileAlive(outbox)},
+  };
+}
+
+export const pdfNamed = name => `%PDF-1.7 ${name}`;
+
+/** The app, running. `records` are those that it has already seen. */
+export async function startPhone(person, {records = []} = {}) {
+  const hardware = await preparePhone(person);
+  const {device, disk} = hardware;
+  let run;
+
+  async function launch() {
+    run = {stepsLeft: Infinity};
+    await startLanguage(device);
+    Object.assign(run, await startServices(deviceDuring(run, device)));
+  }
+
+  function kill() {
+    run.stepsLeft = 0;
+    // It can no longer write, so this only ends its timers and its connections.
+    run.stop?.();
+  }
+
+  const app = () => run.store.getState();
+  const edits = () => app().outbox.store.getState().edits;
+  const untilSent = async () => {
+    await until(() => edits().every(({state}) => state !== 'waiting'));
+    await app().outbox.flush();
+  };
+  const untilPerson = isWanted => until(() => isWanted(app().person));
+
+  afterTheTest(kill);
+  await launch();
+  await app().records.update({seen: records});
+  // The launch's own call is over before the test starts to tamper with calls.
+  await until(hardware.network.isQuiet);
+
+  return {
+    ...hardware,
+    /** The services of whoever is signed in. */
+    get app() {
+      return app();
+    },
+    edits,
+    states: () => edits().map(edit => edit.state),
+    save: edit => app().outbox.save(edit),
+    /** The record as the screens get it, with the waiting edits made. */
+    shown: ({id}) =>
+      withWaitingEdits(app().records.store.getState().byId, edits()).get(id),
+    filesIn: folder =>
+      [...disk.keys()].filter(path => path.startsWith(`${folder}/`)),
+    /** Gives the local key of a PDF that was picked in a form. */
+    pick(name, text = pdfNamed(name)) {
+      disk.set('picked', text);
+      const picked = {uri: 'file:///picked', name, type: 'application/pdf'};
+      return app().uploads.keep(picked);
+    },
+    async restart() {
+      kill();
+      await launch();
+    },
+    /** Gives a function that tells whether the app has been killed yet. */
+    killAfter(steps) {
+      const doomed = Object.assign(run, {stepsLeft: steps});
+      return () => doomed.stepsLeft < 0;
+    },
+    untilSent,
+    async reconnect() {
+      hardware.goOnline();
+      await untilSent();
+    },
+    untilPerson,
+    async signIn({email}) {
+      const {session} = app();
+      await session.requestCode(email);
+      await session.signIn({email, code: await lastCodeFor(email)});
+      await untilPerson(current => current?.email === email);
+    },
+    async signOut() {
+      await app().session.signOut();
+      await untilPerson(current => !current);
+    },
+  };
+}
+
+/** Waits for a condition with the phone's clock running fast, past its retries. */
+export const untilLater = ask =>
+  until(
+    () => {
+      jest.advanceTimersByTime(250);
+      return ask();
+    },
+    {seconds: 300},
+  );

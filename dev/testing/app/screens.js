@@ -1,0 +1,82 @@
+// The whole app, rendered on a phone from ./phone.js.
+import './libraries';
+import {beforeEach, expect, jest} from '@jest/globals';
+import {createNavigationContainerRef} from '@react-navigation/native';
+import {QueryClientProvider} from '@tanstack/react-query';
+import {act, render, screen} from '@testing-library/react-native/pure';
+import {AppState, BackHandler} from 'react-native';
+import App from '../../../src/App';
+import {until} from '../until';
+import {afterTheTest} from './phone';
+
+// Answers come from a real server whenever they like, so React runs as on a
+// phone, outside act(), and a test waits for what it expects to see.
+global.IS_REACT_ACT_ENVIRONMENT = false;
+
+const WITHIN = {seconds: 20};
+
+/** The listeners that are on a React Native module, newest first. */
+function listenersOn(emitter) {
+  const listeners = [];
+  emitter.addEventListener = (_event, listener) => {
+    const entry = {listener};
+    listeners.unshift(entry);
+    return {remove: () => Object.assign(entry, {listener: () => false})};
+  };
+  return listeners;
+}
+
+const onBack = listenersOn(BackHandler);
+const onAppState = listenersOn(AppState);
+
+export const pressAndroidBack = () => onBack.some(({listener}) => listener());
+
+export const returnToApp = () =>
+  onAppState.forEach(({listener}) => listener('active'));
+
+export const see = text =>
+  until(() => screen.queryAllByText(text)[0], WITHIN).catch(() =>
+    screen.getByText(text),
+  );
+
+export const seeNo = text =>
+  until(() => screen.queryAllByText(text).length === 0, WITHIN);
+
+beforeEach(() => {
+  const errors = jest.spyOn(console, 'error');
+  afterTheTest(() => {
+    const {calls} = errors.mock;
+    errors.mockRestore();
+    expect(calls).toEqual([]);
+  });
+});
+
+/** Resolves when the first screen has loaded. */
+export async function openApp({device}) {
+  const navigation = createNavigationContainerRef();
+  const {unmount} = render(
+    <App device={device} navigationProps={{container: {ref: navigation}}} />,
+  );
+  afterTheTest(unmount);
+  await until(() => navigation.isReady(), WITHIN);
+  const queries = screen.UNSAFE_getByType(QueryClientProvider).props.client;
+
+  /** Waits until nothing is being fetched, and what was has been rendered. */
+  const settle = () =>
+    until(async () => {
+      const wasIdle = !queries.isFetching();
+      await act(() => jest.advanceTimersByTimeAsync(1));
+      return wasIdle && !queries.isFetching();
+    }, WITHIN);
+
+  await settle();
+  return {
+    navigation,
+    settle,
+    close: unmount,
+    show(name, params) {
+      act(() => navigation.navigate(name, params));
+      return settle();
+    },
+  };
+}

@@ -1,0 +1,55 @@
+// The test server, with a second port through which ./server.js sets scenes.
+import express from 'express';
+import {startSession} from '../../../server/auth/sessions.js';
+import {listen} from '../../../server/start.js';
+import {clientFor} from '../../apiClient.js';
+import {setPlan} from '../../people.js';
+import {startBusiness} from '../business.js';
+import {startTestServer} from '../testServer.js';
+
+const server = await startTestServer();
+const businesses = new Map();
+
+const clientOf = ({email, workspaceId}) =>
+  clientFor(server, email, workspaceId);
+
+const ACTIONS = {
+  async startBusiness() {
+    const business = await startBusiness(server);
+    businesses.set(business.id, business);
+    const {documentWith, expenseWith} = business;
+    return {...business, document: documentWith(), expense: expenseWith()};
+  },
+  addPerson: (workspaceId, role) => businesses.get(workspaceId).addPerson(role),
+  callApi: async (person, verb, ...details) =>
+    (await clientOf(person))[verb](...details),
+  startSession: (email, now) =>
+    startSession({...server.services, now: new Date(now)}, email),
+  lastCodeFor: email => server.mailbox.lastCodeFor(email),
+  setPlan: (workspaceId, planId) => setPlan(server, workspaceId, planId),
+  sweep: server.sweep,
+};
+
+async function act({params, body}, response) {
+  try {
+    response.json({result: await ACTIONS[params.action](...body)});
+  } catch (error) {
+    response.json({failure: error.message});
+  }
+}
+
+const backstage = await listen(
+  express().post('/:action', express.json(), act),
+  {port: 0, host: '127.0.0.1'},
+);
+
+// However Jest ends, Ctrl-C included, it disconnects and the database is dropped.
+process.on('SIGINT', () => {});
+process.once('disconnect', () =>
+  Promise.all([backstage.close(), server.stop()]),
+);
+process.send({
+  url: server.url,
+  backstageUrl: `http://127.0.0.1:${backstage.port}`,
+  now: server.clock.now(),
+});

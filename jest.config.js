@@ -1,0 +1,31 @@
+// Published as ES modules, Flow or TypeScript.
+const NEED_BABEL = [
+  '@gorhom/bottom-sheet',
+  '@react-native',
+  '@react-native-vector-icons',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'react-native',
+  'react-native-calendars',
+  'react-native-flash-message',
+  'react-native-gesture-handler',
+  'react-native-iphone-screen-helper',
+  'react-native-reanimated',
+  'react-native-safe-area-context',
+  'react-native-swipe-gestures',
+  'react-native-worklets',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  transform: {
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer',
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${NEED_BABEL.join('|')})/)`],
+  globalSetup: '<rootDir>/dev/testing/app/startServer.cjs',
+  globalTeardown: '<rootDir>/dev/testing/app/stopServer.cjs',
+  testTimeout: 60_000,
+};

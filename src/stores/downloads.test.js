@@ -1,0 +1,168 @@
+import {MOST_FILE_BYTES} from '@foredue/domain/files';
+import {badGateway} from '../../dev/testing/app/network';
+import {pdfNamed, startPhone} from '../../dev/testing/app/phone';
+import {startBusiness} from '../../dev/testing/app/server';
+import {originalOf} from '../api/files';
+import {MOST_DOWNLOADED_BYTES} from './downloads';
+
+const DOWNLOAD = 'GET /files/[^/]+$';
+
+let owner, fileKey, licence, phone;
+
+const upload = name => owner.upload(pdfNamed(name), name);
+const open = key => phone.app.downloads.fetch(originalOf(key));
+const textOf = async key => phone.disk.get(await open(key));
+const isOnPhone = key =>
+  phone.filesIn('downloads').some(path => path.endsWith(key));
+const pinnedIds = () => phone.app.downloads.store.getState().pinnedIds;
+
+beforeEach(async () => {
+  const business = await startBusiness();
+  owner = business.owner;
+  fileKey = await upload('2024.pdf');
+  licence = await business.addDocument({
+    expiryDate: '2025-03-20',
+    fileKeys: [fileKey],
+  });
+  phone = await startPhone(owner);
+});
+
+test('a second opening makes no request, after a restart too', async () => {
+  await open(fileKey);
+  await open(fileKey);
+  await phone.restart();
+
+  expect(await textOf(fileKey)).toBe(pdfNamed('2024.pdf'));
+  expect(phone.network.count(DOWNLOAD)).toBe(1);
+});
+
+test('two openings at once share one download', async () => {
+  await Promise.all([open(fileKey), open(fileKey)]);
+
+  expect(phone.network.count(DOWNLOAD)).toBe(1);
+});
+
+test('a file that this phone uploaded opens with no download', async () => {
+  const key = await phone.app.uploads.upload(await phone.pick('mine.pdf'));
+
+  expect(await textOf(key)).toBe(pdfNamed('mine.pdf'));
+  expect(phone.network.count(DOWNLOAD)).toBe(0);
+});
+
+test('a file that has gone from the disk is downloaded again', async () => {
+  phone.disk.delete(await open(fileKey));
+
+  expect(await textOf(fileKey)).toBe(pdfNamed('2024.pdf'));
+});
+
+test('a download that failed is tried afresh at the next opening', async () => {
+  phone.network.treat(DOWNLOAD, badGateway, 1);
+  await expect(open(fileKey)).rejects.toMatchObject({code: 'unavailable'});
+
+  expect(await textOf(fileKey)).toBe(pdfNamed('2024.pdf'));
+});
+
+describe('when every file is as large as can be', () => {
+  const FILES_THAT_FIT = MOST_DOWNLOADED_BYTES / MOST_FILE_BYTES;
+
+  beforeEach(() => {
+    const {files} = phone.device;
+    const {download} = files;
+    files.download = async target => ({
+      ...(await download(target)),
+      size: MOST_FILE_BYTES,
+    });
+  });
+
+  async function openOthers(count) {
+    const keys = [];
+    while (keys.length < count) {
+      keys.push(await upload('other.pdf'));
+      jest.advanceTimersByTime(1000);
+      await open(keys.at(-1));
+    }
+    return keys;
+  }
+
+  test('the one that was opened longest ago makes room', async () => {
+    await open(fileKey);
+    const [oldest] = await openOthers(FILES_THAT_FIT - 1);
+    await open(fileKey);
+    await openOthers(1);
+
+    expect([fileKey, oldest].map(isOnPhone)).toEqual([true, false]);
+    expect(phone.filesIn('downloads')).toHaveLength(FILES_THAT_FIT);
+  });
+
+  test('a pinned document’s file never makes room', async () => {
+    await phone.app.downloads.pin(licence);
+    await openOthers(FILES_THAT_FIT + 1);
+
+    expect(isOnPhone(fileKey)).toBe(true);
+  });
+});
+
+describe('a pin', () => {
+  beforeEach(() => phone.app.downloads.pin(licence));
+
+  const renewElsewhere = async () =>
+    owner.post(`/documents/${licence.id}/renew`, {
+      expiryDate: '2026-03-20',
+      fileKeys: [await upload('2025.pdf')],
+    });
+
+  async function syncAndRestartOffline() {
+    await phone.app.downloads.followRenewals();
+    phone.goOffline();
+    await phone.restart();
+  }
+
+  test('follows a renewal, so the new file opens with no signal', async () => {
+    const renewed = await renewElsewhere();
+    await syncAndRestartOffline();
+
+    const [newKey] = phone.shown(renewed).fileKeys;
+    expect(await textOf(newKey)).toBe(pdfNamed('2025.pdf'));
+  });
+
+  test('does not leave the old version looking current', async () => {
+    const renewed = await renewElsewhere();
+    await syncAndRestartOffline();
+
+    expect(phone.shown(licence).nextVersionId).toBe(renewed.id);
+  });
+
+  test('keeps its document when the cache of records has dropped it', async () => {
+    await phone.app.records.update({gone: [licence.id]});
+    phone.goOffline();
+    await phone.restart();
+
+    expect(phone.shown(licence)).toEqual(licence);
+  });
+
+  test('stays when the server cannot be asked', async () => {
+    phone.network.treat('', badGateway);
+    await syncAndRestartOffline();
+
+    expect(pinnedIds()).toEqual([licence.id]);
+  });
+
+  test('goes with its document when that is deleted', async () => {
+    await owner.delete(`/documents/${licence.id}`);
+    await syncAndRestartOffline();
+
+    expect(pinnedIds()).toEqual([]);
+    expect(phone.shown(licence)).toBeUndefined();
+  });
+
+  test('that is taken out during a sync stays out', async () => {
+    const held = phone.network.holdReply('/versions');
+    const following = phone.app.downloads.followRenewals();
+    const finishSync = await held;
+    await phone.app.downloads.unpin(licence);
+    finishSync();
+    await following;
+
+    expect(pinnedIds()).toEqual([]);
+  });
+});

@@ -1,0 +1,96 @@
+// Takes waiting edits to the server, and notes in the queue how each one went.
+import {sendEdit} from '../api/edits';
+import {takingTurns} from '../stores/turns';
+import {bodyToSend} from './attachments';
+import {nextToSend, nextToUpload} from './ordering';
+
+// An edit that keeps breaking the server is set aside, to let the rest through.
+const MOST_SERVER_ERRORS = 10;
+const REST_AFTER_FAILED_UPLOAD_MS = 2 * 60_000;
+
+/**
+ * Gives `flush()`, which sends all that can go and resolves when that is done.
+ * Files upload alongside, and each is attached when it has arrived.
+ */
+export function createCourier(services, queue, {onAccepted, onSettled}) {
+  const {connection, uploads, closing} = services;
+  const client = services.client.cancelledBy(closing);
+  const inSendingTurn = takingTurns();
+  const inUploadingTurn = takingTurns();
+  const canWork = () => connection.isOnline() && !closing.aborted;
+
+  const setAside = (edit, {code, status, message, fields}) =>
+    queue.update(edit, {
+      state: 'refused',
+      refusal: {code, status, message, fields},
+    });
+
+  async function noteFailure(edit, error) {
+    if (edit.action === 'delete' && error.status === 404) {
+      await onAccepted(edit, {});
+    } else if (error.isRefusal) {
+      await setAside(edit, error);
+    } else if (error.status === 500 && (await connection.checkHealth())) {
+      const serverErrors = (edit.serverErrors ?? 0) + 1;
+      await (serverErrors < MOST_SERVER_ERRORS
+        ? queue.update(edit, {serverErrors})
+        : setAside(edit, error));
+    }
+  }
+
+  /** Gives whether the edit was settled, one way or the other. */
+  async function send(edit) {
+    await sendEdit(client, {...edit, body: bodyToSend(edit)}).then(
+      answer => onAccepted(edit, answer || {}),
+      error => noteFailure(edit, error),
+    );
+    return queue.find(edit)?.state !== 'waiting';
+  }
+
+  async function sendWaiting() {
+    let hasSettledAny = false;
+    let edit = nextToSend(queue.all());
+    while (edit && canWork() && (await send(edit))) {
+      hasSettledAny = true;
+      edit = nextToSend(queue.all());
+    }
+    if (hasSettledAny && !closing.aborted) {
+      onSettled();
+    }
+  }
+
+  async function noteUploadFailure(edit, error) {
+    await connection.checkIfOffline();
+    // When it is the signal that went, the file goes as soon as that is back.
+    if (error.isRefusal) {
+      await setAside(edit, error);
+    } else if (canWork()) {
+      const retryAt = Date.now() + REST_AFTER_FAILED_UPLOAD_MS;
+      await queue.update(edit, {uploadFailed: true, retryAt});
+    }
+  }
+
+  const upload = edit =>
+    uploads.upload(edit.file.localKey).then(
+      fileKey =>
+        queue.update(edit, {
+          file: {...edit.file, fileKey},
+          uploadFailed: false,
+        }),
+      error => noteUploadFailure(edit, error),
+    );
+
+  async function uploadWaiting() {
+    let edit = nextToUpload(queue.all(), Date.now());
+    while (edit && canWork()) {
+      await upload(edit);
+      inSendingTurn(sendWaiting);
+      edit = nextToUpload(queue.all(), Date.now());
+    }
+  }
+
+  return function flush() {
+    inUploadingTurn(uploadWaiting);
+    return inSendingTurn(sendWaiting);
+  };
+}
