@@ -33,19 +33,35 @@ export async function photoOf(
   );
   const margin = Math.round(longSide * 0.03);
   const scene = await toBitmap(
-    fromBitmap(sheet)
-      .rotate(turn, {background: DESK})
-      .extend({
-        top: margin,
-        bottom: margin,
-        left: margin,
-        right: margin,
-        background: DESK,
-      }),
+    fromBitmap(sheet).rotate(turn, {background: DESK}).extend({
+      top: margin,
+      bottom: margin,
+      left: margin,
+      right: margin,
+      background: DESK,
+    }),
   );
   castShadow(scene, shade);
-  const photo = fromBitmap(scene).blur(blur).jpeg({quality: 82});
-  return (orientation ? photo.withMetadata({orientation}) : photo).toBuffer();
+  const jpeg = await fromBitmap(scene)
+    .blur(blur)
+    .jpeg({quality: 82})
+    .toBuffer();
+  return orientation === undefined ? jpeg : withOrientation(jpeg, orientation);
+}
+
+/** Written by hand, since sharp won't record the invalid 0 that some phones do. */
+function withOrientation(jpeg, orientation) {
+  const segment = [
+    'ffe10022457869660000', // an APP1 segment of 34 bytes, named Exif
+    '4d4d002a000000080001', // a big-endian TIFF header, and one entry:
+    `0112000300000001000${orientation}0000`, // the orientation
+    '00000000',
+  ].join('');
+  return Buffer.concat([
+    jpeg.subarray(0, 2),
+    Buffer.from(segment, 'hex'),
+    jpeg.subarray(2),
+  ]);
 }
 
 function castShadow({data, width, height}, shade) {

@@ -9,7 +9,9 @@ import {
 import {
   AMOUNT_LABELS,
   CURRENCY,
+  MULTIPLES,
   NOT_THE_COST,
+  TAX_INCLUDED,
   TAX_SUMMARY,
   THREE_DECIMAL_CURRENCIES,
 } from '../wording/amountLabels.js';
@@ -17,10 +19,15 @@ import {LOW, MEDIUM} from './choose.js';
 import {findDates} from './dates/spellings.js';
 import {attachLabels, findLabels} from './labels.js';
 
-const FIGURE =
-  "\\d{1,3}(?:(?:,\\d\\d)*(?:[.,']\\d{3})+|(?: \\d{3})+(?=,\\d\\d| ?€))(?:[.,]\\d\\d)?|\\d+(?:(?:[.,]| \\.|\\. )\\d\\d|[.,]\\d)?";
+const FIGURE = [
+  "\\d{1,3}(?:,\\d\\d)*(?:[.,']\\d{3})+(?:[.,]\\d\\d)?", // 1,250.00  1.250,00  1,25,000
+  '\\d{1,3}(?: \\d{3})+(?:,\\d\\d|(?= ?€))', // 1 250,00
+  '\\d+(?: \\.|\\. )\\d\\d', // 12. 50, as tills' wide print is recognised
+  '\\d+(?:[.,]\\d\\d?)?',
+].join('|');
+const NOT_PART_OF_MORE = `(?![.,:/-]?\\d| ?%| ?(?:${MULTIPLES})\\b)`;
 const MONEY = new RegExp(
-  `(?:(?<before>${CURRENCY})\\.?[ *]*|(?<![\\w/]|\\d[.,:-]))(?<figure>${FIGURE})(?![.,:/-]?\\d| ?%| ?(?:m|bn?|k|million|millones|billion|lakhs?|cr)\\b)(?: ?(?<after>${CURRENCY})(?! ?\\d))?`,
+  `(?:(?<before>${CURRENCY})\\.?[ *]*|(?<![\\w/]|\\d[.,:-]))(?<figure>${FIGURE})${NOT_PART_OF_MORE}(?: ?(?<after>${CURRENCY})(?! ?\\d))?`,
   'g',
 );
 const THREE_DECIMALS = new RegExp(`^(${THREE_DECIMAL_CURRENCIES})$`);
@@ -57,10 +64,12 @@ export function amountCandidates(sums, {kind}) {
     }));
 }
 
-function hasMoneyMarks({groups}) {
-  return (
-    Boolean(groups.before || groups.after) || /[.,] ?\d\d$/.test(groups.figure)
-  );
+function hasCents({groups}) {
+  return /[.,] ?\d\d$/.test(groups.figure);
+}
+
+function hasMoneyMarks(span) {
+  return Boolean(span.groups.before || span.groups.after) || hasCents(span);
 }
 
 /** A bare whole number counts only as the whole of a form's entry: "Fee: 500". */
@@ -75,9 +84,7 @@ function looksLikeMoney(span) {
 
 /** In "Total (incl. VAT)" the tax only qualifies the total. */
 function isHeadOfLabel(label) {
-  return (
-    label.meaning !== 'tax' || !/total|inc|premium|fee/.test(lineBefore(label))
-  );
+  return label.meaning !== 'tax' || !TAX_INCLUDED.test(lineBefore(label));
 }
 
 function centsOf({figure, before, after}) {
@@ -93,6 +100,9 @@ function isNegative(sum) {
 }
 
 function scoreOf(sum, sums, kind) {
+  if (lostItsCents(sum, sums)) {
+    return 0;
+  }
   const bonus = addsUp(sum, sums) ? ADDS_UP_BONUS : 0;
   if (['total', 'fee'].includes(sum.meaning)) {
     return isCost(sum)
@@ -100,10 +110,19 @@ function scoreOf(sum, sums, kind) {
       : 0;
   }
   // Where the total's own label is illegible, what was paid is the next best.
-  if (sum.meaning === 'paid' && !inProse(sum)) {
+  if (sum.meaning === 'paid' && hasMoneyMarks(sum) && !inProse(sum)) {
     return LOW + bonus;
   }
   return kind === 'bill' && bonus > 0 ? LOW + bonus : 0;
+}
+
+/** Among recognised prices with cents, a whole number is one whose point was missed. */
+function lostItsCents(sum, sums) {
+  return (
+    sum.certainty < 1 &&
+    !hasCents(sum) &&
+    sums.filter(hasCents).length > Math.max(2, sums.length / 2)
+  );
 }
 
 function isCost({label, side, line, start}) {

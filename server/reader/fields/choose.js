@@ -12,6 +12,8 @@ const MAX_ALTERNATIVES = 4;
 
 // A rival this close to the winner leaves the choice in doubt.
 const CLOSE_RIVAL = 0.065;
+// One this far behind is not worth offering.
+const DISTANT_RIVAL = 0.22;
 
 /** The best candidate as a field, with the others as its alternatives; or null. */
 export function choose(candidates) {
@@ -23,6 +25,7 @@ export function choose(candidates) {
     rivals.length > 0 && best.score - rivals[0].score < CLOSE_RIVAL;
   const field = describe(best, contested ? MEDIUM : 1);
   const alternatives = rivals
+    .filter(rival => best.score - rival.score < DISTANT_RIVAL)
     .slice(0, MAX_ALTERNATIVES)
     .map(rival => describe(rival, Math.min(field.confidence, LOW)));
   return {...field, alternatives};

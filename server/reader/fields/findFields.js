@@ -19,7 +19,7 @@ export function findFields(pages, {monthFirst}) {
   const dates = dateCandidates(pages, {kind, monthFirst});
   const issueDate = choose(dates.issueDate);
   const facts = {
-    number: choose(numberCandidates(front, {kind, title: titles[0]?.value})),
+    number: choose(numberCandidates(front, {kind, title: titles[0]})),
     issueDate,
     expiryDate: choose(
       dates.expiryDate.map(candidate => doubtIfBefore(issueDate, candidate)),
@@ -36,7 +36,7 @@ export function findFields(pages, {monthFirst}) {
     titles.push(...ranked(prominentHeadings(pages[0])));
   }
   const issuer = choose(
-    issuerCandidates(front, {kind, titleLines: titles[0]?.span.lines ?? []}),
+    issuerCandidates(front, {kind, titleLines: titles[0]?.lines ?? []}),
   );
   return {kind, fields: {title: choose(titles), issuer, ...facts}};
 }

@@ -8,73 +8,62 @@ import {
 import {
   ACCREDITOR,
   AUTHORITY,
+  DEFINED_ROLE,
   GOVERNMENT,
   HOLDER_ROLE,
   ISSUER_ROLE,
   ISSUING_VERB,
   LEGAL_FORM,
+  NAME_LEAD,
   NOT_A_NAME,
   TRADE,
 } from '../wording/parties.js';
 import {essenceOf, laterPagePenalty, MEDIUM} from './choose.js';
-import {fillsLine, findNames, isGeneric} from './names.js';
+import {distinctiveWords, fillsLine, findNames} from './names.js';
 import {tidyText} from './tidyText.js';
 import {kindOf} from './title.js';
 
 const ORGANISATION_SCORES = [
+  [LEGAL_FORM, 0.46],
   [AUTHORITY, 0.54],
   [GOVERNMENT, 0.46],
-  [LEGAL_FORM, 0.46],
   [TRADE, 0.38],
 ];
 const ROLE_SCORE = 0.76;
 const PLAIN_NAME_SCORE = 0.2;
 const DOMAIN_BONUS = 0.14;
 const REPEAT_BONUS = 0.04;
-const SHOP_SIGN_BONUS = 0.12;
+const LETTERHEAD_BONUS = 0.12;
+const ILLEGIBLE_PENALTY = 0.15;
 
 const DOMAIN = /(?:www\.|@|https?:\/\/(?:www\.)?)([a-z\d.-]+)\.[a-z]{2,}/g;
-const DEFINED_ROLE =
-  /^[^()"]{0,120}?(?:\(|hereinafter|en adelante|en lo sucesivo|, as |, como )([^),.]{1,40})/;
 
 /** The candidates for who issued the document, as opposed to who holds it. */
 export function issuerCandidates(pages, {kind, titleLines}) {
-  const names = pages.flatMap(findNames).map(withRole);
-  const others = names
-    .filter(
-      name =>
-        ['holder', 'other'].includes(name.meaning) && !isGeneric(name.folded),
-    )
-    .map(name => essenceOf(name.text));
-  const domains = pages
-    .flatMap(page =>
-      Array.from(page.folded.matchAll(DOMAIN), match => match[1].split('.')),
-    )
-    .flat();
-  const eligible = names.filter(
-    name =>
-      !titleLines.includes(name.line) &&
-      canIssue(name) &&
-      !isAmong(others, name),
+  const names = possibleIssuers(pages).filter(
+    name => !titleLines.includes(name.line),
   );
-  const shopSign =
-    kind === 'bill' &&
-    eligible.find(name => fillsLine(name) && name.certainty > 0.6);
+  const domains = pages.flatMap(domainsOn);
+  const letterhead = names.find(name => isLetterhead(name, kind));
 
-  return eligible.map(name => {
-    const isLabelled = name.meaning === 'issuer';
+  return names.map(name => {
     const repeats =
-      eligible.filter(other => other.folded === name.folded).length - 1;
+      names.filter(other => other.folded === name.folded).length - 1;
+    const labelled = names.filter(
+      other => other.meaning === 'issuer' && isShortFor(other, name),
+    );
     const score =
-      Math.max(isLabelled ? labelledScore(name) : 0, standingScore(name)) +
+      Math.max(
+        standingScore(name),
+        ...labelled.map(other => labelledScore(other, name)),
+      ) +
       (ownsDomain(name, domains) ? DOMAIN_BONUS : 0) +
-      (name === shopSign ? SHOP_SIGN_BONUS : 0) +
+      (name === letterhead ? LETTERHEAD_BONUS : 0) +
       REPEAT_BONUS * Math.min(repeats, 2) -
+      ILLEGIBLE_PENALTY * (1 - name.certainty) -
       laterPagePenalty(name);
     const isStated =
-      isLabelled &&
-      name.score > MEDIUM &&
-      organisationScore(name) > PLAIN_NAME_SCORE;
+      name.meaning === 'issuer' && name.score > MEDIUM && isOrganisation(name);
     return {
       value: tidyName(name.text),
       score,
@@ -84,14 +73,55 @@ export function issuerCandidates(pages, {kind, titleLines}) {
   });
 }
 
+function possibleIssuers(pages) {
+  const names = pages
+    .flatMap(findNames)
+    .filter(name => distinctiveWords(name).length > 0)
+    .map(withRole);
+  const otherParties = names
+    .filter(name => ['holder', 'other'].includes(name.meaning))
+    .map(name => essenceOf(name.text));
+  return names.filter(name => canIssue(name) && !isAmong(otherParties, name));
+}
+
+/** A bill opens with its issuer. So may another document, where no word marks the name as one. */
+function isLetterhead(name, kind) {
+  if (!kind || !fillsLine(name) || name.certainty < 0.6) {
+    return false;
+  }
+  return (
+    kind === 'bill' ||
+    (!isOrganisation(name) &&
+      name.line === name.page.lines[0] &&
+      !/\d/.test(name.line.text))
+  );
+}
+
+function domainsOn(page) {
+  return [...page.folded.matchAll(DOMAIN)].flatMap(match =>
+    match[1].split('.'),
+  );
+}
+
+/** "Issued by Acme" speaks for the "Acme Assurance Ltd" of the letterhead too. */
+function isShortFor(short, full) {
+  return (
+    short === full ||
+    (!isOrganisation(short) &&
+      fillsLine(full) &&
+      full.folded.startsWith(`${short.folded} `))
+  );
+}
+
 /** Sentences give a party's role after its name: Acme Ltd (the "Landlord"), Acme certifies. */
 function withRole(name) {
   const rest = sentenceAfter(name);
-  const role =
-    ((LEGAL_FORM.test(name.folded) || /^,? ?\(/.test(rest)) &&
-      rest.match(DEFINED_ROLE)?.[1]) ||
-    '';
-  if (ISSUER_ROLE.test(role) || rest.trimStart().search(ISSUING_VERB) === 0) {
+  const isParty = LEGAL_FORM.test(name.folded) || /^,? ?\(/.test(rest);
+  const role = isParty ? (rest.match(DEFINED_ROLE)?.[1] ?? '') : '';
+  const issues =
+    isOrganisation(name) &&
+    rest.replace(/^[, ]+/, '').search(ISSUING_VERB) === 0;
+  if (issues || ISSUER_ROLE.test(role)) {
     return {...name, meaning: 'issuer', score: ROLE_SCORE};
   }
   return HOLDER_ROLE.test(role) ? {...name, meaning: 'holder'} : name;
@@ -106,7 +136,6 @@ function canIssue(name) {
   return (
     !namesDocument &&
     !isLabel &&
-    !isGeneric(name.folded) &&
     !NOT_A_NAME.test(name.folded) &&
     !ACCREDITOR.test(name.folded)
   );
@@ -133,9 +162,13 @@ function organisationScore(name) {
   );
 }
 
+function isOrganisation(name) {
+  return organisationScore(name) > PLAIN_NAME_SCORE;
+}
+
 /** "Issued by" may also name the clerk. */
-function labelledScore(name) {
-  return name.score - (organisationScore(name) > PLAIN_NAME_SCORE ? 0 : 0.2);
+function labelledScore(labelled, name) {
+  return labelled.score - (isOrganisation(name) ? 0 : 0.2);
 }
 
 /** Without a label, an issuer shows by its kind of name and its place in the letterhead. */
@@ -162,9 +195,9 @@ function ownsDomain(name, domains) {
 }
 
 function tidyName(text) {
-  const balanced =
-    text.includes('(') === text.includes(')')
-      ? text
-      : text.replace(/ ?\(.*|\)/, '');
-  return tidyText(balanced) || tidyText(text);
+  const isBalanced = text.includes('(') === text.includes(')');
+  return tidyText(isBalanced ? text : text.replace(/ ?\(.*|\)/, '')).replace(
+    NAME_LEAD,
+    '',
+  );
 }

@@ -1,59 +1,56 @@
-import {linesAbove, similarSize} from '../layout/page.js';
 import {enclose} from '../layout/boxes.js';
+import {linesAbove, similarSize} from '../layout/page.js';
 import {
   findSpans,
   lineAfter,
   lineBefore,
   textWithout,
 } from '../layout/spans.js';
-import {JOINING_WORDS} from '../wording/documents.js';
+import {ENDS_OPEN, STARTS_OPEN} from '../wording/documents.js';
 import {
+  ABBREVIATIONS,
+  GENERIC_WORDS,
   LEGAL_FORM,
   NAME_LINKS,
   NOT_A_NAME,
   PARTY_LABELS,
-  TRADE,
+  SUFFIXES,
 } from '../wording/parties.js';
 import {attachLabels, findLabels} from './labels.js';
+import {kindOf} from './title.js';
 
 // Capitalised words with the small words between them. A full stop ends a name
-// unless it closes an abbreviation, and a comma does unless a legal form follows.
-const WORD =
-  "\\(?(?:\\p{Lu}\\p{L}{0,3}\\.(?:\\p{L}{1,3}\\b\\.?)*|[\\p{Lu}\\p{Lo}][\\p{L}\\p{M}\\d'’&/-]*)\\)?";
-const LINK = `(?: (?:(?:${NAME_LINKS}) ){0,2}|,? ?(?=(?:Inc|INC|LLC|LLP|Ltd|LTD|S\\.[AL])\\b))`;
+// unless it closes an abbreviation, and a comma does unless a suffix follows.
+const SHORTENED = `(?:(?:${ABBREVIATIONS}|${ABBREVIATIONS.toUpperCase()}|\\p{L})\\.)+\\p{L}*`;
+const WORD = `\\(?(?:${SHORTENED}|[\\p{Lu}\\p{Script=Arabic}][\\p{L}\\p{M}\\d'’&/-]*)\\)?`;
+const LINK = `(?: (?:(?:${NAME_LINKS}) ){0,2}|, ?(?=(?:${SUFFIXES})\\b))`;
 const NAME = new RegExp(
-  `(?<![\\p{L}\\d@.])(?:^\\d{1,3} )?${WORD}(?:${LINK}${WORD}){0,13}`,
+  `(?<![\\p{L}\\d@.(])(?:^\\d{1,3} )?(?![(\\p{Ll}])${WORD}(?:${LINK}${WORD}){0,13}`,
   'gmu',
-);
-
-const ENDS_OPEN = new RegExp(`( (${JOINING_WORDS})|&)$`);
-const STARTS_OPEN = new RegExp(`^(${JOINING_WORDS}) `);
-const GENERIC_WORDS = new RegExp(
-  `${LEGAL_FORM.source}|${TRADE.source}|\\b(the|private|liability)\\b`,
-  'g',
 );
 
 /** The proper names on a page, each with the meaning that its label gives it. */
 export function findNames(page) {
   const labels = findLabels(page, PARTY_LABELS).filter(
-    label => !label.alone || /^ ?(:|$|\/)/.test(lineAfter(label)),
+    label => !label.alone || isFormLabel(label),
   );
-  const names = findSpans(page, NAME, textWithout(page, labels)).filter(name =>
-    /\p{L}.*\p{L}.*\p{L}/u.test(name.text),
+  const found = findSpans(page, NAME, textWithout(page, labels)).filter(
+    name =>
+      name.text.length > 2 &&
+      !/^\S*\d{3}\S*$/.test(name.text) &&
+      !isOtherLabel(name),
   );
-  return attachLabels(names, labels)
-    .map(name =>
-      ['column', 'left'].includes(name.side) ||
-      (name.side === 'above' && !name.label.alone)
-        ? {...name, meaning: undefined}
-        : name,
-    )
-    .map(withFirstLine);
+  const names = attachLabels(found, labels).map(name =>
+    followsItsLabel(name) ? name : {...name, meaning: undefined},
+  );
+  return joinWrapped(names);
 }
 
-/** Whether a name says no more than "Insurance Company" or "Trading Ltd". */
-export function isGeneric(folded) {
-  return !/\p{L}{2}/u.test(folded.replace(GENERIC_WORDS, ''));
+/** The words that tell a name from others: "Insurance Company Ltd" has none. */
+export function distinctiveWords(name) {
+  return (
+    name.folded.replace(GENERIC_WORDS, '').match(/\p{L}[\p{L}.&]+/gu) ?? []
+  );
 }
 
 /** Whether a name is all that its line says, but for a number or a translation. */
@@ -61,31 +58,88 @@ export function fillsLine(name) {
   return !/[a-z]{3}/.test(lineBefore(name) + lineAfter(name));
 }
 
-/** A long name wraps, and leaves "Trading Ltd" or "and Industry" on a line of its own. */
-function withFirstLine(name) {
-  const [over] = linesAbove(name.page, name.line.box, 1);
+/** The next column's label, such as "Invoice date", is capitalised too. */
+function isOtherLabel(name) {
+  return (
+    name.line.words.length <= 3 &&
+    !LEGAL_FORM.test(name.folded) &&
+    (/[:#]$/.test(name.line.text) || NOT_A_NAME.test(name.folded))
+  );
+}
+
+function isFormLabel(label) {
+  return (
+    !/[a-z]{2}/.test(lineBefore(label)) &&
+    /^ ?(:|\/|[^a-z]*$)/.test(lineAfter(label))
+  );
+}
+
+function followsItsLabel({side}) {
+  return ['inline', 'right', 'below'].includes(side);
+}
+
+function joinWrapped(names) {
+  const joined = [];
+  for (const name of names) {
+    const [over] = linesAbove(name.page, name.line.box, 1);
+    const index = joined.findIndex(
+      first => first.lastLine === over && wrapsInto(first, name),
+    );
+    if (index === -1) {
+      joined.push(name);
+    } else {
+      joined[index] = join(joined[index], name);
+    }
+  }
+  return joined;
+}
+
+/** A long name leaves "Trading Ltd" or "and Industry" on a line of its own. */
+function wrapsInto(first, second) {
+  const isPlain = name =>
+    !name.line.isProse &&
+    !NOT_A_NAME.test(name.folded) &&
+    !kindOf(name.text) &&
+    !name.line.text.includes(':');
   if (
-    !over ||
-    over.isProse ||
-    !fillsLine(name) ||
-    !similarSize(over, name.line) ||
-    /[:\d]/.test(over.text) ||
-    NOT_A_NAME.test(over.folded)
+    !isPlain(first) ||
+    !isPlain(second) ||
+    !similarSize(first.lastLine, second.line)
   ) {
-    return name;
+    return false;
   }
   if (
-    !isGeneric(name.folded) &&
-    !ENDS_OPEN.test(over.folded) &&
-    !STARTS_OPEN.test(name.line.folded)
+    ENDS_OPEN.test(first.lastLine.folded) ||
+    STARTS_OPEN.test(second.line.folded)
   ) {
-    return name;
+    return true;
   }
-  const rest = name.page.text.slice(name.line.start, name.end);
+  const inCapitals = !/\p{Ll}/u.test(first.text + second.text);
+  const maxWords =
+    inCapitals &&
+    LEGAL_FORM.test(second.folded) &&
+    first.page.lines.indexOf(first.line) < 3
+      ? 1
+      : 0;
+  return (
+    fillsLine(first) &&
+    fillsLine(second) &&
+    !LEGAL_FORM.test(first.folded) &&
+    distinctiveWords(second).length <= maxWords
+  );
+}
+
+function join(first, second) {
+  const {page} = first;
+  const rest = text =>
+    `${text.slice(first.end, first.lastLine.end)} ${text.slice(second.line.start, second.end)}`;
   return {
-    ...name,
-    text: `${over.text} ${rest}`,
-    folded: `${over.folded} ${name.folded}`,
-    box: enclose([over.box, name.box]),
+    ...first,
+    text: first.text + rest(page.text),
+    folded: first.folded + rest(page.folded),
+    end: second.end,
+    lastLine: second.lastLine,
+    box: enclose([first.box, second.box]),
+    certainty: Math.min(first.certainty, second.certainty),
   };
 }

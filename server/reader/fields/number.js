@@ -1,6 +1,12 @@
-import {findSpans, inProse, lineAfter, textWithout} from '../layout/spans.js';
+import {
+  findSpans,
+  inProse,
+  lineAfter,
+  lineBefore,
+  textWithout,
+} from '../layout/spans.js';
 import {DATE_LABELS} from '../wording/dateLabels.js';
-import {KINDS, TAX_DOCUMENT} from '../wording/documents.js';
+import {GRANTED_IDS, KINDS} from '../wording/documents.js';
 import {NUMBER_LABELS, STANDARD} from '../wording/numberLabels.js';
 import {fold} from '../wording/phrases.js';
 import {essenceOf, laterPagePenalty, MEDIUM} from './choose.js';
@@ -14,11 +20,25 @@ const MAX_LENGTH = 40;
 // capitals before or among them: "TL-2025/0048", "EMS 684212", "73 TRS 104039".
 const PIECE =
   '(?:[\\p{L}\\d]{1,20}(?:[._]| ?[/–-] ?)){0,8}?\\p{L}{0,12}\\d[\\p{L}\\d]*(?:[._/–-][\\p{L}\\d]+)*';
-const PREFIX = '(?:\\p{Lu}{1,4} )?';
+const PREFIX = '(?:\\p{Lu}{1,4} ){0,2}';
 const IDENTIFIER = new RegExp(
   `(?<![\\p{L}\\d])${PREFIX}${PIECE}(?:(?: | ?[/–-] ?)${PREFIX}${PIECE}(?![\\d:])){0,5}`,
   'gu',
 );
+
+// How much a label counts when it isn't for the document's own kind.
+const RELEVANCE = {
+  reference: 1,
+  anotherKind: 0.84,
+  registration: 0.8,
+  bill: 0.6,
+  companyId: 0,
+  taxId: 0,
+  inTitle: 0,
+  other: 0,
+};
+const RELEVANCE_ON_A_BILL = {...RELEVANCE, anotherKind: 0.55, registration: 0};
+const CITED_RELEVANCE = 0.88;
 
 const SUM_OF_MONEY = /^[\d,.]+[.,]\d\d$/;
 
@@ -27,17 +47,16 @@ const LOOKALIKE = /[OIl]\d|\d[OIl]|[A-Z][01][A-Z]|[A-Z][01]\b|\b[01][A-Z]/;
 
 /** The candidates for the document's own number. */
 export function numberCandidates(pages, {title, kind}) {
-  const heading = fold(title ?? '');
-  const ownKinds = [
-    kind,
-    ...KINDS.filter(({pattern}) => pattern.test(heading)).map(row => row.kind),
-  ];
-  if (kind !== 'bill' && TAX_DOCUMENT.test(heading)) {
-    ownKinds.push('taxId');
-  }
+  const heading = fold(title?.value ?? '');
+  const named = [...GRANTED_IDS, ...KINDS].filter(({pattern}) =>
+    pattern.test(heading),
+  );
+  const ownKinds = kind === 'bill' ? [kind] : named.map(row => row.kind);
   return pages.flatMap(labelledIdentifiers).map(span => ({
     value: span.text.replace(/ ?([/–-]) ?/g, '$1'),
-    score: span.score * relevance(span, ownKinds) - laterPagePenalty(span),
+    score:
+      span.score * (isInTitle(span, title) ? 1 : relevance(span, ownKinds)) -
+      laterPagePenalty(span),
     span,
     ceiling: span.certainty < 1 && LOOKALIKE.test(span.text) ? MEDIUM : 1,
   }));
@@ -88,22 +107,26 @@ function isWellPlaced(span) {
   const isBeside =
     ['inline', 'right', 'below'].includes(span.side) &&
     span.score > 0.95 * span.label.strength;
-  return isBeside && !isYear && !runsOn && !inProse(span);
+  const isPhone = /\($|\d\) ?$/.test(lineBefore(span));
+  const isUnderHeading =
+    span.side === 'below' && span.label.line.words.length > 2;
+  return (
+    isBeside &&
+    ![isYear, runsOn, isPhone, isUnderHeading, inProse(span)].includes(true)
+  );
+}
+
+function isInTitle(span, title) {
+  return (
+    span.meaning === 'inTitle' && Boolean(title?.lines.includes(span.line))
+  );
 }
 
 /** An invoice's own number is its invoice number, though it may cite a contract's. */
 function relevance(span, ownKinds) {
   if (ownKinds.includes(span.meaning)) {
-    return inProse(span) ? 0.88 : 1;
+    return inProse(span) ? CITED_RELEVANCE : 1;
   }
-  const onBill = ownKinds.includes('bill');
-  return (
-    {
-      other: 0,
-      taxId: 0,
-      reference: 1,
-      bill: 0.6,
-      registration: onBill ? 0 : 0.8,
-    }[span.meaning] ?? (onBill ? 0.55 : 0.86)
-  );
+  const table = ownKinds.includes('bill') ? RELEVANCE_ON_A_BILL : RELEVANCE;
+  return table[span.meaning] ?? table.anotherKind;
 }

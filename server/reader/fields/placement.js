@@ -3,13 +3,33 @@ import {
   heightOf,
   middleOf,
   onSameRow,
+  sharedHeight,
   sharedWidth,
   widthOf,
 } from '../layout/boxes.js';
 import {rowOf} from '../layout/page.js';
-import {inProse, lineAfter, lineBefore} from '../layout/spans.js';
+import {
+  inProse,
+  lineAfter,
+  lineBefore,
+  sentenceBefore,
+  spanAt,
+} from '../layout/spans.js';
 import {CURRENCY} from '../wording/amountLabels.js';
+import {HIJRI_DATE, TIME_OF_DAY} from '../wording/calendar.js';
 import {FILLER} from '../wording/grammar.js';
+
+// How near each side counts before its gap is added, and how surely it pairs.
+const SIDES = {
+  inline: {distance: 0, fit: 1},
+  right: {distance: 0.5, fit: 1},
+  leftInArabic: {distance: 1, fit: 0.97},
+  below: {distance: 2, fit: 0.98},
+  above: {distance: 2.25, fit: 0.93},
+  left: {distance: 4, fit: 0.8},
+};
+const UNCLEAR_COST = 5;
+const OFF_ROW_FIT = 0.88;
 
 const MAX_INLINE_GAP = 90;
 const MAX_EXTRA_LABEL_WORDS = 4;
@@ -20,33 +40,28 @@ const MAX_GAP_BELOW = 3.2;
 const MAX_GAP_ABOVE = 2;
 
 const ASIDE = /\([^)]*\)/g;
-const TIME_OR_RATE =
-  /\d{1,2}[:.]\d\d(:\d\d)? ?([ap]\.? ?m\b|h\b|(?=hrs|hours|horas))|\d{1,2}:\d\d(:\d\d)?|\d{1,2} ?([ap]\.?m\b|(?=noon|horas|hrs))|[\d.,]+ ?%/g;
+const RATE = /[\d.,]+ ?%/g;
 const CURRENCIES = new RegExp(CURRENCY, 'g');
 const RIGHT_TO_LEFT = /\p{Script=Arabic}/u;
 
 /**
  * How a value stands to a label, or null if it can't be that label's:
- * - `side`: 'inline', 'right', 'left', 'below' or 'above'
+ * - `side`: a key of SIDES
  * - `distance`: ranks the pairs that compete for a value or a label
  * - `fit`: up to 1, how surely such a placement makes a pair
  */
 export function placementOf(value, label) {
+  const beside = inline(value, label) ?? toTheRight(value, label);
   if (onSameRow(value.box, label.box)) {
-    return (
-      inline(value, label) ??
-      toTheRight(value, label) ??
-      toTheLeft(value, label)
-    );
+    return beside ?? toTheLeft(value, label);
   }
-  return inline(value, label) ?? below(value, label) ?? above(value, label);
+  return beside ?? below(value, label) ?? above(value, label);
 }
 
-/** Whether no words lead into a value on its own line. */
+/** Whether nothing but other values leads into a value on its own line. */
 export function standsAlone(value) {
-  return (
-    !extraWords(lineBefore(value)).some(word => /^[a-z]{3,}$/.test(word)) ||
-    (/^\W*\d/.test(value.line.text) && !value.line.isProse)
+  return !extraWords(lineBefore(value).replace(/\S*\d\S*/g, '')).some(
+    word => word.length > 2,
   );
 }
 
@@ -54,7 +69,9 @@ export function standsAlone(value) {
 export function extraWords(gap) {
   const rest = gap
     .replace(ASIDE, ' ')
-    .replace(TIME_OR_RATE, ' ')
+    .replace(HIJRI_DATE, ' ')
+    .replace(TIME_OF_DAY, ' ')
+    .replace(RATE, ' ')
     .replace(CURRENCIES, ' ')
     .replace(FILLER, ' ');
   return rest.match(/[a-z\d]{2,}|\d/g) ?? [];
@@ -66,15 +83,22 @@ function fitAcross(gap) {
   if (words.length === 0) {
     return 1;
   }
-  return words.length <= MAX_EXTRA_LABEL_WORDS &&
-    !/\d\d/.test(words.join(' ')) &&
-    !/:.*[a-z]{3}.*:/.test(gap)
-    ? EXTRA_WORDS_FIT
-    : 0;
+  const holdsOtherEntry =
+    words.some(word => /\d\d/.test(word)) || /:.*[a-z]{3}.*:/.test(gap);
+  return words.length > MAX_EXTRA_LABEL_WORDS || holdsOtherEntry
+    ? 0
+    : EXTRA_WORDS_FIT;
 }
 
-function placed(side, distance, fit) {
-  return fit > 0 ? {side, distance: distance + 5 * (1 - fit), fit} : null;
+function placed(side, gap, clearness) {
+  const {distance, fit} = SIDES[side];
+  return clearness > 0
+    ? {
+        side,
+        distance: distance + gap + UNCLEAR_COST * (1 - clearness),
+        fit: fit * clearness,
+      }
+    : null;
 }
 
 function inline(value, label) {
@@ -92,19 +116,33 @@ function inline(value, label) {
 }
 
 function toTheRight(value, label) {
-  const gap = value.box.left - label.box.right;
-  if (
-    value.line === label.line ||
-    centreOf(value.box) < label.box.right ||
-    value.line.isProse
-  ) {
+  const isBeside =
+    sharedHeight(value.box, cellOf(label)) > 0 &&
+    centreOf(value.box) > label.lastLine.box.right;
+  if (!isBeside || value.line.isProse || label.line !== label.lastLine) {
     return null;
   }
+  // A tilted page, or a label of two lines, puts a value off its label's row.
+  const isLevel = onSameRow(value.box, label.box);
+  const fit = fitAcross(rowBetween(label, value)) * (isLevel ? 1 : OFF_ROW_FIT);
+  const step =
+    Math.abs(middleOf(value.box) - middleOf(label.box)) / heightOf(label.box);
   return placed(
     'right',
-    0.5 + gap / value.page.width,
-    fitAcross(rowBetween(label, value)),
+    (value.box.left - label.box.right) / value.page.width + 2 * step,
+    fit,
   );
+}
+
+/** A label that ends a wrapped sentence may have its value beside any of the lines. */
+function cellOf(label) {
+  if (!pointsOnward(label)) {
+    return label.box;
+  }
+  const start = label.start - sentenceBefore(label).length;
+  return start < label.line.start
+    ? spanAt(label.page, start, label.end).box
+    : label.box;
 }
 
 function toTheLeft(value, label) {
@@ -121,9 +159,9 @@ function toTheLeft(value, label) {
   }
   const distance = gap / value.page.width;
   if (RIGHT_TO_LEFT.test(label.text)) {
-    return placed('left', 1 + distance, 0.97);
+    return placed('leftInArabic', distance, 1);
   }
-  return pointsOnward(label) ? null : placed('left', 3 + distance, 0.8);
+  return pointsOnward(label) ? null : placed('left', distance, 1);
 }
 
 /** The text between two spans on one row. */
@@ -151,10 +189,13 @@ function below(value, label) {
   ) {
     return null;
   }
+  // A heading's second line, as in "Expiry" over "Date", brings it nearer.
+  const between = columnBetween(label, value);
+  const ownGap = between ? Math.max(0, gap - 1) : gap;
   return placed(
     'below',
-    2 + 0.6 * gap + misalignment(value, label),
-    0.98 * fitAcross(columnBetween(label, value)),
+    stackedDistance(value, label, ownGap),
+    fitAcross(between),
   );
 }
 
@@ -170,13 +211,13 @@ function above(value, label) {
   }
   const isClear = fitAcross(columnBetween(value, label)) === 1;
   return isClear
-    ? placed('above', 2 + 0.6 * gap + misalignment(value, label), 0.93)
+    ? placed('above', stackedDistance(value, label, gap), 1)
     : null;
 }
 
 const pointsOnward = label => lineAfter(label).includes(':');
 const hasOwnValue = label =>
-  /^[^:]{0,12}: ?[a-z\d]+[^:]*$/.test(lineAfter(label));
+  /^[^:]{0,12}: ?[a-z\d]+[^:]*$|^ \d{3}/.test(lineAfter(label));
 
 /** The gap between two spans in text heights; Infinity unless one is over the other. */
 function stackedGap(upper, lower) {
@@ -192,8 +233,9 @@ function stackedGap(upper, lower) {
     : Infinity;
 }
 
-function misalignment({box: a}, {box: b}) {
-  return 1 - sharedWidth(a, b) / Math.min(widthOf(a), widthOf(b));
+function stackedDistance({box: a}, {box: b}, gap) {
+  const misalignment = 1 - sharedWidth(a, b) / Math.min(widthOf(a), widthOf(b));
+  return 0.6 * gap + misalignment;
 }
 
 function columnBetween(upper, lower) {

@@ -7,10 +7,12 @@ import {
 } from '../layout/page.js';
 import {findSpans, inProse, spanAt} from '../layout/spans.js';
 import {
-  JOINING_WORDS,
+  ENDS_OPEN,
+  STARTS_OPEN,
   KINDS,
   NOT_A_TITLE,
   SUBJECT_LABEL,
+  TRAILING_NUMBER,
 } from '../wording/documents.js';
 import {AUTHORITY, GOVERNMENT, LEGAL_FORM} from '../wording/parties.js';
 import {SENTENCE_WORD} from '../wording/grammar.js';
@@ -23,14 +25,12 @@ const SUBJECT_SCORE = 0.72;
 const UNNAMED_SCORE = 0.45;
 const PROMINENT_SIZE = 1.35;
 
-const ENDS_OPEN = new RegExp(` (${JOINING_WORDS})$`);
-const STARTS_OPEN = new RegExp(`^(${JOINING_WORDS}) `);
+const CLAUSE_OR_LABEL =
+  /^\p{Ll}|^\d+\. |:(?!\d)|(#| N[oO0°º]\.?)$|( \S+){3}\.$/u;
 const SUBJECT = new RegExp(
   `(?<=^${SUBJECT_LABEL.source} ?[:.][ :-]*)[a-z].{5,119}?(?=[ -]*(regarding|reg)?[ .]*$)`,
   'gm',
 );
-const OWN_NUMBER =
-  /[ :-]+((no|n°|nr|number|n[uú]m(ero)?)\b[ .:]*|# ?)?[A-Z/-]*\d[\w/.-]{4,}$|[ :-]+((no|n°|nr|number|n[uú]m(ero)?)\b[ .:]*|# ?)\S*\d.*$/i;
 
 /** The candidates for the title: headings that name a kind of document, and a letter's subject. */
 export function titleCandidates(pages) {
@@ -42,6 +42,7 @@ export function titleCandidates(pages) {
       value: tidyText(span.text),
       score: SUBJECT_SCORE - laterPagePenalty(span),
       span,
+      lines: [span.line],
     })),
   ]);
 }
@@ -69,12 +70,9 @@ export function kindOf(title) {
   return KINDS.find(({pattern}) => pattern.test(fold(title)))?.kind;
 }
 
-/** A heading's words without the number after them. Blackletter capitals are seldom recognised. */
-function wordingOf(line) {
-  const text = line.text.replace(/\b\w?ertifica(te|do)/, match =>
-    match[0] === 'c' ? match : `Certifica${match.slice(-2)}`,
-  );
-  return /\bISO\b/.test(text) ? text : text.replace(OWN_NUMBER, '');
+/** A heading's words, without the document's number after them. */
+function wordingOf({text}) {
+  return /\bISO\b/.test(text) ? text : text.replace(TRAILING_NUMBER, '');
 }
 
 function namesDocument(page, line) {
@@ -85,8 +83,8 @@ function namesDocument(page, line) {
     kindOf(text) &&
     !isSentence &&
     line.words.length <= MAX_WORDS &&
-    !/^\p{Ll}|:(?!\d)|^\d+\. /u.test(text) &&
-    !NOT_A_TITLE.test(fold(text).replace('no objection', ''))
+    !CLAUSE_OR_LABEL.test(text) &&
+    !NOT_A_TITLE.test(fold(text))
   );
 }
 
@@ -95,12 +93,15 @@ function headingScore(page, line) {
   const depth = line.box.top / page.height;
   const capitals = line.text === line.text.toUpperCase() ? 0.06 : 0;
   const organisation = namesOrganisation(line) ? 0.2 : 0;
+  const numbered =
+    TRAILING_NUMBER.test(line.text) && size < PROMINENT_SIZE ? 0.12 : 0;
   return (
     0.5 +
     0.2 * size -
     0.2 * depth +
     capitals -
     organisation -
+    numbered -
     2 * laterPagePenalty({page})
   );
 }
@@ -126,9 +127,7 @@ function heading(page, line, score) {
   const lines = [
     ...(over && isPlainHeading(over) && wraps(page, over, line) ? [over] : []),
     line,
-    ...(under && isPlainHeading(under) && wraps(page, line, under)
-      ? [under]
-      : []),
+    ...(under && completes(page, line, under) ? [under] : []),
   ];
   const spans = lines.map(({start, end}) => spanAt(page, start, end));
   const value = tidyText(lines.map(wordingOf).join(' '));
@@ -142,10 +141,19 @@ function heading(page, line, score) {
       page,
       box: enclose(spans.map(span => span.box)),
       certainty: Math.min(...spans.map(span => span.certainty)),
-      lines,
     },
+    lines,
     ceiling: isWhole ? 0.95 : MEDIUM,
   };
+}
+
+function completes(page, line, under) {
+  const goesOn =
+    STARTS_OPEN.test(under.folded) &&
+    similarSize(line, under, 1.15) &&
+    !under.isProse &&
+    !/\d/.test(under.text);
+  return goesOn || (isPlainHeading(under) && wraps(page, line, under));
 }
 
 function wraps(page, upper, lower) {

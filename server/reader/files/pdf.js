@@ -23,22 +23,28 @@ export function openPdf(bytes) {
     free(address);
     throw new ReadError(locked ? 'password' : 'broken');
   }
+  const formInfo = api.PDFiumExt_OpenFormFillInfo();
+  const form = api.PDFiumExt_InitFormFillEnvironment(pdf, formInfo);
   return {
     pageCount: api.FPDF_GetPageCount(pdf),
     draw: (pageNumber, bounds) =>
-      withPage(pdf, pageNumber, page => draw(page, bounds)),
-    textLayer: pageNumber => withPage(pdf, pageNumber, readTextLayer),
+      withPage({pdf, form}, pageNumber, page => draw(page, bounds)),
+    textLayer: pageNumber => withPage({pdf, form}, pageNumber, readTextLayer),
     close() {
+      api.PDFiumExt_ExitFormFillEnvironment(form);
+      api.PDFiumExt_CloseFormFillInfo(formInfo);
       api.FPDF_CloseDocument(pdf);
       free(address);
     },
   };
 }
 
-function withPage(pdf, pageNumber, work) {
+function withPage({pdf, form}, pageNumber, work) {
   let page = loadPage(pdf, pageNumber);
-  // What was typed into a form's fields joins the page's text only when it is
-  // flattened and loaded again. This changes our copy in memory, not the file.
+  // What was typed into a form joins the page's text only once the form has drawn
+  // it, and the page is flattened and loaded again. Only our copy in memory changes.
+  api.FORM_OnAfterLoadPage(page, form);
+  api.FORM_OnBeforeClosePage(page, form);
   if (api.FPDFPage_Flatten(page, FLAT_NORMALDISPLAY) === FLATTEN_SUCCESS) {
     api.FPDF_ClosePage(page);
     page = loadPage(pdf, pageNumber);

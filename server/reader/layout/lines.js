@@ -1,4 +1,4 @@
-import {enclose, heightOf, middleOf} from './boxes.js';
+import {enclose, heightOf, middleOf, overlap} from './boxes.js';
 
 // In text heights. A wider gap parts two columns, or a label from its value.
 const MAX_WORD_GAP = 0.9;
@@ -51,12 +51,23 @@ function follows(previous, box) {
 }
 
 function toLine(run) {
-  const words = inReadingOrder(closeUpSpacedLetters(run));
+  const words = inReadingOrder(
+    closeUpSpacedLetters(run.filter(word => !isEcho(word, run))),
+  );
   return {
     words,
     text: words.map(word => word.text).join(' '),
     box: enclose(words.map(word => word.box)),
   };
+}
+
+/** Where two recognised runs touch, each may catch a letter of the other. */
+function isEcho(word, run) {
+  return (
+    word.text.length === 1 &&
+    word.certainty < 1 &&
+    run.some(other => other.text.length > 1 && overlap(other.box, word.box))
+  );
 }
 
 function inReadingOrder(words) {

@@ -4,6 +4,7 @@ import {heightOf, middleOf, onSameRow, sharedWidth} from './boxes.js';
 import {groupIntoLines} from './lines.js';
 
 const MIN_SENTENCE_LENGTH = 36;
+const MIN_SENTENCE_WORDS = 8;
 
 /**
  * Lays a page's words out as one searchable `text`, with its `folded` twin. The
@@ -14,9 +15,7 @@ export function layOutPage({number, width, height, words}) {
   const page = {number, width, height, lines: groupIntoLines(words), text: ''};
   for (const line of page.lines) {
     line.folded = fold(line.text);
-    line.isProse =
-      line.text.length >= MIN_SENTENCE_LENGTH &&
-      SENTENCE_WORD.test(line.folded);
+    line.isProse = readsAsSentence(line);
   }
 
   const waiting = new Set(page.lines);
@@ -30,6 +29,15 @@ export function layOutPage({number, width, height, words}) {
   }
   page.folded = fold(page.text);
   return page;
+}
+
+function readsAsSentence({text, folded, words}) {
+  const lowerCase = words.filter(word => /^\p{Ll}/u.test(word.text));
+  const looseWords = folded.replace(/\w+(-\w+)+/g, '');
+  return (
+    text.length >= MIN_SENTENCE_LENGTH &&
+    (SENTENCE_WORD.test(looseWords) || lowerCase.length >= MIN_SENTENCE_WORDS)
+  );
 }
 
 function append(page, line, separator) {
@@ -46,7 +54,17 @@ function append(page, line, separator) {
 
 function continuationOf(page, line) {
   const [next] = line.isProse ? linesBelow(page, line.box, 1.3) : [];
-  return next && similarSize(line, next) ? next : undefined;
+  return next && similarSize(line, next) && !areSeparateNames(line, next)
+    ? next
+    : undefined;
+}
+
+/** One line ends in a name, and the next is nothing but another. */
+function areSeparateNames(line, next) {
+  return (
+    /^\p{Lu}\p{Ll}/u.test(line.words.at(-1).text) &&
+    /^(\p{Lu}\p{L}*( |$))+$/u.test(next.text)
+  );
 }
 
 export function similarSize(a, b, tolerance = 1.4) {

@@ -61,6 +61,10 @@ export function createWorker({deadlineMs, idleMs}) {
   }
 
   return {
+    /** The running child's process id, if there is one. */
+    get pid() {
+      return child?.pid;
+    },
     run(task, input) {
       const outcome = lastTask.then(() => runNow(task, input));
       lastTask = Promise.allSettled([outcome]);

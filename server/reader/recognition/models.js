@@ -6,6 +6,8 @@ const SESSION_OPTIONS = {
   // Every line has another width, so a remembered memory plan is never reused.
   enableMemPattern: false,
   logSeverityLevel: 3,
+  // Threads that spin while they wait nearly double the work on a busy server.
+  extra: {session: {intra_op: {allow_spinning: '0'}}},
 };
 
 let loading;
@@ -31,10 +33,12 @@ async function load() {
   }
 
   const dictionary = await readFile(paths.dictionaryPath, 'utf8');
+  // No wording is in Chinese, and its characters are what smudges are read as.
+  const characters = dictionary.replace(/\p{Script=Han}/gu, '').split('\n');
   return {
     detect: await loadModel(paths.detectionPath),
     recognise: await loadModel(paths.recognitionPath),
     // The recogniser's classes: nothing, the dictionary's characters, a space.
-    alphabet: ['', ...dictionary.split('\n'), ' '],
+    alphabet: ['', ...characters, ' '],
   };
 }

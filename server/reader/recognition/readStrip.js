@@ -1,9 +1,15 @@
 const INPUT_HEIGHT = 48;
 const MIN_INPUT_WIDTH = 16;
-const MAX_INPUT_WIDTH = 3200;
+const MAX_INPUT_WIDTH = 6400;
+
+// The model gives one result for each step along its input. It loses characters
+// from long inputs, so those are read in overlapping windows.
+const STEP_WIDTH = 8;
+const WINDOW_STEPS = 80;
+const OVERLAP_STEPS = 16;
 
 // The model seldom ranks a space first, but gives it this much where one is.
-const MIN_SPACE_SCORE = 0.05;
+const MIN_SPACE_SCORE = 0.03;
 const LABEL_END = /(?<!\d)[:：]$/;
 
 /**
@@ -11,18 +17,56 @@ const LABEL_END = /(?<!\d)[:：]$/;
  * the strip's length, and the `certainty` of its least sure letter or digit.
  */
 export async function readStrip(bitmap, strip, models) {
-  const scores = await models.recognise(cutOut(bitmap, strip));
-  return joinIntoWords(decode(scores, models.alphabet));
-}
-
-/** Samples the strip into level BGR planes, scaled to -1..1. */
-function cutOut(bitmap, {x, y, length, thickness, angle}) {
-  const height = INPUT_HEIGHT;
-  const width = clamp(
-    Math.round((height * length) / thickness),
+  const fullWidth = clamp(
+    Math.round((INPUT_HEIGHT * strip.length) / strip.thickness),
     MIN_INPUT_WIDTH,
     MAX_INPUT_WIDTH,
   );
+  let steps = [];
+  for (const window of windowsOver(fullWidth)) {
+    const scores = await models.recognise(
+      cutOut(bitmap, strip, {...window, fullWidth}),
+    );
+    steps = splice(steps, bestAtEachStep(scores, models.alphabet));
+  }
+  return joinIntoWords(decode(steps));
+}
+
+function windowsOver(fullWidth) {
+  const stride = (WINDOW_STEPS - OVERLAP_STEPS) * STEP_WIDTH;
+  const count = Math.max(
+    1,
+    Math.ceil((fullWidth - OVERLAP_STEPS * STEP_WIDTH) / stride),
+  );
+  return Array.from({length: count}, (_, index) => ({
+    offset: index * stride,
+    width: Math.min(WINDOW_STEPS * STEP_WIDTH, fullWidth - index * stride),
+  }));
+}
+
+/** Joins two windows at a character that both saw, so that none is lost or doubled. */
+function splice(earlier, later) {
+  if (earlier.length === 0) {
+    return later;
+  }
+  const start = earlier.length - OVERLAP_STEPS;
+  const shared = later.findIndex(
+    ({text}, index) =>
+      index >= OVERLAP_STEPS / 3 &&
+      text !== '' &&
+      text === earlier[start + index]?.text,
+  );
+  const seam = shared === -1 ? OVERLAP_STEPS / 2 : shared;
+  return [...earlier.slice(0, start + seam), ...later.slice(seam)];
+}
+
+/** Samples a window of the strip into level BGR planes, scaled to -1..1. */
+function cutOut(
+  bitmap,
+  {x, y, length, thickness, angle},
+  {offset, width, fullWidth},
+) {
+  const height = INPUT_HEIGHT;
   const planes = new Float32Array(3 * width * height);
   const cos = Math.cos(angle);
   const sin = Math.sin(angle);
@@ -30,7 +74,7 @@ function cutOut(bitmap, {x, y, length, thickness, angle}) {
   for (let row = 0; row < height; row++) {
     const across = ((row + 0.5) / height - 0.5) * thickness;
     for (let column = 0; column < width; column++) {
-      const along = ((column + 0.5) / width - 0.5) * length;
+      const along = ((offset + column + 0.5) / fullWidth - 0.5) * length;
       const sourceX = x + along * cos - across * sin - 0.5;
       const sourceY = y + along * sin + across * cos - 0.5;
       for (let plane = 0; plane < 3; plane++) {
@@ -59,36 +103,41 @@ function levelAt({data, width, height}, x, y, channel) {
 const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 const mix = (a, b, share) => a + (b - a) * share;
 
-/** Greedy CTC decoding: the best class at each step, with repeats merged. */
-function decode(scores, alphabet) {
-  const steps = scores.length / alphabet.length;
-  const characters = [];
-  let previous = 0;
-  let spaceScore = 0;
-
-  for (let step = 0; step < steps; step++) {
-    const stepScores = scores.subarray(
+function bestAtEachStep(scores, alphabet) {
+  return Array.from({length: scores.length / alphabet.length}, (_, step) => {
+    const own = scores.subarray(
       step * alphabet.length,
       (step + 1) * alphabet.length,
     );
-    const best = indexOfMax(stepScores);
-    const text = alphabet[best].trim();
+    const best = indexOfMax(own);
+    return {
+      text: alphabet[best].trim(),
+      score: own[best],
+      spaceScore: own.at(-1),
+    };
+  });
+}
+
+/** CTC decoding: steps that repeat a character are one character. */
+function decode(steps) {
+  const characters = [];
+  let startsWord = true;
+  steps.forEach(({text, score, spaceScore}, index) => {
     if (text === '') {
-      spaceScore = Math.max(spaceScore, stepScores.at(-1));
-    } else if (best === previous) {
+      startsWord ||= spaceScore > MIN_SPACE_SCORE;
+    } else if (text === steps[index - 1]?.text) {
       const repeated = characters.at(-1);
-      repeated.score = Math.max(repeated.score, stepScores[best]);
+      repeated.score = Math.max(repeated.score, score);
     } else {
       characters.push({
         text,
-        score: stepScores[best],
-        startsWord: characters.length === 0 || spaceScore > MIN_SPACE_SCORE,
-        position: (step + 0.5) / steps,
+        score,
+        startsWord,
+        position: (index + 0.5) / steps.length,
       });
-      spaceScore = 0;
+      startsWord = false;
     }
-    previous = best;
-  }
+  });
   return characters;
 }
 
@@ -108,11 +157,15 @@ function joinIntoWords(characters) {
   const reach = 0.55 / characters.length;
   for (const {text, score, startsWord, position} of characters) {
     if (startsWord || LABEL_END.test(words.at(-1).text)) {
-      words.push({text: '', certainty: 1, from: Math.max(0, position - reach)});
+      words.push({
+        text: '',
+        certainty: 1,
+        from: words.length === 0 ? 0 : position - reach,
+      });
     }
     const word = words.at(-1);
     word.text += text;
-    word.to = Math.min(1, position + reach);
+    word.to = position === characters.at(-1).position ? 1 : position + reach;
     // Doubt about punctuation is mostly between its Latin and Chinese forms.
     if (/[\p{L}\p{N}]/u.test(text)) {
       word.certainty = Math.min(word.certainty, score);

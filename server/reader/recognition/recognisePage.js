@@ -1,12 +1,15 @@
 import {detectText} from './detectText.js';
 import {loadModels} from './models.js';
 import {readStrip} from './readStrip.js';
+import {mendSpelling} from './spelling.js';
 import {fitStrips, openingOf, project, turnOver} from './strips.js';
 
 const QUARTER_TURN = Math.PI / 2;
 const UNNOTICED_SKEW = 0.003;
 const ORIENTATION_SAMPLES = 8;
 const MIN_CERTAINTY = 0.5;
+const SURE_FIGURE = 0.8;
+const TIGHTER_CUT = 0.85;
 
 /**
  * Recognises a bitmap's words, from the top down until the time `stopAt`.
@@ -30,7 +33,7 @@ export async function recognisePage(bitmap, {stopAt, skimFor}) {
     if (Date.now() > stopAt) {
       break;
     }
-    const found = await readStrip(bitmap, strip, models);
+    const found = await readWithCare(bitmap, strip, models);
     // Signatures, ornaments and unknown scripts come out as doubtful letters.
     if (
       found.some(
@@ -41,6 +44,22 @@ export async function recognisePage(bitmap, {stopAt, skimFor}) {
     }
   }
   return {...upright, words};
+}
+
+/** A doubtful figure gets a second look through a tighter cut. */
+async function readWithCare(bitmap, strip, models) {
+  const first = await readStrip(bitmap, strip, models);
+  if (
+    !first.some(word => word.certainty < SURE_FIGURE && /\d\d/.test(word.text))
+  ) {
+    return first;
+  }
+  const second = await readStrip(
+    bitmap,
+    {...strip, thickness: TIGHTER_CUT * strip.thickness},
+    models,
+  );
+  return legibilityOf(second) > legibilityOf(first) ? second : first;
 }
 
 async function someLineOpensWith(test, bitmap, strips, models) {
@@ -56,9 +75,9 @@ async function someLineOpensWith(test, bitmap, strips, models) {
 async function findUprightStrips(bitmap, models) {
   const {angle, strips} = fitStrips(await detectText(bitmap, models));
   const samples = orientationSamples(strips);
-  const asFitted = await legibility(bitmap, samples, models);
-  const turnedOver = await legibility(bitmap, samples.map(turnOver), models);
-  return turnedOver > asFitted
+  const asFitted = await readAll(bitmap, samples, models);
+  const turnedOver = await readAll(bitmap, samples.map(turnOver), models);
+  return legibilityOf(turnedOver) > legibilityOf(asFitted)
     ? {angle: snap(angle + Math.PI), strips: strips.map(turnOver)}
     : {angle: snap(angle), strips};
 }
@@ -70,15 +89,20 @@ function orientationSamples(strips) {
   return long.filter((_, index) => index % stride === 0).map(openingOf);
 }
 
-/** How many characters of these strips are read, weighted by their certainty. */
-async function legibility(bitmap, strips, models) {
-  let total = 0;
+async function readAll(bitmap, strips, models) {
+  const words = [];
   for (const strip of strips) {
-    for (const word of await readStrip(bitmap, strip, models)) {
-      total += word.text.length * word.certainty ** 2;
-    }
+    words.push(...(await readStrip(bitmap, strip, models)));
   }
-  return total;
+  return words;
+}
+
+/** How many characters were read, weighted by their certainty. */
+function legibilityOf(words) {
+  return words.reduce(
+    (total, {text, certainty}) => total + text.length * certainty ** 2,
+    0,
+  );
 }
 
 /** Leaves a straight scan straight, since turning it would only blur it. */
@@ -111,7 +135,7 @@ function placeWord({text, certainty, from, to}, strip, page) {
   const halfWidth = ((to - from) * strip.length) / 2;
   const halfHeight = strip.thickness / 2;
   return {
-    text,
+    text: mendSpelling({text, certainty}),
     certainty,
     box: {
       left: x - halfWidth,

@@ -6,15 +6,20 @@ const MIN_TELLING_ASPECT = 4;
 const MAX_ANGLE_FROM_PAGE = Math.PI / 9;
 
 // The detector marks only the core of a run; this grows it back.
-const GROWTH = 1.5;
+const GROWTH = 1.7;
 
 const OPENING_ASPECT = 8;
+
+// A slice along a patch with under this share of the fullest one's points is a gap.
+const SLICE_PIXELS = 2;
+const GAP_SHARE = 0.1;
 
 /**
  * Fits a strip to each patch, and finds the angle at which the page's text
  * runs. That angle may be half a turn out: shapes don't show which way is up.
  */
-export function fitStrips(patches) {
+export function fitStrips(detected) {
+  const patches = detected.flatMap(separateLines);
   const cores = patches.map(points => fitAt(points, mainAxis(points)));
   const angle = commonAngle(cores.filter(showsDirection));
   const strips = cores
@@ -69,23 +74,46 @@ function mainAxis(points) {
   return Math.atan2(2 * xy, xx - yy) / 2;
 }
 
-function fitAt(points, angle) {
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+/** The detector sometimes bridges two lines of a paragraph; this cuts them apart. */
+function separateLines(points) {
+  const angle = mainAxis(points);
+  const slices = new Map();
   for (const point of points) {
-    const {x, y} = project(point, angle);
-    left = Math.min(left, x);
-    right = Math.max(right, x);
-    top = Math.min(top, y);
-    bottom = Math.max(bottom, y);
+    const depth = Math.floor(project(point, angle).y / SLICE_PIXELS);
+    if (!slices.has(depth)) {
+      slices.set(depth, []);
+    }
+    slices.get(depth).push(point);
   }
-  const centre = project(
-    {x: (left + right) / 2, y: (top + bottom) / 2},
-    -angle,
-  );
+  const ordered = [...slices]
+    .sort(([a], [b]) => a - b)
+    .map(([, slice]) => slice);
+  const fullest = Math.max(...ordered.map(slice => slice.length));
+
+  const bands = [[]];
+  for (const slice of ordered) {
+    if (slice.length < GAP_SHARE * fullest) {
+      bands.push([]);
+    } else {
+      bands.at(-1).push(slice);
+    }
+  }
+  const lines = bands.filter(band => band.length > 1).map(band => band.flat());
+  return lines.length > 1 ? lines : [points];
+}
+
+function fitAt(points, angle) {
+  const level = points.map(point => project(point, angle));
+  const left = level.reduce((least, {x}) => Math.min(least, x), Infinity);
+  const right = level.reduce((most, {x}) => Math.max(most, x), -Infinity);
+  const middle = sum(level, ({y}) => y) / level.length;
+  // An even band's thickness follows from its variance. Its outermost points
+  // would give too much, and take in parts of a paragraph's other lines.
+  const variance = sum(level, ({y}) => (y - middle) ** 2) / level.length;
   return {
-    ...centre,
+    ...project({x: (left + right) / 2, y: middle}, -angle),
     length: right - left + 1,
-    thickness: bottom - top + 1,
+    thickness: Math.sqrt(12 * variance + 2),
     angle,
   };
 }

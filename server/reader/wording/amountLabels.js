@@ -9,6 +9,9 @@ export const CURRENCY = `(?:(?:us|[acrs])?[$€£¥₹₱₦]|(?<![a-z])(?:${[
   THREE_DECIMAL_CURRENCIES,
 ].join('|')})(?![a-z]))`;
 
+/** A sum written with one of these is a limit or a threshold. */
+export const MULTIPLES = 'm|bn?|k|million|millones|billion|lakhs?|cr';
+
 export const AMOUNT_LABELS = labelTable([
   {
     meaning: 'total',
@@ -38,7 +41,7 @@ export const AMOUNT_LABELS = labelTable([
     phrases: [
       '(licen(c|s)e|permit|registration|renewal|annual|membership|subscription|certificate) fees?',
       '(fees?|premium) (paid|due|payable|amount)|(annual|gross|policy) premium',
-      '(annual|yearly) rent|contract (value|price|sum|amount)',
+      '(annual|yearly) (rent|charge|cost|price)|contract (value|price|sum|amount)',
       '(tasa|cuota|prima|renta) anual|(importe|monto|tasa|derechos) (pagad|abonad)(o|a)s?',
       '(valor|precio|monto|importe) del contrato',
     ],
@@ -109,4 +112,8 @@ export const NOT_THE_COST = anyOf([
 
 export const TAX_SUMMARY = anyOf([
   '(gst|tax|vat) (summary|analysis|breakdown)|desglose',
+]);
+
+export const TAX_INCLUDED = anyOf([
+  'total|premium|fees?|inc|incl|including|inclusive|con',
 ]);

@@ -49,3 +49,10 @@ export const NUMBER_WORD = COUNTING.flat()
 export function numberFrom(text) {
   return NUMBERS.get(text.replace(/[ -]/g, '')) ?? Number(text);
 }
+
+/** "12:01", "12.01 a.m.", "24 horas". */
+export const TIME_OF_DAY =
+  /\d\d?([:.]\d\d){0,2} ?([ap]\.? ?m|h|hrs|hours|horas|noon)\b|\d\d?(:\d\d){1,2}/g;
+
+export const HIJRI_DATE =
+  /\b(14\d\d([/-]\d\d?){2}|(\d\d?[/-]){2}14\d\d)( ?a?h)?\b/g;

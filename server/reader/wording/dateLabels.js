@@ -1,4 +1,4 @@
-import {anyOf, labelTable} from './phrases.js';
+import {anyOf, labelTable, sourceOf} from './phrases.js';
 
 // A row marked `needsSubject` counts in a sentence only if that is about validity.
 export const DATE_LABELS = labelTable([
@@ -11,7 +11,7 @@ export const DATE_LABELS = labelTable([
       'expiry|expiration|expires',
       '(valid|validity|good|effective|current) (until|till|to|up to|up till|through|thru)',
       '(validity|cover|coverage|policy|licen(c|s)e|contract|lease|term) (end|ends|ending)',
-      'policy exp',
+      'policy exp|(void|not valid|invalid) after',
       'fecha (de)? (vencimiento|caducidad|expiracion|termino|terminacion|finalizacion|fin)',
       'vencimiento|caducidad|expiracion|vence|caduca|expira',
       '(valid(o|a)|vigente|vigencia|validez|vigor) (hasta|al)',
@@ -28,9 +28,10 @@ export const DATE_LABELS = labelTable([
     phrases: [
       '(re certification|renewal) (due|date|due date|due by|due before)',
       'date of (next)? re certification',
-      'next renewal|renew (by|before)|renews',
+      'next renewal|renew(ed)? (by|before|on or before)|renews|due for renewal',
+      'next (inspection|examination|test|calibration) (is)? (due|date) (date|by|before)?',
       '(end|ending|termination|validity) date',
-      'proxima renovacion|renovar antes|fecha de (vigencia|validez)',
+      'proxima (renovacion|inspeccion)|renovar antes|fecha de (vigencia|validez)',
     ],
   },
   {
@@ -76,18 +77,17 @@ export const DATE_LABELS = labelTable([
     strength: 0.88,
     phrases: [
       'issued?|granted|awarded',
-      '(issued|given|signed) (at|in) * on',
+
       '(certification|approval|agreement|contract|transaction|sale) date',
       'date of (certification|approval|agreement|award|purchase)',
-      '(made|entered into|executed) (and effective)? (on|as of|this)',
+      '(made|entered into|executed) (and effective)? (on|as of|this|the)',
       'dated (as of|this)|(agreement|lease|contract) is dated',
       'fecha de (certificacion|aprobacion|firma)|emision|expedicion',
-      'se (expide|emite|firma|otorga) * (el|a los)',
     ],
   },
   {
     meaning: 'start',
-    strength: 0.86,
+    strength: 0.84,
     phrases: [
       '(effective|start|starting|commencement|inception) (date|from)',
       'date of (commencement|inception)',
@@ -104,7 +104,8 @@ export const DATE_LABELS = labelTable([
     strength: 0.76,
     phrases: [
       '(registration|revision) date|date of registration|(registered|certified) on',
-      'fecha de (registro|inscripcion|alta)',
+      'inspection date|date of inspection',
+      'fecha de (registro|inscripcion|alta|inspeccion)',
       'تاريخ التسجيل',
     ],
   },
@@ -132,12 +133,12 @@ export const DATE_LABELS = labelTable([
     meaning: 'other',
     strength: 0.9,
     phrases: [
-      '(due|payment|order|delivery|ship|print|printing|birth|audit|inspection|application|filing|decision|establishment) date',
-      'date of (birth|audit|inspection|application|incorporation|payment|supply|printing)',
+      '(due|payment|order|delivery|ship|print|printing|birth|audit|application|filing|decision|establishment) date',
+      'date of (birth|audit|application|incorporation|payment|supply|printing)',
       '(date)? (due|printed|processed|generated)|pay(able)? (by|before)|born|dob|incorporated',
       'audit|surveillance|(year|period) end(ed)?',
-      'fecha (limite)? de (nacimiento|pago|impresion|entrega|pedido|solicitud|auditoria|constitucion)',
-      'impreso|auditoria|pagar antes',
+      'fecha (limite)? de (nacimiento|pago|impresion|entrega|pedido|solicitud|auditoria|constitucion)|(fecha)? (de)? inicio de (operaciones|actividad(es)?)',
+      'impreso|auditoria|pagar antes|(fecha de)? vencimiento del? (pago|recibo)',
       'vervaldatum|zahlungsziel',
       'تاريخ (الطباعة|الدفع|الميلاد)',
     ],
@@ -152,4 +153,24 @@ export const OTHER_SUBJECT = anyOf([
   '(tax|vat|return|billing|reporting|accounting|trial|probation|notice) period',
   '(financial|fiscal|tax) year|quarter',
   'anterior|previ(o|a)|auditoria|pasaporte|oferta|cupon|puntos|cae|timbrado',
+]);
+
+/** A sentence that ends in the day it was signed: "Given at Cardiff on". */
+export const SIGNING = new RegExp(
+  `${sourceOf([
+    'given|issued|signed|sealed|executed|witness|done at',
+    'expide|expido|emite|extiende|firma|firman|suscribe|dado en',
+  ])}\\D*${sourceOf(['on|this|the|el|dia|a|a los'])} $`,
+);
+
+/** What leads into a letter's date: "Leeds, " or "En Sevilla, a ". */
+export const PLACE_OF_WRITING = /^[^:\d]{2,60}, ?(a |a los |el )?$/;
+
+/** The end of a label that is in no table. */
+export const UNKNOWN_LABEL = /:$|date|fecha/;
+
+/** A bill's own dates are for paying it, and a coupon's are beside the point. */
+export const EXPIRY_ON_A_BILL = anyOf([
+  '(expiry|expiration|renewal) date|vigencia',
+  '(licen(c|s)e|permit|policy|membership|subscription|registration|domain|warranty) * (expires|valid|renews)',
 ]);

@@ -6,7 +6,7 @@ export const DOCUMENT_NOUNS = {
   contract:
     'agreement|contract|lease|tenancy|addendum|amendment|memorandum|contrato|convenio|acuerdo|vertrag|договор|عقد',
   policy:
-    'policy|declarations?|(certificate|evidence|proof|schedule|confirmation) of * insurance|insurance (certificate|schedule|card)|cover note|poliza|certificado de seguro',
+    'policy|declarations?|(certificate|evidence|proof|schedule|confirmation) of * insurance|insurance * (certificate|schedule|card)|cover note|poliza|certificado de seguro',
   licence: 'licen(c|s)e|licencia|patente|лицензия|(ال)?رخصة',
   permit:
     'permit|authori(s|z)ation|approval|consent|clearance|permiso|autorizacion|habilitacion|(ال)?تصريح',
@@ -23,17 +23,31 @@ export const KINDS = Object.entries(DOCUMENT_NOUNS).map(([kind, nouns]) => ({
 
 /** With one of these, a line that names a document is a label or a section's heading. */
 export const NOT_A_TITLE = anyOf([
-  'no|number|date|dated|period|holder|type|fees?|total|details|summary|status|class|category|mark|body|eff|exp|expiry|expires',
+  'number|date|dated|period|holder|type|fees?|total|details|summary|status|class|category|mark|body|eff|exp|expiry|expires',
   'conditions|notice|address|amount|information|limits?|premium|discounts?|this|page|see|keep|your|our|return|privacy|refund',
   'numero|fecha|titular|tipo|datos|condiciones|importe|este|esta|presente|pagina',
-  'رقم|تاريخ',
+  'datum|totaal|رقم|تاريخ',
 ]);
 
 export const SUBJECT_LABEL = anyOf(['subject|sub|re|asunto']);
 
-export const TAX_DOCUMENT = anyOf([
-  'tax|vat|gst|fiscal|tributari(o|a)|iva|contribuyentes?',
-]);
+/** A tax or company number is a document's own only where its title says that it grants one. */
+export const GRANTED_IDS = [
+  {
+    kind: 'taxId',
+    pattern: anyOf(['tax|vat|gst|fiscal|tributari(o|a)|iva|contribuyentes?']),
+  },
+  {
+    kind: 'companyId',
+    pattern: anyOf(['incorporation|formation|good standing']),
+  },
+];
 
-/** A heading that ends or starts with one of these runs over two lines. */
-export const JOINING_WORDS = 'of|for|and|to|&|de|del|para|y';
+// A heading or name that ends or starts with one of these runs over two lines.
+const JOINING_WORDS = 'of|for|and|&|de|del|para|y';
+export const ENDS_OPEN = new RegExp(`( (${JOINING_WORDS})|&)$`);
+export const STARTS_OPEN = new RegExp(`^(${JOINING_WORDS}) `);
+
+/** The number that ends a heading: "Permit No. 41", "Invoice INV-20417". */
+export const TRAILING_NUMBER =
+  /[ :-]+((n[o0°r]|number|n[uú]m(ero)?)\b[ .:]*\S*\d.*|# ?\S*\d.*|[a-z/-]*\d[\w/.-]{4,})$/i;

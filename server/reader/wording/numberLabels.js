@@ -15,7 +15,8 @@ const SHORT_NOUNS = {
   policy: 'pol',
   licence: 'lic',
   membership: 'member|socio',
-  certificate: 'cert|certification|certificate (registration|serial|identity)',
+  certificate:
+    'cert|certification|certificate (registration|registr|reg|serial|identity)',
   registration: 'reg|regn|register|cr',
 };
 
@@ -42,14 +43,22 @@ export const NUMBER_LABELS = labelTable([
   },
   {
     meaning: 'reference',
-    strength: 0.7,
+    strength: 0.73,
     alone: true,
     phrases: ['number|numero|n o|nr|#|ref|reference|referencia'],
   },
-  {meaning: 'reference', strength: 0.5, phrases: ['number|n o']},
+  {meaning: 'reference', strength: 0.5, phrases: ['(number|n o) :']},
+  {meaning: 'inTitle', strength: 0.9, phrases: ['number|numero|n o|#']},
+  {
+    meaning: 'companyId',
+    strength: 0.9,
+    phrases: numberOf(
+      '(company|co|entity) (reg|registration)?|(england|wales|scotland) (under|with)?',
+    ),
+  },
   {
     meaning: 'taxId',
-    strength: 0.9,
+    strength: 0.93,
     phrases: [
       ...numberOf(
         '(tax|vat|gst|sst|btw|steuer|taxpayer|employer) (reg|registration|identification|id)?',
@@ -69,9 +78,7 @@ export const NUMBER_LABELS = labelTable([
       ...numberOf(
         'law|act|decree|regulation|rule|circular|article|section|plot|unit|shop|office|building|box|passport|vehicle|chassis',
       ),
-      ...numberOf(
-        '(company|co) (reg|registration)?|(england|wales|scotland) (under|with)?',
-      ),
+
       ...numberOf(
         'cuenta|cliente|pedido|ley|decreto|articulo|calle|local|pasaporte|solicitud|kunden',
       ),

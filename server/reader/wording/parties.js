@@ -12,7 +12,7 @@ export const PARTY_LABELS = labelTable([
     strength: 0.88,
     phrases: [
       '(issued|granted|underwritten|coverage provided|insurance provided) by',
-      '(issuing|licensing|certifying) (authority|body|agency|office|company) :',
+
       '(emitid|expedid|otorgad)(o|a) por',
     ],
   },
@@ -22,7 +22,7 @@ export const PARTY_LABELS = labelTable([
     alone: true,
     phrases: [
       'issuer|(name of)? (authori(s|z)ed)? insurers?|insurer a|underwriter|carrier|insurance company',
-      '(issuing|licensing|certification) (authority|body|agency|office|company)',
+      '(issuing|certifying|certification) (authority|body|agency|office|company)',
       'emisor|(entidad|compania)? aseguradora|(entidad|autoridad|organismo) emisora?',
     ],
   },
@@ -30,7 +30,7 @@ export const PARTY_LABELS = labelTable([
     meaning: 'issuer',
     strength: 0.75,
     alone: true,
-    phrases: [ISSUER_ROLES, '(bill)? from'],
+    phrases: [ISSUER_ROLES, '(bill)? from|licensing authority'],
   },
   {
     meaning: 'issuer',
@@ -92,7 +92,7 @@ export const ISSUING_VERB = anyOf([
 export const AUTHORITY = anyOf([
   'department|dept|directorate|ministry|authority|council|board|bureau|commission|agency|administration|chamber|registry|registrar|inspectorate|municipality|institute|association',
   "(office|division|secretary) of|(revenue|rescue|fire) service|commissioner's office",
-  'departamento|direccion (general|de)|ministerio|secretaria|ayuntamiento|municipalidad|municipio|alcaldia|consejeria|consejo|agencia|camara|superintendencia|instituto|comision|colegio',
+  'departamento|direccion (general|de)|ministerio|secretaria|ayuntamiento|municipalidad|municipio|alcaldia|consejeria|consejo|agencia|camara|superintendencia|instituto|comision|colegio|servicio (nacional|de)',
   'دائرة|وزارة|هيئة|الهيئة|غرفة|بلدية',
 ]);
 
@@ -120,9 +120,36 @@ export const ACCREDITOR = anyOf([
 /** Lines at the head of a page that name no organisation. */
 export const NOT_A_NAME = anyOf([
   'street|road|avenue|ave|blvd|suite|floor|p o box|tel|phone|fax|e mail|www|page|date|number|copy|original|welcome|thank|order|name|address|total',
+  'shall|should|must|you|your|this|notice|act|coverage|mark|partner|website',
   'manager|director|officer|president|signature|signatory|scope|type|period|management system',
   'calle|avenida|telefono|pagina|fecha|copia|bienvenidos?|gracias|gerente|firma',
 ]);
 
 /** Lower-case words that stand inside names. */
 export const NAME_LINKS = 'of|for|and|the|&|de|del|la|las|los|y|e|para|-';
+
+export const ABBREVIATIONS =
+  'Inc|Ltd|Ltda|Co|Corp|Pvt|Pty|Pte|Sdn|Bhd|Bros|Dept|Govt|St|Mr|Dr|Cia|Excmo';
+
+/** What may follow a comma and still be part of a name. */
+export const SUFFIXES = 'Inc|INC|LLC|LLP|Ltd|LTD|L\\.[LP]|S\\.[AL]';
+
+export const GENERIC_WORDS = new RegExp(
+  [
+    LEGAL_FORM,
+    TRADE,
+    AUTHORITY,
+    ISSUER_ROLE,
+    anyOf(['the|private|liability|insurer|management']),
+  ]
+    .map(pattern => pattern.source)
+    .join('|'),
+  'g',
+);
+
+/** What follows a party's name in a contract, up to the word for its part. */
+export const DEFINED_ROLE =
+  /^[^()"]{0,120}?(?:\(|hereinafter|en adelante|en lo sucesivo|, as |, como )([^).]{1,40})/;
+
+/** Capitalised words that open a sentence before the name itself. */
+export const NAME_LEAD = /^The (Certification Body (of )?)?/;

@@ -28,12 +28,24 @@ export const OTHER_PERIOD = anyOf([
 /** The source of a pattern for what leads into a duration: "valid for" three years. */
 export const TERM_LEAD = sourceOf([
   '(valid|effective|in force|in effect|and effect|continues?|granted|issued|runs?) * for',
-  '(term|period|validity|duration) (of)?',
+  '(term|period|validity|duration|length) (of)?',
   '(term|validity|duration) (of)? * (is|shall be|will be) (for)?',
   '(expires?|terminates?|ends?|ending|until) (after|on|in)?',
   '(valid(o|a)|vigente|vigor|otorga|concede) (por|durante)',
   '(vigencia|validez|duracion|plazo|periodo|termino) (inicial)? (de)?',
   '(vigencia|validez|duracion|plazo) (del?)? * (es|sera) (de|por)',
+]);
+
+/** The source of a pattern for what follows a duration with no lead: a five-year "term". */
+export const TERM_TAIL = sourceOf([
+  '(initial)? (term|lease|licen(c|s)e|permit|membership)',
+]);
+
+/** A contract dates many things. Its own end is in a sentence with one of these. */
+export const CONTRACTS_OWN_TERM = anyOf([
+  'term|duration|(contract|lease|rental) (period|length)|(expiry|expiration|termination|end) date',
+  '(this|the) * (agreement|contract|lease|tenancy|licen(c|s)e) (shall|will|is|runs|expires|ends|terminates|continues|remains|commences|begins|starts|becomes|takes)',
+  'vigencia|duracion|plazo|(este|presente|el) (contrato|convenio|arrendamiento)',
 ]);
 
 export const TERM_UNITS = {
@@ -56,6 +68,10 @@ export const OTHER_ORIGIN = anyOf([
   'thereafter|notice|prior|before',
   'despues de * (terminacion|entrega)|de (antelacion|anticipacion|preaviso)',
 ]);
+
+/** A clause that leaves its sentence's meaning alone: "unless ended by notice,". */
+export const PROVISO =
+  /\b(unless|except|subject to|salvo|a menos que)\b[^,]{0,120}(,|$)/g;
 
 export const FROM_ISSUE = anyOf(['issued?|issuance|emision|expedicion']);
 

@@ -1,6 +1,18 @@
 import moment from 'moment';
-import {inProse, lineAfter, lineBefore} from '../../layout/spans.js';
+import {
+  inProse,
+  lineAfter,
+  lineBefore,
+  sentenceBefore,
+} from '../../layout/spans.js';
 import {rowOf} from '../../layout/page.js';
+import {
+  EXPIRY_ON_A_BILL,
+  PLACE_OF_WRITING,
+  SIGNING,
+  UNKNOWN_LABEL,
+} from '../../wording/dateLabels.js';
+import {CONTRACTS_OWN_TERM} from '../../wording/terms.js';
 import {LOW, MEDIUM, laterPagePenalty, ranked} from '../choose.js';
 import {findDurations} from './durations.js';
 import {findMeaningfulDates} from './meanings.js';
@@ -9,11 +21,9 @@ import {toIso} from './spellings.js';
 
 const FIRST_ISSUE_SCORE = 0.5;
 const DATELINE_SCORE = 0.62;
+const SIGNING_SCORE = 0.8;
 const TILL_STAMP_SCORE = 0.8;
 const DURATION_SCORE = 0.7;
-
-// A bill's own dates are for paying it. Only a plain statement of expiry counts there.
-const EXPIRY_ON_A_BILL = /expir|valid|vigen|renew/;
 
 /** The candidates for `issueDate` and `expiryDate`. */
 export function dateCandidates(pages, {kind, monthFirst}) {
@@ -33,6 +43,7 @@ export function dateCandidates(pages, {kind, monthFirst}) {
       ? []
       : pages
           .flatMap(page => findDurations(page, dates))
+          .filter(duration => !isSideClause(duration, kind))
           .flatMap(duration =>
             endsOf(duration, originsOf(duration, issueDate, orders)),
           );
@@ -65,6 +76,7 @@ function issueScore(date, kind) {
       return date.score;
     case 'firstIssue':
       return FIRST_ISSUE_SCORE;
+    case 'to':
     case undefined:
       return unlabelledScore(date, kind);
     default:
@@ -72,28 +84,49 @@ function issueScore(date, kind) {
   }
 }
 
-/** Letters and receipts print their own date without a label. */
+/** Letters, deeds and receipts give their own date without a label. */
 function unlabelledScore(date, kind) {
   if (date.lacksDay) {
     return 0;
+  }
+  if (SIGNING.test(sentenceBefore(date))) {
+    return SIGNING_SCORE;
   }
   const row = rowOf(date.page, date.box);
   if (kind === 'bill' && !inProse(date)) {
     return row.some(line => /\d:\d\d/.test(line.text)) ? TILL_STAMP_SCORE : LOW;
   }
   const hasUnknownLabel = row.some(
-    line => line.box.right < date.box.left && /:$|date|fecha/.test(line.folded),
+    line => line.box.right < date.box.left && UNKNOWN_LABEL.test(line.folded),
   );
-  const isDateline =
-    /^([^:\d]{2,60}, ?(a |a los |el )?)?$/.test(lineBefore(date)) &&
-    /^\W*$/.test(lineAfter(date));
-  return isDateline && !hasUnknownLabel ? DATELINE_SCORE : 0;
+  return isDateline(date) && !hasUnknownLabel ? DATELINE_SCORE : 0;
+}
+
+function isDateline(date) {
+  const headsPage =
+    lineBefore(date) === '' && date.box.top < date.page.height / 3;
+  return (
+    /^\W*$/.test(lineAfter(date)) &&
+    (headsPage || PLACE_OF_WRITING.test(lineBefore(date)))
+  );
 }
 
 function isExpiry(date, kind) {
+  if (date.meaning !== 'expiry' || isSideClause(date, kind)) {
+    return false;
+  }
   return (
-    date.meaning === 'expiry' &&
-    (kind !== 'bill' || EXPIRY_ON_A_BILL.test(date.label?.folded ?? ''))
+    kind !== 'bill' ||
+    (!date.lacksDay && EXPIRY_ON_A_BILL.test((date.label ?? date).line.folded))
+  );
+}
+
+function isSideClause(span, kind) {
+  const wording = [sentenceBefore(span) + span.folded, span.label?.folded];
+  return (
+    kind === 'contract' &&
+    inProse(span) &&
+    !CONTRACTS_OWN_TERM.test(wording.join(' '))
   );
 }
 

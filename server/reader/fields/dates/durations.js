@@ -6,7 +6,9 @@ import {
   OTHER_ORIGIN,
   OTHER_PERIOD,
   OTHER_TERM,
+  PROVISO,
   TERM_LEAD,
+  TERM_TAIL,
   TERM_UNITS,
   VALIDITY,
 } from '../../wording/terms.js';
@@ -17,17 +19,18 @@ const UNITS = Object.entries(TERM_UNITS)
 
 // "3 years", "three (3) years", "thirty-six (36) months", "3 (three) calendar years".
 const COUNT = `(?:[a-z -]{3,24}\\((?<bracketed>\\d{1,3})(?:st|nd|rd|th)?\\)|(?<count>\\d{1,3}|${NUMBER_WORD})(?: ?\\([a-z -]+\\))?)`;
-const DURATION = new RegExp(
-  `${TERM_LEAD}[:\\s]*(?:the )?${COUNT}[ -]?(?:calendar |consecutive |full )?(?:${UNITS})(?![a-z])`,
-  'g',
-);
+const DURATION = `${COUNT}[ -]?(?:calendar |consecutive |full )?(?:${UNITS})(?![a-z])`;
+const TERMS = [
+  `${TERM_LEAD}[:\\s]*(?:the )?${DURATION}`,
+  `\\ban? (?:initial )?${DURATION} ${TERM_TAIL}`,
+].map(source => new RegExp(source, 'g'));
 
 /**
  * The spans that say how long the document lasts, each with its `count` and
  * `unit`. `origin` is the date that its own sentence counts from, if any.
  */
 export function findDurations(page, dates) {
-  return findSpans(page, DURATION)
+  return TERMS.flatMap(pattern => findSpans(page, pattern))
     .filter(isDocumentsTerm)
     .map(span => ({
       ...span,
@@ -42,17 +45,16 @@ export function findDurations(page, dates) {
 }
 
 function isDocumentsTerm(span) {
-  const lead = sentenceBefore(span) + span.folded;
+  const lead = sentenceBefore(span).replace(PROVISO, '') + span.folded;
+  const [ownClause] = sentenceAfter(span)
+    .replace(PROVISO, ',')
+    .split(/,| and /);
   return (
     VALIDITY.test(lead) &&
     ![OTHER_TERM, OTHER_PERIOD, OTHER_SUBJECT].some(pattern =>
       pattern.test(lead),
     ) &&
-    !OTHER_ORIGIN.test(
-      sentenceAfter(span)
-        .split(/,| unless | and /)[0]
-        .slice(0, 50),
-    )
+    !OTHER_ORIGIN.test(ownClause.slice(0, 50))
   );
 }
 

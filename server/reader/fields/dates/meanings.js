@@ -84,7 +84,9 @@ function isAboutValidity(context) {
 
 function formRange(start, end) {
   const gap = gapBetween(start, end);
-  if (gap !== null && isRangeLink(gap)) {
+  const isBarePair =
+    gap?.trim() === '' && !end.label && start.dayFirst < end.dayFirst;
+  if (isBarePair || (gap !== null && isRangeLink(gap))) {
     return true;
   }
   const opens = ['from', 'start'].includes(start.meaning);

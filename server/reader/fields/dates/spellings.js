@@ -1,6 +1,7 @@
 import moment from 'moment';
 import {findSpans, keepLongest} from '../../layout/spans.js';
 import {MONTH_NAMES, NUMBER_WORD, numberFrom} from '../../wording/calendar.js';
+import {RANGE_LINK} from '../../wording/terms.js';
 
 // Years outside these are Hijri, or parts of other numbers.
 const MIN_YEAR = 1950;
@@ -14,6 +15,9 @@ const GAP = '[ ,./-]{0,3}';
 const OF = `${GAP}(?:(?:day ?)?of|(?:dias )?del mes de|del? ?ano|in the year|del?)?${GAP}`;
 // Recognition often runs a date into the time after it.
 const END = '(?=\\d\\d:\\d\\d|\\D|$)';
+
+// The first date of "1 May to 30 June 2026" borrows the second's year.
+const LATER_YEAR = `(?= ?(?:-|${RANGE_LINK.source})[\\w ,]{5,25}?(?<year>\\d{4}))`;
 
 const inDigits = separator => {
   const mark = ` ?[${separator}] ?`;
@@ -33,6 +37,8 @@ const SPELLINGS = [
   `(?<!\\d)(?<day>\\d\\d?)[ /-]?${MONTH}[ /-]?'?(?<year>\\d\\d)(?![\\d:]|,? \\d{4})`,
   `${MONTH}${GAP}${DAY}(?!\\d{1,3}\\b)${OF}${YEAR}${END}`,
   `(?<!\\d)(?<year>\\d{4})[ /-]${MONTH}[ /-](?<day>\\d\\d?)(?!\\d|,? \\d{4})`,
+  `(?<!\\d)${DAY}${OF}${MONTH}(?![ -]*\\d{4})${LATER_YEAR}`,
+  `${MONTH} ${DAY}${LATER_YEAR}`,
   `(?<![a-z])${MONTH}${OF}${YEAR}${END}`,
   '(?<![\\w/.-])(?<month>\\d\\d)/(?<year>20\\d\\d)(?![\\w/-])',
 ].map(source => new RegExp(source, 'g'));

@@ -1,0 +1,46 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {fieldsOf} from '../../../dev/sampleDocuments/fieldsOf.js';
+
+const FIGURES = {
+  '$1,250.50': '1250.50',
+  '1.250,50 €': '1250.50',
+  '1 250,50 EUR': '1250.50',
+  'AED 1,250': '1250.00',
+  'Rs. 1,25,000': '125000.00',
+  'KWD 12.500': '12.50',
+};
+
+for (const [printed, value] of Object.entries(FIGURES)) {
+  test(`${printed} is ${value}`, async () => {
+    const {amount} = await fieldsOf(`Licence fee: ${printed}`);
+    assert.equal(amount.value, value);
+  });
+}
+
+test('a total that its other figures lead to has high confidence', async () => {
+  const {amount} = await fieldsOf(
+    'Subtotal | 16.97\nTax | 1.40\nTotal | 18.37\nCash | 20.00\nChange | 1.63',
+  );
+  assert.equal(amount.value, '18.37');
+  assert.ok(amount.confidence >= 0.85);
+});
+
+test('a rounded total replaces the one before it', async () => {
+  const {amount} = await fieldsOf(
+    '# Receipt\nTotal | 31.47\nRounding | -0.02\nTotal | 31.45',
+  );
+  assert.equal(amount.value, '31.45');
+});
+
+test('a limit of cover or a penalty is not the amount', async () => {
+  const {amount} = await fieldsOf(
+    '# Policy\nTotal limit | $2,000,000\nLate fee | $50.00',
+  );
+  assert.equal(amount, null);
+});
+
+test('a fee of nothing is no amount', async () => {
+  const {amount} = await fieldsOf('Permit fee: $0.00');
+  assert.equal(amount, null);
+});

@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {fieldsOf, valuesOf} from '../../../../dev/sampleDocuments/fieldsOf.js';
+
+const ENDING_ON_30_JUNE_2026 = {
+  'right of its label': 'Valid until | 30 June 2026',
+  'left of its label': '30 June 2026 | Expiry date',
+  'below its label': 'Issue date | Expiry date\n1 July 2025 | 30 June 2026',
+  'above its label': '1 July 2025 | 30 June 2026\nDate of issue | Valid upto',
+  'below a heading of two lines':
+    'Issue | Expiration\nDate | Date\n1 July 2025 | 30 June 2026',
+  'at the end of a range': 'Policy period: 07/01/2025 to 06/30/2026',
+  'at the end of a range with times':
+    'Period of insurance: from 00:01 on 1 July 2025 to midnight on 30 June 2026',
+  'at the end of a range that gives its year once':
+    'La vigencia será del 15 de enero al 30 de junio de 2026.',
+  "in a contract's clause":
+    '# Lease\nUnless ended sooner under clause 9, this Lease shall continue until June 30, 2026.',
+  'under a Spanish label': 'Fecha de caducidad\n30/06/2026',
+  'from a term of years':
+    'Date of issue: 30 June 2023\nThis certificate is valid for three years from the date of issue.',
+  'from a term of months':
+    'The term of this Agreement is twenty-four (24) months commencing on June 30, 2024.',
+  'from a Spanish term':
+    'Fecha de expedición: 30/06/2025\nEl presente permiso tiene una vigencia de un año.',
+  'from a printed date rather than a term':
+    'Issued: 11 July 2023\nValid for three years\nExpiry date: 30 June 2026',
+  "among an audited certificate's other dates": `
+    Original certification date: | 1 July 2017
+    Expiry date of previous cycle: | 30 June 2023
+    Audit date: | 12 May 2023
+    Surveillance due: | 30 May 2024
+    Certificate expiry: | 30 June 2026`,
+};
+
+for (const [place, sketch] of Object.entries(ENDING_ON_30_JUNE_2026)) {
+  test(`the expiry is read ${place}`, async () => {
+    const {expiryDate} = await fieldsOf(sketch);
+    assert.equal(expiryDate.value, '2026-06-30');
+  });
+}
+
+const NEVER_EXPIRING = {
+  'a date with no label': '# Certificate\n30 June 2026',
+  "a tax period's end":
+    '# VAT Registration\nFirst tax period: 01/04/2026 - 30/06/2026',
+  "an invoice's due date": '# Invoice\nDue date: 30 June 2026',
+  "a Spanish invoice's vencimiento":
+    '# Factura\nFecha de vencimiento: 30/06/2026',
+  "a receipt's coupon": '# Receipt\nSave $5 next time! Expires 06/30/2026',
+  "a notary's commission": '# Certificate\nMy commission expires June 30, 2026',
+  "another matter's end in a contract":
+    '# Supply Agreement\nThe patent that is named in Annex A expires on June 30, 2026.',
+  "a contract's renewal term":
+    '# Supply Agreement\nDate: 30 June 2025\nThis Agreement shall renew for a further term of one (1) year.',
+};
+
+for (const [date, sketch] of Object.entries(NEVER_EXPIRING)) {
+  test(`${date} is not taken for an expiry`, async () => {
+    const {expiryDate} = await fieldsOf(sketch);
+    assert.equal(expiryDate, null);
+  });
+}
+
+test("a form's other policies are offered as alternatives", async () => {
+  const {expiryDate} = await fieldsOf(`
+    Cover | Policy eff | Policy exp
+    General | 01/17/2025 | 01/17/2026
+    Automobile | 04/20/2025 | 04/20/2026`);
+  assert.deepEqual(valuesOf(expiryDate), ['2026-01-17', '2026-04-20']);
+  assert.ok(expiryDate.confidence < 0.85);
+});
+
+test('an expiry before the issue date has low confidence', async () => {
+  const {expiryDate} = await fieldsOf(
+    'Issue date: 1 July 2025\nExpiry date: 30 June 2020',
+  );
+  assert.ok(expiryDate.confidence < 0.6);
+});
+
+const ISSUED_ON_14_MAY_2025 = {
+  'the current issue rather than the first':
+    'Original issue date: 2 May 2016\nIssue date: 14 May 2025',
+  "a letter's dateline": 'En Sevilla, a 14 de mayo de 2025',
+  'the sentence that signs a deed':
+    'Given under my hand at Cardiff this 14th day of May, 2025',
+  "a till's time stamp": '# Receipt\nReturn by 13/06/2025\n14/05/2025 12:41',
+};
+
+for (const [source, sketch] of Object.entries(ISSUED_ON_14_MAY_2025)) {
+  test(`the issue date comes from ${source}`, async () => {
+    const {issueDate} = await fieldsOf(sketch);
+    assert.equal(issueDate.value, '2025-05-14');
+  });
+}
