@@ -199,6 +199,7 @@ CREATE TABLE "messages" (
 CREATE TABLE "read_marks" (
 	"workspace_id" uuid NOT NULL,
 	"thread_id" text NOT NULL,
+	"lasting_id" uuid,
 	"uid" uuid NOT NULL,
 	"read_up_to" integer DEFAULT 0 NOT NULL,
 	"message_count" integer NOT NULL,

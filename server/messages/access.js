@@ -1,0 +1,46 @@
+// A thread is seen by those who may see its document, and the channel by all.
+import {can, canSee} from '@foredue/domain/permissions';
+import {GENERAL} from '@foredue/domain/schemas/messages';
+import {and, eq, inArray, isNotNull, isNull} from 'drizzle-orm';
+import {findDocument} from '../documents/documents.js';
+import {documents} from '../documents/tables.js';
+import {foundIn} from '../http/refusals.js';
+import {ours, visible} from '../members/access.js';
+import {teamOf} from '../members/members.js';
+import {members} from '../members/tables.js';
+
+export const isLatestVersionOf = lastingId =>
+  and(eq(documents.lastingId, lastingId), isNull(documents.nextVersionId));
+
+/** Gives {id, document}. The id of any of a document's versions finds it. */
+export async function findThread(context, threadId) {
+  if (threadId === GENERAL) {
+    return {id: GENERAL, document: null};
+  }
+  const {lastingId} = await findDocument(context, threadId);
+  const document = await foundIn(
+    context.db.select().from(documents).where(isLatestVersionOf(lastingId)),
+  );
+  return {id: lastingId, document};
+}
+
+export async function readersOf(context, {document}) {
+  const team = await teamOf(context, eq(members.status, 'active'));
+  return team.filter(member => !document || canSee(member, document));
+}
+
+export const inThread = (context, table, thread, ...conditions) =>
+  ours(context, table, eq(table.threadId, thread.id), ...conditions);
+
+/** The rows of a table that are about a document which the member may see. */
+export function onVisibleDocuments(context, table, ...conditions) {
+  const theirs = context.db
+    .select({id: documents.id})
+    .from(documents)
+    .where(visible(context, documents));
+  // Looking up every document would only find that all of them can be seen.
+  const isVisible = can(context.member, 'seeAllItems')
+    ? isNotNull(table.lastingId)
+    : inArray(table.lastingId, theirs);
+  return ours(context, table, isVisible, ...conditions);
+}
