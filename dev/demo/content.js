@@ -45,3 +45,15 @@ export const EXPENSES = [
   {title: 'Water', category: 'utilities', place: 'Dock Street', amount: '214.80', firstDue: -1},
   {title: 'Cold room repair', category: 'other', place: 'Dock Street', amount: '465', firstDue: -12, isLate: true, responsible: 'member'},
 ];
+
+// `about` is a document's title. Without it a message goes to the channel.
+// prettier-ignore
+export const MESSAGES = [
+  {author: 'owner', text: 'All our licences, permits and policies are in here now. If you find one in a drawer, send it to Marcus.'},
+  {author: 'manager', text: 'Northline’s are done. @Mina Okafor, is the cold room repair invoice still with you? It shows as overdue.', mentions: ['member']},
+  {author: 'member', text: 'Yes. They billed the call-out twice, so I asked for a corrected one.'},
+  {author: 'member', text: 'I’ll pay it the day it arrives.'},
+  {about: 'Fleet insurance', author: 'manager', text: '@Olivia Hart Meridian quoted 2,350 with the new van included. Shall I accept?', mentions: ['owner']},
+  {about: 'Fire safety permit', author: 'owner', text: '@Mina Okafor this one has run out. Where are we with it?', mentions: ['member']},
+  {about: 'Fire safety permit', author: 'member', text: 'The inspector comes tomorrow at 10. The extinguishers are serviced, so we should get it the same day.'},
+];

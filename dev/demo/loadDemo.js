@@ -2,14 +2,21 @@ import {addDays, addMonths, todayIn} from '@foredue/domain/dates';
 import {clientFor} from '../apiClient.js';
 import {addToTeam, foundWorkspace} from '../people.js';
 import {certificatePdf} from '../sampleDocuments/certificate.js';
-import {COMPANIES, DOCUMENTS, EXPENSES, LOGINS, WORKSPACE} from './content.js';
+import {
+  COMPANIES,
+  DOCUMENTS,
+  EXPENSES,
+  LOGINS,
+  MESSAGES,
+  WORKSPACE,
+} from './content.js';
 
 async function addTeam(server, owner) {
-  const uids = {owner: owner.uid};
+  const team = {owner};
   for (const role of ['manager', 'member', 'viewer']) {
-    uids[role] = (await addToTeam(server, owner, {...LOGINS[role], role})).uid;
+    team[role] = await addToTeam(server, owner, {...LOGINS[role], role});
   }
-  return uids;
+  return team;
 }
 
 async function addPlaces(owner) {
@@ -33,7 +40,7 @@ async function addPlaces(owner) {
 }
 
 /** Swaps the names in a demo entry for the ids that the API takes. */
-function filed({places, categories, uids}, kind, entry) {
+function filed({places, categories, team}, kind, entry) {
   const {place, category, responsible, ...fields} = entry;
   return {
     ...fields,
@@ -42,7 +49,7 @@ function filed({places, categories, uids}, kind, entry) {
     categoryId: categories.find(
       each => each.kind === kind && each.preset === category,
     ).id,
-    responsibleUid: uids[responsible],
+    responsibleUid: team[responsible]?.uid,
   };
 }
 
@@ -95,6 +102,17 @@ async function addExpense(demo, {firstDue, isLate, ...entry}) {
   }
 }
 
+async function addMessages({owner, team}) {
+  const documents = await owner.list('/documents');
+  for (const {about, author, text, mentions = []} of MESSAGES) {
+    await team[author].post('/messages', {
+      threadId: documents.find(({title}) => title === about)?.lastingId,
+      text,
+      mentions: mentions.map(role => team[role].uid),
+    });
+  }
+}
+
 /** Fills the demo workspace through the API, unless it is there already. */
 export async function loadDemo(server) {
   const visitor = await clientFor(server, LOGINS.owner.email);
@@ -110,7 +128,7 @@ export async function loadDemo(server) {
   const demo = {
     owner,
     today: todayIn(timeZone, server.services.clock.now()),
-    uids: await addTeam(server, owner),
+    team: await addTeam(server, owner),
     places: await addPlaces(owner),
     categories: (await owner.get('/categories')).items,
   };
@@ -120,4 +138,5 @@ export async function loadDemo(server) {
   for (const expense of EXPENSES) {
     await addExpense(demo, expense);
   }
+  await addMessages(demo);
 }

@@ -1,0 +1,40 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {fetchUnreadTotal} from '../../api/messages';
+import Tag from '../../components/Tag';
+import {useServerQuery} from '../../hooks/useServerQuery';
+import {useThread} from './useThreads';
+
+const POLL_MS = 20_000;
+const MOST_SHOWN = 99;
+
+export function UnreadCount({count}) {
+  const {t} = useTranslation();
+  if (!count) {
+    return null;
+  }
+  return (
+    <View accessible aria-label={t('chat.unread', {count})}>
+      <Tag
+        tone="primary"
+        title={count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+      />
+    </View>
+  );
+}
+
+function UnreadInThread({threadId}) {
+  return <UnreadCount count={useThread(threadId, POLL_MS).data?.unread} />;
+}
+
+function UnreadInAll() {
+  const {data} = useServerQuery(['unreadTotal'], fetchUnreadTotal, {
+    refetchInterval: POLL_MS,
+  });
+  return <UnreadCount count={data?.unread} />;
+}
+
+/** How many messages are unread in the thread, or with no `threadId` in all. */
+export default function UnreadTag({threadId}) {
+  return threadId ? <UnreadInThread threadId={threadId} /> : <UnreadInAll />;
+}

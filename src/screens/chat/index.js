@@ -1,0 +1,6 @@
+import Chat from './ChatScreen';
+import Thread from './ThreadScreen';
+
+export {default as UnreadTag} from './UnreadTag';
+
+export const CHAT_SCREENS = {Chat, Thread};
