@@ -72,6 +72,7 @@ export const expenses = pgTable(
       table.currency,
       table.status,
       table.amount,
+      table.categoryId,
     ),
     index('expenses_by_responsible').on(
       table.responsibleUid,

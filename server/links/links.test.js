@@ -44,6 +44,20 @@ test('a link shows the title, validity and files with no account', async () => {
   }
 });
 
+test('several files can be told apart on the page', async () => {
+  const {owner, path, link} = await withSharedLicence();
+
+  await owner.patch(path, {addFileKeys: [await owner.upload(pdf, 'b.pdf')]});
+
+  assert.match(await visitor.get(link.url), /\(1 of 2\).*\(2 of 2\)/s);
+});
+
+test('the page says so when the document has no file', async () => {
+  const {link} = await withSharedLicence({fileKeys: []});
+
+  assert.match(await visitor.get(link.url), /No file is attached/);
+});
+
 test('the page says so when the document has expired', async () => {
   const {link} = await withSharedLicence({expiryDate: '2025-02-28'});
 

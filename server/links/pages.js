@@ -35,11 +35,16 @@ export function sharedDocumentPage(context, token, shared, files) {
       .filter(([, value]) => value)
       .map(([name, value]) => ({label: t(`pages.${name}`), value})),
     newerVersion: document.nextVersionId && t('pages.newerVersion'),
-    files: files.map(file => ({
+    files: files.map((file, index) => ({
       url: urlOf(file),
       thumbnailUrl: file.thumbnail === 'ready' && `${urlOf(file)}/thumbnail`,
-      label: t('pages.download', {type: extensionOf(file.key).toUpperCase()}),
+      label: t('pages.download', {
+        type: extensionOf(file.key).toUpperCase(),
+        place: index + 1,
+        count: files.length,
+      }),
     })),
+    noFiles: files.length === 0 && t('pages.noFiles'),
     footer: t('pages.sharedBy', {
       workspace: workspace.name,
       until: todayIn(workspace.timeZone, link.expiresAt),

@@ -354,7 +354,7 @@ CREATE UNIQUE INDEX "documents_lasting_id_version_index" ON "documents" USING bt
 CREATE INDEX "expense_series_workspace_id_index" ON "expense_series" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "expense_series_document_id_index" ON "expense_series" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "expenses_by_due_date" ON "expenses" USING btree ("workspace_id","due_date","id");--> statement-breakpoint
-CREATE INDEX "expenses_amounts" ON "expenses" USING btree ("workspace_id","due_date","currency","status","amount");--> statement-breakpoint
+CREATE INDEX "expenses_amounts" ON "expenses" USING btree ("workspace_id","due_date","currency","status","amount","category_id");--> statement-breakpoint
 CREATE INDEX "expenses_by_responsible" ON "expenses" USING btree ("responsible_uid","workspace_id","due_date","status");--> statement-breakpoint
 CREATE INDEX "expenses_by_company" ON "expenses" USING btree ("company_id","workspace_id","due_date","status","responsible_uid");--> statement-breakpoint
 CREATE UNIQUE INDEX "expenses_series_id_series_index_index" ON "expenses" USING btree ("series_id","series_index");--> statement-breakpoint

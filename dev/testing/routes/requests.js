@@ -121,6 +121,12 @@ export function calendarFilters(team) {
   };
 }
 
+export const asJson = query({format: 'json'});
+export const asCsv = query({format: 'csv'});
+export const daysAhead = query({days: 30});
+export const period = query({period: 'quarter'});
+export const twoPeriods = query({previous: DAY, current: LATER});
+
 export const upload = () => ({body: fileForm(pdf, 'licence.pdf')});
 export const theFile = ({fileKey}) => ({params: {key: fileKey}});
 export const fileToScan = ({fileKey}) => ({body: {fileKey}});
@@ -134,6 +140,20 @@ const tokenIn = ({url}) => ({
 export const linkToken = async ({fresh}) => tokenIn(await fresh.link());
 export const feedToken = async ({owner}) =>
   tokenIn(await owner.post('/calendar/feed'));
+
+export const theThread = ({document}) => ({params: {id: document.lastingId}});
+export const ofThread = ({document}) => ({
+  query: {threadId: document.lastingId},
+});
+export const readUpTo = body({position: 1});
+
+export const message = ({document, owner}) => ({
+  body: {
+    threadId: document.lastingId,
+    text: 'Sent today',
+    mentions: [owner.uid],
+  },
+});
 
 export const companyFields = body({name: 'Alder', taxId: 'B-1', notes: 'Mill'});
 export const branchFields = body({name: 'Depot', city: 'Port Alder'});

@@ -22,6 +22,7 @@ const PUBLIC = [OK, OK, OK, OK, OK, OK, OK];
 // These act on the caller's own workspace, so the outsider gets theirs.
 const ANY_ROLE = [OK, OK, OK, OK, OK, OK, 401];
 const ANY_EDITOR = [OK, OK, OK, OK, 403, OK, 401];
+const ANY_BUT_MEMBERS = [OK, OK, 403, 403, OK, OK, 401];
 const ANY_LEAD = [OK, OK, 403, 403, 403, OK, 401];
 const ANY_OWNER = [OK, 403, 403, 403, 403, OK, 401];
 
@@ -101,6 +102,19 @@ const ROWS = [
   ['POST /notifications/read', ANY_ROLE],
   ['PATCH /notifications/:id', ADDRESSEE, a('notification'), good.asRead],
   ['DELETE /notifications/:id', ADDRESSEE, a('notification')],
+
+  ['GET /messages', READERS, good.ofThread, good.newestPage],
+  ['POST /messages', EDITORS, good.ownId, good.message],
+  ['GET /messages/unread', ANY_ROLE],
+  ['GET /threads', ANY_ROLE, good.newestPage],
+  ['GET /threads/:id', READERS, good.theThread],
+  ['POST /threads/:id/read', READERS, good.theThread, good.readUpTo],
+
+  ['GET /reports/documents', ANY_BUT_MEMBERS, good.documentFilters, good.dayPage, good.asJson],
+  ['GET /reports/expiring', ANY_BUT_MEMBERS, good.documentFilters, good.daysAhead, good.asCsv],
+  ['GET /reports/renewal-costs', ANY_BUT_MEMBERS, good.documentFilters, good.period, good.asCsv],
+  ['GET /reports/expenses', ANY_BUT_MEMBERS, good.expenseFilters, good.period, good.asJson],
+  ['GET /reports/comparison', ANY_BUT_MEMBERS, good.expenseFilters, good.period, good.twoPeriods],
 
   ['GET /companies', ANY_ROLE, good.page],
   ['POST /companies', ANY_OWNER, good.ownId, good.companyFields],

@@ -81,6 +81,7 @@ export async function startTeam(server) {
   const document = await fresh.document();
   await fresh.expense();
   await fresh.notification();
+  await owner.post('/messages', {threadId: document.id, text: CONFIDENTIAL});
   const scan = await owner.post('/scans', {fileKey});
   for (const path of [
     `/scans/${scan.id}/pages/1`,
