@@ -9,21 +9,16 @@ import {markWhatIsOverLimit} from '../plans/limits.js';
 import {allow, ours} from './access.js';
 import {
   findMember,
+  ownersOf,
   requireResponsible,
-  teamOf,
   updateMember,
 } from './members.js';
-import {members} from './tables.js';
 
 const assignedTo = (context, uid, table, ...conditions) =>
   ours(context, table, eq(table.responsibleUid, uid), ...conditions);
 
 export async function requireAnotherOwner(context, {uid}) {
-  const owners = await teamOf(
-    context,
-    eq(members.role, 'owner'),
-    eq(members.status, 'active'),
-  );
+  const owners = await ownersOf(context);
   if (owners.every(owner => owner.uid === uid)) {
     const values = {workspace: context.workspace.name};
     throw new Refusal(409, 'last_owner', {values});

@@ -56,6 +56,9 @@ export const teamOf = (context, ...conditions) =>
     .where(inTeam(context, ...conditions))
     .orderBy(members.position);
 
+export const ownersOf = context =>
+  teamOf(context, eq(members.role, 'owner'), eq(members.status, 'active'));
+
 export const findMember = (context, uid) =>
   foundIn(teamOf(context, eq(members.uid, uid)));
 

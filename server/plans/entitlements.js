@@ -7,6 +7,7 @@ import {and, desc, eq, lte} from 'drizzle-orm';
 import {inWorkspaceTurn} from '../database/locks.js';
 import {Refusal} from '../http/refusals.js';
 import {allow, ours} from '../members/access.js';
+import {ownersOf} from '../members/members.js';
 import {workspaces} from '../workspaces/tables.js';
 import {markWhatIsOverLimit, usageOf} from './limits.js';
 import {entitlements} from './tables.js';
@@ -26,6 +27,7 @@ export async function describePlan(context) {
     limits: PLANS[planId],
     usage: await usageOf(context),
     endsAt: purchases.find(each => each.planId === planId)?.endsAt ?? null,
+    ownerNames: (await ownersOf(context)).map(owner => owner.displayName),
   };
 }
 

@@ -72,7 +72,16 @@ test("the plan shows the workspace's own usage against each of the four limits",
     },
     usage: {companies: 1, branches: 0, members: 1, scans: 0},
     endsAt: null,
+    ownerNames: ['Olivia Hart'],
   });
+});
+
+test('the plan tells a member which Owners to ask', async () => {
+  const {owner, addPerson} = await startBusiness(server);
+  await addPerson('owner', 'Omar Said');
+  await owner.post('/members', {email: 'new@harbor.example', role: 'owner'});
+  const {ownerNames} = await (await addPerson('member')).get('/plan');
+  assert.deepEqual(ownerNames, ['Olivia Hart', 'Omar Said']);
 });
 
 /** A business on the Free plan, with a lease under a second company. */

@@ -1,4 +1,4 @@
-import {eq, ne} from 'drizzle-orm';
+import {and, eq, ne, or} from 'drizzle-orm';
 import {groupsOf} from '../collections.js';
 import {isAnyOf} from '../database/queries.js';
 import {ours} from '../members/access.js';
@@ -6,28 +6,38 @@ import {notify} from '../notifications/notifications.js';
 import {notifications} from '../notifications/tables.js';
 import {inboxText, onePerDocument} from './wording.js';
 
+const entryFor = (context, notice) => ({
+  uid: notice.member.uid,
+  kind: notice.step.kind,
+  text: inboxText({today: context.today, member: notice.member}, notice),
+  targetId: notice.document.id,
+  documentId: notice.document.id,
+});
+
+const isAboutTheSame = theirs =>
+  and(
+    eq(notifications.uid, theirs[0].member.uid),
+    isAnyOf(
+      notifications.documentId,
+      theirs.map(({document}) => document.id),
+    ),
+  );
+
 /** A person has one entry a document: the newest takes the last one's place. */
 export async function putInInbox(context, notices) {
-  for (const theirs of groupsOf(notices, ({member}) => member.uid)) {
-    const {member} = theirs[0];
-    const entries = onePerDocument(theirs).map(notice => ({
-      uid: member.uid,
-      kind: notice.step.kind,
-      text: inboxText({...context, member}, notice),
-      targetId: notice.document.id,
-      documentId: notice.document.id,
-    }));
-    const isOutdated = ours(
-      context,
-      notifications,
-      eq(notifications.uid, member.uid),
-      ne(notifications.kind, 'mention'),
-      isAnyOf(
-        notifications.documentId,
-        entries.map(entry => entry.documentId),
-      ),
-    );
-    await context.db.delete(notifications).where(isOutdated);
-    await notify(context, entries);
+  if (notices.length === 0) {
+    return;
   }
+  const byPerson = groupsOf(notices, ({member}) => member.uid);
+  const isOutdated = ours(
+    context,
+    notifications,
+    ne(notifications.kind, 'mention'),
+    or(...byPerson.map(isAboutTheSame)),
+  );
+  await context.db.delete(notifications).where(isOutdated);
+  await notify(
+    context,
+    byPerson.flatMap(onePerDocument).map(each => entryFor(context, each)),
+  );
 }

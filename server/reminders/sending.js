@@ -1,6 +1,6 @@
 // Sends the deliveries that wait on a channel outside the app.
 import {recipientsOf} from '@foredue/domain/reminders';
-import {and, eq, inArray, lte} from 'drizzle-orm';
+import {and, eq, inArray, lte, not} from 'drizzle-orm';
 import pMap from 'p-map';
 import {groupsOf} from '../collections.js';
 import {inWorkspaceTurn} from '../database/locks.js';
@@ -16,7 +16,7 @@ import {channelsFor, selectNotices, updateDeliveries} from './deliveries.js';
 import {addressed, deliverOnce} from './dispatch.js';
 import {recordFailure} from './failures.js';
 import {summaryMessage} from './summary.js';
-import {deliveries, isScheduled} from './tables.js';
+import {deliveries, isScheduled, isSummary} from './tables.js';
 import {remindersMessage} from './wording.js';
 
 const MESSAGES_AT_ONCE = 5;
@@ -73,25 +73,22 @@ async function sendBundle(context, team, notices) {
   }
 
   const bundleId = bundleIdOf(notices);
-  await inWorkspaceTurn(context, turn =>
-    updateDeliveries(turn, notices, {bundleId}),
-  );
   await context.renewClaim();
+  await updateDeliveries(context, notices, {bundleId});
   const sending = SEND_BY_CHANNEL[delivery.channel](theirs, message, bundleId);
   const failure = await failureOf(context, sending);
-  await inWorkspaceTurn(context, async turn => {
-    if (failure) {
-      const failed = await stillWaiting(turn, notices);
-      await recordFailure(turn, member, failed, failure);
-    } else {
-      await updateDeliveries(turn, notices, {
-        ...(await sending),
-        state: 'sent',
-        sentAt: turn.now,
-        failureReason: null,
-      });
-    }
-  });
+  if (failure) {
+    await inWorkspaceTurn(context, async turn =>
+      recordFailure(turn, member, await stillWaiting(turn, notices), failure),
+    );
+  } else {
+    await updateDeliveries(context, notices, {
+      ...(await sending),
+      state: 'sent',
+      sentAt: context.clock.now(),
+      failureReason: null,
+    });
+  }
 }
 
 /** A renewal during the attempt cancels a delivery, which must stay cancelled. */
@@ -130,30 +127,38 @@ async function sendInWorkspace(context, isWaiting) {
   });
 }
 
-const sendOnChannel = (context, channel) =>
-  unlessUnderWay(context, `send ${channel}`, async renewClaim => {
-    const {db, clock} = context;
-    const isWaiting = and(
-      eq(deliveries.channel, channel),
-      isScheduled(deliveries),
-    );
-    const withDueDeliveries = db
-      .select({id: deliveries.workspaceId})
-      .from(deliveries)
-      .where(and(isWaiting, lte(deliveries.nextAttemptAt, clock.now())));
-    const due = await db
-      .select()
-      .from(workspaces)
-      .where(inArray(workspaces.id, withDueDeliveries));
-    await forEachWorkspace({...context, renewClaim}, due, each =>
+async function sendOnChannel(context, channel, isWanted) {
+  const {db, now} = context;
+  const isWaiting = and(
+    eq(deliveries.channel, channel),
+    isScheduled(deliveries),
+    isWanted,
+  );
+  const withDueDeliveries = db
+    .select({id: deliveries.workspaceId})
+    .from(deliveries)
+    .where(and(isWaiting, lte(deliveries.nextAttemptAt, now)));
+  const due = await db
+    .select()
+    .from(workspaces)
+    .where(inArray(workspaces.id, withDueDeliveries));
+  if (due.length === 0) {
+    return;
+  }
+  await unlessUnderWay(context, `send ${channel}`, renewClaim =>
+    forEachWorkspace({...context, renewClaim}, due, each =>
       sendInWorkspace(each, isWaiting),
-    );
-  });
+    ),
+  );
+}
 
 /** The channels go side by side, so one that hangs does not hold the other. */
-export const sendWaitingDeliveries = context =>
+export const sendWaitingDeliveries = (context, isWanted) =>
   pMap(
     Object.keys(SEND_BY_CHANNEL),
-    channel => sendOnChannel(context, channel),
+    channel => sendOnChannel(context, channel, isWanted),
     {stopOnError: false},
   );
+
+export const sendWaitingReminders = context =>
+  sendWaitingDeliveries(context, not(isSummary));

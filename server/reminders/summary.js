@@ -20,24 +20,22 @@ import {documentItem, moreText} from './wording.js';
 const LISTED = {limit: 100};
 
 async function documentsPart(context, filters) {
-  const {items} = await listDocuments(context, filters, LISTED);
+  const {items, nextCursor} = await listDocuments(context, filters, LISTED);
   return {
-    count: await context.db.$count(
-      documents,
-      documentsMatching(context, filters),
-    ),
+    count: nextCursor
+      ? await context.db.$count(documents, documentsMatching(context, filters))
+      : items.length,
     items: items.map(document => documentItem(context, document)),
   };
 }
 
 async function overduePart(context, t) {
   const filters = {status: 'overdue'};
-  const {items} = await listExpenses(context, filters, LISTED);
+  const {items, nextCursor} = await listExpenses(context, filters, LISTED);
   return {
-    count: await context.db.$count(
-      expenses,
-      expensesMatching(context, filters),
-    ),
+    count: nextCursor
+      ? await context.db.$count(expenses, expensesMatching(context, filters))
+      : items.length,
     items: items.map(({id, title, amount, currency, dueDate}) => ({
       title,
       status: t('summary.wasDue', {dueDate}),

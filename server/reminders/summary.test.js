@@ -70,6 +70,18 @@ test("a member's summary holds only what is assigned to them", async () => {
   ]);
 });
 
+test('a long summary lists 100 items of a kind, and counts the rest', async () => {
+  const {member, addAssigned} = await startWithAssignedLicence(server);
+  for (let added = 1; added < 102; added++) {
+    await addAssigned();
+  }
+  await server.sweepAt(MONDAY);
+
+  const [{subject, text}] = summaryEmailsTo(server, member);
+  assert.match(subject, /102 documents expire within 30 days/);
+  assert.match(text, /And 2 more in the app/);
+});
+
 test('no summary is sent when it would be empty', async () => {
   const {owner, edit} = await startWithAssignedLicence(server);
   await edit({notRenewing: true});

@@ -7,7 +7,10 @@ import {forgetOldWrites} from '../http/idempotency.js';
 import {forgetExpiredLinks} from '../links/links.js';
 import {reviewEndedPurchases} from '../plans/entitlements.js';
 import {dispatchDueReminders} from '../reminders/dispatch.js';
-import {sendWaitingDeliveries} from '../reminders/sending.js';
+import {
+  sendWaitingDeliveries,
+  sendWaitingReminders,
+} from '../reminders/sending.js';
 import {failLateScans} from '../scans/scans.js';
 import {applyWhatsAppFailures} from '../whatsapp/failures.js';
 import {runDailyJobs} from './dailyJob.js';
@@ -15,6 +18,8 @@ import {heartbeats} from './tables.js';
 
 const STEPS = [
   dispatchDueReminders,
+  sendWaitingReminders,
+  // The reminders do not wait for the daily job, whose summaries go after it.
   runDailyJobs,
   sendWaitingDeliveries,
   applyWhatsAppFailures,

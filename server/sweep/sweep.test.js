@@ -5,6 +5,7 @@ import {cutConnections, whileRefusingConnections} from '../../dev/databases.js';
 import {startBusiness} from '../../dev/testing/business.js';
 import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';
 import {isReminder, reminderEmailsTo} from '../../dev/testing/notices.js';
+import {until} from '../../dev/testing/until.js';
 import {documents} from '../documents/tables.js';
 
 const server = await startEmptiedServer({now: '2025-03-01T09:00Z'});
@@ -77,13 +78,18 @@ test('a sweep that has lost its database connections sends no more, since anothe
   await Promise.all(Array.from({length: 11}, () => addPerson('manager')));
   await addDocument({expiryDate: '2025-03-08'});
   t.mock.method(log, 'error', () => {});
-  let cut;
-  server.mailbox.onMessage = () =>
-    (cut ??= cutConnections(settings.DATABASE_URL));
-  const sentCount = () => server.mailbox.messages.filter(isReminder).length;
+  const {mailbox} = server;
+  const sentCount = () => mailbox.messages.filter(isReminder).length;
+  const [people, onTheWire] = [12, 5];
 
-  await assert.rejects(server.sweep());
-  assert.ok(sentCount() < 12);
+  const held = mailbox.holdAnswers();
+  const cutOffSweep = server.sweep();
+  await until(() => sentCount() === onTheWire);
+  await cutConnections(settings.DATABASE_URL);
+  mailbox.onMessage = null;
   await server.sweep();
-  assert.equal(sentCount(), 12);
+  held.release();
+
+  await assert.rejects(cutOffSweep);
+  assert.equal(sentCount(), people + onTheWire);
 });
