@@ -3,6 +3,7 @@ import {eq, isNull, lte, or, sql} from 'drizzle-orm';
 import {documents} from '../documents/tables.js';
 import {expenses} from '../expenses/tables.js';
 import {ours} from '../members/access.js';
+import {removeAbandonedUploads} from './incoming.js';
 import {files} from './tables.js';
 
 const DAYS_KEPT_UNUSED = 30;
@@ -24,7 +25,8 @@ export async function markUnusedFiles(context) {
     .where(sql`${files.key} in ${unused}`);
 }
 
-export async function removeUnusedFiles({db, now, fileStore}) {
+export async function removeUnusedFiles(context) {
+  const {db, now, fileStore} = context;
   const isDone = or(
     isNull(files.workspaceId),
     lte(files.unusedSince, addTime(now, -DAYS_KEPT_UNUSED, 'days')),
@@ -39,4 +41,5 @@ export async function removeUnusedFiles({db, now, fileStore}) {
     await fileStore.remove(key);
     await db.delete(files).where(eq(files.key, key));
   }
+  await removeAbandonedUploads(context);
 }

@@ -10,6 +10,7 @@ import {z} from 'zod';
 import {Refusal, invalid, parse} from '../http/refusals.js';
 import {allow} from '../members/access.js';
 import {insertRecord} from '../workspaces/records.js';
+import {incomingStorage} from './incoming.js';
 import {files} from './tables.js';
 import {queueThumbnail} from './thumbnails.js';
 
@@ -17,7 +18,7 @@ const ROOM_FOR_PART_HEADERS = 16 * 1024;
 
 const readForm = promisify(
   multer({
-    storage: multer.diskStorage({}),
+    storage: incomingStorage,
     defParamCharset: 'utf8',
     limits: {fileSize: MOST_FILE_BYTES, files: 1, fields: 4, fieldSize: 1024},
   }).single('file'),
@@ -89,6 +90,6 @@ export async function uploadFile(context, request) {
     await queueThumbnail(context, key);
     return {fileKey: key, name, size: received.size};
   } finally {
-    await rm(received.path);
+    await rm(received.path, {force: true});
   }
 }

@@ -1,4 +1,7 @@
 import assert from 'node:assert/strict';
+import {once} from 'node:events';
+import {readdir} from 'node:fs/promises';
+import {request} from 'node:http';
 import {test} from 'node:test';
 import {MOST_FILE_BYTES} from '@foredue/domain/files';
 import problems from '@foredue/domain/locales/en';
@@ -7,6 +10,7 @@ import {fileForm} from '../../dev/apiClient.js';
 import {certificatePdf} from '../../dev/sampleDocuments/certificate.js';
 import {startBusiness, valuesOf} from '../../dev/testing/business.js';
 import {shareTestServer} from '../../dev/testing/sharedServer.js';
+import {until} from '../../dev/testing/until.js';
 
 const server = await shareTestServer();
 const {owner, addDocument} = await startBusiness(server);
@@ -126,14 +130,46 @@ test('a form with no file is refused', async () => {
   await assert.rejects(owner.post('/files', new FormData()), {status: 400});
 });
 
-test('a form that breaks off is refused', async () => {
-  const headers = {'Content-Type': 'multipart/form-data; boundary=b'};
-  const start =
-    '--b\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n%PDF-';
+const FORM_TYPE = {'Content-Type': 'multipart/form-data; boundary=b'};
+const FORM_START =
+  '--b\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n%PDF-';
 
-  await assert.rejects(owner.post('/files', new Blob([start]), headers), {
-    status: 400,
-  });
+test('a form that breaks off is refused', async () => {
+  await assert.rejects(
+    owner.post('/files', new Blob([FORM_START]), FORM_TYPE),
+    {status: 400},
+  );
+});
+
+const partialUploads = () =>
+  readdir(`${server.services.settings.FILES_DIR}/incoming`).catch(() => []);
+
+async function startStalledUpload() {
+  const headers = {
+    ...FORM_TYPE,
+    Authorization: `Bearer ${await owner.getAccessToken()}`,
+  };
+  const upload = request(`${server.url}/files`, {method: 'POST', headers});
+  upload.write(FORM_START);
+  await until(async () => (await partialUploads()).length === 1);
+  return {hangUp: () => once(upload.destroy(), 'error')};
+}
+
+test('an upload whose sender hangs up leaves nothing behind', async () => {
+  const upload = await startStalledUpload();
+
+  await upload.hangUp();
+
+  assert.ok(await until(async () => (await partialUploads()).length === 0));
+});
+
+test('the sweep removes an unfinished upload once it is an hour old', async t => {
+  t.after((await startStalledUpload()).hangUp);
+
+  await server.sweepAt('2025-03-01T09:59:00Z');
+  assert.equal((await partialUploads()).length, 1);
+  await server.sweepAt('2025-03-01T10:01:00Z');
+  assert.deepEqual(await partialUploads(), []);
 });
 
 test('a name that cannot be stored is refused', async () => {
