@@ -12,8 +12,9 @@ import {
 import {idColumn, instant, money} from '../database/columns.js';
 import {filingColumns} from '../filing/columns.js';
 
-// By default a GIN index puts new entries on a list that each look-up must scan.
-const NO_BACKLOG = {fastupdate: 'off'};
+// A GIN index keeps new entries on a list that each look-up scans, and that one
+// unlucky write then files away. The default is 4,096 kB.
+const SHORT_BACKLOG = {gin_pending_list_limit: 256};
 
 export const documents = pgTable(
   'documents',
@@ -92,8 +93,8 @@ export const documents = pgTable(
     index().on(table.categoryId, table.sortDate),
     index('documents_search')
       .using('gin', table.searchText.op('gin_trgm_ops'))
-      .with(NO_BACKLOG),
-    index('documents_by_file').using('gin', table.fileKeys).with(NO_BACKLOG),
+      .with(SHORT_BACKLOG),
+    index('documents_by_file').using('gin', table.fileKeys).with(SHORT_BACKLOG),
     uniqueIndex().on(table.lastingId, table.version),
   ],
 );

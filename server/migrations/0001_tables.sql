@@ -348,8 +348,8 @@ CREATE INDEX "documents_by_responsible" ON "documents" USING btree ("responsible
 CREATE INDEX "documents_by_company" ON "documents" USING btree ("company_id","workspace_id","sort_date","status","expiring_from","responsible_uid");--> statement-breakpoint
 CREATE INDEX "documents_branch_id_sort_date_index" ON "documents" USING btree ("branch_id","sort_date");--> statement-breakpoint
 CREATE INDEX "documents_category_id_sort_date_index" ON "documents" USING btree ("category_id","sort_date");--> statement-breakpoint
-CREATE INDEX "documents_search" ON "documents" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
-CREATE INDEX "documents_by_file" ON "documents" USING gin ("file_keys") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "documents_search" ON "documents" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "documents_by_file" ON "documents" USING gin ("file_keys") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE UNIQUE INDEX "documents_lasting_id_version_index" ON "documents" USING btree ("lasting_id","version");--> statement-breakpoint
 CREATE INDEX "expense_series_workspace_id_index" ON "expense_series" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "expense_series_document_id_index" ON "expense_series" USING btree ("document_id");--> statement-breakpoint
