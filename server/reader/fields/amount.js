@@ -110,7 +110,15 @@ function scoreOf(sum, sums, kind) {
       : 0;
   }
   // Where the total's own label is illegible, what was paid is the next best.
-  if (sum.meaning === 'paid' && hasMoneyMarks(sum) && !inProse(sum)) {
+  const gaveChange = sums.some(
+    other => other.meaning === 'change' && other.cents > 0,
+  );
+  if (
+    sum.meaning === 'paid' &&
+    !gaveChange &&
+    hasMoneyMarks(sum) &&
+    !inProse(sum)
+  ) {
     return LOW + bonus;
   }
   return kind === 'bill' && bonus > 0 ? LOW + bonus : 0;

@@ -19,7 +19,7 @@ const MAX_LENGTH = 40;
 // Pieces that hold a digit, joined by marks or single spaces, with short runs of
 // capitals before or among them: "TL-2025/0048", "EMS 684212", "73 TRS 104039".
 const PIECE =
-  '(?:[\\p{L}\\d]{1,20}(?:[._]| ?[/–-] ?)){0,8}?\\p{L}{0,12}\\d[\\p{L}\\d]*(?:[._/–-][\\p{L}\\d]+)*';
+  '(?:[\\p{L}\\d]{1,20}(?:[._]| ?[/–-] ?)){0,8}?\\p{L}{0,12}\\d[\\p{L}\\d]*(?:[._/–-](?!\\p{Lu}\\p{Ll}+ )[\\p{L}\\d]+)*';
 const PREFIX = '(?:\\p{Lu}{1,4} ){0,2}';
 const IDENTIFIER = new RegExp(
   `(?<![\\p{L}\\d])${PREFIX}${PIECE}(?:(?: | ?[/–-] ?)${PREFIX}${PIECE}(?![\\d:])){0,5}`,
@@ -29,6 +29,7 @@ const IDENTIFIER = new RegExp(
 // How much a label counts when it isn't for the document's own kind.
 const RELEVANCE = {
   reference: 1,
+  certificate: 0.93,
   anotherKind: 0.84,
   registration: 0.8,
   bill: 0.6,
@@ -37,7 +38,12 @@ const RELEVANCE = {
   inTitle: 0,
   other: 0,
 };
-const RELEVANCE_ON_A_BILL = {...RELEVANCE, anotherKind: 0.55, registration: 0};
+const RELEVANCE_ON_A_BILL = {
+  ...RELEVANCE,
+  certificate: 0.55,
+  anotherKind: 0.55,
+  registration: 0,
+};
 const CITED_RELEVANCE = 0.88;
 
 const SUM_OF_MONEY = /^[\d,.]+[.,]\d\d$/;

@@ -1,9 +1,12 @@
 import {enclose, heightOf, middleOf, overlap} from './boxes.js';
 
 // In text heights. A wider gap parts two columns, or a label from its value.
-const MAX_WORD_GAP = 0.9;
+const MAX_WORD_GAP = 1;
 const MAX_STEP = 0.4;
 const MAX_SIZE_RATIO = 1.8;
+
+// Anything longer is a signature's hash or the like, and slow to search.
+const MAX_WORD_LENGTH = 150;
 
 const RIGHT_TO_LEFT = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 const UNPRINTED = /[\p{C}\uFFFD]|_{2,}|\.{4,}|…{2,}|\u0640/gu;
@@ -12,7 +15,7 @@ const UNPRINTED = /[\p{C}\uFFFD]|_{2,}|\.{4,}|…{2,}|\u0640/gu;
 export function groupIntoLines(pageWords) {
   const words = pageWords
     .map(word => ({...word, text: tidy(word.text)}))
-    .filter(word => word.text !== '')
+    .filter(word => word.text !== '' && word.text.length <= MAX_WORD_LENGTH)
     .sort((a, b) => a.box.left - b.box.left);
 
   const runs = [];
