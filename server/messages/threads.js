@@ -55,13 +55,15 @@ export async function listThreads(context, query) {
 
 /** What the list tells of a thread, and the members who can be mentioned in it. */
 export async function describeThread(context, thread) {
+  // Counted first, so that it never tells of a message later than the last.
+  const unread = await countUnread(context, thread);
   const {items: latest} = await listMessages(context, thread, {limit: 1});
   const readers = await readersOf(context, thread);
   return {
     id: thread.id,
     documentId: thread.document?.id ?? null,
     title: thread.document?.title ?? null,
-    unread: await countUnread(context, thread),
+    unread,
     lastMessage: latest[0] ?? null,
     members: readers.map(member => pick(member, ['uid', 'displayName'])),
   };
