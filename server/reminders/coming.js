@@ -1,13 +1,13 @@
 // The days on which a person will be reminded, for the phone's own alerts.
+import {pick} from '@foredue/domain/changes';
 import {MOST_ALERTS, STEP_KINDS, recipientsOf} from '@foredue/domain/reminders';
 import {and, eq, isNotNull, isNull, or, sql} from 'drizzle-orm';
 import {groupsOf} from '../collections.js';
 import {isAnyOf} from '../database/queries.js';
 import {documents} from '../documents/tables.js';
-import {visible} from '../members/access.js';
+import {ours, visible} from '../members/access.js';
 import {teamOf} from '../members/members.js';
 import {channelsFor} from './deliveries.js';
-import {selectSteps} from './dispatch.js';
 import {isScheduled, reminderSteps} from './tables.js';
 import {headlineOf, onePerDocument} from './wording.js';
 
@@ -47,12 +47,21 @@ export async function listComingDays(context) {
   if (!channelsFor(context, context.member).includes('inApp')) {
     return {items: [], nextCursor: null};
   }
-  const rows = await selectSteps(
+  const isForThem = ours(
     context,
+    reminderSteps,
     isScheduled(reminderSteps),
     visible(context, documents),
     reaches(context.uid, await teamOf(context)),
-  )
+  );
+  const rows = await context.db
+    .select({
+      step: pick(reminderSteps, ['kind', 'fireDate']),
+      document: pick(documents, ['id', 'title', 'expiryDate']),
+    })
+    .from(reminderSteps)
+    .innerJoin(documents, eq(documents.id, reminderSteps.documentId))
+    .where(isForThem)
     .orderBy(reminderSteps.fireDate)
     .limit(MOST_STEPS_READ);
   const days = groupsOf(rows, ({step}) => step.fireDate);
