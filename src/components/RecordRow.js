@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {joined, useFormat} from '../hooks/useFormat';
+import {useIsCramped} from '../hooks/useIsCramped';
 import {useWorkspace} from '../hooks/useWorkspace';
 import {space} from '../styles/theme';
 import {dateOf} from '../sync/lists';
@@ -17,12 +18,13 @@ export default function RecordRow({record, ...row}) {
   const format = useFormat();
   const navigation = useNavigation();
   const {find, nameOf} = useWorkspace();
+  const isCramped = useIsCramped();
   const isDocument = record.kind === 'document';
   const date = dateOf(record);
 
   return (
     <Row
-      icon={categoryIcon(find(record.categoryId), record.kind)}
+      icon={!isCramped && categoryIcon(find(record.categoryId), record.kind)}
       title={record.title}
       detail={
         isDocument

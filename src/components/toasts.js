@@ -10,8 +10,8 @@ import {radius, space, themed} from '../styles/theme';
 import Button from './Button';
 import Text from './Text';
 
-// Clear of the tab bar and of a screen's main action.
-const ABOVE_FOOT = 84;
+// Clear of the tab bar or a screen's main action, and of the banner above them.
+const ABOVE_FOOT = 132;
 
 /** Only an ApiError's own message is meant for people. */
 export const messageOf = error =>
@@ -36,7 +36,11 @@ function Toast({message: {message, action}}) {
   }
   return (
     <View role="status" style={styles.toast}>
-      <Text variant="small" color="card" style={styles.message}>
+      <Text
+        variant="small"
+        color="card"
+        style={styles.message}
+        onPress={() => hideMessage()}>
         {message}
       </Text>
       {action && (

@@ -78,5 +78,5 @@ export default function Tabs() {
 
 const styles = StyleSheet.create({
   // Five labels must fit across the narrowest phone.
-  label: {fontSize: 11, marginHorizontal: -8},
+  label: {fontSize: 11, letterSpacing: -0.3, marginHorizontal: -8},
 });

@@ -22,7 +22,9 @@ function MonthTile({first, expiries, renewalCost, most, onPress}) {
   const format = useFormat();
   const {today} = useWorkspace();
   const count = t('calendar.expiries', {count: expiries});
-  const cost = expiries > 0 ? format.total(renewalCost) : '';
+  const hasCost =
+    renewalCost.amount !== '0.00' || renewalCost.others.length > 0;
+  const cost = hasCost ? format.total(renewalCost) : '';
   return (
     <Card
       style={[

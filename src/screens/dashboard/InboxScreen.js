@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {markAllRead, markRead} from '../../api/reminders';
 import Card from '../../components/Card';
+import Icon from '../../components/Icon';
 import List from '../../components/List';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
-import Tag from '../../components/Tag';
 import {useAction, useWrite} from '../../hooks/useAction';
 import {useInbox} from '../../hooks/useAlerts';
-import {useFormat} from '../../hooks/useFormat';
+import {joined, useFormat} from '../../hooks/useFormat';
 import {useIsOnline} from '../../hooks/useServices';
 import {openTarget} from '../../navigation/targets';
 
@@ -52,10 +52,12 @@ export default function InboxScreen({navigation}) {
               icon={ICONS[item.kind] ?? 'alert-outline'}
               title={item.text}
               titleLines={0}
-              detail={format.instant(item.createdAt)}
-              end={
-                !item.read && <Tag tone="primary" title={t('dashboard.new')} />
-              }
+              detail={joined(
+                !item.read && t('dashboard.new'),
+                format.instant(item.createdAt),
+              )}
+              color={item.read ? 'muted' : undefined}
+              end={!item.read && <Icon name="circle" size={10} />}
               onPress={() => open(item)}
             />
           </Card>

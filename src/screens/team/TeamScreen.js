@@ -7,6 +7,7 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Tag from '../../components/Tag';
 import {joined} from '../../hooks/useFormat';
+import {useIsCramped} from '../../hooks/useIsCramped';
 import {useIsOnline} from '../../hooks/useServices';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {space} from '../../styles/theme';
@@ -33,6 +34,7 @@ export default function TeamScreen({navigation}) {
   const {t} = useTranslation();
   const {members, me, can} = useWorkspace();
   const isOnline = useIsOnline();
+  const isCramped = useIsCramped();
   const menuFor = useMemberMenu();
   return (
     <Screen
@@ -52,7 +54,7 @@ export default function TeamScreen({navigation}) {
         renderItem={({item}) => (
           <Card>
             <Row
-              icon="account-outline"
+              icon={!isCramped && 'account-outline'}
               title={joined(
                 item.displayName,
                 item.uid === me.uid && t('common.you'),
