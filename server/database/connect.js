@@ -1,7 +1,7 @@
 import {drizzle} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
-export const drizzleOn = client => drizzle({client, casing: 'snake_case'});
+const drizzleOn = client => drizzle({client, casing: 'snake_case'});
 
 /**
  * Locks and job runners hold their connections for a long time, so each has a

@@ -30,15 +30,17 @@ for (const {route, answers, requestFor, endsTheTeam} of ROUTE_TABLE) {
   test(`${route} answers each caller as their role allows`, async () => {
     const team = endsTheTeam ? await startTeam(server) : sharedTeam;
     const given = {};
+    let request;
 
     // The Owner goes last, since theirs is the call that can end the team.
     for (const caller of Object.keys(answers).reverse()) {
-      const {status} = await send(
-        team.callers[caller],
-        route,
-        await requestFor(team),
-      );
+      request ??= await requestFor(team);
+      const {status} = await send(team.callers[caller], route, request);
       given[caller] = status < 300 ? OK : status;
+      if (status < 300 && !route.startsWith('GET')) {
+        // A write that succeeds uses its request up.
+        request = null;
+      }
     }
 
     assert.deepEqual(given, answers);
