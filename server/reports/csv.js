@@ -1,5 +1,6 @@
 import {stringify} from 'csv-stringify/sync';
 import {FILING_FIELDS} from '../filing/columns.js';
+import {allRows} from './rows.js';
 import {FIELD_TYPES} from './wording.js';
 
 const COLUMNS = {
@@ -35,15 +36,17 @@ const DIALECTS = {
 const MISREAD_AS_NUMBER = /^(0\d+|\d{12,}|\d+e\d+|\d{1,4}([-/]\d{1,4}){1,2})$/i;
 
 // An Excel that expects the other delimiter starts a new cell after it.
-const BEFORE_INNER_FORMULA = /[,;](?="*[=+\-@])/g;
+const BEFORE_INNER_FORMULA = /(?<=[,;])(?="*[=+\-@])/g;
 
 /** csv-stringify's apostrophe covers only a formula at the start of a cell. */
 const keptAsText = text =>
-  text.replace(MISREAD_AS_NUMBER, "'$&").replace(BEFORE_INNER_FORMULA, "$&'");
+  MISREAD_AS_NUMBER.test(text)
+    ? `'${text}`
+    : text.replace(BEFORE_INNER_FORMULA, "'");
 
 /** Gives the file piece by piece. Days stay YYYY-MM-DD, which any Excel reads. */
-export async function* writeCsv({language}, {report, wording, batches}) {
-  const {delimiter, decimalMark} = DIALECTS[language];
+export async function* writeCsv(context, {report, wording}) {
+  const {delimiter, decimalMark} = DIALECTS[context.language];
   const columns = COLUMNS[report.kind];
   const options = {
     delimiter,
@@ -63,7 +66,7 @@ export async function* writeCsv({language}, {report, wording, batches}) {
   }
 
   yield stringify([columns.map(wording.label)], {...options, bom: true});
-  for await (const rows of batches) {
+  for await (const rows of allRows(context, report)) {
     const lines = rows.map(row => columns.map(field => cell(row, field)));
     yield stringify(lines, options);
   }

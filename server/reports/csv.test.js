@@ -31,7 +31,7 @@ async function exported(field, values) {
 
 async function businessWithManyExpenses() {
   const business = await startBusiness(server);
-  const rows = Array.from({length: 2 * ROWS_A_BATCH + 1}, (_, index) =>
+  const rows = Array.from({length: 4 * ROWS_A_BATCH + 1}, (_, index) =>
     business.expenseWith({
       workspaceId: business.id,
       title: `Rent ${index}`,
@@ -144,7 +144,7 @@ test('a long CSV holds every row of the screen, in the same order', async () => 
 
   const rows = await rowsOf(owner, 'expenses');
 
-  assert.equal(rows.length, 2 * ROWS_A_BATCH + 1);
+  assert.equal(rows.length, 4 * ROWS_A_BATCH + 1);
   assert.deepEqual(
     rows.map(row => row.Title),
     listed.map(row => row.title),
@@ -155,7 +155,7 @@ test('a row whose date is moved during an export is neither lost nor repeated', 
   const {id, owner, listed} = await businessWithManyExpenses();
   const caller = {...server.services, uid: owner.uid, now: server.clock.now()};
   const context = await asMember(caller, id);
-  const batches = await allRows(context, defineReport(context, 'expenses', {}));
+  const batches = allRows(context, defineReport(context, 'expenses', {}));
 
   const {value: rows} = await batches.next();
   await owner.patch(`/expenses/${listed[0].id}`, {dueDate: '2030-01-01'});

@@ -1,6 +1,7 @@
-import {setImmediate} from 'node:timers/promises';
+import {formatDay} from '@foredue/domain/format';
 import {totalIn} from '@foredue/domain/money';
-import {startPaper} from './paper.js';
+import {print} from './printer/print.js';
+import {allRows} from './rows.js';
 import {summarise} from './summary.js';
 import {FIELD_TYPES} from './wording.js';
 
@@ -20,24 +21,20 @@ const COLUMNS = {
   expenses: {title: 26, ...FILING, dueDate: 9, status: 8, amount: 13},
 };
 
-function addHeading(paper, {workspace, today}, {t, filters}) {
-  paper.addNote(t('madeOn', {workspace: workspace.name, today}));
-  paper.addNote(filters.join('  ·  ') || t('noFilters'));
-}
-
 /** The figures of the screen's chart. */
-function addGroups(paper, {report, wording}, groups) {
-  const hasMoney = report.measure === 'money';
+async function* groupsTable(context, {report, wording}) {
+  const {groups} = await summarise(context, report);
   const groupField = report.groupedBy === 'status' ? 'status' : 'period';
-  const table = paper.startTable([
+  const columns = [
     {label: wording.label(groupField), share: 1},
     {label: wording.t('total'), share: 3, align: 'right'},
-  ]);
+  ];
+  const measured = ({count, total}) =>
+    report.measure === 'money' ? wording.total(total) : wording.count(count);
+
+  yield ['startTable', columns];
   for (const group of groups) {
-    table.addRow([
-      wording.group(group),
-      hasMoney ? wording.total(group.total) : wording.count(group.count),
-    ]);
+    yield ['addRow', [wording.group(group), measured(group)]];
   }
 }
 
@@ -57,38 +54,37 @@ const addedTo = (total, rows, {amountField}) =>
     ...rows.map(row => ({amount: row[amountField], currency: row.currency})),
   ]);
 
-/** Gives the file page by page, so that no report is too long to hold. */
-export async function* writePdf(context, {report, wording, batches}) {
-  const {groups} = await summarise(context, report);
-  const paper = startPaper({
-    title: wording.title,
-    language: context.language,
-    footerOf: page => wording.t('footer', {title: wording.title, page}),
-  });
-  addHeading(paper, context, wording);
-  addGroups(paper, {report, wording}, groups);
-
+async function* rowsTable(context, {report, wording}) {
   const columns = columnsOf(report, wording);
-  const table = paper.startTable(columns);
   // Summed as they are printed, so the last line is true to the rows above it.
   let count = 0;
   let total = totalIn(context.workspace.currency, []);
-  for await (const rows of batches) {
+
+  yield ['startTable', columns];
+  for await (const rows of allRows(context, report)) {
     count += rows.length;
     total = addedTo(total, rows, report.source);
     for (const row of rows) {
-      table.addRow(columns.map(({field}) => wording.value(row, field)));
-      const page = paper.takeFinished();
-      if (page) {
-        yield page;
-      }
-      // Laying out text is slow, so other requests get a turn after each row.
-      await setImmediate();
+      yield ['addRow', columns.map(({field}) => wording.value(row, field))];
     }
   }
-  table.addTotal([
-    `${wording.t('total')}: ${wording.count(count)}`,
-    report.measure === 'money' ? wording.total(total) : '',
-  ]);
-  yield* paper.finish();
+  const counted = `${wording.t('total')}: ${wording.count(count)}`;
+  const summed = report.measure === 'money' ? wording.total(total) : '';
+  yield ['addTotal', [counted, summed]];
+}
+
+export function writePdf(context, content) {
+  const {workspace, today, language} = context;
+  const {t, title, filters} = content.wording;
+
+  async function* calls() {
+    yield [
+      'addNote',
+      `${workspace.name}  ·  ${formatDay(today, language, 'long')}`,
+    ];
+    yield ['addNote', filters.join('  ·  ') || t('noFilters')];
+    yield* groupsTable(context, content);
+    yield* rowsTable(context, content);
+  }
+  return print({title, language, footer: t('footer', {title})}, calls());
 }

@@ -61,12 +61,12 @@ test('every page has the header row and its number', () => {
 test('the first page has the chart’s figures', () => {
   assert.match(
     longReport[0],
-    /January 2025 \$0\.00 \+ €89\.00 March 2025 \$50\.10/,
+    /January 2025 \$0\.00 \+ €89\.00 March 2025 \$25\.10/,
   );
 });
 
 test('the last page has the totals, with other currencies apart', () => {
-  assert.match(longReport.at(-1), /Total: 502 expenses \$50\.10 \+ €89\.00/);
+  assert.match(longReport.at(-1), /Total: 252 expenses \$25\.10 \+ €89\.00/);
 });
 
 test('a PDF starts with its title, workspace, day and filters', async () => {

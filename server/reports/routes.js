@@ -8,11 +8,14 @@ import {compareExpenses} from './comparison.js';
 import {writeCsv} from './csv.js';
 import {defineReport} from './definitions.js';
 import {writePdf} from './pdf.js';
-import {allRows, pageOfRows} from './rows.js';
+import {pageOfRows} from './rows.js';
 import {summarise} from './summary.js';
 import {wordingFor} from './wording.js';
 
 const WRITERS = {csv: writeCsv, pdf: writePdf};
+
+// A download that has stopped must not keep other PDFs waiting for ever.
+const STALL_MS = 120_000;
 
 /** A page of rows. The first also has the figures for the whole report. */
 async function pageOfReport(context, report, query) {
@@ -25,10 +28,10 @@ async function pageOfReport(context, report, query) {
 
 async function sendExport(response, report, format) {
   const {context} = response.locals;
-  const batches = await allRows(context, report);
   const wording = await wordingFor(context, report);
+  response.setTimeout(STALL_MS);
   response.attachment(exportFileName(wording.title, context.today, format));
-  await stream(WRITERS[format](context, {report, wording, batches}), response);
+  await stream(WRITERS[format](context, {report, wording}), response);
 }
 
 const sendReport =

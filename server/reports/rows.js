@@ -1,14 +1,14 @@
 import {pick} from '@foredue/domain/changes';
-import {asc, desc} from 'drizzle-orm';
+import {documentStatus, expenseStatus} from '@foredue/domain/status';
+import {asc, desc, sql} from 'drizzle-orm';
+import {pMapIterable} from 'p-map';
 import {pageByDay} from '../database/paging.js';
 import {isAnyOf} from '../database/queries.js';
-import {presentDocument} from '../documents/rows.js';
 import {documents} from '../documents/tables.js';
-import {presentExpense} from '../expenses/listing.js';
 import {expenses} from '../expenses/tables.js';
 import {FILING_FIELDS} from '../filing/columns.js';
 
-export const ROWS_A_BATCH = 500;
+export const ROWS_A_BATCH = 250;
 
 const SHARED_FIELDS = ['id', 'title', ...FILING_FIELDS, 'currency'];
 
@@ -20,7 +20,7 @@ export const SOURCES = {
     table: documents,
     dayField: 'sortDate',
     amountField: 'renewalCost',
-    present: presentDocument,
+    statusOf: documentStatus,
     fields: pick(documents, [
       ...SHARED_FIELDS,
       ...STATUS_FIELDS,
@@ -36,7 +36,7 @@ export const SOURCES = {
     table: expenses,
     dayField: 'dueDate',
     amountField: 'amount',
-    present: presentExpense,
+    statusOf: expenseStatus,
     fields: pick(expenses, [
       ...SHARED_FIELDS,
       'dueDate',
@@ -47,23 +47,35 @@ export const SOURCES = {
   },
 };
 
+const withStatus =
+  ({today}, {statusOf}) =>
+  row =>
+    Object.assign(row, {status: statusOf(row, today)});
+
 export function pageOfRows(context, {source, where, descending}, query) {
   const {table, fields, dayField} = source;
-  const present = row => source.present(context, row);
+  const present = withStatus(context, source);
   const list = {table, fields, where, descending, present};
   return pageByDay(context.db, dayField, list, query);
 }
 
-async function* batchesOf(context, {table, fields, present}, ids) {
+function* batchesOf(ids) {
   for (let start = 0; start < ids.length; start += ROWS_A_BATCH) {
-    const wanted = ids.slice(start, start + ROWS_A_BATCH);
-    const rows = await context.db
-      .select(fields)
-      .from(table)
-      .where(isAnyOf(table.id, wanted));
-    const byId = new Map(rows.map(row => [row.id, present(context, row)]));
-    yield wanted.map(id => byId.get(id)).filter(Boolean);
+    yield ids.slice(start, start + ROWS_A_BATCH);
   }
+}
+
+/** In the order of the ids, without any that has been deleted since. */
+async function rowsWithIds(context, source, ids) {
+  const rows = await context.db
+    .select(source.fields)
+    .from(source.table)
+    .where(isAnyOf(source.table.id, ids));
+  const byId = new Map(rows.map(row => [row.id, row]));
+  return ids
+    .map(id => byId.get(id))
+    .filter(Boolean)
+    .map(withStatus(context, source));
 }
 
 /**
@@ -71,14 +83,19 @@ async function* batchesOf(context, {table, fields, present}, ids) {
  * meanwhile can neither drop its row nor repeat it. A transaction would do that
  * too, but would hold a connection for as long as the slowest download.
  */
-export async function allRows(context, {source, where, descending}) {
+export async function* allRows(context, {source, where, descending}) {
   const {table, dayField} = source;
   const direction = descending ? desc : asc;
-  const found = await context.db
-    .select({id: table.id})
+  const order = sql`${direction(table[dayField])}, ${direction(table.id)}`;
+  // As one value, they take a fraction of the memory that a row for each would.
+  const [{ids}] = await context.db
+    .select({ids: sql`json_agg(${table.id} order by ${order})`})
     .from(table)
-    .where(where)
-    .orderBy(direction(table[dayField]), direction(table.id));
-  const ids = found.map(({id}) => id);
-  return batchesOf(context, source, ids);
+    .where(where);
+  // The next batch is fetched while one is being written.
+  yield* pMapIterable(
+    batchesOf(ids ?? []),
+    batch => rowsWithIds(context, source, batch),
+    {concurrency: 2},
+  );
 }

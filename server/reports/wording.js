@@ -13,7 +13,7 @@ export const FIELD_TYPES = {
   title: 'text',
   number: 'text',
   issuer: 'text',
-  q: 'text',
+  q: 'search',
   companyId: 'name',
   branchId: 'name',
   categoryId: 'name',
@@ -54,13 +54,16 @@ export async function wordingFor(context, report) {
   const translate = translatorFor(language);
   const t = (key, values) => translate(`reports.${key}`, values);
   const names = await loadNames(context, report.filters);
+  // Translated once: looking one up for each row is a third of a CSV's time.
+  const statuses = t('status', {returnObjects: true});
   const money = ({amount, currency}) => formatMoney(amount, currency, language);
 
   const byType = {
     text: text => text,
+    search: words => words.replace(/\s+/g, ' '),
     name: id => names.get(id) ?? t('unknown'),
-    status: status => t(`status.${status}`),
-    owed: () => t('status.owed'),
+    status: status => statuses[status],
+    owed: () => statuses.owed,
     days: count => t('days', {count}),
     day: day => formatDay(day, language),
     amount: (amount, {currency}) => money({amount, currency}),

@@ -66,12 +66,15 @@ function Overview({currency, total, names}) {
   );
 }
 
-function Cells({texts, ...look}) {
+/** Three columns. An amount is never broken: a long one pushes the last down. */
+function Cells({texts, cellStyle, ...look}) {
   const styles = useStyles();
   return (
-    <View style={styles.line}>
+    <View style={styles.cells}>
       {texts.map((text, place) => (
-        <View key={place} style={[styles.cell, place === 2 && styles.last]}>
+        <View
+          key={place}
+          style={[styles.cell, cellStyle, place === 2 && styles.last]}>
           <Text maxFontSizeMultiplier={1.3} {...look}>
             {text}
           </Text>
@@ -111,7 +114,12 @@ function ChangeTable({title, names, rows}) {
       <Section title={title}>
         <Card>
           <View style={[styles.row, styles.head]}>
-            <Cells texts={labels} variant="tag" color="primary" />
+            <Cells
+              texts={labels}
+              cellStyle={styles.headCell}
+              variant="tag"
+              color="primary"
+            />
           </View>
           {rows.map(row => (
             <ChangeRow key={row.categoryId ?? row.currency} {...row} />
@@ -159,7 +167,14 @@ const useStyles = themed(colors =>
     head: {paddingVertical: space.s, backgroundColor: colors.primaryFill},
     line: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
     name: {flex: 1},
-    cell: {flex: 1},
-    last: {alignItems: 'flex-end'},
+    cells: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      columnGap: space.s,
+      rowGap: space.xs,
+    },
+    cell: {minWidth: '30%'},
+    headCell: {flexBasis: '30%'},
+    last: {flexGrow: 1, alignItems: 'flex-end'},
   }),
 );

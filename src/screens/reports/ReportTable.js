@@ -19,17 +19,17 @@ export function TableHead({type}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {kind, measure} = REPORTS[type];
-  const fields = {
-    title: 'title',
-    day: KINDS[kind].day,
-    last: measure === 'money' ? 'amount' : 'status',
+  const labels = {
+    title: t('common.fields.title'),
+    day: t(`reports.dayColumn.${kind}`),
+    last: t(`common.fields.${measure === 'money' ? 'amount' : 'status'}`),
   };
   return (
     <View style={[styles.row, styles.head]}>
-      {Object.entries(fields).map(([column, field]) => (
+      {Object.entries(labels).map(([column, label]) => (
         <View key={column} style={styles[column]}>
           <Text variant="tag" color="primary" maxFontSizeMultiplier={1.5}>
-            {t(`common.fields.${field}`)}
+            {label}
           </Text>
         </View>
       ))}
@@ -96,7 +96,12 @@ const useStyles = themed(colors =>
       borderBottomEndRadius: radius.card,
     },
     title: {flex: 1, gap: 2},
-    day: {width: 78},
-    last: {minWidth: 82, alignItems: 'flex-end', gap: space.xs},
+    day: {width: '23%'},
+    last: {
+      minWidth: 96,
+      maxWidth: '42%',
+      alignItems: 'flex-end',
+      gap: space.xs,
+    },
   }),
 );

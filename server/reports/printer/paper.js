@@ -3,7 +3,7 @@ import path from 'node:path';
 import PDFDocument from 'pdfkit';
 
 const fontFile = name =>
-  path.join(import.meta.dirname, `../../assets/fonts/${name}.ttf`);
+  path.join(import.meta.dirname, `../../../assets/fonts/${name}.ttf`);
 
 const REGULAR = fontFile('Inter-Regular');
 const STRONG = fontFile('Inter-SemiBold');
@@ -22,8 +22,10 @@ const MARGIN = 36;
 const FOOT_HEIGHT = 20;
 const PADDING = 4;
 
+const TOTAL_COLUMNS = [{share: 1}, {share: 3, align: 'right'}];
+
 // pdfkit keeps the layout of every word for good, unless it is given font
-// features. That is 1.5 GB for 100,000 rows of titles, numbers and amounts, so
+// features. That is about 1.5 GB for 100,000 rows of titles, numbers and amounts, so
 // those are laid out each time, with the slow features turned off.
 const UNSHAPED = Object.fromEntries(
   ['calt', 'ccmp', 'dnom', 'frac', 'kern', 'locl', 'mark', 'mkmk', 'numr'].map(
@@ -79,8 +81,8 @@ function drawRow(pdf, {cells, style, height}) {
   pdf.y = top + height;
 }
 
-/** A4 pages on their side. `footerOf(pageNumber)` ends each of them. */
-export function startPaper({title, language, footerOf}) {
+/** A4 pages on their side. Each ends with the `footer` and its number. */
+export function startPaper({title, language, footer}) {
   const pdf = new PDFDocument({
     size: 'A4',
     layout: 'landscape',
@@ -91,42 +93,36 @@ export function startPaper({title, language, footerOf}) {
     autoFirstPage: false,
   });
   let pageNumber = 0;
+  let table;
 
   function turnPage() {
     pageNumber += 1;
     pdf.addPage();
     const footerTop = pdf.page.maxY() - FOOT_HEIGHT + 2 * PADDING;
     inStyle(pdf, STYLES.note);
-    pdf.text(footerOf(pageNumber), MARGIN, footerTop, {align: 'right'});
+    pdf.text(`${footer} ${pageNumber}`, MARGIN, footerTop, {align: 'right'});
     pdf.y = MARGIN;
   }
 
   const fits = height => pdf.y + height <= pdf.page.maxY() - FOOT_HEIGHT;
 
-  /** A table of columns that each have a `label`, repeated on every page. */
   function startTable(columns) {
     const labels = columns.map(({label}) => label);
-    const header = layOutRow(pdf, columns, labels, STYLES.header);
-    let headedPage = null;
+    table = {columns, header: layOutRow(pdf, columns, labels, STYLES.header)};
     pdf.moveDown(1.5);
+  }
 
-    function add(row) {
-      const headerHeight = headedPage === pageNumber ? 0 : header.height;
-      if (!fits(headerHeight + row.height)) {
-        turnPage();
-      }
-      if (headedPage !== pageNumber) {
-        drawRow(pdf, header);
-        headedPage = pageNumber;
-      }
-      drawRow(pdf, row);
+  function addToTable(columns, texts, style) {
+    const row = layOutRow(pdf, columns, texts, style);
+    const isHeaded = () => table.headedPage === pageNumber;
+    if (!fits(row.height + (isHeaded() ? 0 : table.header.height))) {
+      turnPage();
     }
-
-    const totalColumns = [{share: 1}, {share: 3, align: 'right'}];
-    return {
-      addRow: texts => add(layOutRow(pdf, columns, texts, STYLES.row)),
-      addTotal: texts => add(layOutRow(pdf, totalColumns, texts, STYLES.total)),
-    };
+    if (!isHeaded()) {
+      drawRow(pdf, table.header);
+      table.headedPage = pageNumber;
+    }
+    drawRow(pdf, row);
   }
 
   turnPage();
@@ -135,7 +131,10 @@ export function startPaper({title, language, footerOf}) {
   return {
     addNote: text =>
       inStyle(pdf, STYLES.note).moveDown(0.3).text(printable(text)),
+    /** Its columns each have a `label`, which is repeated on every page. */
     startTable,
+    addRow: texts => addToTable(table.columns, texts, STYLES.row),
+    addTotal: texts => addToTable(TOTAL_COLUMNS, texts, STYLES.total),
     /** The bytes of the pages that were finished since it was last asked. */
     takeFinished: () => pdf.read(),
     /** Ends the file, and gives a stream of the bytes not yet taken. */
