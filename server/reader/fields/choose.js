@@ -49,9 +49,9 @@ export function essenceOf(value) {
 }
 
 function distinct(candidates) {
-  const seen = new Set();
+  const essences = candidates.map(({value}) => essenceOf(value));
   return candidates.filter(
-    ({value}) => !seen.has(essenceOf(value)) && seen.add(essenceOf(value)),
+    (_, index) => essences.indexOf(essences[index]) === index,
   );
 }
 

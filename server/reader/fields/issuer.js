@@ -9,6 +9,7 @@ import {
   ACCREDITOR,
   AUTHORITY,
   DEFINED_ROLE,
+  FALSE_LEGAL_FORM,
   GOVERNMENT,
   HOLDER_ROLE,
   ISSUER_ROLE,
@@ -34,6 +35,7 @@ const PLAIN_NAME_SCORE = 0.2;
 const DOMAIN_BONUS = 0.14;
 const REPEAT_BONUS = 0.04;
 const LETTERHEAD_BONUS = 0.12;
+const MAYBE_A_PERSON_PENALTY = 0.25;
 const ILLEGIBLE_PENALTY = 0.15;
 
 const DOMAIN = /(?:www\.|@|https?:\/\/(?:www\.)?)([a-z\d.-]+)\.[a-z]{2,}/g;
@@ -151,15 +153,11 @@ function isAmong(essences, name) {
   );
 }
 
-function organisationScore(name) {
-  const hasSeveralWords = /[ .]/.test(name.text);
-  return (
-    (hasSeveralWords &&
-      ORGANISATION_SCORES.find(([pattern]) =>
-        pattern.test(name.folded),
-      )?.[1]) ||
-    PLAIN_NAME_SCORE
-  );
+function organisationScore({folded}) {
+  // A legal form ends a name: "Limited Cover" and "Company Use" are no companies.
+  const text = folded.replace(FALSE_LEGAL_FORM, '');
+  const known = ORGANISATION_SCORES.find(([pattern]) => pattern.test(text));
+  return known && /[ .]/.test(text) ? known[1] : PLAIN_NAME_SCORE;
 }
 
 function isOrganisation(name) {
@@ -168,7 +166,7 @@ function isOrganisation(name) {
 
 /** "Issued by" may also name the clerk. */
 function labelledScore(labelled, name) {
-  return labelled.score - (isOrganisation(name) ? 0 : 0.2);
+  return labelled.score - (isOrganisation(name) ? 0 : MAYBE_A_PERSON_PENALTY);
 }
 
 /** Without a label, an issuer shows by its kind of name and its place in the letterhead. */

@@ -1,6 +1,7 @@
 import {findSpans, keepLongest, lineBefore} from '../layout/spans.js';
 import {sharedWidth} from '../layout/boxes.js';
-import {placementOf, standsAlone} from './placement.js';
+import {standsAlone} from './gaps.js';
+import {placementOf} from './placement.js';
 
 // How much further off a strong label may be than a weak one, and still win.
 const WEAKNESS_COST = 4;
@@ -16,11 +17,10 @@ export function findLabels(page, table) {
   );
 }
 
+/** The value of an earlier entry on the line doesn't count as a word. */
 function followsWord(label) {
-  return (
-    /(?<![\d:]\S*)[a-z]{2}[ .]*$/.test(lineBefore(label)) &&
-    !lineBefore(label).includes(': ')
-  );
+  const before = lineBefore(label);
+  return /(?<!\d\S*)[a-z]{2}[ .]*$/.test(before) && !before.includes(': ');
 }
 
 /**

@@ -23,7 +23,7 @@ import {kindOf} from './title.js';
 // unless it closes an abbreviation, and a comma does unless a suffix follows.
 const SHORTENED = `(?:(?:${ABBREVIATIONS}|${ABBREVIATIONS.toUpperCase()}|\\p{L})\\.)+\\p{L}*`;
 const WORD = `\\(?(?:${SHORTENED}|[\\p{Lu}\\p{Script=Arabic}][\\p{L}\\p{M}\\d'’&/-]*)\\)?`;
-const LINK = `(?: (?:(?:${NAME_LINKS}) ){0,2}|, ?(?=(?:${SUFFIXES})\\b))`;
+const LINK = `(?: (?!The )(?:(?:${NAME_LINKS}) ){0,2}|, ?(?=(?:${SUFFIXES})\\b))`;
 const NAME = new RegExp(
   `(?<![\\p{L}\\d@.(])(?:^\\d{1,3} )?(?![(\\p{Ll}])${WORD}(?:${LINK}${WORD}){0,13}`,
   'gmu',

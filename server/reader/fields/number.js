@@ -17,7 +17,7 @@ const MIN_LENGTH = 3;
 const MAX_LENGTH = 40;
 
 // Pieces that hold a digit, joined by marks or single spaces, with short runs of
-// capitals before or among them: "TL-2025/0048", "EMS 684212", "73 TRS 104039".
+// capitals before or among them: "TL-2025/0048", "EMS 551208", "41 CPP 2200".
 const PIECE =
   '(?:[\\p{L}\\d]{1,20}(?:[._]| ?[/–-] ?)){0,8}?\\p{L}{0,12}\\d[\\p{L}\\d]*(?:[._/–-](?!\\p{Lu}\\p{Ll}+ )[\\p{L}\\d]+)*';
 const PREFIX = '(?:\\p{Lu}{1,4} ){0,2}';

@@ -7,17 +7,8 @@ import {
   sharedWidth,
   widthOf,
 } from '../layout/boxes.js';
-import {rowOf} from '../layout/page.js';
-import {
-  inProse,
-  lineAfter,
-  lineBefore,
-  sentenceBefore,
-  spanAt,
-} from '../layout/spans.js';
-import {CURRENCY} from '../wording/amountLabels.js';
-import {HIJRI_DATE, TIME_OF_DAY} from '../wording/calendar.js';
-import {FILLER} from '../wording/grammar.js';
+import {inProse, lineAfter, sentenceBefore, spanAt} from '../layout/spans.js';
+import {columnBetween, fitAcross, rowBetween, standsAlone} from './gaps.js';
 
 // How near each side counts before its gap is added, and how surely it pairs.
 const SIDES = {
@@ -32,16 +23,11 @@ const UNCLEAR_COST = 5;
 const OFF_ROW_FIT = 0.88;
 
 const MAX_INLINE_GAP = 90;
-const MAX_EXTRA_LABEL_WORDS = 4;
-const EXTRA_WORDS_FIT = 0.86;
 
 // In heights of the text.
 const MAX_GAP_BELOW = 3.2;
 const MAX_GAP_ABOVE = 2;
 
-const ASIDE = /\([^)]*\)/g;
-const RATE = /[\d.,]+ ?%/g;
-const CURRENCIES = new RegExp(CURRENCY, 'g');
 const RIGHT_TO_LEFT = /\p{Script=Arabic}/u;
 
 /**
@@ -56,38 +42,6 @@ export function placementOf(value, label) {
     return beside ?? toTheLeft(value, label);
   }
   return beside ?? below(value, label) ?? above(value, label);
-}
-
-/** Whether nothing but other values leads into a value on its own line. */
-export function standsAlone(value) {
-  return !extraWords(lineBefore(value).replace(/\S*\d\S*/g, '')).some(
-    word => word.length > 2,
-  );
-}
-
-/** The words of a gap that say something. Another script is the label's translation. */
-export function extraWords(gap) {
-  const rest = gap
-    .replace(ASIDE, ' ')
-    .replace(HIJRI_DATE, ' ')
-    .replace(TIME_OF_DAY, ' ')
-    .replace(RATE, ' ')
-    .replace(CURRENCIES, ' ')
-    .replace(FILLER, ' ');
-  return rest.match(/[a-z\d]{2,}|\d/g) ?? [];
-}
-
-/** A form's label may run on for a few words that no table knows. */
-function fitAcross(gap) {
-  const words = extraWords(gap);
-  if (words.length === 0) {
-    return 1;
-  }
-  const holdsOtherEntry =
-    words.some(word => /\d\d/.test(word)) || /:.*[a-z]{3}.*:/.test(gap);
-  return words.length > MAX_EXTRA_LABEL_WORDS || holdsOtherEntry
-    ? 0
-    : EXTRA_WORDS_FIT;
 }
 
 function placed(side, gap, clearness) {
@@ -164,20 +118,6 @@ function toTheLeft(value, label) {
   return pointsOnward(label) ? null : placed('left', distance, 1);
 }
 
-/** The text between two spans on one row. */
-export function rowBetween(first, second) {
-  const middle = rowOf(first.page, second.box).filter(
-    line =>
-      line.box.left >= first.lastLine.box.right &&
-      line.box.right <= second.line.box.left,
-  );
-  return [
-    lineAfter(first),
-    ...middle.map(line => line.folded),
-    lineBefore(second),
-  ].join(' ');
-}
-
 function below(value, label) {
   const gap = stackedGap(label, value);
   const isHeading = !label.line.isProse || /^\W*$/.test(lineAfter(label));
@@ -236,20 +176,4 @@ function stackedGap(upper, lower) {
 function stackedDistance({box: a}, {box: b}, gap) {
   const misalignment = 1 - sharedWidth(a, b) / Math.min(widthOf(a), widthOf(b));
   return 0.6 * gap + misalignment;
-}
-
-function columnBetween(upper, lower) {
-  return upper.page.lines
-    .filter(line => line !== upper.lastLine && line !== lower.line)
-    .filter(
-      ({box}) =>
-        middleOf(box) > upper.box.bottom && middleOf(box) < lower.box.top,
-    )
-    .flatMap(line => line.words)
-    .filter(
-      ({box}) =>
-        sharedWidth(box, upper.box) > 0 || sharedWidth(box, lower.box) > 0,
-    )
-    .map(word => upper.page.folded.slice(word.start, word.end))
-    .join(' ');
 }

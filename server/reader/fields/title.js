@@ -24,6 +24,7 @@ const MAX_WORDS = 14;
 const SUBJECT_SCORE = 0.72;
 const UNNAMED_SCORE = 0.45;
 const PROMINENT_SIZE = 1.35;
+const LARGEST_TELLING_SIZE = 2.2;
 
 const CLAUSE_OR_LABEL =
   /^\p{Ll}|^\d+\. |:(?!\d)|(#| N[oO0°º]\.?)$|( \S+){3}\.$/u;
@@ -88,22 +89,26 @@ function namesDocument(page, line) {
   );
 }
 
+/** A title is large, near the top, and often in capitals. */
 function headingScore(page, line) {
-  const size = Math.min(relativeSize(page, line), 2.2);
+  const size = Math.min(relativeSize(page, line), LARGEST_TELLING_SIZE);
   const depth = line.box.top / page.height;
-  const capitals = line.text === line.text.toUpperCase() ? 0.06 : 0;
-  const organisation = namesOrganisation(line) ? 0.2 : 0;
-  const numbered =
-    TRAILING_NUMBER.test(line.text) && size < PROMINENT_SIZE ? 0.12 : 0;
-  return (
-    0.5 +
-    0.2 * size -
-    0.2 * depth +
-    capitals -
-    organisation -
-    numbered -
-    2 * laterPagePenalty({page})
+  const signs = [
+    [isInCapitals(line), 0.06],
+    [namesOrganisation(line), -0.2],
+    [TRAILING_NUMBER.test(line.text) && size < PROMINENT_SIZE, -0.12],
+    // Of a title in two scripts, the Latin one suits the app's languages.
+    [!/[a-z]/.test(line.folded), -0.1],
+  ];
+  const base = 0.5 + 0.2 * (size - depth) - 2 * laterPagePenalty({page});
+  return signs.reduce(
+    (score, [holds, weight]) => (holds ? score + weight : score),
+    base,
   );
+}
+
+function isInCapitals({text}) {
+  return /\p{Lu}/u.test(text) && !/\p{Ll}/u.test(text);
 }
 
 function namesOrganisation(line) {
@@ -160,9 +165,7 @@ function wraps(page, upper, lower) {
   if (ENDS_OPEN.test(upper.folded) || STARTS_OPEN.test(lower.folded)) {
     return true;
   }
-  const sameCase =
-    (upper.text === upper.text.toUpperCase()) ===
-    (lower.text === lower.text.toUpperCase());
+  const sameCase = isInCapitals(upper) === isInCapitals(lower);
   const repeatsKind = kindOf(upper.text) === kindOf(lower.text);
   return (
     sameCase &&

@@ -2,7 +2,9 @@
 import {enclose} from './boxes.js';
 
 const SENTENCE_REACH = 300;
-const SENTENCE_BREAK = /\n|(?<=[a-z)"”]{4}|\d{4})[.;] (?=[A-Z(\d])/;
+// A full stop after a short capitalised word, as in "Acme Inc.", ends nothing.
+const SENTENCE_BREAK =
+  /\n|(?<= [a-z]{2,}|[a-z)"”]{4}|\d{4})[.;] ?(?=[A-Z(])|(?<=[a-z]{4}|\d{4})\. (?=\d)/;
 
 export function spanAt(page, start, end) {
   const within = part => part.start < end && part.end > start;
@@ -77,7 +79,7 @@ export function sentenceAfter({page, end}) {
   const [rest] = page.text
     .slice(end, end + SENTENCE_REACH)
     .split(SENTENCE_BREAK);
-  return /^\. [A-Z]/.test(rest)
+  return /^\. ?[A-Z]/.test(rest)
     ? ''
     : page.folded.slice(end, end + rest.length);
 }

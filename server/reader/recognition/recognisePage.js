@@ -14,7 +14,7 @@ const TIGHTER_CUT = 0.85;
 /**
  * Recognises a bitmap's words, from the top down until the time `stopAt`.
  * They are placed on the upright page, which is the bitmap turned by `turn`.
- * With `skimFor`, a test of a line's opening words, a page where no line
+ * With `skimFor`, a test of a paragraph's opening words, a page where none
  * passes is not read any further.
  */
 export async function recognisePage(bitmap, {stopAt, skimFor}) {
@@ -24,7 +24,15 @@ export async function recognisePage(bitmap, {stopAt, skimFor}) {
   strips.sort((a, b) => page.place(a).y - page.place(b).y);
 
   const upright = {width: page.width, height: page.height, turn: -angle};
-  if (skimFor && !(await someLineOpensWith(skimFor, bitmap, strips, models))) {
+  if (
+    skimFor &&
+    !(await someLineOpensWith(
+      skimFor,
+      bitmap,
+      paragraphStarts(strips, page),
+      models,
+    ))
+  ) {
     return {...upright, words: []};
   }
 
@@ -34,16 +42,16 @@ export async function recognisePage(bitmap, {stopAt, skimFor}) {
       break;
     }
     const found = await readWithCare(bitmap, strip, models);
-    // Signatures, ornaments and unknown scripts come out as doubtful letters.
-    if (
-      found.some(
-        word => word.certainty > MIN_CERTAINTY || /\d{2}|\w{8}/.test(word.text),
-      )
-    ) {
+    if (found.some(looksLikeText)) {
       words.push(...found.map(word => placeWord(word, strip, page)));
     }
   }
   return {...upright, words};
+}
+
+/** Signatures, ornaments and unknown scripts come out as a few doubtful letters. */
+function looksLikeText({text, certainty}) {
+  return certainty > MIN_CERTAINTY || /\d{2}|\w{8}/.test(text);
 }
 
 /** A doubtful figure gets a second look through a tighter cut. */
@@ -60,6 +68,19 @@ async function readWithCare(bitmap, strip, models) {
     models,
   );
   return legibilityOf(second) > legibilityOf(first) ? second : first;
+}
+
+/** The strips, sorted from the top, that come after a short line or a gap. */
+function paragraphStarts(strips, page) {
+  const fullLength = Math.max(...strips.map(strip => strip.length));
+  return strips.filter((strip, index) => {
+    const previous = strips[index - 1];
+    return (
+      !previous ||
+      previous.length < 0.85 * fullLength ||
+      page.place(strip).y - page.place(previous).y > 1.5 * strip.thickness
+    );
+  });
 }
 
 async function someLineOpensWith(test, bitmap, strips, models) {

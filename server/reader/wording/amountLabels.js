@@ -23,7 +23,7 @@ export const AMOUNT_LABELS = labelTable([
       'total for this invoice|amount (payable|to be paid)',
       '(total|final) (annual|policy|advance|estimated)? (premium|fees?)',
       'total (a pagar|factura|recibo|con iva|iva incluido)|(importe|monto|prima|valor) total',
-      '(gesamt|rechnungs) betrag|factuur totaal|totaal te betalen|total ttc',
+      '(gesamt|rechnungs) betrag|factuur totaal|totaal te betalen|total (ttc|facture)',
     ],
   },
   {
@@ -82,7 +82,7 @@ export const AMOUNT_LABELS = labelTable([
     strength: 0.85,
     phrases: [
       'cash|tendered|(amount)? paid|payment|visa|master (card)?|(credit|debit) card',
-      'efectivo|entregado|tarjeta|pagado',
+      'efectivo|entregado|tarjeta|pagado|especes?',
     ],
   },
   {meaning: 'change', strength: 0.9, phrases: ['change (due)?|cambio|vuelto']},

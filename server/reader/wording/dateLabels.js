@@ -174,3 +174,11 @@ export const EXPIRY_ON_A_BILL = anyOf([
   '(expiry|expiration|renewal) date|vigencia',
   '(licen(c|s)e|permit|policy|membership|subscription|registration|domain|warranty) * (expires|valid|renews)',
 ]);
+
+/** What a form says in place of a date that it doesn't have. */
+export const NO_DATE = new RegExp(
+  `^\\W*${sourceOf([
+    'n/a|none|nil|never|not applicable|no expiry|unlimited|indefinite(ly)?|permanent|perpetual|life time|cancelled|revoked',
+    'no aplica|no caduca|ninguna|indefinid(o|a)|indeterminad(o|a)|permanente',
+  ])}`,
+);

@@ -23,7 +23,7 @@ export const KINDS = Object.entries(DOCUMENT_NOUNS).map(([kind, nouns]) => ({
 
 /** With one of these, a line that names a document is a label or a section's heading. */
 export const NOT_A_TITLE = anyOf([
-  'number|date|dated|period|holder|type|fees?|total|details|summary|status|class|category|mark|body|eff|exp|expiry|expires',
+  'number|date|dated|period|policy term|holder|type|fees?|total|details|summary|status|class|category|mark|body|eff|exp|expiry|expires',
   'conditions|notice|address|amount|information|limits?|premium|discounts?|this|page|see|keep|your|our|return|privacy|refund',
   'numero|fecha|titular|tipo|datos|condiciones|importe|este|esta|presente|pagina',
   'datum|totaal|رقم|تاريخ',

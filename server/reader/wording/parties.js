@@ -153,3 +153,5 @@ export const DEFINED_ROLE =
 
 /** Capitalised words that open a sentence before the name itself. */
 export const NAME_LEAD = /^The (Certification Body (of )?)?/;
+
+export const FALSE_LEGAL_FORM = /^(company|limited) /;

@@ -48,6 +48,14 @@ export const CONTRACTS_OWN_TERM = anyOf([
   'vigencia|duracion|plazo|(este|presente|el) (contrato|convenio|arrendamiento)',
 ]);
 
+/** Mentions the term only to introduce some other duty. */
+export const DURING_TERM = anyOf(
+  [
+    '(during|throughout|within|after) the * term|durante (la vigencia|el plazo) (del (presente)? contrato)?',
+  ],
+  'g',
+);
+
 export const TERM_UNITS = {
   years: 'years?|anniversary|anos?',
   months: 'months?|mes(?:es)?',

@@ -12,7 +12,7 @@ import {
   SIGNING,
   UNKNOWN_LABEL,
 } from '../../wording/dateLabels.js';
-import {CONTRACTS_OWN_TERM} from '../../wording/terms.js';
+import {CONTRACTS_OWN_TERM, DURING_TERM} from '../../wording/terms.js';
 import {LOW, MEDIUM, laterPagePenalty, ranked} from '../choose.js';
 import {findDurations} from './durations.js';
 import {findMeaningfulDates} from './meanings.js';
@@ -122,11 +122,11 @@ function isExpiry(date, kind) {
 }
 
 function isSideClause(span, kind) {
-  const wording = [sentenceBefore(span) + span.folded, span.label?.folded];
+  const wording = [sentenceBefore(span) + span.folded, span.label?.folded]
+    .join(' ')
+    .replace(DURING_TERM, '');
   return (
-    kind === 'contract' &&
-    inProse(span) &&
-    !CONTRACTS_OWN_TERM.test(wording.join(' '))
+    kind === 'contract' && inProse(span) && !CONTRACTS_OWN_TERM.test(wording)
   );
 }
 

@@ -16,6 +16,8 @@ const ENDING_ON_30_JUNE_2026 = {
     'La vigencia será del 15 de enero al 30 de junio de 2026.',
   "in a contract's clause":
     '# Lease\nUnless ended sooner under clause 9, this Lease shall continue until June 30, 2026.',
+  'from a sentence that follows one about an audit':
+    'An audit has shown that the terms are met. It is valid from 2023-07-01 until 2026-06-30.',
   'under a Spanish label': 'Fecha de caducidad\n30/06/2026',
   'from a term of years':
     'Date of issue: 30 June 2023\nThis certificate is valid for three years from the date of issue.',
@@ -42,6 +44,8 @@ for (const [place, sketch] of Object.entries(ENDING_ON_30_JUNE_2026)) {
 
 const NEVER_EXPIRING = {
   'a date with no label': '# Certificate\n30 June 2026',
+  'a date beside an expiry of "none"':
+    'Visited | 30 June 2026 | Expiry date | None',
   "a tax period's end":
     '# VAT Registration\nFirst tax period: 01/04/2026 - 30/06/2026',
   "an invoice's due date": '# Invoice\nDue date: 30 June 2026',
@@ -51,6 +55,8 @@ const NEVER_EXPIRING = {
   "a notary's commission": '# Certificate\nMy commission expires June 30, 2026',
   "another matter's end in a contract":
     '# Supply Agreement\nThe patent that is named in Annex A expires on June 30, 2026.',
+  "a period within a contract's term":
+    '# Supply Agreement\nDate: 30 June 2025\nDuring the Term, each product shall be stocked for a period of ninety (90) days.',
   "a contract's renewal term":
     '# Supply Agreement\nDate: 30 June 2025\nThis Agreement shall renew for a further term of one (1) year.',
 };

@@ -1,15 +1,16 @@
 import {onSameRow} from '../../layout/boxes.js';
-import {linesAbove, rowOf} from '../../layout/page.js';
+import {linesAbove, linesBelow, rowOf} from '../../layout/page.js';
 import {
   inProse,
+  lineAfter,
   lineBefore,
   sentenceAfter,
   sentenceBefore,
 } from '../../layout/spans.js';
-import {DATE_LABELS, OTHER_SUBJECT} from '../../wording/dateLabels.js';
+import {DATE_LABELS, NO_DATE, OTHER_SUBJECT} from '../../wording/dateLabels.js';
 import {OTHER_PERIOD, RANGE_LINK, VALIDITY} from '../../wording/terms.js';
 import {attachLabels, findLabels} from '../labels.js';
-import {extraWords, rowBetween} from '../placement.js';
+import {extraWords, rowBetween} from '../gaps.js';
 import {findDates} from './spellings.js';
 
 const RANGE_SCORE = 0.92;
@@ -26,7 +27,9 @@ export function findMeaningfulDates(page) {
   if (found.length === 0) {
     return [];
   }
-  const labels = findLabels(page, DATE_LABELS);
+  const labels = findLabels(page, DATE_LABELS).filter(
+    label => !hasNoDate(label),
+  );
   const labelled = attachLabels(found, labels).map(date =>
     withDefinedName(date, labels),
   );
@@ -40,6 +43,17 @@ export function findMeaningfulDates(page) {
     }
   });
   return dates;
+}
+
+/** "Expiry date: none" must not borrow a neighbour's date. */
+function hasNoDate(label) {
+  const {page, box} = label;
+  const beside = rowOf(page, box).find(line => line.box.left > box.right);
+  const [under] = linesBelow(page, box, 2);
+  const entries = [lineAfter(label), beside?.folded ?? '', under?.folded ?? ''];
+  return NO_DATE.test(
+    entries.find(text => /\d/.test(text) || NO_DATE.test(text)) ?? '',
+  );
 }
 
 /** Contracts name a date after giving it: 1 May 2025 (the "Effective Date"). */
