@@ -29,4 +29,6 @@ i18n.services.formatter.add('day', (day, language) =>
   formatDay(day, language, 'long'),
 );
 
-export const translatorFor = language => i18n.getFixedT(language);
+// Not getFixedT, which copies all of i18next's options on every call.
+export const translatorFor = lng => (key, values) =>
+  i18n.t(key, {lng, ...values});
