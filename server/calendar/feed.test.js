@@ -104,6 +104,19 @@ test('each instance of a series is an event of its own', async () => {
   ]);
 });
 
+test('an edit to all future expenses updates their events in place', async () => {
+  const {owner, addExpense, url} = await withFeed({expiryDate: null});
+  const {id} = await addExpense({recurrence: 'quarterly'});
+  const before = await eventsAt(url);
+
+  await owner.patch(`/expenses/${id}?scope=future`, {amount: '120'});
+
+  assert.deepEqual(
+    (await eventsAt(url)).map(event => [event.uid, event.sequence]),
+    before.map(event => [event.uid, 1]),
+  );
+});
+
 test('a long title with the format’s own punctuation is read back whole', async () => {
   const title = `A;B,C\\n "D": END:VEVENT {{amount}} $& ${'رخصة🙂'.repeat(12)}`;
 

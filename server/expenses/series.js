@@ -8,13 +8,9 @@ import {
   nextIndexWithinEnd,
 } from '@foredue/domain/recurrence';
 import {and, eq, exists, gt, isNull, lt, lte, ne, or} from 'drizzle-orm';
+import {insertAll} from '../database/queries.js';
 import {ours} from '../members/access.js';
-import {
-  deleteRecord,
-  findRecord,
-  insertRecord,
-  updateRecord,
-} from '../workspaces/records.js';
+import {findRecord, insertRecord, updateRecord} from '../workspaces/records.js';
 import {
   REPEATED_FIELDS,
   SCHEDULE_FIELDS,
@@ -56,19 +52,23 @@ export const isRunning = ({db, today}) =>
 const repeatedStatus = ({status}) =>
   status && status !== 'paid' ? {status} : {};
 
-export function updateExpense(context, expense, changes) {
-  const movesEvent = touches(changesTo(expense, changes), [
-    'title',
-    'dueDate',
-    'amount',
-    'currency',
-    'status',
-  ]);
-  return updateRecord(context, expenses, expense.id, {
+const SHOWN_IN_FEED = ['title', 'dueDate', 'amount', 'currency', 'status'];
+
+function withFeedSequence(expense, changes) {
+  const movesEvent = touches(changesTo(expense, changes), SHOWN_IN_FEED);
+  return {
     ...changes,
     feedSequence: expense.feedSequence + (movesEvent ? 1 : 0),
-  });
+  };
 }
+
+export const updateExpense = (context, expense, changes) =>
+  updateRecord(
+    context,
+    expenses,
+    expense.id,
+    withFeedSequence(expense, changes),
+  );
 
 async function addInstances(context, series, fromDay) {
   const instances = comingInstances(series, fromDay);
@@ -165,21 +165,24 @@ export async function changeLaterInstances(context, expense, edit) {
     series.anchorIndex = expense.seriesIndex;
   }
   if (changes.recurrence) {
-    await context.db.delete(expenses).where(isUnpaidAfter(expense));
     series.nextIndex = indexAfter(series, expense.seriesIndex);
   }
 
-  for (const later of await unpaidAfter(context, expense)) {
-    const dueDate = changes.dueDate
-      ? dueDateAt(series, later.seriesIndex)
-      : later.dueDate;
-    // One that was put off past the end is still owed for its own month.
-    if (isPastEnd(series, dueDateAt(series, later.seriesIndex))) {
-      await deleteRecord(context, expenses, later.id);
-    } else {
-      await updateExpense(context, later, {...carried, dueDate});
-    }
-  }
+  // They are taken out together, and those that stay are put back changed.
+  const later = await context.db
+    .delete(expenses)
+    .where(isUnpaidAfter(expense))
+    .returning();
+  const scheduledFor = each => dueDateAt(series, each.seriesIndex);
+  const staying = later
+    .filter(
+      each => !changes.recurrence && !isPastEnd(series, scheduledFor(each)),
+    )
+    .map(each => {
+      const dueDate = changes.dueDate ? scheduledFor(each) : each.dueDate;
+      return {...each, ...withFeedSequence(each, {...carried, dueDate})};
+    });
+  await insertAll(context.db, expenses, staying);
 
   const saved = await saveSeries(context, series);
   if (touches(changes, ['dueDate', ...SCHEDULE_FIELDS])) {

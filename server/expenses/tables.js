@@ -45,7 +45,13 @@ export const expenseSeries = pgTable(
     nextIndex: integer().notNull(),
     startedOn: date().notNull(),
   },
-  table => [index().on(table.workspaceId), index().on(table.documentId)],
+  table => [
+    index().on(table.workspaceId),
+    index().on(table.companyId),
+    index().on(table.branchId),
+    index().on(table.categoryId),
+    index().on(table.documentId),
+  ],
 );
 
 export const expenses = pgTable(

@@ -352,6 +352,9 @@ CREATE INDEX "documents_search" ON "documents" USING gin ("search_text" gin_trgm
 CREATE INDEX "documents_by_file" ON "documents" USING gin ("file_keys") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE UNIQUE INDEX "documents_lasting_id_version_index" ON "documents" USING btree ("lasting_id","version");--> statement-breakpoint
 CREATE INDEX "expense_series_workspace_id_index" ON "expense_series" USING btree ("workspace_id");--> statement-breakpoint
+CREATE INDEX "expense_series_company_id_index" ON "expense_series" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "expense_series_branch_id_index" ON "expense_series" USING btree ("branch_id");--> statement-breakpoint
+CREATE INDEX "expense_series_category_id_index" ON "expense_series" USING btree ("category_id");--> statement-breakpoint
 CREATE INDEX "expense_series_document_id_index" ON "expense_series" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "expenses_by_due_date" ON "expenses" USING btree ("workspace_id","due_date","id");--> statement-breakpoint
 CREATE INDEX "expenses_amounts" ON "expenses" USING btree ("workspace_id","due_date","currency","status","amount","category_id");--> statement-breakpoint
