@@ -22,10 +22,17 @@ module.exports = {
   roots: ['<rootDir>/src'],
   resolver: 'react-native-reanimated/jest/resolver',
   transform: {
+    // Reanimated's own worklets need no compiling here, and that is most of the work.
+    'node_modules/react-native-(reanimated|worklets)/.+\\.(js|tsx?)$': [
+      'babel-jest',
+      {configFile: false, presets: ['module:@react-native/babel-preset']},
+    ],
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer',
   },
   transformIgnorePatterns: [`node_modules/(?!(${NEED_BABEL.join('|')})/)`],
   globalSetup: '<rootDir>/dev/testing/app/startServer.cjs',
   globalTeardown: '<rootDir>/dev/testing/app/stopServer.cjs',
+  // Tests mostly wait for the server, so two workers suit even two cores.
+  maxWorkers: 2,
   testTimeout: 60_000,
 };

@@ -1,7 +1,7 @@
 import {morningOf} from '@foredue/domain/dates';
 import {useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {fetchComingDays, fetchNotifications} from '../api/reminders';
 import {openTarget} from '../navigation/targets';
@@ -98,16 +98,28 @@ function useInboxAlerts() {
   }, [device, sync, page, name]);
 }
 
-export function useAlerts() {
+function useAlertTaps() {
   const navigation = useNavigation();
+  const {alerts} = useDevice();
+  const [tap, setTap] = useState(null);
+
+  // The tap that started the app comes before the navigator has set up its first
+  // screen, which would undo the move. So a tap is followed one render later.
+  useEffect(() => alerts.onOpen(setTap), [alerts]);
+  useEffect(() => {
+    if (tap) {
+      setTap(null);
+      openTarget(navigation, tap);
+    }
+  }, [navigation, tap]);
+}
+
+export function useAlerts() {
   const {device, sync} = useServices();
   useScheduledAlerts();
   useInboxAlerts();
+  useAlertTaps();
 
-  useEffect(
-    () => device.alerts.onOpen(data => openTarget(navigation, data)),
-    [device, navigation],
-  );
   useEffect(
     () =>
       device.push.onMessage(message => {

@@ -9,7 +9,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// Metro takes its source too. Its compiled worklets do not run.
+// Metro takes the source of these two, where Jest would take a compiled copy.
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
+jest.mock('react-native-reanimated', () =>
+  require('react-native-reanimated/src'),
+);
 
 setUpTests();

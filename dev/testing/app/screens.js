@@ -2,18 +2,13 @@
 import './libraries';
 import {beforeEach, expect, jest} from '@jest/globals';
 import {createNavigationContainerRef} from '@react-navigation/native';
-import {QueryClientProvider} from '@tanstack/react-query';
-import {act, render, screen} from '@testing-library/react-native/pure';
+import {act, render, screen} from '@testing-library/react-native';
 import {AppState, BackHandler} from 'react-native';
 import App from '../../../src/App';
 import {until} from '../until';
 import {afterTheTest} from './phone';
 
-// Answers come from a real server whenever they like, so React runs as on a
-// phone, outside act(), and a test waits for what it expects to see.
-global.IS_REACT_ACT_ENVIRONMENT = false;
-
-const WITHIN = {seconds: 20};
+const WITHIN = {seconds: 10};
 
 /** The listeners that are on a React Native module, newest first. */
 function listenersOn(emitter) {
@@ -43,6 +38,9 @@ export const seeNo = text =>
   until(() => screen.queryAllByText(text).length === 0, WITHIN);
 
 beforeEach(() => {
+  // Answers come from a real server whenever they like, so React runs as on a
+  // phone, outside act(), and a test waits for what it expects to see.
+  global.IS_REACT_ACT_ENVIRONMENT = false;
   const errors = jest.spyOn(console, 'error');
   afterTheTest(() => {
     const {calls} = errors.mock;
@@ -51,15 +49,18 @@ beforeEach(() => {
   });
 });
 
-/** Resolves when the first screen has loaded. */
-export async function openApp({device}) {
+/** Resolves when the first screen has loaded. `routes` can start it elsewhere. */
+export async function openApp({device}, routes) {
   const navigation = createNavigationContainerRef();
+  const container = {ref: navigation, initialState: routes && {routes}};
   const {unmount} = render(
-    <App device={device} navigationProps={{container: {ref: navigation}}} />,
+    <App device={device} navigationProps={{container}} />,
   );
   afterTheTest(unmount);
   await until(() => navigation.isReady(), WITHIN);
-  const queries = screen.UNSAFE_getByType(QueryClientProvider).props.client;
+  const {store} = screen.UNSAFE_root.find(({props}) => props.store).props;
+  const services = store.getState();
+  const {queries} = services;
 
   /** Waits until nothing is being fetched, and what was has been rendered. */
   const settle = () =>
@@ -72,6 +73,7 @@ export async function openApp({device}) {
   await settle();
   return {
     navigation,
+    services,
     settle,
     close: unmount,
     show(name, params) {

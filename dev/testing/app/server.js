@@ -1,4 +1,6 @@
 // What a test of the app can do on the real server, behind the phone's back.
+import {until} from '../until';
+
 const {url, backstageUrl, now} = JSON.parse(process.env.FOREDUE_TEST_SERVER);
 
 export const SERVER_URL = url;
@@ -48,10 +50,22 @@ export async function startBusiness() {
     documentWith,
     expenseWith,
     addDocument: fields => add('document', documentWith(fields)),
+    addDocuments: (length, fieldsAt) =>
+      ask(
+        'addDocuments',
+        business.owner,
+        Array.from({length}, (_, place) => documentWith(fieldsAt(place))),
+      ),
     addExpense: fields => add('expense', expenseWith(fields)),
     /** The record as the server has it now. */
     read: ({kind = 'document', id}) => owner.get(`/${kind}s/${id}`),
     addPerson: async role => withApi(await ask('addPerson', business.id, role)),
+    /** Sweeps until the owner has a reminder: another test's sweep can be in the way. */
+    sweep: () =>
+      until(async () => {
+        await ask('sweep');
+        return (await owner.list('/notifications')).length;
+      }),
     setPlan: planId => ask('setPlan', business.id, planId),
   };
 }
@@ -64,4 +78,5 @@ export const tokensFor = async ({email}, signedInAt = SERVER_NOW) => ({
 
 export const lastCodeFor = email => ask('lastCodeFor', email);
 
-export const sweep = () => ask('sweep');
+/** The API gives it to nobody. */
+export const pushTokenOf = ({uid}) => ask('pushTokenOf', uid);

@@ -1,6 +1,11 @@
 // The test server, with a second port through which ./server.js sets scenes.
+import {eq} from 'drizzle-orm';
 import express from 'express';
 import {startSession} from '../../../server/auth/sessions.js';
+import {inWorkspaceTurn} from '../../../server/database/locks.js';
+import {createDocument} from '../../../server/documents/documents.js';
+import {asMember} from '../../../server/members/access.js';
+import {members} from '../../../server/members/tables.js';
 import {listen} from '../../../server/start.js';
 import {clientFor} from '../../apiClient.js';
 import {setPlan} from '../../people.js';
@@ -23,9 +28,26 @@ const ACTIONS = {
   addPerson: (workspaceId, role) => businesses.get(workspaceId).addPerson(role),
   callApi: async (person, verb, ...details) =>
     (await clientOf(person))[verb](...details),
+  /** In one transaction, which is far quicker than a call for each. */
+  async addDocuments({uid, workspaceId}, documents) {
+    const caller = {...server.services, uid, now: server.clock.now()};
+    await inWorkspaceTurn(await asMember(caller, workspaceId), async turn => {
+      for (const document of documents) {
+        await createDocument(turn, {...document, fileKeys: []});
+      }
+    });
+  },
   startSession: (email, now) =>
     startSession({...server.services, now: new Date(now)}, email),
   lastCodeFor: email => server.mailbox.lastCodeFor(email),
+  async pushTokenOf(uid) {
+    const {db} = server.services;
+    const [member] = await db
+      .select()
+      .from(members)
+      .where(eq(members.uid, uid));
+    return member.pushToken;
+  },
   setPlan: (workspaceId, planId) => setPlan(server, workspaceId, planId),
   sweep: server.sweep,
 };

@@ -1,0 +1,159 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {RefreshControl} from 'react-native';
+import {requestLost} from '../dev/testing/app/network';
+import {pdfNamed, preparePhone} from '../dev/testing/app/phone';
+import {openApp, returnToApp, see, seeNo} from '../dev/testing/app/screens';
+import {startBusiness} from '../dev/testing/app/server';
+import {until} from '../dev/testing/until';
+
+let business, permit, phone, app;
+
+beforeEach(async () => {
+  business = await startBusiness();
+  permit = await business.addDocument({
+    title: 'Société Müller',
+    number: 'CR-1755',
+    expiryDate: '2025-03-02',
+    fileKeys: [await business.owner.upload(pdfNamed('permit'), 'permit.pdf')],
+  });
+  await business.addDocument({title: 'Lease', expiryDate: '2026-01-01'});
+  await business.addExpense();
+  phone = await preparePhone(business.owner);
+  app = await openApp(phone);
+});
+
+async function restartOffline() {
+  app.close();
+  phone.goOffline();
+  app = await openApp(phone);
+}
+
+const button = name => screen.getByRole('button', {name});
+const figure = name => screen.getAllByRole('button', {name})[0];
+const markRentPaid = () =>
+  fireEvent.press(screen.getByLabelText(/Mark.* paid/));
+
+describe('started with no signal', () => {
+  test('the app shows the last Dashboard, and when that was', async () => {
+    jest.setSystemTime(Date.parse('2025-03-01T15:00:00Z'));
+    await restartOffline();
+
+    expect(await see(/^Offline/)).toHaveTextContent(/Last synced .*09:00/);
+    expect(figure('Active')).toHaveTextContent('1Active');
+  });
+
+  test('an older day’s cache shows today’s status, in counts and in lists', async () => {
+    jest.setSystemTime(Date.parse('2025-03-03T09:00:00Z'));
+    await restartOffline();
+    expect(figure('Expiring')).toHaveTextContent('0Expiring');
+    expect(figure('Expired')).toHaveTextContent('1Expired');
+
+    await app.show('Documents', {filters: {status: 'expired'}});
+    expect(await see('Société Müller')).toBeOnTheScreen();
+  });
+
+  test('search finds what is on the phone', async () => {
+    await restartOffline();
+    await app.show('Documents');
+    fireEvent.changeText(screen.getByRole('searchbox'), 'societe muller');
+    await seeNo('Lease');
+
+    expect(await see('Société Müller')).toBeOnTheScreen();
+  });
+
+  test('the calendar shows what is due', async () => {
+    await restartOffline();
+    await app.show('Calendar', {view: 'agenda'});
+
+    expect(await see('Office rent')).toBeOnTheScreen();
+  });
+
+  test('a document that was never opened shows its details', async () => {
+    await restartOffline();
+    await app.show('Document', {id: permit.id});
+
+    expect(await see('CR-1755')).toBeOnTheScreen();
+  });
+});
+
+describe('when the signal goes', () => {
+  beforeEach(() => act(phone.goOffline));
+
+  test.each([
+    ['DocumentForm', 'Scanning needs a connection'],
+    ['Team', 'Inviting needs a connection'],
+  ])('%s says “%s”', async (name, reason) => {
+    await app.show(name, {});
+
+    expect(await see(reason)).toBeDisabled();
+  });
+
+  test('sharing is disabled, and says why', async () => {
+    await app.show('Document', {id: permit.id});
+    fireEvent.press(button('Share'));
+    await see('Sharing needs a connection.');
+
+    expect(await see('1 file')).toBeDisabled();
+  });
+
+  test('a file that could not be opened shows when the signal is back', async () => {
+    await app.show('Viewer', permit);
+    phone.goOnline();
+
+    expect(await until(() => screen.queryByTestId(/\.pdf$/))).toBeOnTheScreen();
+  });
+});
+
+test('marking an expense paid offline shows at once, in the totals too', async () => {
+  await app.show('Expenses');
+  act(phone.goOffline);
+  markRentPaid();
+  await see('Waiting');
+
+  expect(figure('Paid')).toHaveTextContent('Paid$100.00');
+});
+
+test('an edit that got through just before the signal went counts in the totals', async () => {
+  await app.show('Expenses');
+  phone.network.treat('^GET', requestLost);
+  markRentPaid();
+  await see(/^Offline/);
+
+  expect(figure('Paid')).toHaveTextContent('Paid$100.00');
+});
+
+test('a list that was on its way when an edit was sent does not undo the edit', async () => {
+  await app.show('Expenses');
+  const held = phone.network.holdReply('GET /expenses\\?');
+  returnToApp();
+  const letOldListThrough = await held;
+  phone.network.treat('^GET', requestLost);
+  markRentPaid();
+  await see(/^Offline/);
+  letOldListThrough();
+  await until(phone.network.isQuiet);
+  await app.settle();
+
+  expect(figure('Office rent')).toHaveTextContent(/Paid/);
+});
+
+describe('a colleague’s deletion shows', () => {
+  const pullToRefresh = () =>
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  const leaveAndComeBack = () =>
+    app.show('More').then(() => app.show('Dashboard'));
+
+  test.each([
+    ['returning to the app', returnToApp],
+    ['returning to the screen', leaveAndComeBack],
+    ['pull to refresh', pullToRefresh],
+  ])('on %s', async (_, lookAgain) => {
+    await see('Société Müller');
+    await business.owner.delete(`/documents/${permit.id}`);
+    await lookAgain();
+    await seeNo('Société Müller');
+    await app.settle();
+
+    expect(figure('Expiring')).toHaveTextContent('0Expiring');
+  });
+});
