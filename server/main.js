@@ -1,13 +1,17 @@
+import {pick} from '@foredue/domain/changes';
 import pino from 'pino';
 import {createServices} from './services.js';
 import {SettingsError, readSettings} from './settings.js';
 import {startServer} from './start.js';
 
-// A failed query's own message holds its parameters, which are customers' data.
-const describeError = error =>
-  error instanceof AggregateError
-    ? {message: error.message, errors: error.errors.map(describeError)}
-    : pino.stdSerializers.err(error.params ? error.cause : error);
+/** Leaves out a failed query's parameters and rows, which are customers' data. */
+function describeError(error) {
+  if (error instanceof AggregateError) {
+    return {message: error.message, errors: error.errors.map(describeError)};
+  }
+  const described = pino.stdSerializers.err(error.params ? error.cause : error);
+  return pick(described, ['type', 'code', 'message', 'stack']);
+}
 
 const log = pino({serializers: {err: describeError}});
 

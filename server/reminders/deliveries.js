@@ -1,6 +1,6 @@
 import {addDays} from '@foredue/domain/dates';
 import {channelsOf} from '@foredue/domain/reminders';
-import {eq} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import {branches, companies} from '../companies/tables.js';
 import {isAnyOf} from '../database/queries.js';
 import {documents} from '../documents/tables.js';
@@ -46,6 +46,16 @@ export function newDelivery(context, {member, channel, step}) {
       : {state: 'scheduled', nextAttemptAt: now}),
   };
 }
+
+/** The rows go as one parameter: Drizzle's value-by-value insert slows a busy morning. */
+export const insertDeliveries = ({db}, rows) =>
+  db.execute(sql`
+    insert into ${deliveries} (
+      workspace_id, step_id, recipient_uid, channel,
+      useful_until, state, sent_at, next_attempt_at)
+    select * from json_to_recordset(${JSON.stringify(rows)}) as given (
+      "workspaceId" uuid, "stepId" uuid, "recipientUid" uuid, channel text,
+      "usefulUntil" date, state text, "sentAt" timestamptz, "nextAttemptAt" timestamptz)`);
 
 /** Rows of {delivery, step, document, place}. A summary has only the first. */
 export const selectNotices = (context, ...conditions) =>

@@ -3,13 +3,18 @@ import {latestMorningIn} from '@foredue/domain/dates';
 import {recipientsOf} from '@foredue/domain/reminders';
 import {and, eq, getTableColumns, lte, min, ne, sql} from 'drizzle-orm';
 import {inWorkspaceTurn} from '../database/locks.js';
-import {insertAll, isAnyOf} from '../database/queries.js';
+import {isAnyOf} from '../database/queries.js';
 import {documents} from '../documents/tables.js';
 import {ours} from '../members/access.js';
 import {teamOf} from '../members/members.js';
 import {forEachWorkspace} from '../sweep/eachWorkspace.js';
 import {workspaces} from '../workspaces/tables.js';
-import {channelsFor, newDelivery, noticeFields} from './deliveries.js';
+import {
+  channelsFor,
+  insertDeliveries,
+  newDelivery,
+  noticeFields,
+} from './deliveries.js';
 import {putInInbox} from './inbox.js';
 import {deliveries, isScheduled, reminderSteps} from './tables.js';
 
@@ -53,7 +58,7 @@ export async function deliverOnce(context, notices) {
   );
 
   const rows = fresh.map(notice => newDelivery(context, notice));
-  await insertAll(context.db, deliveries, rows);
+  await insertDeliveries(context, rows);
   await putInInbox(
     context,
     fresh.filter(({channel}) => channel === 'inApp'),

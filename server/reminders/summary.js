@@ -2,7 +2,6 @@
 import {addDays} from '@foredue/domain/dates';
 import {formatMoney} from '@foredue/domain/format';
 import {eq} from 'drizzle-orm';
-import {insertAll} from '../database/queries.js';
 import {documentsMatching, listDocuments} from '../documents/listing.js';
 import {documents} from '../documents/tables.js';
 import {expensesMatching, listExpenses} from '../expenses/listing.js';
@@ -13,7 +12,7 @@ import {ours} from '../members/access.js';
 import {teamOf} from '../members/members.js';
 import {members} from '../members/tables.js';
 import {notify} from '../notifications/notifications.js';
-import {channelsFor, newDelivery} from './deliveries.js';
+import {channelsFor, insertDeliveries, newDelivery} from './deliveries.js';
 import {deliveries, isScheduled, isSummary} from './tables.js';
 import {documentItem, moreText} from './wording.js';
 
@@ -90,7 +89,7 @@ export async function deliverSummary(context, member, channels) {
     return;
   }
   const rows = channels.map(channel => newDelivery(context, {member, channel}));
-  await insertAll(context.db, deliveries, rows);
+  await insertDeliveries(context, rows);
   if (channels.includes('inApp')) {
     const entry = {uid: member.uid, kind: 'summary', text: message.inboxText};
     await notify(context, [entry]);
