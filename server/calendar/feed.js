@@ -1,7 +1,6 @@
 import {addDays} from '@foredue/domain/dates';
 import {formatMoney} from '@foredue/domain/format';
-import {and, desc, eq} from 'drizzle-orm';
-import ical from 'ical-generator';
+import {and, asc, desc, eq} from 'drizzle-orm';
 import {documentsMatching} from '../documents/listing.js';
 import {documents} from '../documents/tables.js';
 import {expensesMatching} from '../expenses/listing.js';
@@ -13,6 +12,7 @@ import {asMember} from '../members/access.js';
 import {updateMember} from '../members/members.js';
 import {members} from '../members/tables.js';
 import {hashOf, newSecret} from '../secrets.js';
+import {writeCalendar} from './iCalendar.js';
 import {asDocumentFilters} from './items.js';
 
 // Calendar apps drop a feed that is too large, so it holds what is nearest.
@@ -28,10 +28,15 @@ export async function resetFeed(context) {
 
 async function nearest({db, today}, table, dayColumn, isInRange) {
   const rows = (range, order, limit) =>
-    db.select().from(table).where(isInRange(range)).orderBy(order).limit(limit);
+    db
+      .select()
+      .from(table)
+      .where(isInRange(range))
+      .orderBy(order(dayColumn), order(table.id))
+      .limit(limit);
   return [
-    ...(await rows({to: addDays(today, -1)}, desc(dayColumn), MOST_PAST)),
-    ...(await rows({from: today}, dayColumn, MOST_COMING)),
+    ...(await rows({to: addDays(today, -1)}, desc, MOST_PAST)),
+    ...(await rows({from: today}, asc, MOST_COMING)),
   ];
 }
 
@@ -83,16 +88,19 @@ export async function renderFeed(visitor, token) {
     ...(await expiryEvents(context, t)),
     ...(await expenseEvents(context, t)),
   ];
-  return ical({
+  const details = {
     name: `Foredue · ${context.workspace.name}`,
     prodId: {company: 'Foredue', product: 'Foredue', language},
     ttl: 60 * 60,
-    events: events.map(({day, ...event}) => ({
+  };
+  return writeCalendar(
+    details,
+    events.map(({day, ...event}) => ({
       ...event,
       allDay: true,
       start: new Date(day),
       stamp: context.now,
       transparency: 'TRANSPARENT',
     })),
-  }).toString();
+  );
 }

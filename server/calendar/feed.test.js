@@ -125,6 +125,19 @@ test('a long title with the format’s own punctuation is read back whole', asyn
   assert.equal(event.summary, `Expires: ${title}`);
 });
 
+test('no line of a feed is longer than 75 bytes', async () => {
+  const {url} = await withFeed({
+    title: `${'🙂'.repeat(40)} ${'証é'.repeat(15)}`,
+  });
+
+  const lines = (await (await fetch(url)).text()).split('\r\n');
+
+  assert.deepEqual(
+    lines.filter(line => Buffer.byteLength(line) > 75),
+    [],
+  );
+});
+
 test('a member’s feed holds only what is assigned to them', async () => {
   const {addExpense, addPerson} = await withFeed();
   const member = await addPerson('member');
