@@ -61,7 +61,7 @@ export function TableRow({type, row, isLast}) {
       </Text>
       <View style={styles.last}>
         {measure === 'money' && (
-          <Text variant="tag" maxFontSizeMultiplier={1.5}>
+          <Text variant="tag" style={styles.amount} maxFontSizeMultiplier={1.5}>
             {format.money(row[amount], row.currency)}
           </Text>
         )}
@@ -97,6 +97,7 @@ const useStyles = themed(colors =>
     },
     title: {flex: 1, gap: 2},
     day: {width: '23%'},
+    amount: {maxWidth: '100%'},
     last: {
       minWidth: 96,
       maxWidth: '42%',
