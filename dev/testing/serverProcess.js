@@ -13,7 +13,7 @@ import {until} from './until.js';
 const ENTRY = path.join(import.meta.dirname, '../../server/main.js');
 
 function spawnServer(settings) {
-  const child = spawn(process.execPath, ['--max-old-space-size=512', ENTRY], {
+  const child = spawn(process.execPath, [ENTRY], {
     env: {...process.env, HOST: '127.0.0.1', PORT: '0', ...settings},
     stdio: ['ignore', 'pipe', 'inherit'],
   });

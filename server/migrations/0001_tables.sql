@@ -382,12 +382,14 @@ CREATE INDEX "notifications_workspace_id_uid_position_index" ON "notifications" 
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("workspace_id","uid") WHERE not read;--> statement-breakpoint
 CREATE INDEX "notifications_document_id_index" ON "notifications" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "entitlements_workspace_id_index" ON "entitlements" USING btree ("workspace_id");--> statement-breakpoint
+CREATE INDEX "deliveries_workspace_id_index" ON "deliveries" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "deliveries_step_id_index" ON "deliveries" USING btree ("step_id");--> statement-breakpoint
 CREATE INDEX "deliveries_waiting" ON "deliveries" USING btree ("workspace_id","channel","next_attempt_at") WHERE state = 'scheduled';--> statement-breakpoint
 CREATE INDEX "deliveries_of_summaries" ON "deliveries" USING btree ("recipient_uid","useful_until") WHERE step_id is null;--> statement-breakpoint
 CREATE INDEX "deliveries_failing" ON "deliveries" USING btree ("workspace_id") WHERE failure_reason is not null;--> statement-breakpoint
 CREATE INDEX "deliveries_by_whatsapp_message" ON "deliveries" USING btree ("whats_app_message_id") WHERE whats_app_message_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "reminder_steps_once" ON "reminder_steps" USING btree ("document_id","expiry_date","kind","fire_date");--> statement-breakpoint
+CREATE INDEX "reminder_steps_workspace_id_index" ON "reminder_steps" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "reminder_steps_scheduled" ON "reminder_steps" USING btree ("workspace_id","fire_date") WHERE state = 'scheduled';--> statement-breakpoint
 CREATE INDEX "scans_workspace_id_month_index" ON "scans" USING btree ("workspace_id","month");--> statement-breakpoint
 CREATE INDEX "scans_pending" ON "scans" USING btree ("created_at") WHERE state = 'pending';

@@ -33,6 +33,7 @@ export const reminderSteps = pgTable(
       table.kind,
       table.fireDate,
     ),
+    index().on(table.workspaceId),
     index('reminder_steps_scheduled')
       .on(table.workspaceId, table.fireDate)
       .where(sql`state = 'scheduled'`),
@@ -61,6 +62,7 @@ export const deliveries = pgTable(
     whatsAppMessageId: text(),
   },
   table => [
+    index().on(table.workspaceId),
     index().on(table.stepId),
     index('deliveries_waiting')
       .on(table.workspaceId, table.channel, table.nextAttemptAt)
