@@ -10,6 +10,8 @@ import {FILING_FIELDS} from '../filing/columns.js';
 
 export const ROWS_A_BATCH = 250;
 
+const ID_LENGTH = 36;
+
 const SHARED_FIELDS = ['id', 'title', ...FILING_FIELDS, 'currency'];
 
 // With the expiry date, these decide a document's status.
@@ -59,9 +61,11 @@ export function pageOfRows(context, {source, where, descending}, query) {
   return pageByDay(context.db, dayField, list, query);
 }
 
+/** Lists of ids, cut from one text of them with commas between. */
 function* batchesOf(ids) {
-  for (let start = 0; start < ids.length; start += ROWS_A_BATCH) {
-    yield ids.slice(start, start + ROWS_A_BATCH);
+  const length = ROWS_A_BATCH * (ID_LENGTH + 1);
+  for (let start = 0; start < ids.length; start += length) {
+    yield ids.slice(start, start + length - 1).split(',');
   }
 }
 
@@ -87,14 +91,14 @@ export async function* allRows(context, {source, where, descending}) {
   const {table, dayField} = source;
   const direction = descending ? desc : asc;
   const order = sql`${direction(table[dayField])}, ${direction(table.id)}`;
-  // As one value, they take a fraction of the memory that a row for each would.
+  // As one text, they take a fraction of the memory that a row for each would.
   const [{ids}] = await context.db
-    .select({ids: sql`json_agg(${table.id} order by ${order})`})
+    .select({ids: sql`string_agg(${table.id}::text, ',' order by ${order})`})
     .from(table)
     .where(where);
   // The next batch is fetched while one is being written.
   yield* pMapIterable(
-    batchesOf(ids ?? []),
+    batchesOf(ids ?? ''),
     batch => rowsWithIds(context, source, batch),
     {concurrency: 2},
   );
