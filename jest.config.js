@@ -34,5 +34,6 @@ module.exports = {
   globalTeardown: '<rootDir>/dev/testing/app/stopServer.cjs',
   // Tests mostly wait for the server, so two workers suit even two cores.
   maxWorkers: 2,
+  testSequencer: '<rootDir>/dev/testing/app/sequencer.cjs',
   testTimeout: 60_000,
 };

@@ -86,10 +86,9 @@ test('the edit and its file outlive a forced sign-out', async () => {
 
 test('a download that ends after a sign-out leaves nothing behind', async () => {
   await phone.reconnect();
-  const held = phone.network.holdReply('GET /files');
-  const downloading = phone.app.downloads.fetch(
-    originalOf(await uploadAs(manager)),
-  );
+  const fileKey = await uploadAs(manager);
+  const held = phone.network.holdReply(fileKey);
+  const downloading = phone.app.downloads.fetch(originalOf(fileKey));
   const finishDownload = await held;
   await phone.signOut();
   finishDownload();

@@ -2,7 +2,11 @@
 import {jest} from '@jest/globals';
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
-import {setUpTests} from 'react-native-reanimated';
+import {
+  ReanimatedLogLevel,
+  configureReanimatedLogger,
+  setUpTests,
+} from 'react-native-reanimated';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -16,3 +20,5 @@ jest.mock('react-native-reanimated', () =>
 );
 
 setUpTests();
+// It warns about the bottom sheet's own code, twenty times for each sheet.
+configureReanimatedLogger({level: ReanimatedLogLevel.error});

@@ -12,11 +12,13 @@ const cleanUps = [];
 
 export const afterTheTest = cleanUp => cleanUps.unshift(cleanUp);
 
-// The phone's clock starts where the server's stands and runs by itself. A test
-// can also move it on, with jest.advanceTimersByTime.
+let testsBegun = 0;
+
+// The phone's clock starts near the server's, a minute later for each test, and
+// runs by itself. A test can also move it on, with jest.advanceTimersByTime.
 beforeEach(() =>
   jest.useFakeTimers({
-    now: SERVER_NOW,
+    now: SERVER_NOW + 60_000 * testsBegun++,
     advanceTimers: 5,
     doNotFake: [
       'nextTick',
