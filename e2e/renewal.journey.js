@@ -149,3 +149,17 @@ test('a document is deleted after a confirmation', async ({
 
   await expect.poll(() => business.owner.list('/documents')).toEqual([]);
 });
+
+test('clearing an expiry date does not mean that it never expires', async ({
+  business,
+  openPhone,
+}) => {
+  await business.addDocument({expiryDate: '2025-03-20'});
+  const phone = await openPhone(business.owner);
+  await openDocument(phone);
+  await phone.tap('Edit');
+  await phone.choose('Expiry date', 'Clear the date');
+  await phone.tap('Save');
+
+  await expect(phone.text('Choose the expiry date, or turn on')).toBeVisible();
+});

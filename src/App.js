@@ -10,7 +10,8 @@ import {Toasts} from './components/toasts';
 import {useOnReturn} from './hooks/useOnReturn';
 import {ServicesContext} from './hooks/useServices';
 import {startLanguage} from './locales';
-import Routes, {LINKING} from './navigation/Routes';
+import {createLinking} from './navigation/linking';
+import Routes from './navigation/Routes';
 import {useNavigationTheme, usePaperTheme} from './styles/libraryThemes';
 import {themed} from './styles/theme';
 import {startServices} from './sync/startServices';
@@ -18,6 +19,7 @@ import {startServices} from './sync/startServices';
 function Session({store, navigationProps}) {
   const services = useStore(store);
   const theme = useNavigationTheme();
+  const [linking] = useState(createLinking);
   useOnReturn(services.sync);
   return (
     // The key starts every screen afresh for another person or workspace.
@@ -25,7 +27,7 @@ function Session({store, navigationProps}) {
       <QueryClientProvider client={services.queries}>
         <NavigationContainer
           theme={theme}
-          linking={services.person?.workspaceId ? LINKING : undefined}
+          linking={services.person?.workspaceId ? linking : undefined}
           {...navigationProps?.container}>
           <Routes stackProps={navigationProps?.stack} />
         </NavigationContainer>

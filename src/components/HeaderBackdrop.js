@@ -10,7 +10,9 @@ export default function HeaderBackdrop() {
   const colors = useColors();
   const id = useId();
   return (
-    <View style={StyleSheet.absoluteFill} aria-hidden>
+    <View
+      style={[StyleSheet.absoluteFill, {backgroundColor: colors.headerTo}]}
+      aria-hidden>
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={id} x1="0" y1="0" x2="1" y2="1">

@@ -1,4 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
+import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {usePullToRefresh} from '../hooks/usePullToRefresh';
 import {space} from '../styles/theme';
@@ -13,10 +14,19 @@ const keyOf = item => item.id;
 
 const Gap = () => <View style={styles.gap} />;
 
-/** A long list of {data, error, loadMore}. `empty` is EmptyState's props. */
-export default function List({list, empty, ...props}) {
+/**
+ * A long list of {data, error, loadMore}. `empty` is EmptyState's props. It goes
+ * back to its top when `startsOverWith` changes.
+ */
+export default function List({list, empty, startsOverWith, ...props}) {
+  const view = useRef(null);
+  useEffect(() => {
+    view.current.scrollToTop();
+  }, [startsOverWith]);
+
   return (
     <FlashList
+      ref={view}
       data={list.data ?? NOTHING}
       keyExtractor={keyOf}
       onEndReached={list.loadMore}

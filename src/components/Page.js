@@ -2,6 +2,7 @@ import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {space, themed} from '../styles/theme';
 import Header from './Header';
+import {useLayerBack} from './sheets/Layers';
 
 /**
  * A header, content, and a `footer` that stays above the keyboard and the home
@@ -17,6 +18,7 @@ export default function Page({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottom = isAboveTabs ? 0 : insets.bottom;
+  useLayerBack(header.onBack);
   return (
     // The app is edge-to-edge on Android too, where the window does not resize.
     <KeyboardAvoidingView

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRecord} from '../hooks/useRecords';
@@ -5,12 +6,12 @@ import Loaded from './Loaded';
 import Screen from './Screen';
 import Scroll from './Scroll';
 
-function Pending({kind, query}) {
+function Pending({kind, error}) {
   const {t} = useTranslation();
   return (
     <Screen title={t(`${kind}s.one`)}>
       <Scroll>
-        <Loaded query={query} />
+        <Loaded query={{error}} />
       </Scroll>
     </Screen>
   );
@@ -20,11 +21,17 @@ function Pending({kind, query}) {
 export const recordScreen = (kind, Content) =>
   function RecordScreen({navigation, route}) {
     const query = useRecord(kind, route.params.id);
-    const props = {[kind]: query.data, navigation};
-    return query.data ? (
+    const isFocused = useIsFocused();
+    const [record, setRecord] = useState(query.data);
+    // A deleted record stays on its screen while that slides away.
+    if (query.data !== record && (query.data || isFocused)) {
+      setRecord(query.data);
+    }
+    const props = {[kind]: record, navigation};
+    return record ? (
       <Content {...props} />
     ) : (
-      <Pending kind={kind} query={query} />
+      <Pending kind={kind} error={query.error} />
     );
   };
 
@@ -42,7 +49,7 @@ export const recordForm = (kind, Content) =>
     }
     const props = {...params, [kind]: record, navigation};
     return params.id && !record ? (
-      <Pending kind={kind} query={{error: query.error}} />
+      <Pending kind={kind} error={query.error} />
     ) : (
       <Content {...props} />
     );

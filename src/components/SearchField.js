@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {Keyboard, StyleSheet, TextInput, View} from 'react-native';
 import {useSettled} from '../hooks/useSettled';
 import {fonts, radius, space, themed, type, useColors} from '../styles/theme';
 import Icon from './Icon';
@@ -10,8 +10,8 @@ import IconButton from './IconButton';
 export default function SearchField({
   placeholder,
   onSearch,
+  onFocusChange,
   Input = TextInput,
-  ...props
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -21,6 +21,15 @@ export default function SearchField({
   useEffect(() => {
     onSearch(query);
   }, [query, onSearch]);
+  // No blur comes when Android's Back hides the keyboard, or when the field goes.
+  useEffect(() => {
+    const leave = () => onFocusChange?.(false);
+    const subscription = Keyboard.addListener('keyboardDidHide', leave);
+    return () => {
+      subscription.remove();
+      leave();
+    };
+  }, [onFocusChange]);
 
   return (
     <View style={styles.field}>
@@ -37,7 +46,8 @@ export default function SearchField({
         autoCorrect={false}
         returnKeyType="search"
         style={styles.input}
-        {...props}
+        onFocus={() => onFocusChange?.(true)}
+        onBlur={() => onFocusChange?.(false)}
       />
       {text !== '' && (
         <IconButton

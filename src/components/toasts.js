@@ -6,6 +6,7 @@ import FlashMessage, {
 } from 'react-native-flash-message';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ApiError} from '../api/client';
+import {useKeyboardHeight} from '../hooks/useKeyboardHeight';
 import {radius, space, themed} from '../styles/theme';
 import Button from './Button';
 import Text from './Text';
@@ -53,8 +54,9 @@ function Toast({message: {message, action}}) {
 export function Toasts() {
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
+  const clearance = Math.max(ABOVE_FOOT, useKeyboardHeight() + ABOVE_FOOT / 2);
   return (
-    <View style={[styles.area, {bottom: bottom + ABOVE_FOOT}]}>
+    <View style={[styles.area, {bottom: bottom + clearance}]}>
       {/* Animated, it drops a message that comes while the last one fades. */}
       <FlashMessage
         animated={false}

@@ -5,11 +5,11 @@ import {useWorkspace} from './useWorkspace';
 
 const FORMS = {document: 'DocumentForm', expense: 'ExpenseForm'};
 
-/** The action that adds a document or an expense, or null if the role cannot. */
-export function useAdding(kind, initialValues) {
+/** The action that adds a document or an expense, or null if none may be. */
+export function useAdding(kind, initialValues = {}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {can, companies} = useWorkspace();
+  const {can, canEdit, companies} = useWorkspace();
 
   function onPress() {
     if (companies.length > 0) {
@@ -19,7 +19,7 @@ export function useAdding(kind, initialValues) {
       navigation.navigate('Companies');
     }
   }
-  return can('manageItems')
+  return can('manageItems') && canEdit(initialValues)
     ? {title: t(`${kind}s.add`), icon: 'plus', onPress}
     : null;
 }

@@ -2,19 +2,26 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
-import {Keyboard} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo, Keyboard} from 'react-native';
 import {messageOf} from '../components/toasts';
 
 /**
- * A form for FormScreen. `onSubmit` gets the schema's clean values and may
- * leave the screen. If it throws, all that was typed stays, with the reason.
+ * A form for FormScreen. `onSubmit` saves the schema's clean values; if it
+ * throws, all that was typed stays, with the reason. `onSaved` gets its result
+ * and leaves the screen.
  */
-export function useScreenForm({schema, defaultValues, onSubmit}) {
+export function useScreenForm({schema, defaultValues, onSubmit, onSaved}) {
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const form = useForm({resolver: zodResolver(schema), defaultValues});
-  const isSaving = useRef(false);
+  // 'editing', 'saving' or 'leaving'.
+  const stage = useRef('editing');
+  const announceFailure = () =>
+    AccessibilityInfo.announceForAccessibility(t('common.notSaved'));
 
   function showFailure(error) {
+    announceFailure();
     const problems = Object.entries(error.fields ?? {});
     const elsewhere = problems.filter(([name]) => !(name in defaultValues));
     for (const [name, message] of problems.filter(
@@ -31,14 +38,24 @@ export function useScreenForm({schema, defaultValues, onSubmit}) {
   }
 
   async function save(values) {
-    if (isSaving.current) {
+    if (stage.current !== 'editing') {
       return;
     }
     Keyboard.dismiss();
-    isSaving.current = true;
-    await onSubmit(values).catch(showFailure);
-    isSaving.current = false;
+    stage.current = 'saving';
+    try {
+      const result = await onSubmit(values);
+      stage.current = 'leaving';
+      onSaved?.(result);
+    } catch (error) {
+      showFailure(error);
+    }
+    stage.current = 'editing';
   }
 
-  return {...form, isSaving, submit: () => form.handleSubmit(save)()};
+  return {
+    ...form,
+    stage,
+    submit: () => form.handleSubmit(save, announceFailure)(),
+  };
 }

@@ -15,7 +15,7 @@ export function useWriteForm(schema, defaultValues, call) {
     async onSubmit(values) {
       await write(call, values);
       showToast(t('common.saved'));
-      navigation.goBack();
     },
+    onSaved: () => navigation.goBack(),
   });
 }

@@ -10,14 +10,6 @@ import WorkspaceGate from './WorkspaceGate';
 
 const Stack = createStackNavigator();
 
-export const LINKING = {
-  prefixes: ['foredue://'],
-  config: {
-    initialRouteName: 'Tabs',
-    screens: {Document: 'documents/:id', Expense: 'expenses/:id'},
-  },
-};
-
 function Screens({screens, stackProps}) {
   return (
     <Layers>

@@ -20,6 +20,13 @@ export function useNewFiling() {
 export function FilingFields({kind}) {
   const {t} = useTranslation();
   const options = useOptions();
+  const {find} = useWorkspace();
+  const writableOnly = places =>
+    places.map(option =>
+      find(option.value).readOnly
+        ? {...option, disabled: true, detail: t('plan.readOnly')}
+        : option,
+    );
   const company = useField('companyId');
   const branch = useField('branchId');
   const branches = company.value ? options.branchesOf(company.value) : [];
@@ -36,11 +43,15 @@ export function FilingFields({kind}) {
       <SelectField name="categoryId" options={options.categoriesOf(kind)} />
       <Select
         {...company}
-        options={options.companies}
+        options={writableOnly(options.companies)}
         onChange={changeCompany}
       />
       {branches.length > 0 && (
-        <Select {...branch} options={branches} none={t('common.noBranch')} />
+        <Select
+          {...branch}
+          options={writableOnly(branches)}
+          none={t('common.noBranch')}
+        />
       )}
     </>
   );

@@ -9,20 +9,17 @@ import Scroll from '../Scroll';
 import {FormControlContext} from './useField';
 
 function LeavingGuard({form}) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const sheets = useSheets();
-  const {isDirty} = useFormState({control: form.control});
+  const {isDirty, isSubmitting} = useFormState({control: form.control});
 
-  usePreventRemove(isDirty, async ({data}) => {
+  usePreventRemove(isDirty || isSubmitting, async ({data}) => {
+    // A refusal may still come, and needs the form to show itself in.
+    if (form.stage.current === 'saving') {
+      return;
+    }
     const mayLeave =
-      form.isSaving.current ||
-      (await sheets.confirm({
-        title: t('common.discard.title'),
-        text: t('common.discard.text'),
-        confirm: t('common.discard.confirm'),
-        cancel: t('common.discard.cancel'),
-      }));
+      form.stage.current === 'leaving' || (await sheets.confirmDiscard());
     if (mayLeave) {
       navigation.dispatch(data.action);
     }

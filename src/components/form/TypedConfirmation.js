@@ -9,12 +9,19 @@ import TextField from './TextField';
 const schema = z.object({confirmName: line});
 
 /** Deletes something large once its name is typed, which the server checks. */
-export default function TypedConfirmation({title, warning, name, onDelete}) {
+export default function TypedConfirmation({
+  title,
+  warning,
+  name,
+  onDelete,
+  onDeleted,
+}) {
   const {t} = useTranslation();
   const form = useScreenForm({
     schema,
     defaultValues: {confirmName: ''},
     onSubmit: ({confirmName}) => onDelete(confirmName),
+    onSaved: onDeleted,
   });
   return (
     <FormScreen

@@ -1,58 +1,92 @@
-import {createContext, useCallback, useEffect, useState} from 'react';
-import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {
+  createContext,
+  createRef,
+  useCallback,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useState,
+} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {v4 as uuid} from 'uuid';
+import {useBackButton} from '../../hooks/useBackButton';
 
 export const OpenLayerContext = createContext(null);
+const LayerBackContext = createContext(null);
 
-function Layer({isCovered, children}) {
+/** Makes the system's Back do this, in place of closing the layer with nothing. */
+export function useLayerBack(onBack) {
+  useImperativeHandle(useContext(LayerBackContext), () => onBack);
+}
+
+function Layer({isCovered, ...view}) {
   return (
     <View
       aria-hidden={isCovered}
       collapsable={false}
-      style={StyleSheet.absoluteFill}>
-      {children}
-    </View>
+      style={StyleSheet.absoluteFill}
+      {...view}
+    />
+  );
+}
+
+/** A layer belongs to its screen, and goes when an alert or a link opens another. */
+function useClosingOnNavigation(layers) {
+  const navigation = useNavigation();
+  useEffect(
+    () =>
+      navigation.addListener('state', () => {
+        const routeKey = navigation.getCurrentRoute()?.key;
+        layers
+          .filter(layer => layer.routeKey !== routeKey)
+          .forEach(layer => layer.close());
+      }),
+    [navigation, layers],
   );
 }
 
 /** Shows sheets and full-screen steps over the app, one on top of another. */
 export default function Layers({children}) {
+  const navigation = useNavigation();
   const [layers, setLayers] = useState([]);
   const top = layers.at(-1);
+  useBackButton(top?.goBack);
+  useClosingOnNavigation(layers);
 
-  const open = useCallback((Component, props) => {
-    Keyboard.dismiss();
-    return new Promise(resolve => {
-      const id = uuid();
-      function close(result) {
-        setLayers(all => all.filter(layer => layer.id !== id));
-        resolve(result);
-      }
-      setLayers(all => [
-        ...all,
-        {id, close, content: <Component {...props} onClose={close} />},
-      ]);
-    });
-  }, []);
-
-  // Added anew for each layer, since Android asks the newest listener first.
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        top?.close();
-        return Boolean(top);
-      },
-    );
-    return () => subscription.remove();
-  }, [top]);
+  const open = useCallback(
+    (Component, props) =>
+      new Promise(resolve => {
+        const layer = {
+          id: uuid(),
+          routeKey: navigation.getCurrentRoute().key,
+          ownBack: createRef(),
+          content: (
+            <Component {...props} onClose={result => layer.close(result)} />
+          ),
+          goBack: () => (layer.ownBack.current ?? layer.close)(),
+          close(result) {
+            setLayers(all => all.filter(each => each !== layer));
+            resolve(result);
+          },
+        };
+        Keyboard.dismiss();
+        setLayers(all => [...all, layer]);
+      }),
+    [navigation],
+  );
 
   return (
     <OpenLayerContext value={open}>
       <Layer isCovered={Boolean(top)}>{children}</Layer>
       {layers.map(layer => (
-        <Layer key={layer.id} isCovered={layer !== top}>
-          {layer.content}
+        <Layer
+          key={layer.id}
+          isCovered={layer !== top}
+          onAccessibilityEscape={layer.goBack}>
+          <LayerBackContext value={layer.ownBack}>
+            {layer.content}
+          </LayerBackContext>
         </Layer>
       ))}
     </OpenLayerContext>

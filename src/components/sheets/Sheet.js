@@ -20,6 +20,12 @@ const Backdrop = props => (
   />
 );
 
+// The library's own two are stops for screen readers, and speak only English.
+const Background = ({style}) => (
+  <View style={[style, useStyles().background]} />
+);
+const Handle = () => <View style={useStyles().handle} />;
+
 /** As tall as its content, or with `isTall`, steady while a search narrows it. */
 export default function Sheet({title, text, isTall, onClose, children}) {
   const {t} = useTranslation();
@@ -33,8 +39,8 @@ export default function Sheet({title, text, isTall, onClose, children}) {
       snapPoints={isTall ? FULL_HEIGHT : undefined}
       topInset={top + space.l}
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       onClose={() => onClose()}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
@@ -71,7 +77,14 @@ export default function Sheet({title, text, isTall, onClose, children}) {
 const useStyles = themed(colors =>
   StyleSheet.create({
     background: {borderRadius: radius.sheet, backgroundColor: colors.page},
-    handle: {backgroundColor: colors.outline},
+    handle: {
+      width: 32,
+      height: 4,
+      margin: 10,
+      alignSelf: 'center',
+      borderRadius: radius.round,
+      backgroundColor: colors.outline,
+    },
     content: {gap: space.gap, paddingHorizontal: space.m},
     top: {
       flexDirection: 'row',

@@ -6,6 +6,17 @@ import RecordRow from '../../components/RecordRow';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useMarkPaid} from '../expenses/useMarkPaid';
 
+const DOUBLE_TAP_MS = 500;
+let lastTapAt = 0;
+
+/** A paid row can leave at once, and the next one slides under a double tap. */
+function unlessDoubleTap(act) {
+  if (Math.abs(Date.now() - lastTapAt) > DOUBLE_TAP_MS) {
+    lastTapAt = Date.now();
+    act();
+  }
+}
+
 /** A document with Renew beside it, or an expense with Mark paid. */
 export default function ActionableRow({record}) {
   const {t} = useTranslation();
@@ -27,7 +38,7 @@ export default function ActionableRow({record}) {
             <IconButton
               icon={action.icon}
               label={`${action.title}: ${record.title}`}
-              onPress={action.onPress}
+              onPress={() => unlessDoubleTap(action.onPress)}
             />
           )
         }

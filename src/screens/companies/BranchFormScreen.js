@@ -11,7 +11,7 @@ import {useDeleteAction} from './useDeleteAction';
 export default function BranchFormScreen({route}) {
   const {t} = useTranslation();
   const {nameOf} = useWorkspace();
-  const {id, companyId, name = '', city = ''} = route.params.branch;
+  const {id, companyId, readOnly, name = '', city = ''} = route.params.branch;
   const form = useWriteForm(branchFields, {name, city}, (client, values) =>
     saveBranch(client, id, id ? values : {...values, companyId}),
   );
@@ -19,6 +19,7 @@ export default function BranchFormScreen({route}) {
     <FormScreen
       form={form}
       title={t(id ? 'companies.editBranch' : 'companies.addBranch')}
+      submit={{disabled: readOnly}}
       subtitle={nameOf(companyId)}
       actions={[useDeleteAction(deleteBranch, {id, name})]}>
       <ReadOnlyNotice place={{branchId: id}} />

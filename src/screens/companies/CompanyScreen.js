@@ -2,7 +2,7 @@ import {periodOf} from '@foredue/domain/dates';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {fetchCompanyMembers} from '../../api/companies';
+import {deleteCompany, fetchCompanyMembers} from '../../api/companies';
 import Card from '../../components/Card';
 import Chip, {ChipGroup} from '../../components/Chip';
 import MonthStepper from '../../components/dates/MonthStepper';
@@ -12,19 +12,19 @@ import {ReadOnlyNotice} from '../../components/RecordNotices';
 import {renderRecordCard} from '../../components/RecordRow';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
+import {showError} from '../../components/toasts';
 import {useAdding} from '../../hooks/useAdding';
 import {useRecordList} from '../../hooks/useRecords';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {space} from '../../styles/theme';
 import {documentList, expenseList} from '../../sync/lists';
-import {useItemCounts} from '../team/useMemberMenu';
+import {itemCounts} from '../team/itemCounts';
 import Branches from './Branches';
-import {useDeleteCompany} from './DeleteCompanyScreen';
+import {useDeleteAction} from './useDeleteAction';
 
 function useTabs(companyId, day) {
   const {t} = useTranslation();
-  const countsOf = useItemCounts();
   const documents = useMemo(() => documentList({companyId}), [companyId]);
   const expenses = useMemo(
     () => expenseList({companyId, ...periodOf(day, 'month')}),
@@ -59,7 +59,7 @@ function useTabs(companyId, day) {
           <Row
             icon="account-outline"
             title={item.displayName}
-            detail={countsOf(item)}
+            detail={itemCounts(t, item)}
           />
         </Card>
       ),
@@ -81,7 +81,11 @@ export default function CompanyScreen({navigation, route}) {
   const [tab, setTab] = useState('documents');
   const [day, setDay] = useState(today);
   const tabs = useTabs(id, day);
-  const remove = useDeleteCompany(navigation, company);
+  const remove = useDeleteAction(deleteCompany, company, error =>
+    error.code === 'company_not_empty'
+      ? navigation.navigate('DeleteCompany', {company, warning: error.message})
+      : showError(error),
+  );
   const isOwner = can('manageWorkspace');
 
   return (
@@ -94,11 +98,7 @@ export default function CompanyScreen({navigation, route}) {
             label: t('common.edit'),
             onPress: () => navigation.navigate('CompanyForm', {company}),
           },
-        isOwner && {
-          icon: 'trash-can-outline',
-          label: t('common.delete'),
-          onPress: remove.run,
-        },
+        isOwner && remove,
       ]}>
       <List
         {...tabs[tab]}

@@ -57,7 +57,13 @@ function ExpiryFields() {
   const expires = expiry.value !== null;
   return (
     <>
-      {expires && <DayPicker {...expiry} value={expiry.value || null} />}
+      {expires && (
+        <DayPicker
+          {...expiry}
+          value={expiry.value || null}
+          onChange={day => expiry.onChange(day ?? NOT_CHOSEN)}
+        />
+      )}
       <Card>
         <SwitchRow
           title={t('documents.doesNotExpire')}
@@ -92,16 +98,12 @@ function DocumentForm({document, initialValues, navigation}) {
       {...blank, ...initialValues, ...document},
       Object.keys(blank),
     ),
-    async onSubmit(values) {
-      if (document) {
-        await save(changing(document, values));
-        navigation.goBack();
-      } else {
-        navigation.replace('Document', {
-          id: await save(creating('document', values)),
-        });
-      }
-    },
+    onSubmit: values =>
+      save(
+        document ? changing(document, values) : creating('document', values),
+      ),
+    onSaved: id =>
+      document ? navigation.goBack() : navigation.replace('Document', {id}),
   });
 
   return (

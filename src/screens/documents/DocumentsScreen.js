@@ -2,13 +2,11 @@ import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AddButton from '../../components/AddButton';
-import Button from '../../components/Button';
 import {ActiveFilters, FilterSheet} from '../../components/Filters';
 import IconButton from '../../components/IconButton';
 import List from '../../components/List';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
-import SideBySide from '../../components/SideBySide';
 import Text from '../../components/Text';
 import {useAdding} from '../../hooks/useAdding';
 import {useRecentDocuments} from '../../hooks/useRecentDocuments';
@@ -17,9 +15,10 @@ import {useSettled} from '../../hooks/useSettled';
 import {useSheets} from '../../hooks/useSheets';
 import {radius, space, themed} from '../../styles/theme';
 import {documentList} from '../../sync/lists';
-import {useShareFiles} from '../files/useShareFiles';
 import SelectableDocument from './SelectableDocument';
+import ShareSelection from './ShareSelection';
 import StatusChips from './StatusChips';
+import {useSelection} from './useSelection';
 
 const NO_FILTERS = {};
 const FILTERS = [
@@ -37,7 +36,6 @@ export default function DocumentsScreen({navigation, route}) {
   const styles = useStyles();
   const sheets = useSheets();
   const add = useAdding('document');
-  const share = useShareFiles();
   const recent = useRecentDocuments();
   // The filters live in the route, so that the Dashboard can set them.
   const {filters = NO_FILTERS, openedAt} = route.params ?? {};
@@ -45,7 +43,7 @@ export default function DocumentsScreen({navigation, route}) {
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState('asc');
   const [isSearching, setIsSearching] = useState(false);
-  const [selected, setSelected] = useState([]);
+  const selection = useSelection();
 
   const wanted = useMemo(
     () => ({...filters, q: query || undefined}),
@@ -60,21 +58,15 @@ export default function DocumentsScreen({navigation, route}) {
   const filtering = {names: FILTERS, kind: 'document', filters};
 
   const renderItem = useCallback(
-    ({item}) => (
-      <SelectableDocument
-        document={item}
-        selected={selected}
-        onSelect={setSelected}
-      />
-    ),
-    [selected],
+    ({item}) => <SelectableDocument document={item} selection={selection} />,
+    [selection],
   );
 
   return (
     <Screen
       title={
-        selected.length > 0
-          ? t('documents.selected', {count: selected.length})
+        selection.isOn
+          ? t('documents.selected', {count: selection.ids.length})
           : t('common.screens.Documents')
       }
       actions={[
@@ -96,8 +88,7 @@ export default function DocumentsScreen({navigation, route}) {
               key={openedAt}
               placeholder={t('documents.search')}
               onSearch={setQuery}
-              onFocus={() => setIsSearching(true)}
-              onBlur={() => setIsSearching(false)}
+              onFocusChange={setIsSearching}
             />
           </View>
           <IconButton
@@ -111,23 +102,7 @@ export default function DocumentsScreen({navigation, route}) {
           />
         </View>
       }
-      footer={
-        selected.length > 0 && (
-          <SideBySide>
-            <Button
-              look="outlined"
-              title={t('common.cancel')}
-              onPress={() => setSelected([])}
-            />
-            <Button
-              icon="share-variant-outline"
-              title={t('files.share')}
-              isBusy={share.isRunning}
-              onPress={() => share.run(selected)}
-            />
-          </SideBySide>
-        )
-      }>
+      footer={selection.isOn && <ShareSelection selection={selection} />}>
       {showsRecent ? (
         <Text variant="heading" role="heading" style={styles.recent}>
           {t('documents.recent')}
@@ -149,6 +124,7 @@ export default function DocumentsScreen({navigation, route}) {
         </>
       )}
       <List
+        startsOverWith={JSON.stringify([wanted, order, showsRecent])}
         list={showsRecent ? {data: recent} : list}
         renderItem={renderItem}
         empty={
@@ -175,7 +151,7 @@ export default function DocumentsScreen({navigation, route}) {
               }
         }
       />
-      {add && selected.length === 0 && list.data?.length !== 0 && (
+      {add && !selection.isOn && list.data?.length !== 0 && (
         <AddButton {...add} />
       )}
     </Screen>

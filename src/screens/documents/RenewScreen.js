@@ -94,10 +94,9 @@ function Renew({document, navigation}) {
       issueDate: null,
       fileKeys: [],
     },
-    async onSubmit(values) {
-      const id = await save(renewing(document, values), t('documents.renewed'));
-      navigation.popTo('Document', {id});
-    },
+    onSubmit: values =>
+      save(renewing(document, values), t('documents.renewed')),
+    onSaved: id => navigation.popTo('Document', {id}),
   });
 
   return (

@@ -1,11 +1,12 @@
+import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
 import RecordRow from '../../components/RecordRow';
 
 /** A long press selects it. While any is selected, a tap does so too. */
-export default function SelectableDocument({document, selected, onSelect}) {
-  const others = selected.filter(({id}) => id !== document.id);
-  const isSelected = others.length < selected.length;
-  const toggle = () => onSelect(isSelected ? others : [...others, document]);
+export default function SelectableDocument({document, selection}) {
+  const {t} = useTranslation();
+  const isSelected = selection.ids.includes(document.id);
+  const toggle = () => selection.toggle(document.id);
   const asCheckbox = {
     icon: isSelected ? 'checkbox-marked' : 'checkbox-blank-outline',
     'aria-selected': isSelected,
@@ -16,7 +17,9 @@ export default function SelectableDocument({document, selected, onSelect}) {
       <RecordRow
         record={document}
         onLongPress={toggle}
-        {...(selected.length > 0 && asCheckbox)}
+        accessibilityActions={[{name: 'select', label: t('documents.select')}]}
+        onAccessibilityAction={toggle}
+        {...(selection.isOn && asCheckbox)}
       />
     </Card>
   );

@@ -105,25 +105,24 @@ function ExpenseForm({expense, initialValues, navigation}) {
       : askScope(t('expenses.changeWhich'));
   }
 
+  const adding = {
+    onSubmit: values => save(creating('expense', values)),
+    onSaved: id => navigation.replace('Expense', {id}),
+  };
+  const editing = {
+    async onSubmit(values) {
+      const scope = await scopeFor(changesTo(before, values));
+      return scope && save(changing(before, values, scope));
+    },
+    onSaved: id => id && navigation.goBack(),
+  };
   const form = useScreenForm({
     schema,
     defaultValues: pick(
       {...blank, ...initialValues, ...before},
       Object.keys(blank),
     ),
-    async onSubmit(values) {
-      if (!expense) {
-        navigation.replace('Expense', {
-          id: await save(creating('expense', values)),
-        });
-        return;
-      }
-      const scope = await scopeFor(changesTo(before, values));
-      if (scope) {
-        await save(changing(before, values, scope));
-        navigation.goBack();
-      }
-    },
+    ...(expense ? editing : adding),
   });
 
   return (

@@ -87,7 +87,12 @@ export default function ExpensesScreen({navigation, route}) {
           icon: 'tune-variant',
           label: t('common.filters'),
           onPress: async () =>
-            setFilters(await sheets.open(FilterSheet, filtering)),
+            setFilters(
+              await sheets.open(FilterSheet, {
+                ...filtering,
+                filters: without(filters, ['owed']),
+              }),
+            ),
         },
       ]}
       overlap={
@@ -104,6 +109,7 @@ export default function ExpensesScreen({navigation, route}) {
         onChange={setFilters}
       />
       <List
+        startsOverWith={JSON.stringify([day, filters])}
         list={list}
         renderItem={renderActionableRow}
         ListHeaderComponent={

@@ -94,11 +94,13 @@ export default function ViewerScreen({route: {params: shown}}) {
         {
           icon: 'open-in-new',
           label: t('files.openIn'),
+          disabled: openElsewhere.isRunning,
           onPress: openElsewhere.run,
         },
         {
           icon: 'share-variant-outline',
           label: t('files.share'),
+          disabled: share.isRunning,
           onPress: () => share.run([shown]),
         },
       ]}

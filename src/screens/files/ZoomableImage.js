@@ -69,7 +69,11 @@ export default function ZoomableImage({uri, label}) {
         }>
         <Animated.Image
           source={{uri}}
+          accessible
           accessibilityLabel={label}
+          // Android would decode it at the frame's size, and small print would blur.
+          resizeMethod="resize"
+          resizeMultiplier={3}
           resizeMode="contain"
           style={[styles.frame, zoomed]}
         />

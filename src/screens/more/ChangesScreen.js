@@ -47,7 +47,7 @@ function Refused({edit}) {
   const {t} = useTranslation();
   const {outbox} = useServices();
   const sheets = useSheets();
-  const wordsFor = useFieldWords();
+  const wordsFor = useFieldWords(edit);
   const {message, fields = {}} = edit.refusal;
   const retry = useAction(() => outbox.retry(edit));
   const discard = useAction(async () => {
@@ -99,7 +99,7 @@ function Refused({edit}) {
 function Overwrote({edit}) {
   const {t} = useTranslation();
   const {outbox} = useServices();
-  const wordsFor = useFieldWords();
+  const wordsFor = useFieldWords(edit);
   const replaced = Object.fromEntries(
     edit.overwritten.map(({field, value}) => [field, value]),
   );

@@ -15,13 +15,19 @@ const UNSPOKEN = [
 ];
 
 /** Gives a function that puts an edit's values into words, by field, for Facts. */
-export function useFieldWords() {
+export function useFieldWords(edit) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {nameOf} = useWorkspace();
+  const {nameOf, workspace} = useWorkspace();
   const records = useCurrentRecords();
   const yesOrNo = value => t(value ? 'common.yes' : 'common.no');
+  const currency =
+    edit.body?.currency ?? records.get(edit.id)?.currency ?? workspace.currency;
+  const money = amount => format.money(amount, currency);
   const wording = {
+    amount: money,
+    cost: money,
+    renewalCost: money,
     companyId: nameOf,
     branchId: nameOf,
     categoryId: nameOf,

@@ -2,6 +2,7 @@ import {MOST_FILES} from '@foredue/domain/files';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo} from 'react-native';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
@@ -55,6 +56,8 @@ export default function ScanButton({form, fields}) {
     setHasFailed(Boolean(error) && !isOverQuota);
     if (isOverQuota) {
       navigation.navigate('Plan', {reason: error.message});
+    } else if (error) {
+      AccessibilityInfo.announceForAccessibility(t('scan.failed'));
     } else if (scan) {
       await review(scan);
     }

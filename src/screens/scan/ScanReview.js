@@ -5,6 +5,7 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Page from '../../components/Page';
 import Scroll from '../../components/Scroll';
+import {useSheets} from '../../hooks/useSheets';
 import ReadValue, {confidenceOf} from './ReadValue';
 import ScanPage from './ScanPage';
 
@@ -20,6 +21,7 @@ const startingChoice = reading => ({
 /** Closes with the accepted values. `typed` has the form's own, by name. */
 export default function ScanReview({scan, typed, onClose}) {
   const {t} = useTranslation();
+  const sheets = useSheets();
   const names = Object.keys(typed);
   const [choices, setChoices] = useState(() =>
     Object.fromEntries(
@@ -39,10 +41,19 @@ export default function ScanReview({scan, typed, onClose}) {
     }
   }
 
+  async function leave() {
+    const isCorrected = names.some(
+      name => choices[name].value !== (scan.result[name]?.value ?? null),
+    );
+    if (!isCorrected || (await sheets.confirmDiscard())) {
+      onClose();
+    }
+  }
+
   return (
     <Page
       title={t('scan.review')}
-      onBack={() => onClose()}
+      onBack={leave}
       footer={
         <Button
           title={

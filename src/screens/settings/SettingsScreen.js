@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {removeMember} from '../../api/members';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import Section from '../../components/Section';
-import {useAction, useWrite} from '../../hooks/useAction';
+import {useAction} from '../../hooks/useAction';
 import {joined} from '../../hooks/useFormat';
 import {useDevice} from '../../hooks/useServices';
 import {useSheets} from '../../hooks/useSheets';
@@ -13,6 +12,7 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {LANGUAGE_NAMES, chooseLanguage} from '../../locales';
 import {useDeleteAccount, useSignOut} from '../account/useLeaving';
 import {timeZoneOption} from '../account/WorkspaceFields';
+import {useRemoval} from '../team/useRemoval';
 import ChannelSettings from './ChannelSettings';
 
 function LanguageRow() {
@@ -43,16 +43,14 @@ function LanguageRow() {
 function LeaveRow() {
   const {t} = useTranslation();
   const {me, workspace} = useWorkspace();
-  const sheets = useSheets();
-  const write = useWrite();
-  const leave = useAction(async () => {
-    const isSure = await sheets.confirm({
+  const remove = useRemoval();
+  const leave = useAction(() =>
+    remove(me, {
       title: t('settings.leaveNamed', {name: workspace.name}),
       text: t('settings.leaveText'),
       confirm: t('settings.leave'),
-    });
-    return isSure && write(removeMember, me.uid);
-  });
+    }),
+  );
   return (
     <Row
       icon="exit-run"

@@ -6,7 +6,8 @@ import {SelectField} from '../../components/form/Pickers';
 import TextField, {AS_EMAIL} from '../../components/form/TextField';
 import {useScreenForm} from '../../hooks/useScreenForm';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {useInvite, useRoleOptions} from './useMemberMenu';
+import {roleOptions} from './roleOptions';
+import {useInvite} from './useInvite';
 
 export default function InviteScreen({navigation}) {
   const {t} = useTranslation();
@@ -15,10 +16,8 @@ export default function InviteScreen({navigation}) {
   const form = useScreenForm({
     schema: invitation,
     defaultValues: {email: '', displayName: '', role: 'member'},
-    async onSubmit(values) {
-      await invite(values);
-      navigation.goBack();
-    },
+    onSubmit: invite,
+    onSaved: () => navigation.goBack(),
   });
   return (
     <FormScreen
@@ -27,7 +26,7 @@ export default function InviteScreen({navigation}) {
       submit={{title: t('team.sendInvitation')}}>
       <TextField name="email" {...AS_EMAIL} hint={t('team.emailHint')} />
       <TextField name="displayName" label={t('team.theirName')} />
-      <SelectField name="role" options={useRoleOptions(rolesManagedBy(me))} />
+      <SelectField name="role" options={roleOptions(t, rolesManagedBy(me))} />
     </FormScreen>
   );
 }

@@ -1,82 +1,50 @@
-import {ROLES, rolesManagedBy} from '@foredue/domain/permissions';
-import {useTranslation} from 'react-i18next';
 import {
-  changeMember,
-  fetchResponsibilities,
-  invite,
-  removeMember,
-} from '../../api/members';
-import {showToast} from '../../components/toasts';
+  ROLES,
+  canBeResponsible,
+  rolesManagedBy,
+} from '@foredue/domain/permissions';
+import {useTranslation} from 'react-i18next';
+import {changeMember, fetchResponsibilities} from '../../api/members';
 import {useAction, useWrite} from '../../hooks/useAction';
-import {useOptions} from '../../hooks/useOptions';
 import {useServices} from '../../hooks/useServices';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {itemCounts} from './itemCounts';
+import {roleOptions} from './roleOptions';
+import {useInvite} from './useInvite';
+import {useRemoval} from './useRemoval';
 
-export function useRoleOptions(roles) {
-  const {t} = useTranslation();
-  return roles.map(value => ({
-    value,
-    title: t(`team.roles.${value}`),
-    detail: t(`team.roleTexts.${value}`),
-  }));
-}
-
-/** Gives words for {documents, expenses}: "2 documents and 1 expense". */
-export function useItemCounts() {
-  const {t} = useTranslation();
-  return counts =>
-    ['documents', 'expenses']
-      .filter(kind => counts[kind] > 0)
-      .map(kind => t(`${kind}.count`, {count: counts[kind]}))
-      .join(t('common.and'));
-}
-
-export function useInvite() {
-  const {t} = useTranslation();
-  const write = useWrite();
-  return async values => {
-    const {email, emailSent} = await write(invite, values);
-    showToast(
-      t(emailSent ? 'team.invited' : 'team.invitedWithoutEmail', {email}),
-    );
-  };
-}
-
-/** Gives `remove(member, title)`, which first asks who takes their items over. */
-function useRemoval() {
+function useRoleChange() {
   const {t} = useTranslation();
   const {client} = useServices();
-  const {responsibles} = useOptions();
   const sheets = useSheets();
   const write = useWrite();
-  const countsOf = useItemCounts();
 
-  return async ({uid, displayName: name}, confirm) => {
-    const items = countsOf(await fetchResponsibilities(client, uid));
-    const successorUid =
-      items &&
-      (await sheets.choose({
-        title: t('team.whoTakesOver'),
-        text: t('team.responsibleFor', {name, items}),
-        options: [
-          ...responsibles.filter(({value}) => value !== uid),
-          {
-            value: null,
-            title: t('common.nobody'),
-            detail: t('team.nobodyText'),
-          },
-        ],
-      }));
-    const isSure =
-      successorUid !== undefined &&
-      (await sheets.confirm({
-        title: t('team.removeNamed', {name}),
-        text: t('team.removeText'),
-        confirm,
-      }));
-    if (isSure) {
-      await write(removeMember, uid, successorUid || undefined);
+  async function confirmGivingUpItems({uid, displayName: name}) {
+    const items = itemCounts(t, await fetchResponsibilities(client, uid));
+    return (
+      !items ||
+      sheets.confirm({
+        title: t('team.responsibleFor', {name, items}),
+        text: t('team.viewerText'),
+        confirm: t('team.changeRole'),
+        color: 'primary',
+      })
+    );
+  }
+
+  return async member => {
+    const role = await sheets.choose({
+      title: t('team.changeRole'),
+      options: roleOptions(t, ROLES),
+      chosen: member.role,
+    });
+    if (
+      role &&
+      (canBeResponsible({...member, role}) ||
+        (await confirmGivingUpItems(member)))
+    ) {
+      await write(changeMember, member.uid, {role});
     }
   };
 }
@@ -86,26 +54,20 @@ export function useMemberMenu() {
   const {t} = useTranslation();
   const {me, can} = useWorkspace();
   const sheets = useSheets();
-  const write = useWrite();
-  const sendInvitation = useInvite();
+  const invite = useInvite();
   const remove = useRemoval();
-  const roleOptions = useRoleOptions(ROLES);
-
-  async function changeRole({uid, role: chosen}) {
-    const role = await sheets.choose({
-      title: t('team.changeRole'),
-      options: roleOptions,
-      chosen,
-    });
-    return role && write(changeMember, uid, {role});
-  }
+  const changeRole = useRoleChange();
 
   function actionsFor(member) {
     const {email, role, displayName} = member;
     const isManaged =
       rolesManagedBy(me).includes(role) && member.uid !== me.uid;
     const isInvited = member.status === 'invited';
-    const removal = t(isInvited ? 'team.withdraw' : 'team.remove');
+    const removal = {
+      title: t('team.removeNamed', {name: displayName}),
+      text: t('team.removeText'),
+      confirm: t(isInvited ? 'team.withdraw' : 'team.remove'),
+    };
     return [
       can('manageWorkspace') && {
         icon: 'account-switch-outline',
@@ -113,15 +75,16 @@ export function useMemberMenu() {
         onPress: () => changeRole(member),
       },
       isManaged &&
-        isInvited && {
+        isInvited &&
+        can('invite') && {
           icon: 'email-sync-outline',
           title: t('team.inviteAgain'),
-          onPress: () => sendInvitation({email, role, displayName}),
+          onPress: () => invite({email, role, displayName}),
         },
       isManaged && {
         icon: 'account-remove-outline',
         color: 'danger',
-        title: removal,
+        title: removal.confirm,
         onPress: () => remove(member, removal),
       },
     ].filter(Boolean);
