@@ -27,3 +27,8 @@ export const overwrittenBy = (changes, previous, record) =>
     .filter(field => field in previous && field in record)
     .filter(field => !isSame(previous[field], record[field]))
     .map(field => ({field, value: record[field]}));
+
+export const without = (filters, names) =>
+  Object.fromEntries(
+    Object.entries(filters).filter(([name]) => !names.includes(name)),
+  );

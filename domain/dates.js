@@ -49,3 +49,11 @@ export const periodOf = (day, unit) => ({
 
 export const addTime = (instant, count, unit) =>
   moment.utc(instant).add(count, unit).toDate();
+
+export const yearOf = day => Number(day.slice(0, 4));
+
+/** The first day of the month that is `step` months from the day's own. */
+export const stepMonth = (day, step) => addMonths(`${monthOf(day)}-01`, step);
+
+export const firstDaysOf = year =>
+  Array.from({length: 12}, (_, step) => stepMonth(`${year}-01-01`, step));

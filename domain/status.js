@@ -41,3 +41,7 @@ export function expenseStatus(expense, today) {
   }
   return expense.dueDate < today ? 'overdue' : 'unpaid';
 }
+
+/** An expense as it is stored, where overdue is only unpaid. */
+export const withChosenStatus = expense =>
+  expense.status === 'overdue' ? {...expense, status: 'unpaid'} : expense;

@@ -1,7 +1,7 @@
 import {changesTo, overwrittenBy, touches} from '@foredue/domain/changes';
 import {canSee} from '@foredue/domain/permissions';
 import {withEndAfterDue} from '@foredue/domain/schemas/expenses';
-import {isOwed} from '@foredue/domain/status';
+import {withChosenStatus} from '@foredue/domain/status';
 import {z} from 'zod';
 import {documents} from '../documents/tables.js';
 import {attachFiles} from '../files/files.js';
@@ -84,13 +84,9 @@ async function allowScope(context, expense, changes, scope) {
     ...(await unpaidAfter(context, expense)),
   ];
   if (!reached.every(each => canSee(context.member, each))) {
-    throw new Refusal(403, 'forbidden');
+    throw new Refusal(403, 'forbidden', {values: {context: 'series'}});
   }
 }
-
-/** An expense that turned overdue since its author saw it was not edited. */
-const asStored = previous =>
-  isOwed(previous) ? {...previous, status: 'unpaid'} : previous;
 
 export async function changeExpense(context, id, input, {scope}) {
   const {previous, ...edit} = input;
@@ -128,7 +124,7 @@ export async function changeExpense(context, id, input, {scope}) {
     saved = await withItsSeries(context, saved);
   }
   const overwritten =
-    previous && overwrittenBy(changes, asStored(previous), expense);
+    previous && overwrittenBy(changes, withChosenStatus(previous), expense);
   return {...presentExpense(context, saved), overwritten};
 }
 

@@ -1,5 +1,6 @@
 // Filters are an object of the API's parameters. A screen says which of them it
 // offers, as `names`, and for which `kind` of record.
+import {without} from '@foredue/domain/changes';
 import {DOCUMENT_STATUSES, EXPENSE_STATUSES} from '@foredue/domain/status';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,11 +14,6 @@ import Sheet from './sheets/Sheet';
 import SideBySide from './SideBySide';
 
 const DAY_FILTERS = ['expiresFrom', 'expiresTo', 'from', 'to'];
-
-export const without = (filters, names) =>
-  Object.fromEntries(
-    Object.entries(filters).filter(([name]) => !names.includes(name)),
-  );
 
 function useFilterOptions(kind, filters) {
   const {t} = useTranslation();

@@ -6,12 +6,9 @@ import {fetchExpense} from '../api/expenses';
 import {withWaitingEdits} from '../sync/effects';
 import {absorbPage, asOf, recordsIn} from '../sync/lists';
 import {recordsAt, shiftsBetween, where} from '../sync/tallies';
-import {usePages, useServerQuery} from './useServerQuery';
+import {IN_MEMORY_ONLY, usePages, useServerQuery} from './useServerQuery';
 import {useEdits, useIsOnline, useServices} from './useServices';
 import {useWorkspace} from './useWorkspace';
-
-// The records store keeps what these queries bring, so they need not.
-const NOT_KEPT = {meta: {}, gcTime: 5 * 60_000};
 
 const RecordsContext = createContext(null);
 
@@ -54,7 +51,7 @@ export function useRecord(kind, id) {
     [kind, id],
     fetchIntoStore,
     {
-      ...NOT_KEPT,
+      ...IN_MEMORY_ONLY,
       enabled: Boolean(id),
     },
   );
@@ -82,7 +79,7 @@ export function useRecordList(list, {limit, ...options} = {}) {
   }
 
   const {pages, error, loadMore} = usePages([...list.key, limit], fetchPage, {
-    ...NOT_KEPT,
+    ...IN_MEMORY_ONLY,
     getNextPageParam: page => (page.nextCursor ? page : null),
     ...options,
   });

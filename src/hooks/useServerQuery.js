@@ -11,6 +11,9 @@ export const serverQuery = (client, key, fetch) => ({
   meta: {isKept: true},
 });
 
+/** For answers that the records store keeps, or that are too long to keep. */
+export const IN_MEMORY_ONLY = {meta: {}, gcTime: 5 * 60_000};
+
 /** A screen asks again whenever it comes back into view, and not while hidden. */
 function useScreenOptions(key, fetch, options) {
   const {client} = useServices();

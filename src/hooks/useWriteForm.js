@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../components/toasts';
-import {useWrite} from './useAction';
 import {useScreenForm} from './useScreenForm';
+import {useWrite} from './useWrite';
 
 /** A form that sends its values with `call(client, values)`, then goes back. */
 export function useWriteForm(schema, defaultValues, call) {

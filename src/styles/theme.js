@@ -54,8 +54,6 @@ const dark = {
   neutralFill: '#273449',
 };
 
-export const PALETTES = {light, dark};
-
 // A tone is a colour that also has a fill: 'success' and 'successFill'.
 export const STATUS_TONES = {
   active: 'success',

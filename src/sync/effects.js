@@ -1,5 +1,5 @@
 // What an edit will do to the records, so that it can be shown at once.
-import {pick} from '@foredue/domain/changes';
+import {without} from '@foredue/domain/changes';
 import {changeFileKeys} from '@foredue/domain/files';
 import {renewedVersion} from '@foredue/domain/renewal';
 
@@ -18,12 +18,6 @@ const INSTRUCTIONS = [
 
 // The server works out the later dates and statuses of a series.
 const OWN_TO_AN_INSTANCE = ['dueDate', 'status', 'paidAt', 'receiptKey'];
-
-const without = (values, fields) =>
-  pick(
-    values,
-    Object.keys(values).filter(field => !fields.includes(field)),
-  );
 
 const laterInSeries = (byId, record, {scope}) =>
   scope === 'future'
@@ -53,7 +47,7 @@ function changed(record, {body, madeAt, authorUid}) {
 }
 
 /** Gives {seen, gone}: the records as they become, and the ids that go. */
-export function effectOf(edit, byId) {
+function effectOf(edit, byId) {
   const {kind, action, id, body, file} = edit;
   const record = byId.get(id);
   if (action === 'create') {

@@ -1,4 +1,4 @@
-import {monthOf} from '@foredue/domain/dates';
+import {firstDaysOf, monthOf, yearOf} from '@foredue/domain/dates';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
@@ -8,11 +8,6 @@ import Stepper from '../Stepper';
 import Tiles from '../Tiles';
 
 const twelve = make => Array.from({length: 12}, (_, index) => make(index));
-
-export const yearOf = day => Number(day.slice(0, 4));
-
-export const firstDaysOf = year =>
-  twelve(index => `${year}-${String(index + 1).padStart(2, '0')}-01`);
 
 const lookIf = isChosen => (isChosen ? 'filled' : 'outlined');
 

@@ -1,11 +1,8 @@
-import {addMonths, periodOf} from '@foredue/domain/dates';
+import {stepMonth} from '@foredue/domain/dates';
 import {useFormat} from '../../hooks/useFormat';
 import {useSheets} from '../../hooks/useSheets';
 import Stepper from '../Stepper';
 import MonthSheet from './MonthSheet';
-
-export const stepMonth = (day, step) =>
-  addMonths(periodOf(day, 'month').from, step);
 
 /** Shows the month that holds `day`, and gives the first day of another. */
 export default function MonthStepper({day, onChange}) {

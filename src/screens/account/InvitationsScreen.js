@@ -6,7 +6,7 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import {useAction} from '../../hooks/useAction';
 import {useServices} from '../../hooks/useServices';
-import {useInvitations} from './WaysIn';
+import {useInvitations} from './useInvitations';
 
 export default function InvitationsScreen() {
   const {t} = useTranslation();

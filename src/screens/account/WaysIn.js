@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {fetchInvitations} from '../../api/members';
 import {fetchWorkspaces} from '../../api/workspaces';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
@@ -9,9 +8,7 @@ import Row from '../../components/Row';
 import {useAction} from '../../hooks/useAction';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useServices} from '../../hooks/useServices';
-
-export const useInvitations = () =>
-  useServerQuery(['invitations'], fetchInvitations);
+import {useInvitations} from './useInvitations';
 
 /** The person's workspaces, and the two ways into another. */
 export default function WaysIn() {

@@ -1,7 +1,7 @@
+import {yearOf} from '@foredue/domain/dates';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {yearOf} from '../../components/dates/MonthSheet';
 import List from '../../components/List';
 import Section from '../../components/Section';
 import {useAdding} from '../../hooks/useAdding';

@@ -1,8 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Chip, {ChipBar} from '../../components/Chip';
-import {ActiveFilters, FilterSheet} from '../../components/Filters';
+import {ActiveFilters} from '../../components/Filters';
 import Screen from '../../components/Screen';
+import {useFilterAction} from '../../hooks/useFilterAction';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import AgendaView from './AgendaView';
@@ -37,15 +38,7 @@ export default function CalendarScreen({navigation, route}) {
           label: t('calendar.feed.title'),
           onPress: () => sheets.open(FeedSheet),
         },
-        {
-          icon: 'tune-variant',
-          label: t('common.filters'),
-          onPress: async () =>
-            setFilters(
-              (await sheets.open(FilterSheet, {names: FILTERS, filters})) ??
-                filters,
-            ),
-        },
+        useFilterAction({names: FILTERS, filters, onChange: setFilters}),
       ]}>
       <ChipBar>
         {Object.keys(VIEWS).map(name => (

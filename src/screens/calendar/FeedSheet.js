@@ -8,8 +8,9 @@ import Row from '../../components/Row';
 import Sheet from '../../components/sheets/Sheet';
 import Text from '../../components/Text';
 import {showToast} from '../../components/toasts';
-import {useAction, useWrite} from '../../hooks/useAction';
+import {useAction} from '../../hooks/useAction';
 import {useDevice} from '../../hooks/useServices';
+import {useWrite} from '../../hooks/useWrite';
 
 const asWebcal = url => url.replace(/^https?/, 'webcal');
 

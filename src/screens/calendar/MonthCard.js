@@ -1,9 +1,10 @@
+import {stepMonth} from '@foredue/domain/dates';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Card from '../../components/Card';
 import MonthGrid, {Dot} from '../../components/dates/MonthGrid';
-import MonthStepper, {stepMonth} from '../../components/dates/MonthStepper';
+import MonthStepper from '../../components/dates/MonthStepper';
 import Text from '../../components/Text';
 import {useFormat} from '../../hooks/useFormat';
 import {space} from '../../styles/theme';

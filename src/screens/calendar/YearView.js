@@ -1,8 +1,7 @@
-import {addMonths, monthOf} from '@foredue/domain/dates';
+import {addMonths, firstDaysOf, monthOf, yearOf} from '@foredue/domain/dates';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Card from '../../components/Card';
-import {firstDaysOf, yearOf} from '../../components/dates/MonthSheet';
 import Loaded from '../../components/Loaded';
 import Meter from '../../components/Meter';
 import Scroll from '../../components/Scroll';

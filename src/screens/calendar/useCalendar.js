@@ -1,7 +1,6 @@
+import {periodOf, stepMonth} from '@foredue/domain/dates';
 import {useEffect} from 'react';
-import {periodOf} from '@foredue/domain/dates';
 import {fetchCalendar} from '../../api/calendar';
-import {stepMonth} from '../../components/dates/MonthStepper';
 import {datedBy, useTally} from '../../hooks/useRecords';
 import {serverQuery} from '../../hooks/useServerQuery';
 import {useServices} from '../../hooks/useServices';

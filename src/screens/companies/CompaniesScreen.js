@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import AddButton from '../../components/AddButton';
 import Card from '../../components/Card';
@@ -9,22 +8,7 @@ import Tag from '../../components/Tag';
 import {joined} from '../../hooks/useFormat';
 import {useWithinPlan} from '../../hooks/useWithinPlan';
 import {useWorkspace} from '../../hooks/useWorkspace';
-
-/** EmptyState's props for a workspace that has no company yet. */
-export function useNoCompanies() {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const isOwner = useWorkspace().can('manageWorkspace');
-  return {
-    icon: 'domain',
-    title: t('companies.none'),
-    text: t(isOwner ? 'companies.noneText' : 'companies.askOwner'),
-    action: isOwner && {
-      title: t('companies.addFirst'),
-      onPress: () => navigation.navigate('CompanyForm', {}),
-    },
-  };
-}
+import {useNoCompanies} from './useNoCompanies';
 
 export default function CompaniesScreen({navigation}) {
   const {t} = useTranslation();

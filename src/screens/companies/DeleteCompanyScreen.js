@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {deleteCompany} from '../../api/companies';
 import TypedConfirmation from '../../components/form/TypedConfirmation';
-import {useWrite} from '../../hooks/useAction';
+import {useWrite} from '../../hooks/useWrite';
 
 export default function DeleteCompanyScreen({navigation, route}) {
   const {t} = useTranslation();

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {showError, showToast} from '../../components/toasts';
-import {useWrite} from '../../hooks/useAction';
 import {useSheets} from '../../hooks/useSheets';
+import {useWrite} from '../../hooks/useWrite';
 
 /** The header action that deletes a saved company, branch or category, after asking. */
 export function useDeleteAction(call, {id, name}, onRefused = showError) {

@@ -16,7 +16,7 @@ import {useInbox} from '../../hooks/useAlerts';
 import {useFormat} from '../../hooks/useFormat';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {useNoCompanies} from '../companies/CompaniesScreen';
+import {useNoCompanies} from '../companies/useNoCompanies';
 import AlertsOffBanner from './AlertsOffBanner';
 import StatusCounts from './StatusCounts';
 import {next90Days, useDashboard} from './useDashboard';

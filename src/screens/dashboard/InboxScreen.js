@@ -5,10 +5,11 @@ import Icon from '../../components/Icon';
 import List from '../../components/List';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
-import {useAction, useWrite} from '../../hooks/useAction';
+import {useAction} from '../../hooks/useAction';
 import {useInbox} from '../../hooks/useAlerts';
 import {joined, useFormat} from '../../hooks/useFormat';
 import {useIsOnline} from '../../hooks/useServices';
+import {useWrite} from '../../hooks/useWrite';
 import {openTarget} from '../../navigation/targets';
 
 const ICONS = {

@@ -9,7 +9,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {useServices} from '../../hooks/useServices';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {changing} from '../../sync/edits';
-import {isComing, useReminders} from './RemindersScreen';
+import {isComing, useReminders} from './useReminders';
 
 function useExpiryText({expiryDate}) {
   const {t} = useTranslation();

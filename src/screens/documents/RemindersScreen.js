@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {fetchReminders} from '../../api/reminders';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import Loaded from '../../components/Loaded';
@@ -9,14 +8,8 @@ import Scroll from '../../components/Scroll';
 import Section from '../../components/Section';
 import Tag from '../../components/Tag';
 import {joined, useFormat} from '../../hooks/useFormat';
-import {useServerQuery} from '../../hooks/useServerQuery';
 import {CHANNEL_ICONS, DELIVERY_TONES} from '../settings/channels';
-
-export const useReminders = id =>
-  useServerQuery(['reminders', id], client => fetchReminders(client, id));
-
-export const isComing = ({state, failureReason}) =>
-  state === 'scheduled' && !failureReason;
+import {isComing, useReminders} from './useReminders';
 
 const distinct = values => [...new Set(values)];
 

@@ -5,11 +5,12 @@ import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import {showToast} from '../../components/toasts';
-import {useAction, useWrite} from '../../hooks/useAction';
+import {useAction} from '../../hooks/useAction';
 import {joined, useFormat} from '../../hooks/useFormat';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {useWrite} from '../../hooks/useWrite';
 
 export default function ShareLinks({document}) {
   const {t} = useTranslation();

@@ -1,8 +1,8 @@
+import {without} from '@foredue/domain/changes';
 import {keepPreviousData} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {fetchDocumentCounts} from '../../api/documents';
 import Chip, {ChipBar} from '../../components/Chip';
-import {without} from '../../components/Filters';
 import {useTally} from '../../hooks/useRecords';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {documentList} from '../../sync/lists';

@@ -1,10 +1,11 @@
 import {LINK_DAYS} from '@foredue/domain/schemas/documents';
 import {useTranslation} from 'react-i18next';
 import {createLink} from '../../api/documents';
-import {useAction, useWrite} from '../../hooks/useAction';
+import {useAction} from '../../hooks/useAction';
 import {useDevice, useIsOnline} from '../../hooks/useServices';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {useWrite} from '../../hooks/useWrite';
 import {useShareFiles} from '../files/useShareFiles';
 
 export function useShareMenu(document) {

@@ -1,7 +1,10 @@
 import {changesTo, pick, touches} from '@foredue/domain/changes';
 import {RECURRENCES} from '@foredue/domain/recurrence';
 import {expenseFields, withEndAfterDue} from '@foredue/domain/schemas/expenses';
-import {CHOSEN_EXPENSE_STATUSES} from '@foredue/domain/status';
+import {
+  CHOSEN_EXPENSE_STATUSES,
+  withChosenStatus,
+} from '@foredue/domain/status';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import CurrencyField from '../../components/form/CurrencyField';
@@ -22,7 +25,6 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {changing, creating} from '../../sync/edits';
 import FileList from '../files/FileList';
 import LinkedDocumentField from './LinkedDocumentField';
-import {withChosenStatus} from './useMarkPaid';
 import {useSeriesScope} from './useSeriesScope';
 
 const schema = withEndAfterDue(

@@ -1,3 +1,4 @@
+import {without} from '@foredue/domain/changes';
 import {monthOf, periodOf} from '@foredue/domain/dates';
 import {isOwed} from '@foredue/domain/status';
 import {useMemo} from 'react';
@@ -8,13 +9,13 @@ import AddButton from '../../components/AddButton';
 import Card from '../../components/Card';
 import MonthStepper from '../../components/dates/MonthStepper';
 import Figure from '../../components/Figure';
-import {ActiveFilters, FilterSheet, without} from '../../components/Filters';
+import {ActiveFilters} from '../../components/Filters';
 import List from '../../components/List';
 import Screen from '../../components/Screen';
 import SideBySide from '../../components/SideBySide';
 import {useAdding} from '../../hooks/useAdding';
+import {useFilterAction} from '../../hooks/useFilterAction';
 import {useRecordList, useTally} from '../../hooks/useRecords';
-import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {space} from '../../styles/theme';
 import {expenseList} from '../../sync/lists';
@@ -60,10 +61,9 @@ function Totals({day, filters, onChange}) {
 export default function ExpensesScreen({navigation, route}) {
   const {t} = useTranslation();
   const {today, can} = useWorkspace();
-  const sheets = useSheets();
   // The month and filters live in the route, so that the Dashboard can set them.
   const {day = today, filters = NO_FILTERS} = route.params ?? {};
-  const setFilters = next => next && navigation.setParams({filters: next});
+  const setFilters = next => navigation.setParams({filters: next});
   const list = useRecordList(
     useMemo(
       () => expenseList({...filters, ...periodOf(day, 'month')}),
@@ -83,17 +83,11 @@ export default function ExpensesScreen({navigation, route}) {
           title: t('common.screens.Compare'),
           onPress: () => navigation.navigate('Compare'),
         },
-        {
-          icon: 'tune-variant',
-          label: t('common.filters'),
-          onPress: async () =>
-            setFilters(
-              await sheets.open(FilterSheet, {
-                ...filtering,
-                filters: without(filters, ['owed']),
-              }),
-            ),
-        },
+        useFilterAction({
+          ...filtering,
+          filters: without(filters, ['owed']),
+          onChange: setFilters,
+        }),
       ]}
       overlap={
         <Card>

@@ -1,12 +1,9 @@
+import {withChosenStatus} from '@foredue/domain/status';
 import {useTranslation} from 'react-i18next';
 import {showError} from '../../components/toasts';
 import {useSave} from '../../hooks/useSave';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {changing} from '../../sync/edits';
-
-/** An expense as it is stored, where overdue is only unpaid. */
-export const withChosenStatus = expense =>
-  expense.status === 'overdue' ? {...expense, status: 'unpaid'} : expense;
 
 /** The action that marks an expense paid, with Undo, or null if there is none. */
 export function useMarkPaid(expense) {

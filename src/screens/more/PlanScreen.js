@@ -14,11 +14,12 @@ import Section from '../../components/Section';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import {showToast} from '../../components/toasts';
-import {useAction, useWrite} from '../../hooks/useAction';
+import {useAction} from '../../hooks/useAction';
 import {joined, useFormat} from '../../hooks/useFormat';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useDevice} from '../../hooks/useServices';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {useWrite} from '../../hooks/useWrite';
 import {space} from '../../styles/theme';
 
 function Usage({plan: {planId, usage}}) {

@@ -9,12 +9,12 @@ import Loaded from '../../components/Loaded';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import SideBySide from '../../components/SideBySide';
+import {useFilterAction} from '../../hooks/useFilterAction';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {PeriodChips} from './ChoiceChips';
 import Comparison from './Comparison';
 import PeriodPicker from './PeriodPicker';
-import {useFilterAction} from './useFilterAction';
 
 const FILTERS = ['status', 'companyId', 'branchId'];
 

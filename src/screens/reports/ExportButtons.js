@@ -12,7 +12,6 @@ function ExportButton({type, params, format, look}) {
   const {t} = useTranslation();
   const {client, device} = useServices();
   const {today} = useWorkspace();
-  const isOnline = useIsOnline();
 
   const share = useAction(async () => {
     const path = `exports/${uuid()}.${format}`;
@@ -25,7 +24,7 @@ function ExportButton({type, params, format, look}) {
     <Button
       look={look}
       title={t('reports.export', {format: format.toUpperCase()})}
-      disabled={!isOnline}
+
       isBusy={share.isRunning}
       onPress={share.run}
     />
@@ -33,6 +32,11 @@ function ExportButton({type, params, format, look}) {
 }
 
 export default function ExportButtons(report) {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  if (!isOnline) {
+    return <Button disabled title={t('reports.exportOffline')} />;
+  }
   return (
     <SideBySide>
       <ExportButton {...report} format="csv" look="outlined" />

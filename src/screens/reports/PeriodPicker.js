@@ -1,11 +1,9 @@
+import {firstDaysOf, yearOf} from '@foredue/domain/dates';
 import {formatPeriod} from '@foredue/domain/reports';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
-import MonthSheet, {
-  firstDaysOf,
-  yearOf,
-} from '../../components/dates/MonthSheet';
+import MonthSheet from '../../components/dates/MonthSheet';
 import {Picker} from '../../components/form/Pickers';
 import Sheet from '../../components/sheets/Sheet';
 import Stepper from '../../components/Stepper';

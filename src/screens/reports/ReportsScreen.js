@@ -1,17 +1,18 @@
-import {touches} from '@foredue/domain/changes';
+import {touches, without} from '@foredue/domain/changes';
 import {REPORTS} from '@foredue/domain/reports';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {fetchReport} from '../../api/reports';
 import Card from '../../components/Card';
-import {ActiveFilters, without} from '../../components/Filters';
+import {ActiveFilters} from '../../components/Filters';
 import Icon from '../../components/Icon';
 import List from '../../components/List';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import {useAdding} from '../../hooks/useAdding';
-import {usePages} from '../../hooks/useServerQuery';
+import {useFilterAction} from '../../hooks/useFilterAction';
+import {IN_MEMORY_ONLY, usePages} from '../../hooks/useServerQuery';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {space} from '../../styles/theme';
@@ -20,10 +21,6 @@ import ExportButtons from './ExportButtons';
 import ReportChart from './ReportChart';
 import {TableHead, TableRow} from './ReportTable';
 import {REPORT_TYPES} from './reportTypes';
-import {useFilterAction} from './useFilterAction';
-
-// A long report on disk would push out the lists that are needed offline.
-const IN_MEMORY_ONLY = {meta: {}, gcTime: 5 * 60_000};
 
 function useReport(type, params) {
   const {pages, ...list} = usePages(

@@ -9,9 +9,10 @@ import Section from '../../components/Section';
 import Sheet from '../../components/sheets/Sheet';
 import SwitchRow from '../../components/SwitchRow';
 import Tag from '../../components/Tag';
-import {useAction, useWrite} from '../../hooks/useAction';
+import {useAction} from '../../hooks/useAction';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {useWrite} from '../../hooks/useWrite';
 import AlertsOffBanner from '../dashboard/AlertsOffBanner';
 import {CHANNEL_ICONS, DELIVERY_TONES} from './channels';
 

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {deleteWorkspace} from '../../api/workspaces';
 import TypedConfirmation from '../../components/form/TypedConfirmation';
-import {useWrite} from '../../hooks/useAction';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {useWrite} from '../../hooks/useWrite';
 
 export default function DeleteWorkspaceScreen() {
   const {t} = useTranslation();

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {invite} from '../../api/members';
 import {showToast} from '../../components/toasts';
-import {useWrite} from '../../hooks/useAction';
+import {useWrite} from '../../hooks/useWrite';
 
 export function useInvite() {
   const {t} = useTranslation();

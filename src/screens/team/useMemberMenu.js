@@ -5,10 +5,11 @@ import {
 } from '@foredue/domain/permissions';
 import {useTranslation} from 'react-i18next';
 import {changeMember, fetchResponsibilities} from '../../api/members';
-import {useAction, useWrite} from '../../hooks/useAction';
+import {useAction} from '../../hooks/useAction';
 import {useServices} from '../../hooks/useServices';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {useWrite} from '../../hooks/useWrite';
 import {itemCounts} from './itemCounts';
 import {roleOptions} from './roleOptions';
 import {useInvite} from './useInvite';

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {fetchResponsibilities, removeMember} from '../../api/members';
-import {useWrite} from '../../hooks/useAction';
 import {useOptions} from '../../hooks/useOptions';
 import {useServices} from '../../hooks/useServices';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {useWrite} from '../../hooks/useWrite';
 import {itemCounts} from './itemCounts';
 
 /** Gives `remove(member, confirmation)`, for removing someone and for leaving. */

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {FilterSheet} from '../../components/Filters';
-import {useSheets} from '../../hooks/useSheets';
+import {FilterSheet} from '../components/Filters';
+import {useSheets} from './useSheets';
 
 /** The header's action that opens the filters. It takes ActiveFilters' props. */
 export function useFilterAction({onChange, ...filtering}) {
@@ -9,9 +9,11 @@ export function useFilterAction({onChange, ...filtering}) {
   return {
     icon: 'tune-variant',
     label: t('common.filters'),
-    onPress: async () =>
-      onChange(
-        (await sheets.open(FilterSheet, filtering)) ?? filtering.filters,
-      ),
+    async onPress() {
+      const filters = await sheets.open(FilterSheet, filtering);
+      if (filters) {
+        onChange(filters);
+      }
+    },
   };
 }
