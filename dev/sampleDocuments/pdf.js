@@ -20,3 +20,6 @@ export function dateInWords(isoDate, locale = 'en-GB') {
 export function money(amount, currency = 'USD') {
   return Number(amount).toLocaleString('en-US', {style: 'currency', currency});
 }
+
+/** Options for a third of an A4 page, which is that much quicker to recognise. */
+export const SLIP = {size: [595, 280], margin: 30};

@@ -3,9 +3,10 @@ import {withFile} from '../../server/reader/files/withFile.js';
 import {makePdf} from './pdf.js';
 
 const BOUNDS = square(1750);
+const A4_WIDTH = 595;
 
 /**
- * An A4 PDF as a scanner would return it: pictures of its pages, with no text.
+ * A PDF as a scanner would return it: pictures of its pages, with no text.
  * `overlay` may then draw on the last page, as when a printed form is filled in.
  */
 export async function scanOf(bytes, {overlay} = {}) {
@@ -17,8 +18,10 @@ export async function scanOf(bytes, {overlay} = {}) {
   });
   return makePdf(
     pdf => {
-      for (const {jpeg} of pictures) {
-        pdf.addPage().image(jpeg, 0, 0, {width: pdf.page.width});
+      for (const {jpeg, width, height} of pictures) {
+        pdf
+          .addPage({size: [A4_WIDTH, (A4_WIDTH * height) / width]})
+          .image(jpeg, 0, 0, {width: A4_WIDTH});
       }
       overlay?.(pdf);
     },

@@ -1,6 +1,6 @@
 import {findFields} from './fields/findFields.js';
 import {square} from './files/bitmap.js';
-import {overlap} from './layout/boxes.js';
+import {heightOf, overlap} from './layout/boxes.js';
 import {layOutPage} from './layout/page.js';
 import {MAX_RECOGNISED_PAGES, RECOGNITION_LONG_SIDE} from './limits.js';
 import {recognisePage} from './recognition/recognisePage.js';
@@ -12,6 +12,9 @@ const MIN_WORDS_OVER_PICTURE = 25;
 
 // With more scanned pages than this, those between the second and the last are skimmed.
 const MAX_PAGES_READ_WHOLE = 4;
+
+// In heights of the text under it.
+const WATERMARK_SIZE = 4;
 
 /**
  * Finds the fields from the text layer, then recognises pages for as long as
@@ -117,13 +120,21 @@ function combine(layer, recognised) {
         bottom: box.bottom * down,
       },
     }))
-    .filter(word => !exact.some(({box}) => overlap(box, word.box)));
+    .filter(word => !exact.some(({box}) => isSameWord(box, word.box)));
   return {
     width: layer.width,
     height: layer.height,
     turn: 0,
     words: [...exact, ...added],
   };
+}
+
+/** A watermark lies over words that it doesn't stand for. */
+function isSameWord(exactBox, recognisedBox) {
+  return (
+    overlap(exactBox, recognisedBox) &&
+    heightOf(exactBox) < WATERMARK_SIZE * heightOf(recognisedBox)
+  );
 }
 
 /** Whether the text layer says what the page shows. */

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import sharp from 'sharp';
 import {certificatePdf} from '../../dev/sampleDocuments/certificate.js';
-import {makePdf} from '../../dev/sampleDocuments/pdf.js';
+import {makePdf, SLIP} from '../../dev/sampleDocuments/pdf.js';
 import {photoOf} from '../../dev/sampleDocuments/photo.js';
 import {plainPdf} from '../../dev/sampleDocuments/plain.js';
 import {receiptPdf} from '../../dev/sampleDocuments/receipt.js';
@@ -73,7 +73,7 @@ async function expiryIsOnYellow({fields, pages: [{jpeg, width, height}]}) {
 }
 
 test("a field's box marks its place on the straightened photo", async () => {
-  const result = await readPhoto(await makePdf(drawHighlightedExpiry), {
+  const result = await readPhoto(await makePdf(drawHighlightedExpiry, SLIP), {
     turn: 100,
   });
   assert.ok(await expiryIsOnYellow(result));
@@ -88,8 +88,9 @@ test("a field's box marks its place on a PDF page that is stored turned", async 
 });
 
 test('values in the text layer are matched with labels in the picture behind them', async () => {
-  const blank = await makePdf(pdf =>
-    pdf.text('Licence number', 72, 100).text('Valid until', 72, 130),
+  const blank = await makePdf(
+    pdf => pdf.text('Licence number', 72, 100).text('Valid until', 72, 130),
+    SLIP,
   );
   const overlay = pdf =>
     pdf.text('IO-10O1', 220, 100).text('2026-03-20', 220, 130);
@@ -103,8 +104,21 @@ test('a scanned contract is skimmed for the clause on its term', async () => {
     'Delivery. The Supplier shall deliver the goods with due care.\n---\n';
   const contract = await plainPdf(
     `# Supply Agreement\n${clause.repeat(3)}7. Term. This Agreement expires on June 30, 2028.\n---\nSigned`,
+    SLIP,
   );
   const {fields} = await readPdf(await scanOf(contract));
   assert.equal(fields.expiryDate.value, '2028-06-30');
   assert.equal(fields.expiryDate.page, 4);
+});
+
+test("a watermark doesn't hide the labels in the picture behind it", async () => {
+  const blank = await makePdf(pdf => pdf.text('Valid until', 72, 130), SLIP);
+  const overlay = pdf =>
+    pdf
+      .text('2026-03-20', 420, 130)
+      .fontSize(110)
+      .opacity(0.04)
+      .text('COPY', 60, 80, {lineBreak: false});
+  const {fields} = await readPdf(await scanOf(blank, {overlay}));
+  assert.equal(fields.expiryDate.value, '2026-03-20');
 });

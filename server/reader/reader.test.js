@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import sharp from 'sharp';
 import {certificatePdf} from '../../dev/sampleDocuments/certificate.js';
-import {makePdf} from '../../dev/sampleDocuments/pdf.js';
+import {makePdf, SLIP} from '../../dev/sampleDocuments/pdf.js';
 import {photoOf} from '../../dev/sampleDocuments/photo.js';
 import {plainPdf} from '../../dev/sampleDocuments/plain.js';
 import {MAX_PDF_PAGES} from './limits.js';
@@ -104,6 +104,7 @@ test('an image with too many pixels is too large', async () => {
 test('a page with none of the fields gives nothing rather than a guess', async () => {
   const recipe = await plainPdf(
     '# Lemon Cake\nBeat 3 eggs with the sugar.\nBake for 40 minutes.',
+    SLIP,
   );
   await assert.rejects(readPdf(recipe), {reason: 'nothing_found'});
 });
@@ -122,7 +123,8 @@ test('a thumbnail of a PDF or a photo is a JPEG 900 pixels wide', async () => {
 });
 
 test("a thumbnail doesn't wait for readings that were asked for before it", async () => {
-  const file = {bytes: await photoOf(licence), type: 'image/jpeg'};
+  const slip = await plainPdf('Expires 13 May 2026', SLIP);
+  const file = {bytes: await photoOf(slip), type: 'image/jpeg'};
   const reading = reader.read(file).then(() => 'reading');
   const thumbnail = reader.thumbnail(file).then(() => 'thumbnail');
   assert.equal(await Promise.race([reading, thumbnail]), 'thumbnail');

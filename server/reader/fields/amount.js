@@ -61,6 +61,7 @@ export function amountCandidates(sums, {kind}) {
       score: scoreOf(sum, sums, kind),
       span: sum,
       ceiling: ceilingOf(sum, kind),
+      isConfirmed: kind === 'bill' && isLargestTotal(sum, sums),
     }));
 }
 
@@ -181,6 +182,19 @@ function addsUp(sum, sums) {
     all('paid').some(paid => changes.includes(paid - sum.cents)) ||
     all('net').some(
       net => net < sum.cents && all('tax').includes(sum.cents - net),
+    )
+  );
+}
+
+function isLargestTotal(sum, sums) {
+  return (
+    sum.meaning === 'total' &&
+    ['inline', 'right'].includes(sum.side) &&
+    sums.every(
+      other =>
+        other.cents <= sum.cents ||
+        ['paid', 'change'].includes(other.meaning) ||
+        !hasCents(other),
     )
   );
 }

@@ -44,3 +44,21 @@ test('a fee of nothing is no amount', async () => {
   const {amount} = await fieldsOf('Permit fee: $0.00');
   assert.equal(amount, null);
 });
+
+test('a sum that is included in the premium is not the premium', async () => {
+  const {amount} = await fieldsOf(
+    '# Policy\nLevy included in the total premium | $12.00\nTotal premium for this policy | $940.00',
+  );
+  assert.equal(amount.value, '940.00');
+  assert.ok(amount.confidence >= 0.85);
+});
+
+test("a bill's total has high confidence when no price is larger", async () => {
+  const {amount} = await fieldsOf('# Invoice\nPadlock | 12.40\nTotal | 18.75');
+  assert.ok(amount.confidence >= 0.85);
+});
+
+test("a bill's total stays in doubt beside a larger price", async () => {
+  const {amount} = await fieldsOf('# Invoice\nPadlock | 42.40\nTotal | 18.75');
+  assert.ok(amount.confidence < 0.85);
+});

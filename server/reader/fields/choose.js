@@ -1,5 +1,6 @@
-// A candidate is {value, score, span, ceiling}. Its score says how surely the
-// span is the field; its optional ceiling, how surely the value was read from it.
+// A candidate is {value, score, span}. Its score says how surely the span is the
+// field. It may add a `ceiling`, how surely the value was read from the span, and
+// `isConfirmed`, where the rest of the document bears out a score short of High.
 import {heightOf, widthOf} from '../layout/boxes.js';
 import {fold} from '../wording/phrases.js';
 
@@ -7,6 +8,7 @@ import {fold} from '../wording/phrases.js';
 export const MEDIUM = 0.8;
 export const LOW = 0.55;
 
+const CONFIRMED = 0.87;
 const MIN_SCORE = 0.4;
 const MAX_ALTERNATIVES = 4;
 
@@ -55,9 +57,9 @@ function distinct(candidates) {
   );
 }
 
-function describe({value, score, span, ceiling = 1}, limit) {
+function describe({value, score, span, ceiling = 1, isConfirmed}, limit) {
   const confidence = Math.min(
-    score,
+    isConfirmed ? Math.max(score, CONFIRMED) : score,
     ceiling,
     limit,
     legibilityCeiling(span.certainty),

@@ -1,4 +1,5 @@
-import {relativeSize} from '../layout/page.js';
+import {heightOf} from '../layout/boxes.js';
+import {linesAbove, relativeSize} from '../layout/page.js';
 import {
   inProse,
   lineAfter,
@@ -9,6 +10,7 @@ import {
   ACCREDITOR,
   AUTHORITY,
   DEFINED_ROLE,
+  FALSE_AUTHORITY,
   FALSE_LEGAL_FORM,
   GOVERNMENT,
   HOLDER_ROLE,
@@ -17,6 +19,7 @@ import {
   LEGAL_FORM,
   NAME_LEAD,
   NOT_A_NAME,
+  SAID_OF_HOLDER,
   TRADE,
 } from '../wording/parties.js';
 import {essenceOf, laterPagePenalty, MEDIUM} from './choose.js';
@@ -31,12 +34,17 @@ const ORGANISATION_SCORES = [
   [TRADE, 0.38],
 ];
 const ROLE_SCORE = 0.76;
+const CONFIRMING_SCORE = 0.7;
 const PLAIN_NAME_SCORE = 0.2;
 const DOMAIN_BONUS = 0.14;
 const REPEAT_BONUS = 0.04;
 const LETTERHEAD_BONUS = 0.12;
 const MAYBE_A_PERSON_PENALTY = 0.25;
 const ILLEGIBLE_PENALTY = 0.15;
+
+// In text heights. The reach leaves room for an address.
+const HOLDER_SIZE = 1.25;
+const HOLDER_REACH = 7;
 
 const DOMAIN = /(?:www\.|@|https?:\/\/(?:www\.)?)([a-z\d.-]+)\.[a-z]{2,}/g;
 
@@ -50,9 +58,15 @@ export function issuerCandidates(pages, {kind, titleLines}) {
 
   return names.map(name => {
     const repeats =
-      names.filter(other => other.folded === name.folded).length - 1;
+      names.filter(
+        other =>
+          other.folded === name.folded ||
+          (isOrganisation(name) && other.folded.startsWith(`${name.folded} `)),
+      ).length - 1;
     const labelled = names.filter(
-      other => other.meaning === 'issuer' && isShortFor(other, name),
+      other =>
+        other.meaning === 'issuer' &&
+        (isShortFor(other, name) || isMisreadingOf(other, name)),
     );
     const score =
       Math.max(
@@ -66,11 +80,16 @@ export function issuerCandidates(pages, {kind, titleLines}) {
       laterPagePenalty(name);
     const isStated =
       name.meaning === 'issuer' && name.score > MEDIUM && isOrganisation(name);
+    const isConfirmed =
+      isOrganisation(name) &&
+      score >= CONFIRMING_SCORE &&
+      (ownsDomain(name, domains) || name === letterhead);
     return {
       value: tidyName(name.text),
       score,
       span: name,
-      ceiling: isStated ? 0.92 : MEDIUM,
+      ceiling: isStated || isConfirmed ? 0.92 : MEDIUM,
+      isConfirmed,
     };
   });
 }
@@ -80,10 +99,26 @@ function possibleIssuers(pages) {
     .flatMap(findNames)
     .filter(name => distinctiveWords(name).length > 0)
     .map(withRole);
+  const holderLines = pages.flatMap(findHolderLines);
   const otherParties = names
-    .filter(name => ['holder', 'other'].includes(name.meaning))
+    .filter(
+      name =>
+        ['holder', 'other'].includes(name.meaning) ||
+        holderLines.includes(name.line),
+    )
     .map(name => essenceOf(name.text));
   return names.filter(name => canIssue(name) && !isAmong(otherParties, name));
+}
+
+/** The holder's name is the nearest large line over "has been assessed". */
+function findHolderLines(page) {
+  return page.lines
+    .filter(line => line.folded.search(SAID_OF_HOLDER) === 0)
+    .map(({box}) =>
+      linesAbove(page, {...box, left: 0, right: page.width}, HOLDER_REACH).find(
+        over => heightOf(over.box) > HOLDER_SIZE * heightOf(box),
+      ),
+    );
 }
 
 /** A bill opens with its issuer. So may another document, where no word marks the name as one. */
@@ -115,6 +150,16 @@ function isShortFor(short, full) {
   );
 }
 
+/** Small print may garble the legal form of a name that is clear elsewhere. */
+function isMisreadingOf(doubtful, clear) {
+  const stem = name => name.folded.replace(/ \S+$/, '');
+  return (
+    doubtful.certainty < clear.certainty &&
+    LEGAL_FORM.test(clear.folded) &&
+    stem(doubtful) === stem(clear)
+  );
+}
+
 /** Sentences give a party's role after its name: Acme Ltd (the "Landlord"), Acme certifies. */
 function withRole(name) {
   const rest = sentenceAfter(name);
@@ -134,10 +179,12 @@ function canIssue(name) {
     kindOf(name.text) &&
     !AUTHORITY.test(name.folded) &&
     !LEGAL_FORM.test(name.folded);
+  const isStreet = /^\d+ $/.test(lineBefore(name));
   const isLabel = /^ ?:/.test(lineAfter(name)) && !name.meaning;
   return (
     !namesDocument &&
     !isLabel &&
+    !isStreet &&
     !NOT_A_NAME.test(name.folded) &&
     !ACCREDITOR.test(name.folded)
   );
@@ -155,7 +202,9 @@ function isAmong(essences, name) {
 
 function organisationScore({folded}) {
   // A legal form ends a name: "Limited Cover" and "Company Use" are no companies.
-  const text = folded.replace(FALSE_LEGAL_FORM, '');
+  const text = folded
+    .replace(FALSE_LEGAL_FORM, '')
+    .replace(FALSE_AUTHORITY, '');
   const known = ORGANISATION_SCORES.find(([pattern]) => pattern.test(text));
   return known && /[ .]/.test(text) ? known[1] : PLAIN_NAME_SCORE;
 }

@@ -1,11 +1,22 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {fieldsOf} from '../../../dev/sampleDocuments/fieldsOf.js';
+import {layOutPage} from '../layout/page.js';
+import {findFields} from './findFields.js';
 
 const ISSUED_BY_NORVALE = {
   'from its label': 'Insured: | Moss Design Ltd\nInsurer: | Norvale Ltd',
   'apart from the holder':
     '# Certificate\nThis is to certify that\nMoss Design Ltd\n\nNorvale Ltd',
+  'apart from a holder that only the line under it marks':
+    '# Certificate\n## Moss Design Ltd\n4 Mill Lane\nhas been found to comply\n\nNorvale Ltd',
+  'from its part as assessor':
+    '# Certificate\nMoss Design Ltd\n\nAssessed by Norvale Ltd',
+  'as the first of several insurers':
+    'Moss Design Ltd\n\nInsurer A: Norvale Ltd',
+  'apart from an address': '# Policy\nNorvale Ltd\n1100 ELM ST DEPT 40',
+  'apart from an agency that is a shop':
+    '# Permit\nSunny Travel Agency\n\nNorvale Ltd',
   'apart from its accreditor':
     '# Certificate\nAccredited by National Standards Council\nNorvale Ltd',
   "apart from an invoice's customer":
@@ -31,4 +42,38 @@ test('a department is preferred to the government above it', async () => {
 test('a document that names only its holder has no issuer', async () => {
   const {issuer} = await fieldsOf('# Permit\nIssued to: Moss Design Ltd');
   assert.equal(issuer, null);
+});
+
+test('a name at the foot is the issuer when the text has it in full', async () => {
+  const {issuer} = await fieldsOf(
+    `# Certificate\n${'and so on\n'.repeat(14)}is a Norvale Motors Europe dealer\nMoss Motors\nNorvale Motors`,
+  );
+  assert.equal(issuer.value, 'Norvale Motors');
+});
+
+test('an issuer whose web address is on the page has high confidence', async () => {
+  const {issuer} = await fieldsOf(
+    '## Norvale Ltd\nwww.norvale.example\n# Permit',
+  );
+  assert.ok(issuer.confidence >= 0.85);
+});
+
+test('an issuer that only its place points to stays in doubt', async () => {
+  const {issuer} = await fieldsOf('## Norvale Ltd\n\n# Permit');
+  assert.ok(issuer.confidence < 0.85);
+});
+
+test('an issuer that was misread by its label is taken from where it is clear', () => {
+  const recognised = (text, top, certainty) => ({
+    text,
+    certainty,
+    box: {left: 50, top, right: 300, bottom: top + 10},
+  });
+  const words = [
+    recognised('Norvale Assurance LLP', 600, 0.99),
+    recognised('Issued by Norvale Assurance LP', 700, 0.5),
+  ];
+  const page = layOutPage({number: 1, width: 600, height: 800, words});
+  const {fields} = findFields([page], {monthFirst: false});
+  assert.equal(fields.issuer.value, 'Norvale Assurance LLP');
 });

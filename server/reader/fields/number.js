@@ -17,12 +17,13 @@ const MIN_LENGTH = 3;
 const MAX_LENGTH = 40;
 
 // Pieces that hold a digit, joined by marks or single spaces, with short runs of
-// capitals before or among them: "TL-2025/0048", "EMS 551208", "41 CPP 2200".
+// capitals before, among or after them: "TL-2025/0048", "EMS 551208", "41 CPP 2200".
 const PIECE =
   '(?:[\\p{L}\\d]{1,20}(?:[._]| ?[/–-] ?)){0,8}?\\p{L}{0,12}\\d[\\p{L}\\d]*(?:[._/–-](?!\\p{Lu}\\p{Ll}+ )[\\p{L}\\d]+)*';
 const PREFIX = '(?:\\p{Lu}{1,4} ){0,2}';
+const SUFFIX = '(?: [/–-] \\p{Lu}{1,3}(?=\\n))?';
 const IDENTIFIER = new RegExp(
-  `(?<![\\p{L}\\d])${PREFIX}${PIECE}(?:(?: | ?[/–-] ?)${PREFIX}${PIECE}(?![\\d:])){0,5}`,
+  `(?<![\\p{L}\\d])${PREFIX}${PIECE}(?:(?: | ?[/–-] ?)${PREFIX}${PIECE}(?![\\d:])){0,5}${SUFFIX}`,
   'gu',
 );
 
@@ -46,6 +47,10 @@ const RELEVANCE_ON_A_BILL = {
 };
 const CITED_RELEVANCE = 0.88;
 
+const STAMPED_SCORE = 0.42;
+const FOOTER_TOP = 0.88;
+
+const SERIAL_CODE = /^[A-Z][A-Z/-]*\d{4}[A-Z\d/-]*$/;
 const SUM_OF_MONEY = /^[\d,.]+[.,]\d\d$/;
 
 // Recognition is sure of itself even where print can't tell these from 0 and 1.
@@ -58,17 +63,24 @@ export function numberCandidates(pages, {title, kind}) {
     pattern.test(heading),
   );
   const ownKinds = kind === 'bill' ? [kind] : named.map(row => row.kind);
-  return pages.flatMap(labelledIdentifiers).map(span => ({
-    value: span.text.replace(/ ?([/–-]) ?/g, '$1'),
-    score:
-      span.score * (isInTitle(span, title) ? 1 : relevance(span, ownKinds)) -
-      laterPagePenalty(span),
-    span,
-    ceiling: span.certainty < 1 && LOOKALIKE.test(span.text) ? MEDIUM : 1,
-  }));
+  const identifiers = pages.flatMap(findIdentifiers);
+  const labelled = identifiers
+    .filter(span => span.label && isWellPlaced(span))
+    .map(span => ({
+      value: span.text.replace(/ ?([/–-]) ?/g, '$1'),
+      score:
+        span.score * (isInTitle(span, title) ? 1 : relevance(span, ownKinds)) -
+        laterPagePenalty(span),
+      span,
+      ceiling: span.certainty < 1 && LOOKALIKE.test(span.text) ? MEDIUM : 1,
+    }));
+  const stamped = identifiers
+    .filter(span => isStamped(span, kind))
+    .map(span => ({value: span.text, score: STAMPED_SCORE, span}));
+  return [...labelled, ...stamped];
 }
 
-function labelledIdentifiers(page) {
+function findIdentifiers(page) {
   const labels = findLabels(page, NUMBER_LABELS).filter(isOutsideIdentifier);
   const dateLabels = findLabels(page, DATE_LABELS).filter(isOutsideIdentifier);
   const dates = findDates(page).filter(
@@ -80,8 +92,18 @@ function labelledIdentifiers(page) {
     ...dates,
   ]);
   const identifiers = findSpans(page, IDENTIFIER, text).filter(isPlausible);
-  return attachLabels(identifiers, labels).filter(
-    span => span.label && isWellPlaced(span),
+  return attachLabels(identifiers, labels);
+}
+
+/** A licence or certificate may show its code alone. One in the footer is the form's. */
+function isStamped({label, text, line, page, box}, kind) {
+  return (
+    ![undefined, 'bill', 'contract'].includes(kind) &&
+    !label &&
+    text === line.text &&
+    SERIAL_CODE.test(text) &&
+    page.number === 1 &&
+    box.bottom < FOOTER_TOP * page.height
   );
 }
 

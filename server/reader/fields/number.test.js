@@ -40,3 +40,40 @@ test('a number is read from the end of the title', async () => {
   const {number} = await fieldsOf('# PERMISO SANITARIO No. 24-PS-0331');
   assert.equal(number.value, '24-PS-0331');
 });
+
+test('a letter after a spaced dash is part of the number', async () => {
+  const {number} = await fieldsOf('Registro No: 551208 - B');
+  assert.equal(number.value, '551208-B');
+});
+
+test("a previous policy's number is not the document's", async () => {
+  const {number} = await fieldsOf('# Policy\nPrevious Policy Number: 551208');
+  assert.equal(number, null);
+});
+
+test("an application's number stands in, with low confidence, where there is no other", async () => {
+  const {number} = await fieldsOf('# Approval\nApplication No: PL/126/24');
+  assert.equal(number.value, 'PL/126/24');
+  assert.ok(number.confidence < 0.6);
+});
+
+test('a code that stands alone on a licence is its number, with low confidence', async () => {
+  const {number} = await fieldsOf(
+    '# Street Trading Licence\n\nMoss Design Ltd\nST-04817',
+  );
+  assert.equal(number.value, 'ST-04817');
+  assert.ok(number.confidence < 0.6);
+});
+
+test("a form's code in the footer is not its number", async () => {
+  const {number} = await fieldsOf(
+    `# Street Trading Licence${'\n'.repeat(40)}ST-04817`,
+  );
+  assert.equal(number, null);
+});
+
+test('a label is matched at its full length', async () => {
+  const {number} = await fieldsOf('# Permit\nPermit Reference Number: 551208');
+  assert.equal(number.value, '551208');
+  assert.ok(number.confidence >= 0.85);
+});

@@ -7,6 +7,7 @@ import {
   sharedWidth,
   widthOf,
 } from '../layout/boxes.js';
+import {rowOf} from '../layout/page.js';
 import {inProse, lineAfter, sentenceBefore, spanAt} from '../layout/spans.js';
 import {columnBetween, fitAcross, rowBetween, standsAlone} from './gaps.js';
 
@@ -21,11 +22,14 @@ const SIDES = {
 };
 const UNCLEAR_COST = 5;
 const OFF_ROW_FIT = 0.88;
+const TALL_CELL_FIT = 0.85;
+const MIN_TABLE_COLUMNS = 3;
 
 const MAX_INLINE_GAP = 90;
 
 // In heights of the text.
 const MAX_GAP_BELOW = 3.2;
+const MAX_GAP_IN_TABLE = 7;
 const MAX_GAP_ABOVE = 2;
 
 const RIGHT_TO_LEFT = /\p{Script=Arabic}/u;
@@ -122,7 +126,7 @@ function below(value, label) {
   const gap = stackedGap(label, value);
   const isHeading = !label.line.isProse || /^\W*$/.test(lineAfter(label));
   if (
-    gap > MAX_GAP_BELOW ||
+    (gap > MAX_GAP_BELOW && !inTallCell(value, label, gap)) ||
     !isHeading ||
     hasOwnValue(label) ||
     !standsAlone(value)
@@ -135,7 +139,18 @@ function below(value, label) {
   return placed(
     'below',
     stackedDistance(value, label, ownGap),
-    fitAcross(between),
+    fitAcross(between) * (gap > MAX_GAP_BELOW ? TALL_CELL_FIT : 1),
+  );
+}
+
+/** A table's entry may sit in the middle of a tall cell, far under its heading. */
+function inTallCell(value, label, gap) {
+  return (
+    gap <= MAX_GAP_IN_TABLE &&
+    [label, value].every(
+      ({page, box}) => rowOf(page, box).length >= MIN_TABLE_COLUMNS,
+    ) &&
+    fitAcross(columnBetween(label, value)) === 1
   );
 }
 

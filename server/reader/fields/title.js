@@ -3,15 +3,18 @@ import {
   linesAbove,
   linesBelow,
   relativeSize,
+  rowOf,
   similarSize,
 } from '../layout/page.js';
 import {findSpans, inProse, spanAt} from '../layout/spans.js';
 import {
-  ENDS_OPEN,
-  STARTS_OPEN,
   KINDS,
   NOT_A_TITLE,
+  STANDARD_HEADING,
+  STANDING_HEADING,
+  STARTS_OPEN,
   SUBJECT_LABEL,
+  TITLE_ENDS_OPEN,
   TRAILING_NUMBER,
 } from '../wording/documents.js';
 import {AUTHORITY, GOVERNMENT, LEGAL_FORM} from '../wording/parties.js';
@@ -22,23 +25,28 @@ import {tidyText} from './tidyText.js';
 
 const MAX_WORDS = 14;
 const SUBJECT_SCORE = 0.72;
+const CONFIRMING_SCORE = 0.7;
+const GRANT_SCORE = 0.54;
 const UNNAMED_SCORE = 0.45;
 const PROMINENT_SIZE = 1.35;
 const LARGEST_TELLING_SIZE = 2.2;
 
-const CLAUSE_OR_LABEL =
-  /^\p{Ll}|^\d+\. |:(?!\d)|(#| N[oO0°º]\.?)$|( \S+){3}\.$/u;
+const CLAUSE_LIST_OR_LABEL =
+  /(,.*){3}|^\p{Ll}|^\d+\. |:(?!\d)|(#| N[oO0°º]\.?)$|( \S+){3}\.$/u;
 const SUBJECT = new RegExp(
   `(?<=^${SUBJECT_LABEL.source} ?[:.][ :-]*)[a-z].{5,119}?(?=[ -]*(regarding|reg)?[ .]*$)`,
   'gm',
 );
 
-/** The candidates for the title: headings that name a kind of document, and a letter's subject. */
+/** The candidates for the title: headings that name a kind of document or what it grants, and a letter's subject. */
 export function titleCandidates(pages) {
   return pages.flatMap(page => [
     ...page.lines
       .filter(line => namesDocument(page, line))
       .map(line => heading(page, line, headingScore(page, line))),
+    ...page.lines
+      .filter(namesGrant)
+      .map(line => heading(page, line, GRANT_SCORE - laterPagePenalty({page}))),
     ...findSpans(page, SUBJECT).map(span => ({
       value: tidyText(span.text),
       score: SUBJECT_SCORE - laterPagePenalty(span),
@@ -84,8 +92,15 @@ function namesDocument(page, line) {
     kindOf(text) &&
     !isSentence &&
     line.words.length <= MAX_WORDS &&
-    !CLAUSE_OR_LABEL.test(text) &&
+    !CLAUSE_LIST_OR_LABEL.test(text) &&
     !NOT_A_TITLE.test(fold(text))
+  );
+}
+
+function namesGrant(line) {
+  return (
+    STANDARD_HEADING.test(line.folded) ||
+    (STANDING_HEADING.test(line.text) && isPlainHeading(line))
   );
 }
 
@@ -96,7 +111,11 @@ function headingScore(page, line) {
   const signs = [
     [isInCapitals(line), 0.06],
     [namesOrganisation(line), -0.2],
-    [TRAILING_NUMBER.test(line.text) && size < PROMINENT_SIZE, -0.12],
+    [
+      TRAILING_NUMBER.test(line.text) &&
+        (size < PROMINENT_SIZE || line.text.includes(':')),
+      -0.12,
+    ],
     // Of a title in two scripts, the Latin one suits the app's languages.
     [!/[a-z]/.test(line.folded), -0.1],
   ];
@@ -128,11 +147,11 @@ function isPlainHeading(line) {
 
 function heading(page, line, score) {
   const [over] = linesAbove(page, line.box, 0.7);
-  const [under] = linesBelow(page, line.box, 0.7);
+  const next = lineAfterHeading(page, line);
   const lines = [
     ...(over && isPlainHeading(over) && wraps(page, over, line) ? [over] : []),
     line,
-    ...(under && completes(page, line, under) ? [under] : []),
+    ...(next && completes(page, line, next) ? [next] : []),
   ];
   const spans = lines.map(({start, end}) => spanAt(page, start, end));
   const value = tidyText(lines.map(wordingOf).join(' '));
@@ -149,7 +168,18 @@ function heading(page, line, score) {
     },
     lines,
     ceiling: isWhole ? 0.95 : MEDIUM,
+    isConfirmed: score >= CONFIRMING_SCORE,
   };
+}
+
+/** Ornate lettering may leave so wide a space that a heading's row comes in two parts. */
+function lineAfterHeading(page, line) {
+  const beside = rowOf(page, line.box).find(
+    other => other.box.left > line.box.left && similarSize(line, other),
+  );
+  return beside && TITLE_ENDS_OPEN.test(line.folded)
+    ? beside
+    : linesBelow(page, line.box, 0.7)[0];
 }
 
 function completes(page, line, under) {
@@ -162,7 +192,7 @@ function completes(page, line, under) {
 }
 
 function wraps(page, upper, lower) {
-  if (ENDS_OPEN.test(upper.folded) || STARTS_OPEN.test(lower.folded)) {
+  if (TITLE_ENDS_OPEN.test(upper.folded) || STARTS_OPEN.test(lower.folded)) {
     return true;
   }
   const sameCase = isInCapitals(upper) === isInCapitals(lower);

@@ -23,3 +23,53 @@ test("a letter's title is its subject", async () => {
   );
   assert.equal(title.value, 'Renewal of your market stall');
 });
+
+test('a title that ends in "to" goes on in the next line', async () => {
+  const {title} = await fieldsOf('LICENCE TO\nSELL FIREWORKS');
+  assert.equal(title.value, 'LICENCE TO SELL FIREWORKS');
+});
+
+test('a title in two parts on one row is joined', async () => {
+  const {title} = await fieldsOf('# Certificate of | Conformity');
+  assert.equal(title.value, 'Certificate of Conformity');
+});
+
+test('a certificate headed only by its standard takes that as its title', async () => {
+  const {title} = await fieldsOf('# Moss Design Ltd\n\n## ISO 14001:2015');
+  assert.equal(title.value, 'ISO 14001:2015');
+});
+
+test("the standing that a certificate grants outranks its holder's larger name", async () => {
+  const {title} = await fieldsOf(
+    '## ACCREDITED INSTALLER\n\n# Juniper Heating',
+  );
+  assert.equal(title.value, 'ACCREDITED INSTALLER');
+});
+
+test("a form's large entry doesn't outrank the title", async () => {
+  const {title} = await fieldsOf(
+    '## Declarations Page\n\n# Policy Number: 4417-20\nFire\nTheft\nFlood\nGlass',
+  );
+  assert.equal(title.value, 'Declarations Page');
+});
+
+test('a list that mentions a contract is no title', async () => {
+  const {title} = await fieldsOf(
+    'DESIGN, PACKING, SUPPLY, STORAGE AND CONTRACT',
+  );
+  assert.equal(title, null);
+});
+
+test('a subject ends where the next entry begins', async () => {
+  const {title} = await fieldsOf(
+    'Subject: Recognition as a repairer of lifts and hoists\nRef: Your letter',
+  );
+  assert.equal(title.value, 'Recognition as a repairer of lifts and hoists');
+});
+
+test('a title in capitals at the head of the page has high confidence', async () => {
+  const {title} = await fieldsOf(
+    'SUPPLY AGREEMENT\nThe parties agree as follows.',
+  );
+  assert.ok(title.confidence >= 0.85);
+});

@@ -6,6 +6,9 @@ import {groupIntoLines} from './lines.js';
 const MIN_SENTENCE_LENGTH = 36;
 const MIN_SENTENCE_WORDS = 8;
 
+// "Permit No: 41" is no part of the sentence over it.
+const FORM_ENTRY = /^\p{Lu}[\p{L}.]*( [\p{L}.]+){0,2} ?: ?\S/u;
+
 /**
  * Lays a page's words out as one searchable `text`, with its `folded` twin. The
  * lines of a paragraph are joined by spaces and all others by line breaks, and
@@ -54,7 +57,10 @@ function append(page, line, separator) {
 
 function continuationOf(page, line) {
   const [next] = line.isProse ? linesBelow(page, line.box, 1.3) : [];
-  return next && similarSize(line, next) && !areSeparateNames(line, next)
+  return next &&
+    similarSize(line, next) &&
+    !areSeparateNames(line, next) &&
+    !FORM_ENTRY.test(next.text)
     ? next
     : undefined;
 }

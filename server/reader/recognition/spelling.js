@@ -11,7 +11,8 @@ const RUN_ON = new RegExp(
 
 /**
  * Mends what recognition does to key words: a doubtful letter ("Bertificate",
- * from blackletter) and a lost space between capitals ("LEASEAGREEMENT").
+ * from blackletter), a lost initial ("ertificate", from script) and a lost
+ * space between capitals ("LEASEAGREEMENT").
  */
 export function mendSpelling({text, certainty}) {
   const mended =
@@ -22,11 +23,15 @@ export function mendSpelling({text, certainty}) {
 function nearestKeyWord(word) {
   const folded = fold(word);
   const slipsFrom = key =>
-    [...key].filter((letter, index) => letter !== folded[index]).length;
+    [...key.slice(-word.length)].filter(
+      (letter, index) => letter !== folded[index],
+    ).length;
+  const lacksInitialOf = key =>
+    key.length === word.length + 1 && key[1] === folded[0];
   const [nearest] = KEY_WORDS.filter(
     key =>
-      key.length === word.length &&
-      slipsFrom(key) <= key.length / LETTERS_PER_SLIP,
+      (key.length === word.length || lacksInitialOf(key)) &&
+      slipsFrom(key) <= word.length / LETTERS_PER_SLIP,
   ).sort((a, b) => slipsFrom(a) - slipsFrom(b));
   if (!nearest || nearest === folded) {
     return word;
@@ -34,7 +39,7 @@ function nearestKeyWord(word) {
   if (!/\p{Ll}{2}/u.test(word)) {
     return nearest.toUpperCase();
   }
-  return /^\p{Ll}/u.test(word)
+  return /^\p{Ll}/u.test(word) && word.length === nearest.length
     ? nearest
     : nearest[0].toUpperCase() + nearest.slice(1);
 }

@@ -19,3 +19,18 @@ test('a key word is parted from the capitals that it ran into', () => {
     'LEASE AGREEMENT',
   );
 });
+
+test('a key word gets back the initial that ornate lettering lost', () => {
+  assert.equal(
+    mendSpelling({text: 'ertilicate', certainty: 0.5}),
+    'Certificate',
+  );
+});
+
+test('a word that only ends like a key word is left alone', () => {
+  assert.equal(mendSpelling({text: 'Apartment', certainty: 0.5}), 'Apartment');
+});
+
+test("a till's faint total is mended", () => {
+  assert.equal(mendSpelling({text: 'Iotal', certainty: 0.5}), 'Total');
+});

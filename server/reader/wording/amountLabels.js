@@ -21,7 +21,7 @@ export const AMOUNT_LABELS = labelTable([
       'total (amount|amt|sales)? (due|payable|to pay|rounded|after rounding)',
       'total (amount|amt|sales)? (incl|inc|including|inclusive|with) (of)? (vat|gst|tax)',
       'total for this invoice|amount (payable|to be paid)',
-      '(total|final) (annual|policy|advance|estimated)? (premium|fees?)',
+      '(total|final) (annual|(six|6|twelve|12) month|policy|advance|estimated)? (premium|fees?) (for this policy)?',
       'total (a pagar|factura|recibo|con iva|iva incluido)|(importe|monto|prima|valor) total',
       '(gesamt|rechnungs) betrag|factuur totaal|totaal te betalen|total (ttc|facture)',
     ],
@@ -32,7 +32,7 @@ export const AMOUNT_LABELS = labelTable([
     phrases: [
       'total (amount|amt|sales|price|charges|cost|paid)?',
       '(amount|balance) due|nett? (amount|amt) (due|payable)',
-      'a pagar|totaal|te betalen|gesamt|summe|итого|الإجمالي|المجموع',
+      'total (valor|importe)|a pagar|totaal|te betalen|gesamt|summe|итого|الإجمالي|المجموع',
     ],
   },
   {
@@ -106,7 +106,7 @@ export const AMOUNT_LABELS = labelTable([
 export const NOT_THE_COST = anyOf([
   'late|penalty|cancellation|termination|returned|minimum|maximum|exceed|up to|previous|additional|terrorism',
   'limits?|insured|liability|indemnity|aggregate|capital|turnover|assets|area',
-  'excl|excluding|exclusive|before',
+  'excl|excluding|exclusive|before|(included|reflected) in',
   'multa|recargo|mora|limite|asegurad(o|a)|anterior',
 ]);
 

@@ -26,7 +26,7 @@ export const DATE_LABELS = labelTable([
     meaning: 'expiry',
     strength: 0.87,
     phrases: [
-      '(re certification|renewal) (due|date|due date|due by|due before)',
+      '(re certification|renewal) (due date|due by|due before|due|date)',
       'date of (next)? re certification',
       'next renewal|renew(ed)? (by|before|on or before)|renews|due for renewal',
       'next (inspection|examination|test|calibration) (is)? (due|date) (date|by|before)?',
@@ -58,7 +58,7 @@ export const DATE_LABELS = labelTable([
     meaning: 'issue',
     strength: 0.96,
     phrases: [
-      '(issue|issued|issuance|issuing) (date|on)',
+      '(issues?|issued|issuance|issuing) (date|on)',
       'date (of)? * (issue|issuance|issued|grant|granted)',
       '(current|latest|this) issue|re issued?',
       '(invoice|receipt|bill|certificate|statement) date',
@@ -76,8 +76,7 @@ export const DATE_LABELS = labelTable([
     meaning: 'issue',
     strength: 0.88,
     phrases: [
-      'issued?|granted|awarded',
-
+      'issued?|granted|awarded|on this (date|day)',
       '(certification|approval|agreement|contract|transaction|sale) date',
       'date of (certification|approval|agreement|award|purchase)',
       '(made|entered into|executed) (and effective)? (on|as of|this|the)',
@@ -114,7 +113,7 @@ export const DATE_LABELS = labelTable([
     strength: 0.78,
     alone: true,
     phrases: [
-      'dated?|date (/|&|and)? time|fecha|fecha y hora|datum|от|дата|التاريخ|दिनांक',
+      'date (/|&|and)? time|dated?|fecha y hora|fecha|datum|от|дата|التاريخ|दिनांक',
     ],
   },
   {

@@ -24,10 +24,14 @@ export const KINDS = Object.entries(DOCUMENT_NOUNS).map(([kind, nouns]) => ({
 /** With one of these, a line that names a document is a label or a section's heading. */
 export const NOT_A_TITLE = anyOf([
   'number|date|dated|period|policy term|holder|type|fees?|total|details|summary|status|class|category|mark|body|eff|exp|expiry|expires',
-  'conditions|notice|address|amount|information|limits?|premium|discounts?|this|page|see|keep|your|our|return|privacy|refund',
+  'conditions|notice|address|amount|information|limits?|premium|discounts?|this|page \\d|(bill|invoice) to|see|keep|your|our|return|privacy|refund',
   'numero|fecha|titular|tipo|datos|condiciones|importe|este|esta|presente|pagina',
   'datum|totaal|رقم|تاريخ',
 ]);
+
+/** A certificate may be headed only by its standard, or by the standing that it grants. */
+export const STANDARD_HEADING = /^is[o0][ /]?(iec )?\d{4,5} ?: ?\d{4}$/;
+export const STANDING_HEADING = /^(APPROVED|CERTIFIED|ACCREDITED) [A-Z]{3}/;
 
 export const SUBJECT_LABEL = anyOf(['subject|sub|re|asunto']);
 
@@ -46,6 +50,7 @@ export const GRANTED_IDS = [
 // A heading or name that ends or starts with one of these runs over two lines.
 const JOINING_WORDS = 'of|for|and|&|de|del|para|y';
 export const ENDS_OPEN = new RegExp(`( (${JOINING_WORDS})|&)$`);
+export const TITLE_ENDS_OPEN = new RegExp(`${ENDS_OPEN.source}| to$`);
 export const STARTS_OPEN = new RegExp(`^(${JOINING_WORDS}) `);
 
 /** The number that ends a heading: "Permit No. 41", "Invoice INV-20417". */

@@ -2,7 +2,7 @@ import {DOCUMENT_NOUNS} from './documents.js';
 import {labelTable} from './phrases.js';
 
 const NUMBER =
-  '(number|numero|nummer|num|nbr|nro|n o|nr|id|#|code|ref|reference|reference (no|number))';
+  '(number|numero|nummer|num|nbr|nro|n o|nr|id|#|code|(ref|reference) (no|number)|ref|reference)';
 
 const numberOf = nouns => [
   `(${nouns}) ${NUMBER}`,
@@ -47,7 +47,11 @@ export const NUMBER_LABELS = labelTable([
     alone: true,
     phrases: ['number|numero|n o|nr|#|ref|reference|referencia'],
   },
-  {meaning: 'reference', strength: 0.5, phrases: ['(number|n o) :']},
+  {
+    meaning: 'reference',
+    strength: 0.5,
+    phrases: ['(number|n o) :', ...numberOf('application|solicitud')],
+  },
   {meaning: 'inTitle', strength: 0.9, phrases: ['number|numero|n o|#']},
   {
     meaning: 'companyId',
@@ -73,14 +77,14 @@ export const NUMBER_LABELS = labelTable([
     phrases: [
       ...numberOf('phone|telephone|tel|fax|mobile|contact|telefono'),
       ...numberOf(
-        'account|customer|client|order|po|item|part|table|loan|claim|agent|agency|application|revision|issue|version|form|page|naic|sl',
+        'account|customer|client|order|po|item|part|table|loan|claim|agent|agency|revision|issue|version|form|page|naic|sl',
       ),
       ...numberOf(
         'law|act|decree|regulation|rule|circular|article|section|plot|unit|shop|office|building|box|passport|vehicle|chassis',
       ),
-
+      ...numberOf('(previous|prior|former|old) *'),
       ...numberOf(
-        'cuenta|cliente|pedido|ley|decreto|articulo|calle|local|pasaporte|solicitud|kunden',
+        'cuenta|cliente|pedido|ley|decreto|articulo|calle|local|pasaporte|kunden',
       ),
       'phone|tel|fax|mobile|telefono|iban|swift|p o box|dni|vin',
     ],

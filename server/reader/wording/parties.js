@@ -12,7 +12,6 @@ export const PARTY_LABELS = labelTable([
     strength: 0.88,
     phrases: [
       '(issued|granted|underwritten|coverage provided|insurance provided) by',
-
       '(emitid|expedid|otorgad)(o|a) por',
     ],
   },
@@ -21,7 +20,7 @@ export const PARTY_LABELS = labelTable([
     strength: 0.84,
     alone: true,
     phrases: [
-      'issuer|(name of)? (authori(s|z)ed)? insurers?|insurer a|underwriter|carrier|insurance company',
+      'issuer|insurer a|(name of)? (authori(s|z)ed)? insurers?|underwriter|carrier|insurance company',
       '(issuing|certifying|certification) (authority|body|agency|office|company)',
       'emisor|(entidad|compania)? aseguradora|(entidad|autoridad|organismo) emisora?',
     ],
@@ -36,7 +35,7 @@ export const PARTY_LABELS = labelTable([
     meaning: 'issuer',
     strength: 0.72,
     phrases: [
-      'on behalf of|property of|(sold|certified|approved) by|payable to',
+      'on behalf of|property of|(sold|certified|approved|assessed) by|payable to',
       'en nombre de|propiedad de',
     ],
   },
@@ -58,7 +57,7 @@ export const PARTY_LABELS = labelTable([
     phrases: [
       HOLDER_ROLES,
       '(name of)? (the)? ((certificate|policy|licen(c|s)e|permit)? holder|(named)? insured|owner|operator|member|applicant) (name)?',
-      '(business|trade|trading|company|legal|customer)? name|name of (business|company)|company|dba|to',
+      'name of (business|company)|(business|trade|trading|company|legal|customer)? name|company|dba|to',
       'titular|asegurado|tomador|contratante|razon social|nombre (comercial)?|empresa|receptor',
     ],
   },
@@ -89,6 +88,11 @@ export const ISSUING_VERB = anyOf([
   '(hereby)? (certifies|grants|confirms|declares)|certifica|otorga|concede|hace constar',
 ]);
 
+/** What a certificate says of its holder, on a line under the name and address. */
+export const SAID_OF_HOLDER = anyOf([
+  'has (been|successfully)|is hereby|ha sido',
+]);
+
 export const AUTHORITY = anyOf([
   'department|dept|directorate|ministry|authority|council|board|bureau|commission|agency|administration|chamber|registry|registrar|inspectorate|municipality|institute|association',
   "(office|division|secretary) of|(revenue|rescue|fire) service|commissioner's office",
@@ -104,11 +108,11 @@ export const GOVERNMENT = anyOf([
 
 export const LEGAL_FORM = anyOf([
   'ltd|limited|l l c|llp|inc|incorporated|corp|corporation|company|co|plc|pty|pvt|fze|fzco|sdn|bhd|berhad|s/b',
-  's a|s l|s l u|s a s|s a c|s r l|c v|ltda|gmbh|m b h|ag|b v|n v|ооо|тоо',
+  's a|s l|s l u|s a s|s a c|s r l|c v|ltda|gmbh|m b h|ag|b v|n v|d o o|ооо|тоо',
 ]);
 
 export const TRADE = anyOf([
-  'insurance|assurance|mutual|underwriters|certifications?|certificadora|bank|group|holdings|enterprises?|trading|services|solutions|properties|partners',
+  'insurance|assurance|mutual|underwriters|certifications?|certificadora|bank|group|holdings|enterprises?|trading|services|solutions|properties|partners|motors|industries',
   'restaurant|cafe|bakery|store|market|mart|supermarket|hardware|pharmacy|hotel|supplies',
   'seguros|grupo|servicios|restaurante|supermercados?|ferreteria|farmacia',
 ]);
@@ -153,5 +157,10 @@ export const DEFINED_ROLE =
 
 /** Capitalised words that open a sentence before the name itself. */
 export const NAME_LEAD = /^The (Certification Body (of )?)?/;
+
+export const FALSE_AUTHORITY = anyOf([
+  '(travel|insurance|estate|advertising|employment) agency',
+  'agencia de (viajes|seguros|publicidad|empleo)',
+]);
 
 export const FALSE_LEGAL_FORM = /^(company|limited) /;

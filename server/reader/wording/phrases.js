@@ -1,6 +1,7 @@
 // The wording tables hold phrases, written in lower case:
 //   (a|b)  either     x?  optional     *  up to three other words
 // A space also matches a dot, a hyphen or nothing, since recognition drops spaces.
+// The first choice that fits is taken, so write "due date|due", not "due|due date".
 
 const LETTER = '[a-z\\u0400-\\u04ff\\u0620-\\u064a\\u0900-\\u0963]';
 const SPACE = "[ .'-]{0,2}";

@@ -88,15 +88,6 @@ export const FORMAT_HINTS = {
   dayFirst: /\bdd ?[/.-] ?mm\b/,
 };
 
-const US_STATES =
-  `AL AK AZ AR CA CO CT DE DC FL GA HI ID IL IN IA KS KY LA ME MD
-  MA MI MN MS MO MT NE NV NH NJ NM NY NC ND OH OK OR PA RI SC SD TN TX UT VT VA
-  WA WV WI WY`.split(/\s+/);
-
-export const US_ADDRESS = new RegExp(
-  `[A-Za-z][, ]+(${US_STATES.join('|')}) ?\\d{5}(-\\d{4})?\\b`,
-);
-
 /** How the clause on a contract's term opens: "7. Term", "TERCERA.- Duración". */
 export const TERM_HEADING = new RegExp(
   `^(\\S+ )?[\\d .:)-]*(the |la |el )?${sourceOf([

@@ -16,7 +16,7 @@ import {CONTRACTS_OWN_TERM, DURING_TERM} from '../../wording/terms.js';
 import {LOW, MEDIUM, laterPagePenalty, ranked} from '../choose.js';
 import {findDurations} from './durations.js';
 import {findMeaningfulDates} from './meanings.js';
-import {possibleOrders} from './order.js';
+import {isWholeYears, possibleOrders} from './order.js';
 import {toIso} from './spellings.js';
 
 const FIRST_ISSUE_SCORE = 0.5;
@@ -24,6 +24,10 @@ const DATELINE_SCORE = 0.62;
 const SIGNING_SCORE = 0.8;
 const TILL_STAMP_SCORE = 0.8;
 const DURATION_SCORE = 0.7;
+const VAGUE_LABEL_SCORE = 0.72;
+
+// A contract's later tables are schedules, with periods of their own.
+const SUMMARY_PAGES = 2;
 
 /** The candidates for `issueDate` and `expiryDate`. */
 export function dateCandidates(pages, {kind, monthFirst}) {
@@ -49,7 +53,10 @@ export function dateCandidates(pages, {kind, monthFirst}) {
           );
 
   return {
-    issueDate,
+    issueDate: issueDate.map(candidate => ({
+      ...candidate,
+      isConfirmed: isBorneOut(candidate, printed, kind),
+    })),
     expiryDate: [
       ...printed,
       ...(printed.some(({score}) => score > DURATION_SCORE) ? [] : counted),
@@ -66,6 +73,15 @@ function readings(date, score, orders) {
     span: date,
     ceiling: isOpen ? LOW : 1,
   }));
+}
+
+/** A vague label is enough on a bill, or where the expiry is whole years later. */
+function isBorneOut({value, score}, expiries, kind) {
+  return (
+    score >= VAGUE_LABEL_SCORE &&
+    (kind === 'bill' ||
+      expiries.some(expiry => isWholeYears({start: value, end: expiry.value})))
+  );
 }
 
 function issueScore(date, kind) {
@@ -122,11 +138,18 @@ function isExpiry(date, kind) {
 }
 
 function isSideClause(span, kind) {
-  const wording = [sentenceBefore(span) + span.folded, span.label?.folded]
+  const wording = [
+    sentenceBefore(span) + span.folded,
+    span.label?.folded,
+    span.rangeHeading,
+  ]
     .join(' ')
     .replace(DURING_TERM, '');
+  const inSchedule = span.rangeHeading && span.page.number > SUMMARY_PAGES;
   return (
-    kind === 'contract' && inProse(span) && !CONTRACTS_OWN_TERM.test(wording)
+    kind === 'contract' &&
+    (inProse(span) || inSchedule) &&
+    !CONTRACTS_OWN_TERM.test(wording)
   );
 }
 
@@ -144,7 +167,11 @@ function originsOf(duration, issueDates, orders) {
   }
   const wanted = duration.runsFromIssue ? 'issue' : 'start';
   const all = ranked(issueDates);
-  const best = all.find(({span}) => span.meaning === wanted) ?? all[0];
+  const best =
+    all.find(
+      ({span}) =>
+        span.meaning === wanted && span.page.number <= duration.page.number,
+    ) ?? all[0];
   return all.filter(({span}) => span === best.span);
 }
 

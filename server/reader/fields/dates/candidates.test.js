@@ -9,6 +9,10 @@ const ENDING_ON_30_JUNE_2026 = {
   'above its label': '1 July 2025 | 30 June 2026\nDate of issue | Valid upto',
   'below a heading of two lines':
     'Issue | Expiration\nDate | Date\n1 July 2025 | 30 June 2026',
+  'from the middle of a tall cell':
+    'Cover | Start date | Expiry date\n\n\n\nFire | 1 July 2025 | 30 June 2026',
+  "from a term that ignores an annex's start date":
+    '# Supply Agreement\nThis Agreement is made on June 30, 2024.\nThe term of this Agreement is two years.\n---\nA price list effective April 20, 2010 is attached.',
   'at the end of a range': 'Policy period: 07/01/2025 to 06/30/2026',
   'at the end of a range with times':
     'Period of insurance: from 00:01 on 1 July 2025 to midnight on 30 June 2026',
@@ -57,6 +61,9 @@ const NEVER_EXPIRING = {
     '# Supply Agreement\nThe patent that is named in Annex A expires on June 30, 2026.',
   "a period within a contract's term":
     '# Supply Agreement\nDate: 30 June 2025\nDuring the Term, each product shall be stocked for a period of ninety (90) days.',
+  "a period in a contract's schedule":
+    '# Supply Agreement\n---\nSigned\n---\nRebate period\n01/01/2026 - 30/06/2026',
+  'a date far under an empty entry': 'Expiry date\n\n\n\n30 June 2026',
   "a contract's renewal term":
     '# Supply Agreement\nDate: 30 June 2025\nThis Agreement shall renew for a further term of one (1) year.',
 };
@@ -90,6 +97,10 @@ const ISSUED_ON_14_MAY_2025 = {
   "a letter's dateline": 'En Sevilla, a 14 de mayo de 2025',
   'the sentence that signs a deed':
     'Given under my hand at Cardiff this 14th day of May, 2025',
+  'a sentence that says "on this date"':
+    'Moss Design Ltd is on this date 14 May 2025 incorporated under the Act.',
+  'a label in the plural': 'Issues Date | 14/05/2025',
+  'a day whose raised ending was partly lost': 'Issued: 14h, May, 2025',
   "a till's time stamp": '# Receipt\nReturn by 13/06/2025\n14/05/2025 12:41',
 };
 
@@ -99,3 +110,22 @@ for (const [source, sketch] of Object.entries(ISSUED_ON_14_MAY_2025)) {
     assert.equal(issueDate.value, '2025-05-14');
   });
 }
+
+test('a start date has high confidence when the expiry is whole years later', async () => {
+  const {issueDate} = await fieldsOf(
+    'Start date: 14 May 2025\nExpiry date: 13 May 2027',
+  );
+  assert.ok(issueDate.confidence >= 0.85);
+});
+
+test('a start date stays in doubt when the expiry is at any other distance', async () => {
+  const {issueDate} = await fieldsOf(
+    'Start date: 14 May 2025\nExpiry date: 30 June 2027',
+  );
+  assert.ok(issueDate.confidence < 0.85);
+});
+
+test("a bill's plain date has high confidence", async () => {
+  const {issueDate} = await fieldsOf('# Receipt\nDate: 14 May 2025');
+  assert.ok(issueDate.confidence >= 0.85);
+});

@@ -145,7 +145,7 @@ function asRange(start, end) {
   if (VALIDITY.test(context)) {
     return [
       scored(start, 'start', RANGE_START_SCORE),
-      scored(end, 'expiry', RANGE_SCORE),
+      {...scored(end, 'expiry', RANGE_SCORE), rangeHeading: context},
     ];
   }
   const isFormEntry =

@@ -1,11 +1,11 @@
 import moment from 'moment';
-import {FORMAT_HINTS, US_ADDRESS} from '../../wording/terms.js';
+import {FORMAT_HINTS} from '../../wording/terms.js';
 
 const ORDERS = ['dayFirst', 'monthFirst'];
 
 /**
  * The orders in which to read a date such as 03/04/2026: one where the document
- * settles it, or else both, the likelier first.
+ * settles it, or else both, the region's first.
  */
 export function possibleOrders({pages, dates, monthFirst}) {
   const open = dates.filter(date => date.dayFirst !== date.monthFirst);
@@ -25,11 +25,7 @@ export function possibleOrders({pages, dates, monthFirst}) {
   const settled = tests
     .map(test => ORDERS.filter(test))
     .find(orders => orders.length === 1);
-  if (settled) {
-    return settled;
-  }
-  const american = pages.some(page => US_ADDRESS.test(page.text));
-  return monthFirst || american ? ORDERS.toReversed() : ORDERS;
+  return settled ?? (monthFirst ? ORDERS.toReversed() : ORDERS);
 }
 
 /** A footer that a browser or an archive added may keep another order than the form. */
@@ -53,7 +49,7 @@ function termsOf(dates, order) {
 }
 
 /** A term runs to its anniversary, or to the day before. */
-function isWholeYears({start, end}) {
+export function isWholeYears({start, end}) {
   const anniversaries = [moment.utc(end), moment.utc(end).add(1, 'day')];
   return (
     start < end &&

@@ -13,11 +13,11 @@ test("the reading usual in the workspace's region comes first", async () => {
   assert.deepEqual(valuesOf(expiryDate), ['2026-03-04', '2026-04-03']);
 });
 
-test('a United States address puts the month first without settling it', async () => {
+test("a United States address doesn't outrank the workspace's region", async () => {
   const {expiryDate} = await fieldsOf(
     '12 Elm St, Dover, NH 03820\nExpires 03/04/2026',
   );
-  assert.deepEqual(valuesOf(expiryDate), ['2026-03-04', '2026-04-03']);
+  assert.deepEqual(valuesOf(expiryDate), ['2026-04-03', '2026-03-04']);
 });
 
 const EVIDENCE = {

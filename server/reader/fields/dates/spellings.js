@@ -9,7 +9,8 @@ const MAX_YEAR = 2099;
 
 const MONTH_CHOICES = MONTH_NAMES.flat().join('|').replaceAll('o', '[o0]');
 const MONTH = `(?<month>${MONTH_CHOICES})`;
-const DAY = `(?<day>\\d{1,2}|(?<![a-z])(?:${NUMBER_WORD}))(?: ?(?:st|nd|rd|th|er|ro|\\.?o|"))?(?: \\(\\d+\\))?`;
+// Recognition may lose part of a raised "th", or take it for a quotation mark.
+const DAY = `(?<day>\\d{1,2}|(?<![a-z])(?:${NUMBER_WORD}))(?: ?(?:st?|[nr]?d|t?h|er|ro|\\.?o|"))?(?: \\(\\d+\\))?`;
 const YEAR = `(?<year>[12]\\.?\\d{3}|(?:two thousand(?: and)?|dos mil) (?:${NUMBER_WORD}))`;
 const GAP = '[ ,./-]{0,3}';
 const OF = `${GAP}(?:(?:day ?)?of|(?:dias )?del mes de|del? ?ano|in the year|del?)?${GAP}`;
