@@ -40,3 +40,21 @@ export function nextIndexWithinEnd(series) {
   }
   return index;
 }
+
+export const isInRhythm = ({recurrence}, index, otherIndex) =>
+  (index - otherIndex) % MONTHS_APART[recurrence] === 0;
+
+/** Whether counting from another anchor would put the last instance past the end. */
+export function dropsLastInstance(series, anchor) {
+  if (!series.recurrenceEnd) {
+    return false;
+  }
+  let index = series.nextIndex;
+  while (!isPastEnd(series, dueDateAt(series, index))) {
+    index = indexAfter(series, index);
+  }
+  return isPastEnd(
+    series,
+    dueDateAt(anchor, index - MONTHS_APART[series.recurrence]),
+  );
+}

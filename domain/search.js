@@ -49,12 +49,14 @@ export const searchTermsOf = query =>
     ...new Set([pieces.join(''), pieces.join(' ')]),
   ]);
 
-/** A blank search finds everything, and punctuation alone finds nothing. */
-export function matchesSearch(document, query) {
+/** Gives a test of a search text. Blank finds all, and punctuation alone nothing. */
+export function searchFor(query) {
   const terms = searchTermsOf(query);
-  if (terms.length === 0) {
-    return query.trim() === '';
-  }
-  const text = searchTextOf(document);
-  return terms.every(spellings => spellings.some(word => text.includes(word)));
+  return text =>
+    terms.length === 0
+      ? query.trim() === ''
+      : terms.every(spellings => spellings.some(word => text.includes(word)));
 }
+
+export const matchesSearch = (document, query) =>
+  searchFor(query)(searchTextOf(document));

@@ -1,3 +1,4 @@
+import querystring from 'node:querystring';
 import {LANGUAGES} from '@foredue/domain/format';
 import express from 'express';
 import helmet from 'helmet';
@@ -49,6 +50,14 @@ const MEMBER_ROUTES = [
 // A body under another type's name must be read or refused, never passed over.
 const isNoUpload = request => !request.is('multipart');
 
+/** `?status=` means no filter by status. */
+const withoutBlanks = query =>
+  Object.fromEntries(
+    Object.entries(querystring.parse(query)).filter(
+      ([, value]) => value !== '',
+    ),
+  );
+
 const startContext = services => (request, response, next) => {
   response.set('Cache-Control', 'no-store');
   response.locals.context = {
@@ -62,6 +71,7 @@ const startContext = services => (request, response, next) => {
 export const createApp = services =>
   express()
     .set('trust proxy', services.settings.TRUSTED_PROXIES)
+    .set('query parser', withoutBlanks)
     .disable('etag')
     .use(helmet(), startContext({...services, startedAt: services.clock.now()}))
     // The webhook's signature covers the raw body, so it comes before parsing.

@@ -19,6 +19,8 @@ export default {
   endBeforeDue: 'The end date cannot be before the due date.',
   endBeforeStart: 'The last day cannot be before the first.',
   rangeTooLong: 'Ask for two years or less.',
+  endDropsLast: 'The last payment would fall after this date. Move it too.',
+  laterOnePaid: 'A later one is already paid, so stay in the same month.',
   seriesOnly: 'This can only be changed for all future expenses.',
   currency: 'Choose a currency, such as USD or EUR.',
   timeZone: 'Choose a time zone, such as Europe/Madrid.',

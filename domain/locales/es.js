@@ -18,6 +18,9 @@ export default {
   endBeforeDue: 'La fecha final no puede ser anterior a la fecha de pago.',
   endBeforeStart: 'El último día no puede ser anterior al primero.',
   rangeTooLong: 'Pide dos años como máximo.',
+  endDropsLast:
+    'El último pago quedaría después de esta fecha. Cámbiala también.',
+  laterOnePaid: 'Ya hay uno posterior pagado, así que no cambies de mes.',
   seriesOnly: 'Esto solo se puede cambiar para todos los gastos futuros.',
   currency: 'Elige una moneda, como USD o EUR.',
   timeZone: 'Elige una zona horaria, como Europe/Madrid.',

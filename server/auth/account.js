@@ -1,10 +1,11 @@
-import {eq} from 'drizzle-orm';
+import {and, eq, ne} from 'drizzle-orm';
 import {inWorkspaceTurn} from '../database/locks.js';
 import {answeredWrites} from '../http/tables.js';
-import {asMember} from '../members/access.js';
+import {inWorkspace} from '../members/access.js';
 import {removeMember, requireAnotherOwner} from '../members/departures.js';
 import {members} from '../members/tables.js';
-import {workspacesOf} from '../workspaces/workspaces.js';
+import {notifications} from '../notifications/tables.js';
+import {workspaces} from '../workspaces/tables.js';
 import {people} from './tables.js';
 
 /**
@@ -13,11 +14,17 @@ import {people} from './tables.js';
  */
 export async function deleteAccount(context) {
   const {db, uid} = context;
-  const memberships = [];
-  for (const {id} of await workspacesOf(context, uid)) {
-    const membership = await asMember(context, id);
-    await requireAnotherOwner(membership, membership.member);
-    memberships.push(membership);
+  // Someone who is only invited can be responsible for things too.
+  const rows = await db
+    .select({workspace: workspaces})
+    .from(members)
+    .innerJoin(workspaces, eq(workspaces.id, members.workspaceId))
+    .where(and(eq(members.uid, uid), ne(members.status, 'removed')));
+  const memberships = rows.map(({workspace}) =>
+    inWorkspace(context, workspace),
+  );
+  for (const membership of memberships) {
+    await requireAnotherOwner(membership, {uid});
   }
   for (const membership of memberships) {
     await inWorkspaceTurn(membership, turn => removeMember(turn, uid, {}));
@@ -26,6 +33,7 @@ export async function deleteAccount(context) {
     .update(members)
     .set({status: 'removed', email: '', displayName: ''})
     .where(eq(members.uid, uid));
+  await db.delete(notifications).where(eq(notifications.authorUid, uid));
   await db.delete(answeredWrites).where(eq(answeredWrites.uid, uid));
   await db.delete(people).where(eq(people.uid, uid));
 }

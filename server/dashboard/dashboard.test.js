@@ -91,3 +91,16 @@ test('a member’s dashboard tells nothing of other people’s items', async () 
 
   assert.deepEqual(await member.get('/dashboard'), EMPTY);
 });
+
+test('a backlog of overdue expenses does not hide what expires tomorrow', async () => {
+  const {owner, addDocument, addExpense} = await startBusiness(server);
+  await addExpense({dueDate: '2024-09-10', recurrence: 'monthly'});
+  await addDocument({expiryDate: '2025-03-02'});
+
+  const {nextDue} = await owner.get('/dashboard');
+
+  assert.deepEqual(
+    nextDue.map(({date}) => date),
+    ['2024-09-10', '2024-10-10', '2025-03-02', '2025-03-10', '2025-04-10'],
+  );
+});

@@ -1,5 +1,10 @@
 import {addDays, periodOf} from '@foredue/domain/dates';
 import {totalIn} from '@foredue/domain/money';
+import {
+  NEXT_DUE_COUNT,
+  nextDueFilters,
+  nextDueOf,
+} from '@foredue/domain/nextDue';
 import {sum} from 'drizzle-orm';
 import {Router} from 'express';
 import {listCalendarItems} from '../calendar/items.js';
@@ -19,19 +24,29 @@ async function comingRenewalCost(context) {
   return totalIn(workspace.currency, sums);
 }
 
+async function listNextDue(context) {
+  const filters = nextDueFilters(context.today);
+  const [past, coming] = await Promise.all(
+    [filters.past, filters.coming].map(side =>
+      listCalendarItems(context, side, {limit: NEXT_DUE_COUNT}),
+    ),
+  );
+  return nextDueOf({past: past.items, coming: coming.items});
+}
+
 async function describeDashboard(context) {
   const thisMonth = periodOf(context.today, 'month');
   const [counts, totals, renewalCost90Days, nextDue] = await Promise.all([
     countByStatus(context),
     totalExpenses(context, {...thisMonth, owed: true}),
     comingRenewalCost(context),
-    listCalendarItems(context, {owed: true}, {limit: 5}),
+    listNextDue(context),
   ]);
   return {
     counts,
     unpaidThisMonth: totals.unpaid,
     renewalCost90Days,
-    nextDue: nextDue.items,
+    nextDue,
   };
 }
 

@@ -1,9 +1,10 @@
-import {randomUUID} from 'node:crypto';
 import {changesTo, overwrittenBy, pick, touches} from '@foredue/domain/changes';
 import {changeFileKeys} from '@foredue/domain/files';
 import {canSee} from '@foredue/domain/permissions';
 import {wholeDocument} from '@foredue/domain/schemas/documents';
+import {documentStatus} from '@foredue/domain/status';
 import {and, desc, eq, sql} from 'drizzle-orm';
+import {randomUUID} from 'node:crypto';
 import {prepared} from '../database/prepared.js';
 import {attachFiles} from '../files/files.js';
 import {allowItemChanges, allowNewItem} from '../filing/checks.js';
@@ -108,9 +109,17 @@ export async function changeDocument(context, id, input) {
   }
 
   await attachFiles(context, addFileKeys, 'addFileKeys');
+  // Some people renew by editing the date, which ends the renewal under way.
+  const isPutOff =
+    changes.expiryDate > document.expiryDate &&
+    documentStatus({...document, ...changes}, context.today) === 'active';
   const saved = await updateVersion(context, document, {
     ...changes,
-    ...renewalProgress(context, document, renewalStarted),
+    ...renewalProgress(
+      context,
+      document,
+      renewalStarted ?? (isPutOff ? false : undefined),
+    ),
     fileKeys: changeFileKeys(document.fileKeys, {addFileKeys, removeFileKeys}),
   });
   if (touches(changes, FILING_FIELDS)) {

@@ -261,3 +261,14 @@ test('the list gives a document just as its own address does', async () => {
     await owner.get(`/documents/${id}`),
   ]);
 });
+
+test('a filter that is left blank filters nothing', async () => {
+  const business = await startBusiness(server);
+  await business.addDocument();
+
+  const {items} = await business.owner.get(
+    '/documents?q=&status=&expiresFrom=&cursor=',
+  );
+
+  assert.equal(items.length, 1);
+});

@@ -1,12 +1,15 @@
-import {randomUUID} from 'node:crypto';
 import {renewedVersion} from '@foredue/domain/renewal';
 import {withLaterExpiryThan} from '@foredue/domain/schemas/documents';
+import {randomUUID} from 'node:crypto';
 import {z} from 'zod';
 import {renewalCategory} from '../categories/categories.js';
 import {expenses} from '../expenses/tables.js';
 import {attachFiles} from '../files/files.js';
 import {allowItemChanges} from '../filing/checks.js';
 import {parse} from '../http/refusals.js';
+import {allow} from '../members/access.js';
+import {ifResponsible} from '../members/members.js';
+import {takeOutOfInboxes} from '../reminders/inbox.js';
 import {insertRecord} from '../workspaces/records.js';
 import {
   findDocument,
@@ -23,7 +26,7 @@ async function addRenewalExpense(context, version) {
     companyId: version.companyId,
     branchId: version.branchId,
     categoryId: (await renewalCategory(context)).id,
-    responsibleUid: version.responsibleUid,
+    responsibleUid: await ifResponsible(context, version.responsibleUid),
     documentId: version.id,
     dueDate: context.today,
   });
@@ -33,6 +36,9 @@ export async function renewDocument(context, id, renewal) {
   const document = await findDocument(context, id);
   await allowItemChanges(context, 'document', document, {});
   requireLatestVersion(document);
+  if (document.notRenewing) {
+    allow(context, 'manageItems');
+  }
   parse(withLaterExpiryThan(document, z.looseObject({})), renewal);
   await attachFiles(context, renewal.fileKeys, 'fileKeys');
 
@@ -42,6 +48,7 @@ export async function renewDocument(context, id, renewal) {
     feedSequence: document.feedSequence + 1,
   });
   await updateVersion(context, document, {nextVersionId: version.id});
+  await takeOutOfInboxes(context, document);
   if (version.renewedFor) {
     await addRenewalExpense(context, version);
   }

@@ -1,8 +1,9 @@
-import assert from 'node:assert/strict';
-import {test} from 'node:test';
 import {pick} from '@foredue/domain/changes';
 import problems from '@foredue/domain/locales/en';
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
 import {certificatePdf} from '../../dev/sampleDocuments/certificate.js';
+import {startWithAssignedLicence} from '../../dev/testing/assignedLicence.js';
 import {startBusiness, valuesOf} from '../../dev/testing/business.js';
 import {shareTestServer} from '../../dev/testing/sharedServer.js';
 
@@ -165,6 +166,38 @@ test('deleting a document keeps its expenses', async () => {
   await owner.delete(`/documents/${(await renew()).id}`);
 
   assert.deepEqual(valuesOf(await owner.get('/expenses'), 'documentId'), [
+    null,
+  ]);
+});
+
+test('a member cannot renew what was marked as not renewing', async () => {
+  const {member, licence, edit} = await startWithAssignedLicence(server);
+  await edit({notRenewing: true});
+
+  await assert.rejects(
+    member.post(`/documents/${licence.id}/renew`, {expiryDate: '2026-03-20'}),
+    {code: 'forbidden'},
+  );
+});
+
+test('editing the expiry to next year ends the renewal under way', async () => {
+  const {edit} = await startWithAssignedLicence(server);
+  await edit({renewalStarted: true});
+
+  const edited = await edit({expiryDate: '2026-03-20'});
+
+  assert.equal(edited.renewalStartedAt, null);
+});
+
+test('a member who became a viewer is not given the renewal’s expense', async () => {
+  const {owner, member, renew} = await startWithAssignedLicence(server, {
+    renewalCost: '500',
+  });
+  await owner.patch(`/members/${member.uid}`, {role: 'viewer'});
+
+  await renew();
+
+  assert.deepEqual(valuesOf(await owner.get('/expenses'), 'responsibleUid'), [
     null,
   ]);
 });

@@ -1,13 +1,13 @@
 import {changesTo, overwrittenBy, touches} from '@foredue/domain/changes';
-import {canSee} from '@foredue/domain/permissions';
 import {withEndAfterDue} from '@foredue/domain/schemas/expenses';
 import {withChosenStatus} from '@foredue/domain/status';
 import {z} from 'zod';
 import {documents} from '../documents/tables.js';
 import {attachFiles} from '../files/files.js';
 import {allowItemChanges, allowNewItem} from '../filing/checks.js';
-import {Refusal, foundIn, invalid, parse} from '../http/refusals.js';
+import {foundIn, invalid, parse} from '../http/refusals.js';
 import {allow} from '../members/access.js';
+import {ifResponsible} from '../members/members.js';
 import {
   deleteRecord,
   insertRecord,
@@ -17,11 +17,11 @@ import {presentExpense} from './listing.js';
 import {
   changeLaterInstances,
   endSeriesAt,
-  seriesOf,
+  leaveGapAt,
   startSeries,
-  unpaidAfter,
   updateExpense,
 } from './series.js';
+import {allowScope} from './seriesChecks.js';
 import {SCHEDULE_FIELDS, expenses} from './tables.js';
 
 const wholeExpense = withEndAfterDue(z.looseObject({}));
@@ -56,7 +56,7 @@ export async function createExpense(context, input) {
 
   const values = {
     currency: context.workspace.currency,
-    responsibleUid: document?.responsibleUid,
+    responsibleUid: await ifResponsible(context, document?.responsibleUid),
     recurrence: 'none',
     ...input,
   };
@@ -70,24 +70,6 @@ export async function createExpense(context, input) {
 const withItsSeries = (context, expense) =>
   expense.recurrence === 'none' ? expense : startSeries(context, expense);
 
-/** The edit can be made to this instance, or to all that it would reach. */
-async function allowScope(context, expense, changes, scope) {
-  if (scope === 'one') {
-    const field = SCHEDULE_FIELDS.find(each => each in changes);
-    if (field) {
-      throw invalid({[field]: 'seriesOnly'});
-    }
-    return;
-  }
-  const reached = [
-    await seriesOf(context, expense),
-    ...(await unpaidAfter(context, expense)),
-  ];
-  if (!reached.every(each => canSee(context.member, each))) {
-    throw new Refusal(403, 'forbidden', {values: {context: 'series'}});
-  }
-}
-
 export async function changeExpense(context, id, input, {scope}) {
   const {previous, ...edit} = input;
   const expense = await findExpense(context, id);
@@ -96,15 +78,15 @@ export async function changeExpense(context, id, input, {scope}) {
     ...changes,
     ...dependentFields(context, {...expense, ...changes}),
   };
-  const reschedules = touches(changes, SCHEDULE_FIELDS);
   const reachesLater = expense.seriesId && scope === 'future';
+  const reschedules =
+    touches(changes, SCHEDULE_FIELDS) || (reachesLater && changes.dueDate);
 
   await allowItemChanges(context, 'expense', expense, changes);
   if (reschedules) {
     // Another schedule adds and deletes expenses.
     allow(context, 'manageItems');
-  }
-  if (reschedules || (reachesLater && changes.dueDate)) {
+
     parse(wholeExpense, {...expense, ...values});
   }
   if (expense.seriesId) {
@@ -133,6 +115,8 @@ export async function deleteExpense(context, id, {scope}) {
   allow(context, 'deleteItems');
   if (expense.seriesId && scope === 'future') {
     await endSeriesAt(context, expense);
+  } else if (expense.seriesId) {
+    await leaveGapAt(context, expense);
   }
   await deleteRecord(context, expenses, id);
 }

@@ -4,6 +4,7 @@ import {
   comingInstances,
   dueDateAt,
   indexAfter,
+  isInRhythm,
   isPastEnd,
   nextIndexWithinEnd,
 } from '@foredue/domain/recurrence';
@@ -20,12 +21,17 @@ import {
 
 const COPIED_FIELDS = [...REPEATED_FIELDS, ...SCHEDULE_FIELDS];
 
-const isUnpaidAfter = expense =>
+const isAfter = expense =>
   and(
     eq(expenses.seriesId, expense.seriesId),
     gt(expenses.seriesIndex, expense.seriesIndex),
-    ne(expenses.status, 'paid'),
   );
+
+const isUnpaidAfter = expense =>
+  and(isAfter(expense), ne(expenses.status, 'paid'));
+
+export const countPaidAfter = ({db}, expense) =>
+  db.$count(expenses, and(isAfter(expense), eq(expenses.status, 'paid')));
 
 export const unpaidAfter = ({db}, expense) =>
   db.select().from(expenses).where(isUnpaidAfter(expense));
@@ -71,7 +77,9 @@ export const updateExpense = (context, expense, changes) =>
   );
 
 async function addInstances(context, series, fromDay) {
-  const instances = comingInstances(series, fromDay);
+  const instances = comingInstances(series, fromDay).filter(
+    ({seriesIndex}) => !series.deletedIndexes.includes(seriesIndex),
+  );
   if (instances.length === 0) {
     return;
   }
@@ -81,7 +89,7 @@ async function addInstances(context, series, fromDay) {
     .values(instances.map(each => ({...copied, ...each, seriesId: series.id})))
     // A month that was paid ahead keeps the instance that it has.
     .onConflictDoNothing();
-  // The series moves on past them, so a deleted instance does not come back.
+
   await updateRecord(context, expenseSeries, series.id, {
     nextIndex: indexAfter(series, instances.at(-1).seriesIndex),
   });
@@ -124,6 +132,14 @@ async function saveSeries(context, series) {
   return updateRecord(context, expenseSeries, series.id, {
     ...series,
     nextIndex: nextIndexWithinEnd(series),
+  });
+}
+
+/** Remembers a deleted instance, so that no change to the series brings it back. */
+export async function leaveGapAt(context, expense) {
+  const {id, deletedIndexes} = await seriesOf(context, expense);
+  await updateRecord(context, expenseSeries, id, {
+    deletedIndexes: [...deletedIndexes, expense.seriesIndex],
   });
 }
 
@@ -174,14 +190,19 @@ export async function changeLaterInstances(context, expense, edit) {
     .where(isUnpaidAfter(expense))
     .returning();
   const scheduledFor = each => dueDateAt(series, each.seriesIndex);
+  const dueDateOf = each =>
+    changes.dueDate ? scheduledFor(each) : each.dueDate;
+  const isWithinEnd = each =>
+    [scheduledFor(each), dueDateOf(each)].some(day => !isPastEnd(series, day));
+  const keepsRhythm = each =>
+    !changes.recurrence ||
+    isInRhythm(series, each.seriesIndex, expense.seriesIndex);
   const staying = later
-    .filter(
-      each => !changes.recurrence && !isPastEnd(series, scheduledFor(each)),
-    )
-    .map(each => {
-      const dueDate = changes.dueDate ? scheduledFor(each) : each.dueDate;
-      return {...each, ...withFeedSequence(each, {...carried, dueDate})};
-    });
+    .filter(each => isWithinEnd(each) && keepsRhythm(each))
+    .map(each => ({
+      ...each,
+      ...withFeedSequence(each, {...carried, dueDate: dueDateOf(each)}),
+    }));
   await insertAll(context.db, expenses, staying);
 
   const saved = await saveSeries(context, series);

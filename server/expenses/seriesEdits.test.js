@@ -1,28 +1,14 @@
+import problems from '@foredue/domain/locales/en';
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import problems from '@foredue/domain/locales/en';
-import {startBusiness, valuesOf} from '../../dev/testing/business.js';
+import {startBusiness} from '../../dev/testing/business.js';
+import {onwards, withFourRents} from '../../dev/testing/fourRents.js';
 import {shareTestServer} from '../../dev/testing/sharedServer.js';
 
 const server = await shareTestServer();
 
-/** Rent on the 10th of March, April, May and June. */
-async function withFourRents() {
-  const business = await startBusiness(server);
-  const {owner, addExpense} = business;
-  await addExpense({recurrence: 'monthly', recurrenceEnd: '2025-06-30'});
-  const column = async field => valuesOf(await owner.get('/expenses'), field);
-  const days = async () => (await column('dueDate')).map(day => day.slice(5));
-  const [march, april, may, june] = (await column('id')).map(
-    id => `/expenses/${id}`,
-  );
-  return {...business, column, days, march, april, may, june};
-}
-
-const onwards = path => `${path}?scope=future`;
-
 test('an edit to all future ones leaves earlier and paid ones alone', async () => {
-  const {owner, column, april, may} = await withFourRents();
+  const {owner, column, april, may} = await withFourRents(server);
   await owner.patch(may, {status: 'paid'});
 
   await owner.patch(onwards(april), {amount: '120'});
@@ -36,7 +22,7 @@ test('an edit to all future ones leaves earlier and paid ones alone', async () =
 });
 
 test('an edit to all future ones keeps their other differences', async () => {
-  const {owner, april, may} = await withFourRents();
+  const {owner, april, may} = await withFourRents(server);
   await owner.patch(may, {title: 'Rent and repairs'});
 
   await owner.patch(onwards(april), {amount: '120'});
@@ -45,7 +31,7 @@ test('an edit to all future ones keeps their other differences', async () => {
 });
 
 test('a value that this one already has is still carried to future ones', async () => {
-  const {owner, may, june} = await withFourRents();
+  const {owner, may, june} = await withFourRents(server);
   await owner.patch(may, {amount: '120'});
 
   await owner.patch(onwards(may), {amount: '120'});
@@ -54,7 +40,7 @@ test('a value that this one already has is still carried to future ones', async 
 });
 
 test('paying one never pays the future ones', async () => {
-  const {owner, may, june} = await withFourRents();
+  const {owner, may, june} = await withFourRents(server);
 
   await owner.patch(onwards(may), {status: 'paid'});
 
@@ -62,7 +48,7 @@ test('paying one never pays the future ones', async () => {
 });
 
 test('future ones count from a moved due date', async () => {
-  const {owner, days, march} = await withFourRents();
+  const {owner, days, march} = await withFourRents(server);
 
   await owner.patch(onwards(march), {dueDate: '2025-03-31'});
 
@@ -70,7 +56,7 @@ test('future ones count from a moved due date', async () => {
 });
 
 test('future ones cannot all be moved past the end of the series', async () => {
-  const {owner, april} = await withFourRents();
+  const {owner, april} = await withFourRents(server);
 
   await assert.rejects(owner.patch(onwards(april), {dueDate: '2026-04-10'}), {
     fields: {recurrenceEnd: problems.endBeforeDue},
@@ -78,7 +64,7 @@ test('future ones cannot all be moved past the end of the series', async () => {
 });
 
 test('future ones that move to another company leave their old branch', async () => {
-  const {owner, company, april, may} = await withFourRents();
+  const {owner, company, april, may} = await withFourRents(server);
   const dock = await owner.post('/branches', {
     companyId: company.id,
     name: 'Dock',
@@ -93,7 +79,7 @@ test('future ones that move to another company leave their old branch', async ()
 });
 
 test('an earlier end removes the unpaid ones after it', async () => {
-  const {owner, days, march, june} = await withFourRents();
+  const {owner, days, march, june} = await withFourRents(server);
   await owner.patch(june, {status: 'paid'});
 
   await owner.patch(onwards(march), {recurrenceEnd: '2025-04-10'});
@@ -102,7 +88,7 @@ test('an earlier end removes the unpaid ones after it', async () => {
 });
 
 test('an end moved out again fills the gaps around what was paid', async () => {
-  const {owner, days, march, may} = await withFourRents();
+  const {owner, days, march, may} = await withFourRents(server);
   await owner.patch(may, {status: 'paid'});
   await owner.patch(onwards(march), {recurrenceEnd: '2025-03-31'});
 
@@ -112,7 +98,7 @@ test('an end moved out again fills the gaps around what was paid', async () => {
 });
 
 test('deleting all future ones keeps those that are paid', async () => {
-  const {owner, days, april, may} = await withFourRents();
+  const {owner, days, april, may} = await withFourRents(server);
   await owner.patch(may, {status: 'paid'});
 
   await owner.delete(onwards(april));
@@ -121,7 +107,7 @@ test('deleting all future ones keeps those that are paid', async () => {
 });
 
 test('a series that was cut short carries on when given a later end', async () => {
-  const {owner, days, march, april} = await withFourRents();
+  const {owner, days, march, april} = await withFourRents(server);
   await owner.delete(onwards(april));
 
   await owner.patch(onwards(march), {recurrenceEnd: '2025-05-31'});
@@ -130,7 +116,7 @@ test('a series that was cut short carries on when given a later end', async () =
 });
 
 test('an earlier due date does not bring back deleted future ones', async () => {
-  const {owner, days, march, may} = await withFourRents();
+  const {owner, days, march, may} = await withFourRents(server);
   await owner.delete(onwards(may));
 
   await owner.patch(onwards(march), {dueDate: '2025-03-05'});
@@ -139,7 +125,7 @@ test('an earlier due date does not bring back deleted future ones', async () => 
 });
 
 test('another rhythm replaces the future ones', async () => {
-  const {owner, days, march} = await withFourRents();
+  const {owner, days, march} = await withFourRents(server);
 
   await owner.patch(onwards(march), {recurrence: 'quarterly'});
 
@@ -147,7 +133,7 @@ test('another rhythm replaces the future ones', async () => {
 });
 
 test('another rhythm does not ask again for a month that is paid', async () => {
-  const {owner, column, march, june} = await withFourRents();
+  const {owner, column, march, june} = await withFourRents(server);
   await owner.patch(june, {status: 'paid'});
 
   await owner.patch(onwards(march), {recurrence: 'quarterly'});
@@ -156,7 +142,7 @@ test('another rhythm does not ask again for a month that is paid', async () => {
 });
 
 test('a month that is paid is remembered through a second change of rhythm', async () => {
-  const {owner, days, march, may} = await withFourRents();
+  const {owner, days, march, may} = await withFourRents(server);
   await owner.patch(may, {status: 'paid'});
   await owner.patch(onwards(march), {recurrence: 'quarterly'});
 
@@ -166,7 +152,7 @@ test('a month that is paid is remembered through a second change of rhythm', asy
 });
 
 test('an expense that stops recurring is the last of its series', async () => {
-  const {owner, days, april} = await withFourRents();
+  const {owner, days, april} = await withFourRents(server);
 
   await owner.patch(onwards(april), {recurrence: 'none'});
 
@@ -183,7 +169,7 @@ test('a single expense can be made to recur', async () => {
 });
 
 test('the rhythm cannot be changed for one instance alone', async () => {
-  const {owner, april} = await withFourRents();
+  const {owner, april} = await withFourRents(server);
 
   await assert.rejects(owner.patch(april, {recurrence: 'yearly'}), {
     fields: {recurrence: problems.seriesOnly},
@@ -191,7 +177,7 @@ test('the rhythm cannot be changed for one instance alone', async () => {
 });
 
 test('a member may edit all future ones of a series that is theirs', async () => {
-  const {owner, addPerson, may, june} = await withFourRents();
+  const {owner, addPerson, may, june} = await withFourRents(server);
   const member = await addPerson('member');
   await owner.patch(onwards(may), {responsibleUid: member.uid});
 
@@ -201,7 +187,7 @@ test('a member may edit all future ones of a series that is theirs', async () =>
 });
 
 test('a member who has one instance cannot edit the rest, made or not', async () => {
-  const {owner, addPerson, april, june} = await withFourRents();
+  const {owner, addPerson, april, june} = await withFourRents(server);
   const member = await addPerson('member');
 
   for (const instance of [april, june]) {
@@ -214,7 +200,7 @@ test('a member who has one instance cannot edit the rest, made or not', async ()
 });
 
 test('a member cannot delete expenses by moving the end', async () => {
-  const {owner, addPerson, march} = await withFourRents();
+  const {owner, addPerson, march} = await withFourRents(server);
   const member = await addPerson('member');
   await owner.patch(onwards(march), {responsibleUid: member.uid});
 
@@ -225,10 +211,38 @@ test('a member cannot delete expenses by moving the end', async () => {
 });
 
 test('a last instance that was put off past the end survives later edits', async () => {
-  const {owner, days, march, june} = await withFourRents();
+  const {owner, days, march, june} = await withFourRents(server);
   await owner.patch(june, {dueDate: '2025-07-02'});
 
   await owner.patch(onwards(march), {title: 'Rent'});
 
   assert.deepEqual(await days(), ['03-10', '04-10', '05-10', '07-02']);
+});
+
+test('an end spares an instance due by then, whatever day later ones moved to', async () => {
+  const {owner, days, march, june} = await withFourRents(server);
+  await owner.patch(onwards(june), {dueDate: '2025-06-25'});
+
+  await owner.patch(onwards(march), {recurrenceEnd: '2025-05-10'});
+
+  assert.deepEqual(await days(), ['03-10', '04-10', '05-10']);
+});
+
+test('an instance that fits another rhythm keeps its own edits', async () => {
+  const {owner, march, june} = await withFourRents(server);
+  await owner.patch(june, {amount: '140'});
+
+  await owner.patch(onwards(march), {recurrence: 'quarterly'});
+
+  assert.equal((await owner.get(june)).amount, '140.00');
+});
+
+test('a deleted instance stays deleted when the end moves in and out again', async () => {
+  const {owner, days, march, may} = await withFourRents(server);
+  await owner.delete(may);
+
+  await owner.patch(onwards(march), {recurrenceEnd: '2025-04-30'});
+  await owner.patch(onwards(march), {recurrenceEnd: '2025-06-30'});
+
+  assert.deepEqual(await days(), ['03-10', '04-10', '06-10']);
 });

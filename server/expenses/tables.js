@@ -43,6 +43,7 @@ export const expenseSeries = pgTable(
     anchorDate: date().notNull(),
     anchorIndex: integer().notNull(),
     nextIndex: integer().notNull(),
+    deletedIndexes: integer().array().notNull().default([]),
     startedOn: date().notNull(),
   },
   table => [

@@ -1,10 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {createReadStream} from 'node:fs';
 import {rm} from 'node:fs/promises';
+import {buffer} from 'node:stream/consumers';
 import {promisify} from 'node:util';
 import {FILE_TYPES, MOST_FILE_BYTES} from '@foredue/domain/files';
 import {text} from '@foredue/domain/schemas/fields';
-import {fileTypeFromFile} from 'file-type';
+import {fileTypeFromBuffer} from 'file-type';
 import multer from 'multer';
 import {z} from 'zod';
 import {Refusal, invalid, parse} from '../http/refusals.js';
@@ -14,6 +15,7 @@ import {incomingStorage} from './incoming.js';
 import {files} from './tables.js';
 import {queueThumbnail} from './thumbnails.js';
 
+const TELLING_BYTES = 4100;
 const ROOM_FOR_PART_HEADERS = 16 * 1024;
 
 const readForm = promisify(
@@ -52,7 +54,12 @@ async function trueExtensionOf({path, size}) {
   if (size === 0) {
     throw new Refusal(400, 'file_empty');
   }
-  const extension = (await fileTypeFromFile(path))?.ext;
+  // Some web sites send a blank line before their PDFs, which viewers allow.
+  const start = await buffer(createReadStream(path, {end: TELLING_BYTES}));
+  const content = start.subarray(
+    Math.max(0, start.toString('latin1').search(/(?<=^\s*)%PDF-/)),
+  );
+  const extension = (await fileTypeFromBuffer(content))?.ext;
   if (!FILE_TYPES[extension]) {
     const values = extension && {
       context: 'known',

@@ -180,3 +180,9 @@ test('a name that cannot be stored is refused', async () => {
     fields: {name: problems.characters},
   });
 });
+
+test('a PDF that starts with a blank line is still a PDF', async () => {
+  const padded = Buffer.concat([Buffer.from('\r\n'), pdf]);
+
+  assert.match(await owner.upload(padded, 'licence.pdf'), /\.pdf$/);
+});

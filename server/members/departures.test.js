@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {clientFor} from '../../dev/apiClient.js';
 import {addToTeam} from '../../dev/people.js';
 import {startWithAssignedLicence} from '../../dev/testing/assignedLicence.js';
 import {startBusiness} from '../../dev/testing/business.js';
@@ -157,4 +158,29 @@ test("deleting an account erases the person's name, address and number", async (
       assert.ok(!stored.includes(detail), `${detail} is still stored`);
     }
   }
+});
+
+test('an invited person who deletes their account is no longer responsible', async () => {
+  const {owner, licence, edit} = await startWithAssignedLicence(server);
+  const {uid, email} = await owner.post('/members', {
+    email: 'unsure@harbor.example',
+    role: 'member',
+  });
+  await edit({responsibleUid: uid});
+
+  await (await clientFor(server, email)).delete('/account');
+
+  assert.equal(
+    (await owner.get(`/documents/${licence.id}`)).responsibleUid,
+    null,
+  );
+});
+
+test('a deleted account is no longer named in other people’s inboxes', async () => {
+  const {owner, member} = await startWithAssignedLicence(server);
+  await member.post('/messages', {text: 'Done', mentions: [owner.uid]});
+
+  await member.delete('/account');
+
+  assert.deepEqual(await owner.list('/notifications'), []);
 });

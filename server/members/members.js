@@ -82,9 +82,14 @@ export const updateMember = (context, uid, values) =>
       .returning(),
   );
 
+/** The uid if that person can be made responsible, else null. */
+export async function ifResponsible(context, uid) {
+  const [member] = uid ? await teamOf(context, eq(members.uid, uid)) : [];
+  return member && canBeResponsible(member) ? uid : null;
+}
+
 export async function requireResponsible(context, uid, field) {
-  const [member] = await teamOf(context, eq(members.uid, uid));
-  if (!member || !canBeResponsible(member)) {
+  if (!(await ifResponsible(context, uid))) {
     throw invalid({[field]: 'cannotBeResponsible'});
   }
 }

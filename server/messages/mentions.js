@@ -37,6 +37,7 @@ export function notifyMentioned(context, {id, document}, mentioned, text) {
     mentioned.map(({uid, language}) => ({
       uid,
       kind: 'mention',
+      authorUid: context.uid,
       text: translatorFor(language)(`messages.${sentence}`, values),
       targetId: id,
       documentId: document?.lastingId,

@@ -107,6 +107,7 @@ CREATE TABLE "expense_series" (
 	"anchor_date" date NOT NULL,
 	"anchor_index" integer NOT NULL,
 	"next_index" integer NOT NULL,
+	"deleted_indexes" integer[] DEFAULT '{}' NOT NULL,
 	"started_on" date NOT NULL
 );
 --> statement-breakpoint
@@ -224,6 +225,7 @@ CREATE TABLE "notifications" (
 	"text" text NOT NULL,
 	"target_id" text,
 	"document_id" uuid,
+	"author_uid" uuid,
 	"read" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
 );
@@ -381,6 +383,7 @@ CREATE INDEX "threads_lasting_id_index" ON "threads" USING btree ("lasting_id");
 CREATE INDEX "notifications_workspace_id_uid_position_index" ON "notifications" USING btree ("workspace_id","uid","position");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("workspace_id","uid") WHERE not read;--> statement-breakpoint
 CREATE INDEX "notifications_document_id_index" ON "notifications" USING btree ("document_id");--> statement-breakpoint
+CREATE INDEX "notifications_by_author" ON "notifications" USING btree ("author_uid") WHERE author_uid is not null;--> statement-breakpoint
 CREATE INDEX "entitlements_workspace_id_index" ON "entitlements" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "deliveries_workspace_id_index" ON "deliveries" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "deliveries_step_id_index" ON "deliveries" USING btree ("step_id");--> statement-breakpoint

@@ -41,6 +41,14 @@ export const listNotifications = (context, query) =>
     query,
   );
 
+export const findNotification = (context, id) =>
+  foundIn(
+    context.db
+      .select()
+      .from(notifications)
+      .where(inInbox(context, eq(notifications.id, id))),
+  );
+
 export const markNotification = (context, id, {read}) =>
   foundIn(
     context.db

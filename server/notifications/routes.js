@@ -4,6 +4,7 @@ import {answer, idIn, write} from '../http/handlers.js';
 import {parse} from '../http/refusals.js';
 import {
   deleteNotification,
+  findNotification,
   listNotifications,
   markAllRead,
   markNotification,
@@ -17,6 +18,10 @@ export const notificationRoutes = Router()
     answer((context, {query}) => listNotifications(context, query)),
   )
   .post('/notifications/read', write(markAllRead))
+  .get(
+    '/notifications/:id',
+    answer((context, request) => findNotification(context, idIn(request))),
+  )
   .patch(
     '/notifications/:id',
     write((context, request) =>

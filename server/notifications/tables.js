@@ -18,6 +18,8 @@ export const notifications = pgTable(
     targetId: text(),
     // The entry shows only while its reader may see this document.
     documentId: uuid().references(() => documents.id, {onDelete: 'cascade'}),
+    // Who is named in a mention, which goes when their account does.
+    authorUid: uuid(),
     read: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
@@ -27,5 +29,8 @@ export const notifications = pgTable(
       .on(table.workspaceId, table.uid)
       .where(sql`not read`),
     index().on(table.documentId),
+    index('notifications_by_author')
+      .on(table.authorUid)
+      .where(sql`author_uid is not null`),
   ],
 );

@@ -23,19 +23,29 @@ const isAboutTheSame = theirs =>
     ),
   );
 
+const removeEntries = (context, condition) =>
+  context.db
+    .delete(notifications)
+    .where(
+      ours(
+        context,
+        notifications,
+        ne(notifications.kind, 'mention'),
+        condition,
+      ),
+    );
+
+/** Once a version is renewed, its reminders would be a false alarm. */
+export const takeOutOfInboxes = (context, document) =>
+  removeEntries(context, eq(notifications.documentId, document.id));
+
 /** A person has one entry a document: the newest takes the last one's place. */
 export async function putInInbox(context, notices) {
   if (notices.length === 0) {
     return;
   }
   const byPerson = groupsOf(notices, ({member}) => member.uid);
-  const isOutdated = ours(
-    context,
-    notifications,
-    ne(notifications.kind, 'mention'),
-    or(...byPerson.map(isAboutTheSame)),
-  );
-  await context.db.delete(notifications).where(isOutdated);
+  await removeEntries(context, or(...byPerson.map(isAboutTheSame)));
   await notify(
     context,
     byPerson.flatMap(onePerDocument).map(each => entryFor(context, each)),

@@ -1,6 +1,6 @@
 import {FIRST_DAY} from '@foredue/domain/dates';
 import {plannedSteps} from '@foredue/domain/reminders';
-import {and, eq} from 'drizzle-orm';
+import {and, eq, inArray} from 'drizzle-orm';
 import {isAnyOf} from '../database/queries.js';
 import {deliveries, isScheduled, reminderSteps} from './tables.js';
 
@@ -17,22 +17,44 @@ const stepsFrom = (day, document) =>
 
 const wholePlanOf = document => stepsFrom(FIRST_DAY, document).map(nameOf);
 
-/** A step that was missed and is still in the plan stays, to go out late. */
-async function cancelAllBut({db}, document, plan) {
-  const steps = await db
-    .select()
-    .from(reminderSteps)
-    .where(eq(reminderSteps.documentId, document.id));
-  const ids = steps
-    .filter(step => !plan.includes(nameOf(step)))
-    .map(({id}) => id);
-  const cancel = (table, stepId) =>
+async function cancel({db}, ids) {
+  const cancelIn = (table, stepId) =>
     db
       .update(table)
       .set({state: 'cancelled'})
       .where(and(isAnyOf(stepId, ids), isScheduled(table)));
-  await cancel(reminderSteps, reminderSteps.id);
-  await cancel(deliveries, deliveries.stepId);
+  await cancelIn(reminderSteps, reminderSteps.id);
+  await cancelIn(deliveries, deliveries.stepId);
+}
+
+/** A message that was cancelled while it waited is owed again. */
+async function reopen({db}, ids) {
+  const cutShort = db
+    .select({id: deliveries.stepId})
+    .from(deliveries)
+    .where(
+      and(isAnyOf(deliveries.stepId, ids), eq(deliveries.state, 'cancelled')),
+    );
+  await db
+    .update(reminderSteps)
+    .set({state: 'scheduled'})
+    .where(inArray(reminderSteps.id, cutShort));
+}
+
+/** A step that was missed and is in both plans stays, to go out late. */
+async function changePlan(context, document, {from, to}) {
+  const steps = await context.db
+    .select()
+    .from(reminderSteps)
+    .where(eq(reminderSteps.documentId, document.id));
+  const idsOnlyIn = (plan, other) =>
+    steps
+      .filter(
+        step => plan.includes(nameOf(step)) && !other.includes(nameOf(step)),
+      )
+      .map(({id}) => id);
+  await cancel(context, idsOnlyIn(from, to));
+  await reopen(context, idsOnlyIn(to, from));
 }
 
 /** A step that is already done for this expiry date is left done. */
@@ -53,11 +75,11 @@ async function schedule({db}, steps) {
 /** Brings the stored steps in line with a new or changed document. */
 export async function planReminders(context, document, before) {
   if (before) {
-    const plan = wholePlanOf(document);
-    if (plan.join() === wholePlanOf(before).join()) {
+    const [from, to] = [before, document].map(wholePlanOf);
+    if (from.join() === to.join()) {
       return;
     }
-    await cancelAllBut(context, document, plan);
+    await changePlan(context, document, {from, to});
   }
   await schedule(context, stepsFrom(context.today, document));
 }

@@ -1,5 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {
+  REMINDER_MORNING,
+  startWithAssignedLicence,
+} from '../../dev/testing/assignedLicence.js';
 import {startBusiness} from '../../dev/testing/business.js';
 import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';
 import {
@@ -189,4 +193,28 @@ test('undoing "Not renewing" brings the reminders back', async () => {
   await edit({notRenewing: false});
   await server.sweepAt('2025-03-13T06:00Z');
   assert.deepEqual(emails(), ['Trade licence expires in 7 days']);
+});
+
+test('a waiting email still goes after "Not renewing" is undone', async () => {
+  const {member, edit} = await startWithAssignedLicence(server);
+  server.mailbox.isDown = true;
+  await server.sweepAt(REMINDER_MORNING);
+  await edit({notRenewing: true});
+  await edit({notRenewing: false});
+
+  server.mailbox.isDown = false;
+  await server.sweepAt('2025-03-14T06:00Z');
+
+  assert.deepEqual(reminderSubjectsTo(server, member), [
+    'Trade licence expires in 6 days',
+  ]);
+});
+
+test('a renewal takes the old version’s reminder out of the inbox', async () => {
+  const {member, renew} = await startWithAssignedLicence(server);
+  await server.sweepAt(REMINDER_MORNING);
+
+  await renew();
+
+  assert.deepEqual(await remindersInInbox(member), []);
 });

@@ -225,7 +225,7 @@ test('a bad parameter is refused by name', async () => {
   for (const [field, path] of [
     ['format', 'documents?format=xlsx'],
     ['days', 'expiring?days=-1'],
-    ['days', 'expiring?days='],
+    ['days', 'expiring?days=soon'],
     ['days', 'expiring?days=99999999999'],
     ['period', 'expenses?period=decade'],
     ['from', 'expenses?format=csv&from=2025-02-30'],

@@ -1,7 +1,7 @@
 // The server's lists, as rules that the phone can apply to the records it has.
 // A list is {key, fetchPage, holds, kind?, descending?}.
 import {FIRST_DAY, LAST_DAY} from '@foredue/domain/dates';
-import {searchTermsOf, searchTextOf} from '@foredue/domain/search';
+import {searchFor, searchTextOf} from '@foredue/domain/search';
 import {documentStatus, expenseStatus, isOwed} from '@foredue/domain/status';
 import {fetchCalendarItems} from '../api/calendar';
 import {fetchDocuments} from '../api/documents';
@@ -42,27 +42,18 @@ export function asOf(day, record) {
   return copies[day];
 }
 
-function foundBy(query) {
-  const terms = searchTermsOf(query);
-  return record =>
-    terms.length > 0 &&
-    terms.every(spellings =>
-      spellings.some(word => searchTextIn(record).includes(word)),
-    );
-}
-
 /** Gives a test of whether a record passes the filters. */
 function passing(filters) {
   const {from, to, q, owed, status} = filters;
   const exact = EXACT_FILTERS.filter(name => filters[name]);
-  const isFound = q && foundBy(q);
+  const isFound = q && searchFor(q);
   return record =>
     exact.every(name => filters[name] === record[name]) &&
     (record.status !== 'archived' || status === 'archived') &&
     (!from || dateOf(record) >= from) &&
     (!to || dateOf(record) <= to) &&
     (!owed || record.kind === 'document' || isOwed(record)) &&
-    (!q || isFound(record));
+    (!q || isFound(searchTextIn(record)));
 }
 
 const listOf = (name, fetch, filters) => ({

@@ -100,7 +100,8 @@ const ROWS = [
   ['POST /reminders/test', ANY_ROLE],
   ['GET /notifications', ANY_ROLE, good.newestPage],
   ['POST /notifications/read', ANY_ROLE],
-  ['PATCH /notifications/:id', ADDRESSEE, a('notification'), good.asRead],
+  ['GET /notifications/:id', ADDRESSEE, a('notification')],
+['PATCH /notifications/:id', ADDRESSEE, a('notification'), good.asRead],
   ['DELETE /notifications/:id', ADDRESSEE, a('notification')],
 
   ['GET /messages', READERS, good.ofThread, good.newestPage],

@@ -1,4 +1,10 @@
 import {addDays, periodOf} from '@foredue/domain/dates';
+import {
+  NEXT_DUE_COUNT,
+  NEXT_DUE_PLACES,
+  nextDueFilters,
+  nextDueOf,
+} from '@foredue/domain/nextDue';
 import {useMemo} from 'react';
 import {fetchDashboard} from '../../api/documents';
 import {
@@ -17,14 +23,29 @@ import {
 } from '../../sync/lists';
 import {shiftCounts, shiftTotal, where} from '../../sync/tallies';
 
-const NEXT_DUE_COUNT = 5;
-const DUE = calendarList({owed: true});
 const ALL_DOCUMENTS = documentList({});
 
 export const next90Days = today => ({
   expiresFrom: today,
   expiresTo: addDays(today, 90),
 });
+
+/** The server's list is the start of two: what is overdue and what is to come. */
+function absorbNextDue({records, today}, nextDue) {
+  for (const [side, filters] of Object.entries(nextDueFilters(today))) {
+    const list = calendarList(filters);
+    const items = nextDue.filter(list.holds);
+    const isLast =
+      items.length < NEXT_DUE_PLACES[side] || nextDue.length < NEXT_DUE_COUNT;
+    absorbPage({records, today}, list, {items, isLast});
+  }
+}
+
+function nextDueAmong(records, today) {
+  const {past, coming} = nextDueFilters(today);
+  const matching = filters => recordsIn(calendarList(filters), records, {});
+  return nextDueOf({past: matching(past), coming: matching(coming)});
+}
 
 export function useDashboard() {
   const {records} = useServices();
@@ -35,15 +56,12 @@ export function useDashboard() {
 
   const {data, error, shifts} = useTally(['dashboard'], async client => {
     const {nextDue: items, ...figures} = await fetchDashboard(client);
-    absorbPage({records, today}, DUE, {
-      items,
-      isLast: items.length < NEXT_DUE_COUNT,
-    });
+    absorbNextDue({records, today}, items);
     return figures;
   });
   const nextDue = useMemo(
-    () => recordsIn(DUE, [...current.values()], {}).slice(0, NEXT_DUE_COUNT),
-    [current],
+    () => nextDueAmong([...current.values()], today),
+    [current, today],
   );
   if (!data) {
     return {error};

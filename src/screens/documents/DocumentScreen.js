@@ -21,10 +21,14 @@ import {useShareMenu} from './useShareMenu';
 function Document({document, navigation}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {canEdit, nameOf} = useWorkspace();
+  const {can, canEdit, nameOf} = useWorkspace();
   const menu = useDocumentMenu(document);
   const share = useShareMenu(document);
   const {id} = document;
+  const mayRenew =
+    canEdit(document) &&
+    Boolean(document.expiryDate) &&
+    (!document.notRenewing || can('manageItems'));
   useMarkOpened(id);
 
   return (
@@ -47,7 +51,7 @@ function Document({document, navigation}) {
             isBusy={share.isRunning}
             onPress={share.open}
           />
-          {canEdit(document) && Boolean(document.expiryDate) && (
+          {mayRenew && (
             <Button
               icon="autorenew"
               title={t('documents.renew')}

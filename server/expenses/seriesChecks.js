@@ -1,0 +1,50 @@
+import {monthOf} from '@foredue/domain/dates';
+import {canSee} from '@foredue/domain/permissions';
+import {dropsLastInstance, dueDateAt} from '@foredue/domain/recurrence';
+import {groupsOf} from '../collections.js';
+import {requireWritablePlace} from '../filing/checks.js';
+import {Refusal, invalid} from '../http/refusals.js';
+import {countPaidAfter, seriesOf, unpaidAfter} from './series.js';
+import {SCHEDULE_FIELDS} from './tables.js';
+
+/** Moving the due day must neither lose a payment nor put two in one month. */
+async function requireSoundMove(context, series, expense, changes) {
+  const anchor = {
+    anchorDate: changes.dueDate,
+    anchorIndex: expense.seriesIndex,
+  };
+  if (!('recurrenceEnd' in changes) && dropsLastInstance(series, anchor)) {
+    throw invalid({recurrenceEnd: 'endDropsLast'});
+  }
+  const changesMonth =
+    monthOf(changes.dueDate) !==
+    monthOf(dueDateAt(series, expense.seriesIndex));
+  if (changesMonth && (await countPaidAfter(context, expense)) > 0) {
+    throw invalid({dueDate: 'laterOnePaid'});
+  }
+}
+
+/** The edit can be made to this instance, or to all that it would reach. */
+export async function allowScope(context, expense, changes, scope) {
+  if (scope === 'one') {
+    const field = SCHEDULE_FIELDS.find(each => each in changes);
+    if (field) {
+      throw invalid({[field]: 'seriesOnly'});
+    }
+    return;
+  }
+  const series = await seriesOf(context, expense);
+  const reached = [series, ...(await unpaidAfter(context, expense))];
+  if (!reached.every(each => canSee(context.member, each))) {
+    throw new Refusal(403, 'forbidden', {values: {context: 'series'}});
+  }
+  for (const [place] of groupsOf(
+    reached,
+    each => each.branchId ?? each.companyId,
+  )) {
+    await requireWritablePlace(context, place);
+  }
+  if (changes.dueDate) {
+    await requireSoundMove(context, series, expense, changes);
+  }
+}
