@@ -1,13 +1,21 @@
 import {existsSync} from 'node:fs';
 import path from 'node:path';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell builds no browser window around each page, so it is faster.
+const NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** The system's own Chromium, kept from calling out to its maker. */
 export function chromiumOptions() {
-  const onPath = process.env.PATH.split(path.delimiter)
-    .flatMap(folder => NAMES.map(name => path.join(folder, name)))
-    .find(existsSync);
+  const onPath = NAMES.flatMap(name =>
+    process.env.PATH.split(path.delimiter).map(folder =>
+      path.join(folder, name),
+    ),
+  ).find(existsSync);
   const executablePath = process.env.CHROMIUM ?? onPath;
   if (!executablePath) {
     throw new Error(
