@@ -14,6 +14,17 @@ const A_PHONE = {
   reducedMotion: 'reduce',
 };
 
+// Vite would gzip the whole app again for every phone that opens it.
+const UNCOMPRESSED = {
+  name: 'uncompressed',
+  configurePreviewServer({middlewares}) {
+    middlewares.use((request, _response, next) => {
+      delete request.headers['accept-encoding'];
+      next();
+    });
+  },
+};
+
 /** What a phone's storage holds once the person has signed in on it. */
 async function signedInState({services, clock}, origin, {email}) {
   const now = clock.now();
@@ -43,7 +54,7 @@ export const test = base.extend({
   async openPhone({browser, server}, provide) {
     const site = await preview({
       ...previewConfig({apiUrl: server.url}),
-      plugins: [],
+      plugins: [UNCOMPRESSED],
       build: BUILT_PREVIEW,
       preview: {port: 0},
     });
