@@ -46,8 +46,16 @@ export async function createDatabaseIfMissing(url) {
   }
 }
 
-export const dropDatabase = url =>
-  administer(`drop database ${quotedNameIn(url)} with (force)`);
+// Not `with (force)`, which only a superuser may use while autovacuum is at work.
+export async function dropDatabase(url) {
+  await run(
+    url,
+    `select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = current_database() and usename = current_user
+        and pid <> pg_backend_pid()`,
+  );
+  await administer(`drop database ${quotedNameIn(url)}`);
+}
 
 /** Ends every connection to the database, and waits until they are gone. */
 export async function cutConnections(url) {

@@ -27,8 +27,8 @@ async function cancel({db}, ids) {
   await cancelIn(deliveries, deliveries.stepId);
 }
 
-/** A message that was cancelled while it waited is owed again. */
-async function reopen({db}, ids) {
+/** Today's message, if it was cancelled while it waited, is owed again. */
+async function reopen({db, today}, ids) {
   const cutShort = db
     .select({id: deliveries.stepId})
     .from(deliveries)
@@ -38,7 +38,12 @@ async function reopen({db}, ids) {
   await db
     .update(reminderSteps)
     .set({state: 'scheduled'})
-    .where(inArray(reminderSteps.id, cutShort));
+    .where(
+      and(
+        inArray(reminderSteps.id, cutShort),
+        eq(reminderSteps.fireDate, today),
+      ),
+    );
 }
 
 /** A step that was missed and is in both plans stays, to go out late. */

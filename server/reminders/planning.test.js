@@ -195,7 +195,7 @@ test('undoing "Not renewing" brings the reminders back', async () => {
   assert.deepEqual(emails(), ['Trade licence expires in 7 days']);
 });
 
-test('a waiting email still goes after "Not renewing" is undone', async () => {
+test('a waiting email still goes if "Not renewing" is undone that day', async () => {
   const {member, edit} = await startWithAssignedLicence(server);
   server.mailbox.isDown = true;
   await server.sweepAt(REMINDER_MORNING);
