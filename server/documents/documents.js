@@ -1,8 +1,8 @@
 import {changesTo, overwrittenBy, pick, touches} from '@foredue/domain/changes';
+import {addMonths} from '@foredue/domain/dates';
 import {changeFileKeys} from '@foredue/domain/files';
 import {canSee} from '@foredue/domain/permissions';
 import {wholeDocument} from '@foredue/domain/schemas/documents';
-import {documentStatus} from '@foredue/domain/status';
 import {and, desc, eq, sql} from 'drizzle-orm';
 import {randomUUID} from 'node:crypto';
 import {prepared} from '../database/prepared.js';
@@ -109,10 +109,10 @@ export async function changeDocument(context, id, input) {
   }
 
   await attachFiles(context, addFileKeys, 'addFileKeys');
-  // Some people renew by editing the date, which ends the renewal under way.
+  // Some people renew by editing the date. Less than a month is a correction.
   const isPutOff =
-    changes.expiryDate > document.expiryDate &&
-    documentStatus({...document, ...changes}, context.today) === 'active';
+    document.expiryDate &&
+    changes.expiryDate >= addMonths(document.expiryDate, 1);
   const saved = await updateVersion(context, document, {
     ...changes,
     ...renewalProgress(

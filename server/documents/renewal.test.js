@@ -201,3 +201,12 @@ test('a member who became a viewer is not given the renewal’s expense', async 
     null,
   ]);
 });
+
+test('correcting the expiry by a few days leaves the renewal under way', async () => {
+  const {edit} = await startWithAssignedLicence(server);
+  const {renewalStartedAt} = await edit({renewalStarted: true});
+
+  const edited = await edit({expiryDate: '2025-03-23'});
+
+  assert.equal(edited.renewalStartedAt, renewalStartedAt);
+});
