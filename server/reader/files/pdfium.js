@@ -9,17 +9,22 @@ export const {malloc, free} = api.pdfium.wasmExports;
 /** PDFium's memory. Don't keep it: it is replaced whenever it grows. */
 export const heap = () => api.pdfium.HEAPU8;
 
-const FLOAT_BYTES = 4;
-const MAX_FLOATS = 6;
-const scratch = malloc(MAX_FLOATS * FLOAT_BYTES);
-const slots = Array.from(
-  {length: MAX_FLOATS},
-  (_, i) => scratch + i * FLOAT_BYTES,
-);
+const MAX_NUMBERS = 6;
+const scratch = malloc(MAX_NUMBERS * Float64Array.BYTES_PER_ELEMENT);
 
-/** Hands `call` adjoining addresses, and returns the floats written there. */
-export function readFloats(count, call) {
-  call(...slots.slice(0, count));
-  const first = scratch / FLOAT_BYTES;
-  return Array.from(api.pdfium.HEAPF32.subarray(first, first + count));
+/** A function that hands `call` adjoining addresses, and returns the numbers written there. */
+function numberReader(heapName) {
+  const bytes = api.pdfium[heapName].BYTES_PER_ELEMENT;
+  const slots = Array.from(
+    {length: MAX_NUMBERS},
+    (_, index) => scratch + index * bytes,
+  );
+  return (count, call) => {
+    const addresses = slots.slice(0, count);
+    call(...addresses);
+    return addresses.map(address => api.pdfium[heapName][address / bytes]);
+  };
 }
+
+export const readFloats = numberReader('HEAPF32');
+export const readDoubles = numberReader('HEAPF64');
