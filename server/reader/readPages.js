@@ -1,8 +1,11 @@
+import {agree, combineWords} from './combineWords.js';
+import {LOW} from './fields/choose.js';
 import {findFields} from './fields/findFields.js';
 import {square} from './files/bitmap.js';
-import {heightOf, overlap} from './layout/boxes.js';
+import {rescale} from './layout/boxes.js';
 import {layOutPage} from './layout/page.js';
 import {MAX_RECOGNISED_PAGES, RECOGNITION_LONG_SIDE} from './limits.js';
+import {pictureOf} from './picture.js';
 import {recognisePage} from './recognition/recognisePage.js';
 import {fold} from './wording/phrases.js';
 import {TERM_HEADING} from './wording/terms.js';
@@ -13,14 +16,11 @@ const MIN_WORDS_OVER_PICTURE = 25;
 // With more scanned pages than this, those between the second and the last are skimmed.
 const MAX_PAGES_READ_WHOLE = 4;
 
-// In heights of the text under it.
-const WATERMARK_SIZE = 4;
-
 /**
  * Finds the fields from the text layer, then recognises pages for as long as
- * that could add something. `turns` has the angle that sets each of those upright.
+ * that could add something. `pictures` shows each of those upright.
  */
-export async function readPages(file, {monthFirst, stopAt}) {
+export async function readPages(file, {hints, stopAt}) {
   const layers = Array.from({length: file.pageCount}, (_, index) => ({
     number: index + 1,
     ...file.textLayer(index + 1),
@@ -28,26 +28,32 @@ export async function readPages(file, {monthFirst, stopAt}) {
   const pages = layers.map(layer =>
     layOutPage(isGarbled(layer) ? {...layer, words: []} : layer),
   );
-  let found = findFields(pages, {monthFirst});
-  const turns = new Map();
+  let found = findFields(pages, hints);
+  const pictures = new Map();
 
   const scans = layers.filter(
-    layer => isScan(layer) || (layer.number === 1 && hidesLabels(layer, found)),
+    layer => isScan(layer) || (layer.number === 1 && hidesWords(layer, found)),
   );
   for (const {layer, skimFor} of readingOrder(scans)) {
     if (Date.now() > stopAt || (layer.number > 1 && isComplete(found))) {
       break;
     }
     const bitmap = await file.draw(layer.number, square(RECOGNITION_LONG_SIDE));
-    const recognised = await recognisePage(bitmap, {stopAt, skimFor});
+    const known = isProvenTrue(layer, found)
+      ? pages[0].lines.map(({box}) => rescale(box, layer, bitmap))
+      : undefined;
+    const recognised = await recognisePage(bitmap, {stopAt, skimFor, known});
     if (recognised.words.length > 0) {
-      const {turn, ...page} = combine(layer, recognised);
-      turns.set(layer.number, turn);
+      const {turn, ...page} =
+        known || agree(layer, recognised)
+          ? combineWords(layer, recognised)
+          : recognised;
+      pictures.set(layer.number, await pictureOf(bitmap, turn));
       pages[layer.number - 1] = layOutPage({number: layer.number, ...page});
-      found = findFields(pages, {monthFirst});
+      found = findFields(pages, hints);
     }
   }
-  return {fields: found.fields, turns};
+  return {fields: found.fields, pictures};
 }
 
 /** A font without a character map gives control and private-use characters. */
@@ -65,20 +71,33 @@ function isScan(layer) {
   );
 }
 
-/** Whether the page may show labels that its text lacks, in a picture or as outlines. */
-function hidesLabels(layer, found) {
-  const {title, issueDate, expiryDate} = found.fields;
-  const isScannersText = layer.words.some(word => word.certainty < 1);
+/** Whether the page may show what its text lacks: labels, a title or a logo, as a picture. */
+function hidesWords(layer, found) {
+  const {title, issuer, issueDate, expiryDate} = found.fields;
   return (
     (!issueDate && !expiryDate) ||
-    (layer.hasBackdrop && !(title && found.kind)) ||
-    (isScannersText && !isComplete(found))
+    (layer.hasBackdrop && !(title && found.kind && isComplete(found))) ||
+    (isScannersText(layer) && !isComplete(found)) ||
+    (found.kind !== 'contract' && !(issuer?.confidence > LOW))
+  );
+}
+
+function isScannersText({words}) {
+  return words.some(word => word.certainty < 1);
+}
+
+/** A text layer that has given a date is no gibberish, and needs no second reading. */
+function isProvenTrue(layer, {fields}) {
+  return (
+    !isScan(layer) &&
+    !isScannersText(layer) &&
+    Boolean(fields.issueDate || fields.expiryDate)
   );
 }
 
 function isComplete({kind, fields}) {
   return kind === 'bill'
-    ? fields.amount?.confidence >= 0.6
+    ? fields.amount?.confidence > LOW
     : fields.expiryDate !== null;
 }
 
@@ -100,48 +119,4 @@ function readingOrder(scans) {
 
 function opensTermClause(text) {
   return TERM_HEADING.test(fold(text));
-}
-
-/** Keeps the exact words of a true text layer, and adds the recognised ones that it lacks. */
-function combine(layer, recognised) {
-  const exact = layer.words.filter(word => word.certainty === 1);
-  if (Math.abs(recognised.turn) > 0.01 || !agree(exact, recognised.words)) {
-    return recognised;
-  }
-  const across = layer.width / recognised.width;
-  const down = layer.height / recognised.height;
-  const added = recognised.words
-    .map(({box, ...word}) => ({
-      ...word,
-      box: {
-        left: box.left * across,
-        top: box.top * down,
-        right: box.right * across,
-        bottom: box.bottom * down,
-      },
-    }))
-    .filter(word => !exact.some(({box}) => isSameWord(box, word.box)));
-  return {
-    width: layer.width,
-    height: layer.height,
-    turn: 0,
-    words: [...exact, ...added],
-  };
-}
-
-/** A watermark lies over words that it doesn't stand for. */
-function isSameWord(exactBox, recognisedBox) {
-  return (
-    overlap(exactBox, recognisedBox) &&
-    heightOf(exactBox) < WATERMARK_SIZE * heightOf(recognisedBox)
-  );
-}
-
-/** Whether the text layer says what the page shows. */
-function agree(layerWords, recognisedWords) {
-  const shown = fold(recognisedWords.map(word => word.text).join(''));
-  const latin = layerWords
-    .map(word => fold(word.text))
-    .filter(text => /^[!-~]{3,}$/.test(text));
-  return latin.filter(text => shown.includes(text)).length > 0.3 * latin.length;
 }

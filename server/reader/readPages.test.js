@@ -122,3 +122,16 @@ test("a watermark doesn't hide the labels in the picture behind it", async () =>
   const {fields} = await readPdf(await scanOf(blank, {overlay}));
   assert.equal(fields.expiryDate.value, '2026-03-20');
 });
+
+test('an issuer that a text PDF shows only as a picture is read', async () => {
+  const letterhead = await makePdf(
+    pdf => pdf.fontSize(20).text('Norvale Assurance Ltd', 72, 30),
+    SLIP,
+  );
+  const overlay = pdf =>
+    pdf
+      .text('CERTIFICATE OF COVER', 72, 80)
+      .text(`Valid until 2026-03-20\n${'and so on '.repeat(9)}`);
+  const {fields} = await readPdf(await scanOf(letterhead, {overlay}));
+  assert.equal(fields.issuer.value, 'Norvale Assurance Ltd');
+});

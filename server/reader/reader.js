@@ -11,9 +11,9 @@ export function createReader({deadlineMs = 55_000, idleMs = 120_000} = {}) {
   const drawing = createWorker({deadlineMs, idleMs});
 
   return {
-    async read({bytes, type, monthFirst = false}) {
+    async read({bytes, type, ...hints}) {
       checkSize(bytes);
-      return reading.run('read', {bytes, type, monthFirst, deadlineMs});
+      return reading.run('read', {bytes, type, hints, deadlineMs});
     },
     async thumbnail({bytes, type}) {
       checkSize(bytes);

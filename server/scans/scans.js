@@ -1,6 +1,7 @@
 import {addTime, monthOf} from '@foredue/domain/dates';
 import {SCAN_SECONDS} from '@foredue/domain/files';
 import {and, eq, lte} from 'drizzle-orm';
+import {companies} from '../companies/tables.js';
 import {contentOf, findFile} from '../files/files.js';
 import {allow} from '../members/access.js';
 import {requireRoomFor} from '../plans/limits.js';
@@ -44,11 +45,21 @@ export const failLateScans = ({db, clock}) =>
       ),
     );
 
-async function read(context, {fileKey, timeZone}) {
+async function companyNames({db}, workspaceId) {
+  const rows = await db
+    .select({name: companies.name})
+    .from(companies)
+    .where(eq(companies.workspaceId, workspaceId));
+  return rows.map(({name}) => name);
+}
+
+async function read(context, {fileKey, workspaceId, timeZone}) {
+  const holders = await companyNames(context, workspaceId);
   try {
     const {fields, pages} = await context.reader.read({
       ...(await contentOf(context, fileKey)),
       monthFirst: writesMonthFirst({timeZone}),
+      holders,
     });
     for (const {page, jpeg} of pages) {
       await context.fileStore.write(fileKey, `page-${page}`, [jpeg]);
@@ -66,7 +77,11 @@ export async function runScan(context, id) {
   const isStillWanted = and(eq(scans.id, id), isPending);
   await failLateScans(context);
   const [scan] = await db
-    .select({fileKey: scans.fileKey, timeZone: workspaces.timeZone})
+    .select({
+      fileKey: scans.fileKey,
+      workspaceId: scans.workspaceId,
+      timeZone: workspaces.timeZone,
+    })
     .from(scans)
     .innerJoin(workspaces, eq(workspaces.id, scans.workspaceId))
     .where(isStillWanted);

@@ -33,6 +33,17 @@ test('a scan reads a licence’s number and expiry date', async () => {
   assert.equal(result.expiryDate.value, '2026-03-20');
 });
 
+test('the issuer of a contract is the party that is not our company', async () => {
+  const {owner, company} = await startBusiness(server);
+  const contract = await plainPdf(
+    `# Supply Agreement\nThis agreement is between ${company.name} Ltd and Norvale Ltd, who agree as follows.`,
+  );
+
+  const {result} = await scan(owner, contract);
+
+  assert.equal(result.issuer.value, 'Norvale Ltd');
+});
+
 test('a scan has a picture of the page on which a value was read', async () => {
   const {owner} = await startBusiness(server);
   const {id, result, pages} = await scan(owner, licence);

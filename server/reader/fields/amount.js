@@ -1,59 +1,20 @@
 import {middleOf} from '../layout/boxes.js';
-import {
-  findSpans,
-  inProse,
-  intersect,
-  lineAfter,
-  lineBefore,
-} from '../layout/spans.js';
-import {
-  AMOUNT_LABELS,
-  CURRENCY,
-  MULTIPLES,
-  NOT_THE_COST,
-  TAX_INCLUDED,
-  TAX_SUMMARY,
-  THREE_DECIMAL_CURRENCIES,
-} from '../wording/amountLabels.js';
+import {inProse, lineBefore} from '../layout/spans.js';
+import {NOT_THE_COST, TAX_SUMMARY} from '../wording/amountLabels.js';
 import {LOW, MEDIUM} from './choose.js';
-import {findDates} from './dates/spellings.js';
-import {attachLabels, findLabels} from './labels.js';
+import {hasCents, hasMoneyMarks} from './sums.js';
 
-const FIGURE = [
-  "\\d{1,3}(?:,\\d\\d)*(?:[.,']\\d{3})+(?:[.,]\\d\\d)?", // 1,250.00  1.250,00  1,25,000
-  '\\d{1,3}(?: \\d{3})+(?:,\\d\\d|(?= ?€))', // 1 250,00
-  '\\d+(?: \\.|\\. )\\d\\d', // 12. 50, as tills' wide print is recognised
-  '\\d+(?:[.,]\\d\\d?)?',
-].join('|');
-const NOT_PART_OF_MORE = `(?![.,:/-]?\\d| ?%| ?(?:${MULTIPLES})\\b)`;
-const MONEY = new RegExp(
-  `(?:(?<before>${CURRENCY})\\.?[ *]*|(?<![\\w/]|\\d[.,:-]))(?<figure>${FIGURE})${NOT_PART_OF_MORE}(?: ?(?<after>${CURRENCY})(?! ?\\d))?`,
-  'g',
-);
-const THREE_DECIMALS = new RegExp(`^(${THREE_DECIMAL_CURRENCIES})$`);
 const MAX_CENTS = 1e14;
+const SMALLEST_COIN = 5;
 
 const ADDS_UP_BONUS = 0.12;
 const AFTER_ROUNDING_BONUS = 0.11;
 const SUMMARY_PENALTY = 0.3;
 const PROSE_PENALTY = 0.12;
 
-/** The sums of money on a page, each with its `cents` and its label's meaning. */
-export function findSums(page) {
-  const dates = findDates(page);
-  const sums = findSpans(page, MONEY)
-    .filter(
-      span =>
-        looksLikeMoney(span) && !dates.some(date => intersect(date, span)),
-    )
-    .map(span => ({...span, cents: centsOf(span.groups)}));
-  return sums.length > 0
-    ? attachLabels(sums, findLabels(page, AMOUNT_LABELS).filter(isHeadOfLabel))
-    : [];
-}
-
 /** The candidates for what the document costs: its total, fee or premium. */
-export function amountCandidates(sums, {kind}) {
+export function amountCandidates(found, {kind}) {
+  const sums = kind === 'bill' ? found.map(asRoundedTotal) : found;
   return sums
     .filter(sum => sum.cents > 0 && sum.cents < MAX_CENTS && !isNegative(sum))
     .map(sum => ({
@@ -65,35 +26,21 @@ export function amountCandidates(sums, {kind}) {
     }));
 }
 
-function hasCents({groups}) {
-  return /[.,] ?\d\d$/.test(groups.figure);
-}
-
-function hasMoneyMarks(span) {
-  return Boolean(span.groups.before || span.groups.after) || hasCents(span);
-}
-
-/** A bare whole number counts only as the whole of a form's entry: "Fee: 500". */
-function looksLikeMoney(span) {
-  return (
-    hasMoneyMarks(span) ||
-    (/^[1-9][\d,.]{2,6}$/.test(span.text) &&
-      /(^|: ?)$/.test(lineBefore(span)) &&
-      lineAfter(span) === '')
-  );
-}
-
-/** In "Total (incl. VAT)" the tax only qualifies the total. */
-function isHeadOfLabel(label) {
-  return label.meaning !== 'tax' || !TAX_INCLUDED.test(lineBefore(label));
-}
-
-function centsOf({figure, before, after}) {
-  const decimals = THREE_DECIMALS.test(before ?? after)
-    ? /\.(\d{1,3})$/
-    : /[.,] ?(\d{1,2})$/;
-  const [whole, fraction = '0'] = figure.split(decimals);
-  return Math.round(Number(`${whole.replace(/\D/g, '')}.${fraction}`) * 100);
+/** A till may print its total again, rounded to the smallest coin, with no label. */
+function asRoundedTotal(sum, index, sums) {
+  const unrounded = sums
+    .slice(Math.max(0, index - 2), index)
+    .find(
+      ({meaning, cents}) =>
+        meaning === 'total' &&
+        cents !== sum.cents &&
+        sum.cents === SMALLEST_COIN * Math.round(cents / SMALLEST_COIN),
+    );
+  if (!unrounded) {
+    return sum;
+  }
+  const {label, meaning, side, score} = unrounded;
+  return {...sum, label, meaning, side, score, isRounded: true};
 }
 
 function isNegative(sum) {
@@ -106,7 +53,7 @@ function scoreOf(sum, sums, kind) {
   }
   const bonus = addsUp(sum, sums) ? ADDS_UP_BONUS : 0;
   if (['total', 'fee'].includes(sum.meaning)) {
-    return isCost(sum)
+    return isCost(sum) && !totalsSomethingElse(sum, kind)
       ? labelScore(sum, kind) + bonus + placeScore(sum, sums)
       : 0;
   }
@@ -141,6 +88,15 @@ function isCost({label, side, line, start}) {
   return side !== 'column' && side !== 'left' && !NOT_THE_COST.test(wording);
 }
 
+/** "Total income" and "Total staff" on a certificate are not what it cost. */
+function totalsSomethingElse({meaning, score, label}, kind) {
+  return (
+    ![undefined, 'bill', 'policy', 'contract'].includes(kind) &&
+    meaning === 'total' &&
+    score < 0.9 * label.strength
+  );
+}
+
 /** On a bill a fee is one item of several, and a column's first row is too. */
 function labelScore(sum, kind) {
   const isItem =
@@ -161,11 +117,11 @@ function placeScore(sum, sums) {
   ) {
     return -SUMMARY_PENALTY;
   }
-  const isRounded = sums.some(
+  const followsRounding = sums.some(
     other =>
       other.meaning === 'rounding' && other.page === sum.page && isAbove(other),
   );
-  return isRounded ? AFTER_ROUNDING_BONUS : 0;
+  return sum.isRounded || followsRounding ? AFTER_ROUNDING_BONUS : 0;
 }
 
 /** Whether the page's other figures lead to this one: net plus tax, or paid less change. */

@@ -62,3 +62,15 @@ test("a bill's total stays in doubt beside a larger price", async () => {
   const {amount} = await fieldsOf('# Invoice\nPadlock | 42.40\nTotal | 18.75');
   assert.ok(amount.confidence < 0.85);
 });
+
+test('a rounded total needs no label of its own', async () => {
+  const {amount} = await fieldsOf('# Receipt\nTotal | 60.31\n| 60.30');
+  assert.equal(amount.value, '60.30');
+});
+
+test("a total of something else is not a certificate's amount", async () => {
+  const {amount} = await fieldsOf(
+    '# Tax Certificate\nTotal income | $7,820.67',
+  );
+  assert.equal(amount, null);
+});

@@ -2,6 +2,7 @@
 // field. It may add a `ceiling`, how surely the value was read from the span, and
 // `isConfirmed`, where the rest of the document bears out a score short of High.
 import {heightOf, widthOf} from '../layout/boxes.js';
+import {LEGIBLE, SURE} from '../layout/words.js';
 import {fold} from '../wording/phrases.js';
 
 // Ceilings that keep a value under the app's High (0.85) and Medium (0.6) badges.
@@ -72,12 +73,11 @@ function describe({value, score, span, ceiling = 1, isConfirmed}, limit) {
   };
 }
 
-/** Recognised text is nearly always right from 0.95, and a toss-up below 0.6. */
 function legibilityCeiling(certainty) {
-  if (certainty >= 0.95) {
+  if (certainty >= SURE) {
     return 0.99;
   }
-  return certainty >= 0.6 ? MEDIUM : LOW;
+  return certainty >= LEGIBLE ? MEDIUM : LOW;
 }
 
 function asFractions(box, page) {

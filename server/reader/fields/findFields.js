@@ -1,20 +1,26 @@
-import {amountCandidates, findSums} from './amount.js';
+import {amountCandidates} from './amount.js';
 import {choose, LOW, ranked} from './choose.js';
 import {dateCandidates} from './dates/candidates.js';
-import {issuerCandidates} from './issuer.js';
+import {issuerCandidates} from './issuer/candidates.js';
+import {kindOfDocument} from './kind.js';
 import {numberCandidates} from './number.js';
-import {kindOf, prominentHeadings, titleCandidates} from './title.js';
+import {findSums} from './sums.js';
+import {prominentHeadings, titleCandidates} from './title.js';
 
 // Dates are sought on every page; the rest, where a document introduces itself.
 const FRONT_PAGES = 4;
 const PRICED_PAGES = 12;
 
-/** The six fields of laid-out pages, and the `kind` of document that they make. */
-export function findFields(pages, {monthFirst}) {
+/**
+ * The six fields of laid-out pages, and the `kind` of document that they make.
+ * The hints are whether the user's region writes the month first, and the names
+ * of the user's own companies.
+ */
+export function findFields(pages, {monthFirst = false, holders = []} = {}) {
   const front = pages.slice(0, FRONT_PAGES);
   const sums = pages.slice(0, PRICED_PAGES).flatMap(findSums);
   const titles = ranked(titleCandidates(front));
-  const kind = titles.length > 0 ? kindOf(titles[0].value) : untitledKind(sums);
+  const kind = kindOfDocument({title: titles[0], front: pages[0], sums});
 
   const dates = dateCandidates(pages, {kind, monthFirst});
   const issueDate = choose(dates.issueDate);
@@ -36,18 +42,9 @@ export function findFields(pages, {monthFirst}) {
     titles.push(...ranked(prominentHeadings(pages[0])));
   }
   const issuer = choose(
-    issuerCandidates(front, {kind, titleLines: titles[0]?.lines ?? []}),
+    issuerCandidates(front, {kind, title: titles[0], holders}),
   );
   return {kind, fields: {title: choose(titles), issuer, ...facts}};
-}
-
-/** A till receipt seldom says that it is one. */
-function untitledKind(sums) {
-  const meanings = new Set(sums.map(sum => sum.meaning));
-  const tillLines = ['total', 'net', 'tax', 'paid', 'change'].filter(meaning =>
-    meanings.has(meaning),
-  );
-  return tillLines.length >= 2 ? 'bill' : undefined;
 }
 
 function doubtIfBefore(issueDate, candidate) {

@@ -74,3 +74,8 @@ export function standsAlone(value) {
     word => word.length > 2,
   );
 }
+
+/** "Date:", under "Expiry". */
+export function isOnlyFiller(text) {
+  return /^[a-z :]+$/.test(text) && extraWords(text).length === 0;
+}

@@ -1,6 +1,6 @@
 import {findSpans, keepLongest, lineBefore} from '../layout/spans.js';
 import {sharedWidth} from '../layout/boxes.js';
-import {standsAlone} from './gaps.js';
+import {columnBetween, standsAlone} from './gaps.js';
 import {placementOf} from './placement.js';
 
 // How much further off a strong label may be than a weak one, and still win.
@@ -37,14 +37,7 @@ export function attachLabels(values, labels) {
     )
     .sort((a, b) => costOf(a) - costOf(b));
 
-  const chosen = new Map();
-  const usedLabels = new Set();
-  for (const pair of pairs) {
-    if (!chosen.has(pair.value) && !usedLabels.has(pair.label)) {
-      chosen.set(pair.value, pair);
-      usedLabels.add(pair.label);
-    }
-  }
+  const chosen = readCaptionsUpwards(pairOff(pairs), pairs);
 
   const columnHeads = [...chosen.values()].filter(
     pair => pair.side === 'below',
@@ -64,15 +57,53 @@ export function attachLabels(values, labels) {
   });
 }
 
+/** Takes pairs in order, using each value and each label once. The result is keyed by value. */
+function pairOff(pairs) {
+  const chosen = new Map();
+  const usedLabels = new Set();
+  for (const pair of pairs) {
+    if (!chosen.has(pair.value) && !usedLabels.has(pair.label)) {
+      chosen.set(pair.value, pair);
+      usedLabels.add(pair.label);
+    }
+  }
+  return chosen;
+}
+
+/**
+ * In a stack of values with captions under them, a caption may take the next
+ * value down. That shows in a value left over at the top, and a caption at the foot.
+ */
+function readCaptionsUpwards(chosen, pairs) {
+  const upwards = pairs.filter(pair => pair.side === 'above');
+  for (const taken of [...chosen.values()].filter(
+    ({side}) => side === 'below',
+  )) {
+    const usedLabels = [...chosen.values()].map(pair => pair.label);
+    const upper = upwards.find(
+      ({label, value}) => label === taken.label && !chosen.has(value),
+    );
+    const lower = upwards.find(
+      ({label, value}) => value === taken.value && !usedLabels.includes(label),
+    );
+    if (upper && lower) {
+      chosen.set(upper.value, upper).set(lower.value, lower);
+    }
+  }
+  return chosen;
+}
+
 function costOf({distance, label}) {
   return distance + WEAKNESS_COST * (1 - label.strength);
 }
 
-/** A table's heading also labels the rows under its first. */
+/** A table's heading also labels the rows under its first, down to the next heading. */
 function laterRow(value, columnHeads) {
   const head = columnHeads.find(
     ({value: first}) =>
-      first.box.top < value.box.top && sharedWidth(first.box, value.box) > 0,
+      first.box.top < value.box.top &&
+      sharedWidth(first.box, value.box) > 0 &&
+      !/[a-z]{4}/.test(columnBetween(first, value).replace(/\S+ \d\S*/g, '')),
   );
   return head && standsAlone(value)
     ? {label: head.label, fit: head.fit * LATER_ROW_FIT, side: 'column'}

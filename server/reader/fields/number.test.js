@@ -77,3 +77,27 @@ test('a label is matched at its full length', async () => {
   assert.equal(number.value, '551208');
   assert.ok(number.confidence >= 0.85);
 });
+
+const NUMBERED_551208 = {
+  "under the title's initials":
+    '# Business Licence\nB.L. No: 551208\nReceipt No: 840685',
+  'under a label that no table knows': '# Certificate\nScheme Number: 551208',
+  'under a Spanish label that no table knows':
+    '# Constancia\nNúmero de proveedor: 551208',
+  'from the sentence that names it':
+    'This certificate 551208 is valid for the goods that are listed overleaf.',
+  'apart from that of the licence that it renews':
+    '# Licence\nRenewal of Licence No: 440917\nNo: 551208',
+};
+
+for (const [how, sketch] of Object.entries(NUMBERED_551208)) {
+  test(`the number is read ${how}`, async () => {
+    const {number} = await fieldsOf(sketch);
+    assert.equal(number.value, '551208');
+  });
+}
+
+test("a house's number is not the document's", async () => {
+  const {number} = await fieldsOf('# Certificate\n\nNo. 204 & 207, Mill Road');
+  assert.equal(number, null);
+});

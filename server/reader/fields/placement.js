@@ -1,5 +1,6 @@
 import {
   centreOf,
+  enclose,
   heightOf,
   middleOf,
   onSameRow,
@@ -7,9 +8,15 @@ import {
   sharedWidth,
   widthOf,
 } from '../layout/boxes.js';
-import {rowOf} from '../layout/page.js';
+import {linesBelow, rowOf} from '../layout/page.js';
 import {inProse, lineAfter, sentenceBefore, spanAt} from '../layout/spans.js';
-import {columnBetween, fitAcross, rowBetween, standsAlone} from './gaps.js';
+import {
+  columnBetween,
+  fitAcross,
+  isOnlyFiller,
+  rowBetween,
+  standsAlone,
+} from './gaps.js';
 
 // How near each side counts before its gap is added, and how surely it pairs.
 const SIDES = {
@@ -18,12 +25,16 @@ const SIDES = {
   leftInArabic: {distance: 1, fit: 0.97},
   below: {distance: 2, fit: 0.98},
   above: {distance: 2.25, fit: 0.93},
+  staggered: {distance: 3.5, fit: 0.85},
   left: {distance: 4, fit: 0.8},
 };
 const UNCLEAR_COST = 5;
+// A value that goes on into other text may be the next column's.
+const RUNS_ON_COST = 3;
 const OFF_ROW_FIT = 0.88;
 const TALL_CELL_FIT = 0.85;
 const MIN_TABLE_COLUMNS = 3;
+const MAX_LABEL_WORDS = 5;
 
 const MAX_INLINE_GAP = 90;
 
@@ -31,6 +42,7 @@ const MAX_INLINE_GAP = 90;
 const MAX_GAP_BELOW = 3.2;
 const MAX_GAP_IN_TABLE = 7;
 const MAX_GAP_ABOVE = 2;
+const MAX_STAGGER = 1.6;
 
 const RIGHT_TO_LEFT = /\p{Script=Arabic}/u;
 
@@ -45,7 +57,12 @@ export function placementOf(value, label) {
   if (onSameRow(value.box, label.box)) {
     return beside ?? toTheLeft(value, label);
   }
-  return beside ?? below(value, label) ?? above(value, label);
+  return (
+    beside ??
+    below(value, label) ??
+    above(value, label) ??
+    staggered(value, label)
+  );
 }
 
 function placed(side, gap, clearness) {
@@ -87,15 +104,20 @@ function toTheRight(value, label) {
     Math.abs(middleOf(value.box) - middleOf(label.box)) / heightOf(label.box);
   return placed(
     'right',
-    (value.box.left - label.box.right) / value.page.width + 2 * step,
+    (value.box.left - label.box.right) / value.page.width +
+      2 * step +
+      (/^ [a-z]{3}[^:]*$/.test(lineAfter(value)) ? RUNS_ON_COST : 0),
     fit,
   );
 }
 
-/** A label that ends a wrapped sentence may have its value beside any of the lines. */
+/** A label of two lines, or one that ends a wrapped sentence, may have its value beside any of them. */
 function cellOf(label) {
   if (!pointsOnward(label)) {
-    return label.box;
+    const [under] = linesBelow(label.page, label.box, 0.6);
+    return under && isOnlyFiller(under.folded)
+      ? enclose([label.box, under.box])
+      : label.box;
   }
   const start = label.start - sentenceBefore(label).length;
   return start < label.line.start
@@ -123,7 +145,7 @@ function toTheLeft(value, label) {
 }
 
 function below(value, label) {
-  const gap = stackedGap(label, value);
+  const gap = stackedGap(wholeOf(label), value);
   const isHeading = !label.line.isProse || /^\W*$/.test(lineAfter(label));
   if (
     (gap > MAX_GAP_BELOW && !inTallCell(value, label, gap)) ||
@@ -143,6 +165,16 @@ function below(value, label) {
   );
 }
 
+/** A value under "Certificate expiry date" may be under only its first word. */
+function wholeOf(label) {
+  const {words, text, box} = label.line;
+  return words.length <= MAX_LABEL_WORDS &&
+    !RIGHT_TO_LEFT.test(text) &&
+    !/\d/.test(text)
+    ? {...label, box}
+    : label;
+}
+
 /** A table's entry may sit in the middle of a tall cell, far under its heading. */
 function inTallCell(value, label, gap) {
   return (
@@ -155,7 +187,7 @@ function inTallCell(value, label, gap) {
 }
 
 function above(value, label) {
-  const gap = stackedGap(value, label);
+  const gap = stackedGap(value, wholeOf(label));
   if (
     gap > MAX_GAP_ABOVE ||
     inProse(label) ||
@@ -167,6 +199,23 @@ function above(value, label) {
   const isClear = fitAcross(columnBetween(value, label)) === 1;
   return isClear
     ? placed('above', stackedDistance(value, label, gap), 1)
+    : null;
+}
+
+/** A form in two languages may centre a value between its labels, on a row of its own. */
+function staggered(value, label) {
+  const drop =
+    (middleOf(value.box) - middleOf(label.box)) / heightOf(label.box);
+  const isStaggered =
+    drop > 0 &&
+    drop < MAX_STAGGER &&
+    value.box.left > label.box.right &&
+    value.text === value.line.text &&
+    !inProse(label) &&
+    rowOf(value.page, value.box).length === 1 &&
+    rowOf(label.page, label.box).every(line => !/\d/.test(line.text));
+  return isStaggered
+    ? placed('staggered', drop, fitAcross(lineAfter(label)))
     : null;
 }
 
@@ -190,5 +239,5 @@ function stackedGap(upper, lower) {
 
 function stackedDistance({box: a}, {box: b}, gap) {
   const misalignment = 1 - sharedWidth(a, b) / Math.min(widthOf(a), widthOf(b));
-  return 0.6 * gap + misalignment;
+  return 0.6 * gap + Math.min(misalignment, 1);
 }

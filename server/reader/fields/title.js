@@ -8,8 +8,9 @@ import {
 } from '../layout/page.js';
 import {findSpans, inProse, spanAt} from '../layout/spans.js';
 import {
-  KINDS,
+  FRAMED_BY_NOUN,
   NOT_A_TITLE,
+  SELF_NAMING,
   STANDARD_HEADING,
   STANDING_HEADING,
   STARTS_OPEN,
@@ -21,6 +22,7 @@ import {AUTHORITY, GOVERNMENT, LEGAL_FORM} from '../wording/parties.js';
 import {SENTENCE_WORD} from '../wording/grammar.js';
 import {fold} from '../wording/phrases.js';
 import {laterPagePenalty, MEDIUM} from './choose.js';
+import {kindOf} from './kind.js';
 import {tidyText} from './tidyText.js';
 
 const MAX_WORDS = 14;
@@ -28,11 +30,12 @@ const SUBJECT_SCORE = 0.72;
 const CONFIRMING_SCORE = 0.7;
 const GRANT_SCORE = 0.54;
 const UNNAMED_SCORE = 0.45;
+const MAX_LINE_GAP = 0.8;
 const PROMINENT_SIZE = 1.35;
 const LARGEST_TELLING_SIZE = 2.2;
 
 const CLAUSE_LIST_OR_LABEL =
-  /(,.*){3}|^\p{Ll}|^\d+\. |:(?!\d)|(#| N[oO0°º]\.?)$|( \S+){3}\.$/u;
+  /(,.*){3}|^\p{Ll}|^\d+[.)] |:(?!\d)|(#| N[oO0°º]\.?)$|( \S+){3}\.$/u;
 const SUBJECT = new RegExp(
   `(?<=^${SUBJECT_LABEL.source} ?[:.][ :-]*)[a-z].{5,119}?(?=[ -]*(regarding|reg)?[ .]*$)`,
   'gm',
@@ -47,13 +50,18 @@ export function titleCandidates(pages) {
     ...page.lines
       .filter(namesGrant)
       .map(line => heading(page, line, GRANT_SCORE - laterPagePenalty({page}))),
-    ...findSpans(page, SUBJECT).map(span => ({
-      value: tidyText(span.text),
-      score: SUBJECT_SCORE - laterPagePenalty(span),
-      span,
-      lines: [span.line],
-    })),
+    ...findSpans(page, SUBJECT).map(span => fromText(span, SUBJECT_SCORE)),
+    ...findSpans(page, SELF_NAMING).map(span => fromText(span, GRANT_SCORE)),
   ]);
+}
+
+function fromText(span, score) {
+  return {
+    value: tidyText(wordingOf(span)),
+    score: score - laterPagePenalty(span),
+    span,
+    lines: [span.line],
+  };
 }
 
 /** For a document of a kind that no table knows: its largest heading. */
@@ -75,10 +83,6 @@ export function prominentHeadings(page) {
     .filter(({span}) => span.certainty > 0.9);
 }
 
-export function kindOf(title) {
-  return KINDS.find(({pattern}) => pattern.test(fold(title)))?.kind;
-}
-
 /** A heading's words, without the document's number after them. */
 function wordingOf({text}) {
   return /\bISO\b/.test(text) ? text : text.replace(TRAILING_NUMBER, '');
@@ -87,13 +91,15 @@ function wordingOf({text}) {
 function namesDocument(page, line) {
   const text = wordingOf(line);
   const isSentence =
-    inProse({page, line}) && relativeSize(page, line) < PROMINENT_SIZE;
+    inProse({page, line}) &&
+    relativeSize(page, line) < PROMINENT_SIZE &&
+    !(line.isProse && isInCapitals(line) && kindOf(line.words[0].text));
   return (
     kindOf(text) &&
     !isSentence &&
     line.words.length <= MAX_WORDS &&
     !CLAUSE_LIST_OR_LABEL.test(text) &&
-    !NOT_A_TITLE.test(fold(text))
+    !NOT_A_TITLE.test(fold(text).replace(/number (?=certificate$)/, ''))
   );
 }
 
@@ -110,7 +116,7 @@ function headingScore(page, line) {
   const depth = line.box.top / page.height;
   const signs = [
     [isInCapitals(line), 0.06],
-    [namesOrganisation(line), -0.2],
+    [namesOrganisation(line) && !FRAMED_BY_NOUN.test(line.folded), -0.2],
     [
       TRAILING_NUMBER.test(line.text) &&
         (size < PROMINENT_SIZE || line.text.includes(':')),
@@ -146,7 +152,7 @@ function isPlainHeading(line) {
 }
 
 function heading(page, line, score) {
-  const [over] = linesAbove(page, line.box, 0.7);
+  const [over] = linesAbove(page, line.box, MAX_LINE_GAP);
   const next = lineAfterHeading(page, line);
   const lines = [
     ...(over && isPlainHeading(over) && wraps(page, over, line) ? [over] : []),
@@ -157,7 +163,9 @@ function heading(page, line, score) {
   const value = tidyText(lines.map(wordingOf).join(' '));
   // "Certificate" alone, or lines that we joined, may not be the whole title or only it.
   const isWhole =
-    lines.length === 1 && (value.includes(' ') || kindOf(value) === 'bill');
+    lines.length === 1 &&
+    ![over, next].some(other => other && isSetAlike(line, other)) &&
+    (value.includes(' ') || kindOf(value) === 'bill');
   return {
     value,
     score,
@@ -168,8 +176,16 @@ function heading(page, line, score) {
     },
     lines,
     ceiling: isWhole ? 0.95 : MEDIUM,
-    isConfirmed: score >= CONFIRMING_SCORE,
+    isConfirmed: score >= CONFIRMING_SCORE && page.number === 1,
   };
+}
+
+function isSetAlike(line, other) {
+  return (
+    !other.isProse &&
+    isInCapitals(line) === isInCapitals(other) &&
+    similarSize(line, other, 1.25)
+  );
 }
 
 /** Ornate lettering may leave so wide a space that a heading's row comes in two parts. */
@@ -179,7 +195,7 @@ function lineAfterHeading(page, line) {
   );
   return beside && TITLE_ENDS_OPEN.test(line.folded)
     ? beside
-    : linesBelow(page, line.box, 0.7)[0];
+    : linesBelow(page, line.box, MAX_LINE_GAP)[0];
 }
 
 function completes(page, line, under) {
@@ -195,12 +211,9 @@ function wraps(page, upper, lower) {
   if (TITLE_ENDS_OPEN.test(upper.folded) || STARTS_OPEN.test(lower.folded)) {
     return true;
   }
-  const sameCase = isInCapitals(upper) === isInCapitals(lower);
-  const repeatsKind = kindOf(upper.text) === kindOf(lower.text);
   return (
-    sameCase &&
-    !repeatsKind &&
-    similarSize(upper, lower, 1.15) &&
+    isSetAlike(upper, lower) &&
+    kindOf(upper.text) !== kindOf(lower.text) &&
     relativeSize(page, upper) > 1.2
   );
 }

@@ -73,3 +73,20 @@ test('a title in capitals at the head of the page has high confidence', async ()
   );
   assert.ok(title.confidence >= 0.85);
 });
+
+test("a title may hold a word that organisations' names have", async () => {
+  const {title} = await fieldsOf('AGENCY AGREEMENT\n\n\n\nPOLICY CANCELLATION');
+  assert.equal(title.value, 'AGENCY AGREEMENT');
+});
+
+test('a contract with no heading takes its title from its first words', async () => {
+  const {title} = await fieldsOf(
+    'This Master Services Agreement is made by and between the parties below.',
+  );
+  assert.equal(title.value, 'Master Services Agreement');
+});
+
+test('a title stays in doubt beside a line that is set like it', async () => {
+  const {title} = await fieldsOf('MARINE AND RIVER\nTRANSPORT AGREEMENT');
+  assert.ok(title.confidence < 0.85);
+});

@@ -33,3 +33,15 @@ export function overlap(a, b) {
     sharedWidth(a, b) > 0.5 * Math.min(widthOf(a), widthOf(b))
   );
 }
+
+/** A box on one picture of a page, placed on another of a different size. */
+export function rescale(box, from, to) {
+  const across = to.width / from.width;
+  const down = to.height / from.height;
+  return {
+    left: box.left * across,
+    top: box.top * down,
+    right: box.right * across,
+    bottom: box.bottom * down,
+  };
+}

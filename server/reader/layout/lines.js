@@ -1,7 +1,12 @@
+import {DATE_OVER_BLANKS} from '../wording/calendar.js';
+import {fold} from '../wording/phrases.js';
 import {enclose, heightOf, middleOf, overlap} from './boxes.js';
+import {mendSpelling} from './spelling.js';
+import {closeUpFigures, closeUpSpacedLetters, gapBetween} from './words.js';
 
 // In text heights. A wider gap parts two columns, or a label from its value.
 const MAX_WORD_GAP = 1;
+const MAX_BLANK = 12;
 const MAX_STEP = 0.4;
 const MAX_SIZE_RATIO = 1.8;
 
@@ -9,7 +14,7 @@ const MAX_SIZE_RATIO = 1.8;
 const MAX_WORD_LENGTH = 150;
 
 const RIGHT_TO_LEFT = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
-const UNPRINTED = /[\p{C}\uFFFD]|_{2,}|\.{4,}|…{2,}|\u0640/gu;
+const UNPRINTED = /[\p{C}\uFFFD]|_{2,}|-{4,}|\.{4,}|…{2,}|\u0640/gu;
 
 /** Groups a page's words into lines of `{words, text, box}`, from the top down. */
 export function groupIntoLines(pageWords) {
@@ -23,7 +28,7 @@ export function groupIntoLines(pageWords) {
     const offset = run =>
       Math.abs(middleOf(run.at(-1).box) - middleOf(word.box));
     const [nearest] = runs
-      .filter(run => follows(run.at(-1).box, word.box))
+      .filter(run => follows(run.at(-1), word))
       .sort((a, b) => offset(a) - offset(b));
     if (nearest) {
       nearest.push(word);
@@ -43,20 +48,26 @@ function tidy(text) {
     .trim();
 }
 
-function follows(previous, box) {
-  const smaller = Math.min(heightOf(previous), heightOf(box));
-  const larger = Math.max(heightOf(previous), heightOf(box));
+function follows(previous, word) {
+  const smaller = Math.min(heightOf(previous.box), heightOf(word.box));
+  const larger = Math.max(heightOf(previous.box), heightOf(word.box));
+  const step = Math.abs(middleOf(previous.box) - middleOf(word.box));
+  if (step >= MAX_STEP * smaller || larger >= MAX_SIZE_RATIO * smaller) {
+    return false;
+  }
+  const gap = Math.abs(gapBetween(previous, word)) / smaller;
   return (
-    Math.abs(middleOf(previous) - middleOf(box)) < MAX_STEP * smaller &&
-    Math.abs(box.left - previous.right) < MAX_WORD_GAP * smaller &&
-    larger < MAX_SIZE_RATIO * smaller
+    gap < MAX_WORD_GAP ||
+    (gap < MAX_BLANK &&
+      DATE_OVER_BLANKS.test(fold(`${previous.text} ${word.text}`)))
   );
 }
 
 function toLine(run) {
-  const words = inReadingOrder(
+  const closed = closeUpFigures(
     closeUpSpacedLetters(run.filter(word => !isEcho(word, run))),
   );
+  const words = inReadingOrder(mendSpelling(closed));
   return {
     words,
     text: words.map(word => word.text).join(' '),
@@ -78,29 +89,4 @@ function inReadingOrder(words) {
   return count(RIGHT_TO_LEFT) > 0 && count(/[a-z]{3}/) === 0
     ? words.toReversed()
     : words;
-}
-
-/** Headings such as "T R A D E  L I C E N C E" arrive as one word for each letter. */
-function closeUpSpacedLetters(words) {
-  const letters = words.filter(word => /^\p{L}$/u.test(word.text));
-  if (letters.length < 5 || letters.length < 0.7 * words.length) {
-    return words;
-  }
-  const gaps = words
-    .slice(1)
-    .map((word, index) => word.box.left - words[index].box.right);
-  const letterGap = gaps.toSorted((a, b) => a - b)[Math.floor(gaps.length / 2)];
-
-  const closed = [{...words[0]}];
-  words.slice(1).forEach((word, index) => {
-    const last = closed.at(-1);
-    if (gaps[index] > letterGap + 0.15 * heightOf(word.box)) {
-      closed.push({...word});
-    } else {
-      last.text += word.text;
-      last.box = enclose([last.box, word.box]);
-      last.certainty = Math.min(last.certainty, word.certainty);
-    }
-  });
-  return closed;
 }

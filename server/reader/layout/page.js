@@ -7,7 +7,7 @@ const MIN_SENTENCE_LENGTH = 36;
 const MIN_SENTENCE_WORDS = 8;
 
 // "Permit No: 41" is no part of the sentence over it.
-const FORM_ENTRY = /^\p{Lu}[\p{L}.]*( [\p{L}.]+){0,2} ?: ?\S/u;
+const FORM_ENTRY = /^\p{Lu}[\p{L}.]*( [\p{L}.]+){0,2} ?:( ?\S|$)/u;
 
 /**
  * Lays a page's words out as one searchable `text`, with its `folded` twin. The
@@ -31,7 +31,13 @@ export function layOutPage({number, width, height, words}) {
     }
   }
   page.folded = fold(page.text);
+  page.usualHeight = medianHeight(page.lines);
   return page;
+}
+
+function medianHeight(lines) {
+  const heights = lines.map(({box}) => heightOf(box)).sort((a, b) => a - b);
+  return heights[Math.floor((heights.length - 1) / 2)];
 }
 
 function readsAsSentence({text, folded, words}) {
@@ -106,8 +112,5 @@ export function rowOf(page, box) {
 
 /** A line's height, as a multiple of the page's usual one. */
 export function relativeSize(page, line) {
-  const heights = page.lines
-    .map(({box}) => heightOf(box))
-    .sort((a, b) => a - b);
-  return heightOf(line.box) / heights[Math.floor((heights.length - 1) / 2)];
+  return heightOf(line.box) / page.usualHeight;
 }

@@ -1,7 +1,7 @@
 // A span is a stretch of a page's text, with its place on the page.
 import {enclose} from './boxes.js';
 
-const SENTENCE_REACH = 300;
+const SENTENCE_REACH = 400;
 // A full stop after a short capitalised word, as in "Acme Inc.", ends nothing.
 const SENTENCE_BREAK =
   /\n|(?<= [a-z]{2,}|[a-z)"”]{4}|\d{4})[.;] ?(?=[A-Z(])|(?<=[a-z]{4}|\d{4})\. (?=\d)/;
@@ -25,14 +25,14 @@ export function spanAt(page, start, end) {
 
 /** Each match as a span with its `groups`. `text` must line up with the page's. */
 export function findSpans(page, pattern, text = page.folded) {
-  return Array.from(text.matchAll(pattern), match => ({
-    ...spanAt(
-      page,
-      match.index + match[0].search(/\S/),
-      match.index + match[0].trimEnd().length,
-    ),
-    groups: match.groups,
-  }));
+  // matchAll would copy the pattern, which takes longer than the search.
+  const spans = [];
+  for (let match; (match = pattern.exec(text));) {
+    const start = match.index + match[0].search(/\S/);
+    const end = match.index + match[0].trimEnd().length;
+    spans.push({...spanAt(page, start, end), groups: match.groups});
+  }
+  return spans;
 }
 
 export function intersect(a, b) {
@@ -68,11 +68,10 @@ export function lineAfter({page, lastLine, end}) {
 }
 
 export function sentenceBefore({page, start}) {
-  const text = page.text.slice(Math.max(0, start - SENTENCE_REACH), start);
-  return page.folded.slice(
-    start - text.split(SENTENCE_BREAK).at(-1).length,
-    start,
-  );
+  // The span's own first character shows whether a sentence starts with it.
+  const text = page.text.slice(Math.max(0, start - SENTENCE_REACH), start + 1);
+  const {length} = text.split(SENTENCE_BREAK).at(-1);
+  return page.folded.slice(start + 1 - length, start);
 }
 
 export function sentenceAfter({page, end}) {

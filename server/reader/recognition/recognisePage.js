@@ -1,7 +1,6 @@
 import {detectText} from './detectText.js';
 import {loadModels} from './models.js';
 import {readStrip} from './readStrip.js';
-import {mendSpelling} from './spelling.js';
 import {fitStrips, openingOf, project, turnOver} from './strips.js';
 
 const QUARTER_TURN = Math.PI / 2;
@@ -15,11 +14,15 @@ const TIGHTER_CUT = 0.85;
  * Recognises a bitmap's words, from the top down until the time `stopAt`.
  * They are placed on the upright page, which is the bitmap turned by `turn`.
  * With `skimFor`, a test of a paragraph's opening words, a page where none
- * passes is not read any further.
+ * passes is not read any further. With `known`, the boxes of an upright page's
+ * text layer, only what lies outside them is read.
  */
-export async function recognisePage(bitmap, {stopAt, skimFor}) {
+export async function recognisePage(bitmap, {stopAt, skimFor, known}) {
   const models = await loadModels();
-  const {angle, strips} = await findUprightStrips(bitmap, models);
+  const fitted = fitStrips(await detectText(bitmap, models));
+  const {angle, strips} = known
+    ? {angle: 0, strips: fitted.strips.filter(strip => !liesIn(known, strip))}
+    : await setUpright(bitmap, fitted, models);
   const page = uprightPage(bitmap, angle);
   strips.sort((a, b) => page.place(a).y - page.place(b).y);
 
@@ -93,8 +96,17 @@ async function someLineOpensWith(test, bitmap, strips, models) {
   return false;
 }
 
-async function findUprightStrips(bitmap, models) {
-  const {angle, strips} = fitStrips(await detectText(bitmap, models));
+/** Whether both ends of a level strip's text are in the boxes. */
+function liesIn(boxes, {x, y, length, thickness}) {
+  const reach = Math.max(0, length / 2 - thickness);
+  return [x - reach, x + reach].every(end =>
+    boxes.some(
+      box => box.left < end && end < box.right && box.top < y && y < box.bottom,
+    ),
+  );
+}
+
+async function setUpright(bitmap, {angle, strips}, models) {
   const samples = orientationSamples(strips);
   const asFitted = await readAll(bitmap, samples, models);
   const turnedOver = await readAll(bitmap, samples.map(turnOver), models);
@@ -156,7 +168,7 @@ function placeWord({text, certainty, from, to}, strip, page) {
   const halfWidth = ((to - from) * strip.length) / 2;
   const halfHeight = strip.thickness / 2;
   return {
-    text: mendSpelling({text, certainty}),
+    text,
     certainty,
     box: {
       left: x - halfWidth,

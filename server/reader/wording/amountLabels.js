@@ -3,8 +3,9 @@ import {anyOf, labelTable} from './phrases.js';
 export const THREE_DECIMAL_CURRENCIES = 'kwd|bhd|omr|jod|tnd|kd|bd';
 
 /** The source of a pattern for a currency's sign, code or name. */
-export const CURRENCY = `(?:(?:us|[acrs])?[$€£¥₹₱₦]|(?<![a-z])(?:${[
+export const CURRENCY = `(?:u\\$s|(?:us|[acrs])?[$€£¥₹₱₦]|(?<![a-z])(?:${[
   'usd|eur|gbp|aed|sar|qar|inr|myr|sgd|aud|cad|nzd|chf|zar|php|pkr|egp|kes|ngn',
+  'kshs?|tzs|tshs?|ugx|ghs|etb|rwf|zmw|bdt|lkr|npr|idr|thb|vnd|hkd|cny|jpy|brl|uyu|gtq|crc|dop',
   'mxn|cop|clp|ars|pen|rm|rs|dhs?|s/|euros?|dollars|dolares|pesos|pounds|dirhams',
   THREE_DECIMAL_CURRENCIES,
 ].join('|')})(?![a-z]))`;
@@ -17,12 +18,12 @@ export const AMOUNT_LABELS = labelTable([
     meaning: 'total',
     strength: 0.93,
     phrases: [
-      '(grand|invoice|final|rounded|nett?) total',
-      'total (amount|amt|sales)? (due|payable|to pay|rounded|after rounding)',
+      '(grand|invoice|final|rounded|nett?|payable) total',
+      'total (amount|amt|sales)? (due|payable|to pay|rounded|after (rounding|adj))',
       'total (amount|amt|sales)? (incl|inc|including|inclusive|with) (of)? (vat|gst|tax)',
       'total for this invoice|amount (payable|to be paid)',
       '(total|final) (annual|(six|6|twelve|12) month|policy|advance|estimated)? (premium|fees?) (for this policy)?',
-      'total (a pagar|factura|recibo|con iva|iva incluido)|(importe|monto|prima|valor) total',
+      'total (a pagar|factura|recibo|con iva|iva incluido)|(importe|monto|prima|premio|valor) total',
       '(gesamt|rechnungs) betrag|factuur totaal|totaal te betalen|total (ttc|facture)',
     ],
   },
@@ -30,7 +31,7 @@ export const AMOUNT_LABELS = labelTable([
     meaning: 'total',
     strength: 0.83,
     phrases: [
-      'total (amount|amt|sales|price|charges|cost|paid)?',
+      'total (amount|amt|sales|price|charges|cost|paid|for \\d+ items)?',
       '(amount|balance) due|nett? (amount|amt) (due|payable)',
       'total (valor|importe)|a pagar|totaal|te betalen|gesamt|summe|итого|الإجمالي|المجموع',
     ],
@@ -50,7 +51,7 @@ export const AMOUNT_LABELS = labelTable([
     meaning: 'fee',
     strength: 0.75,
     phrases: [
-      'fees?|premium|dues|rent',
+      'fees?|premium|dues|rent|(paid|received|acknowledges) (the|a) sum of|premio',
       'tasas?|derechos|cuota|prima|(renta|cuota|canon) (mensual)?|honorarios|costo|الرسوم',
     ],
   },
@@ -58,7 +59,7 @@ export const AMOUNT_LABELS = labelTable([
     meaning: 'fee',
     strength: 0.62,
     alone: true,
-    phrases: ['amount|cost|tax paid|importe|monto'],
+    phrases: ['amount|cost|due|tax paid|importe|monto|valor'],
   },
   {
     meaning: 'net',
@@ -95,7 +96,7 @@ export const AMOUNT_LABELS = labelTable([
     meaning: 'other',
     strength: 0.9,
     phrases: [
-      '(total)? (discount|savings?|qty|quantity|items?|points|weight|descuento|articulos)',
+      '(total)? (discount|savings?|qty|quantity|items?|points|score|weight|descuento|articulos)',
       '(total)? (limit|sum insured|insured value|deductible|excess|deposit|capital)',
       'limite|suma asegurada|deducible|franquicia|fianza|deposito',
     ],
@@ -106,6 +107,7 @@ export const AMOUNT_LABELS = labelTable([
 export const NOT_THE_COST = anyOf([
   'late|penalty|cancellation|termination|returned|minimum|maximum|exceed|up to|previous|additional|terrorism',
   'limits?|insured|liability|indemnity|aggregate|capital|turnover|assets|area',
+  '(carried|brought) forward',
   'excl|excluding|exclusive|before|(included|reflected) in',
   'multa|recargo|mora|limite|asegurad(o|a)|anterior',
 ]);

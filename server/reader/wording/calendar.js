@@ -8,7 +8,7 @@ export const MONTH_NAMES = [
   'june jun junio juni juin',
   'july jul julio juli juillet',
   'august aug agosto ago augustus aout',
-  'september sept sep septiembre setiembre septembre',
+  'september sept sep set septiembre setiembre septembre',
   'october oct octubre oktober okt octobre',
   'november nov noviembre novembre',
   'december dec diciembre dic dezember dez decembre',
@@ -47,12 +47,24 @@ export const NUMBER_WORD = COUNTING.flat()
 
 /** The value of digits, or of a match of NUMBER_WORD. */
 export function numberFrom(text) {
-  return NUMBERS.get(text.replace(/[ -]/g, '')) ?? Number(text);
+  const closedUp = text.replace(/[ -]/g, '');
+  return NUMBERS.get(closedUp) ?? Number(closedUp);
 }
+
+/** The source of a pattern for the words that join a date's parts. */
+export const DATE_LINKS =
+  '(?:(?:this )?d[ae]y ?)?o[ft]|a\\.d|in the year|(?:dias )?del mes de|del? ?ano|del?';
+
+const ENGLISH_MONTH = MONTH_NAMES.map(([name]) => name).join('|');
+
+/** Two words of a date that was typed into a form's blanks: "19th … day of May … 20 26". */
+export const DATE_OVER_BLANKS = new RegExp(
+  `^(\\d\\d?(st|nd|rd|th) day|of (${ENGLISH_MONTH})|(${ENGLISH_MONTH}),? 20(\\d\\d)?),?$`,
+);
 
 /** "12:01", "12.01 a.m.", "24 horas". */
 export const TIME_OF_DAY =
-  /\d\d?([:.]\d\d){0,2} ?([ap]\.? ?m|h|hrs|hours|horas|noon)\b|\d\d?(:\d\d){1,2}/g;
+  /\d\d?([:.]\d\d){0,2} ?([ap]\.? ?m|hs?|hrs|hours|horas|noon)\b|\d\d?(:\d\d){1,2}/g;
 
 export const HIJRI_DATE =
   /\b(14\d\d([/-]\d\d?){2}|(\d\d?[/-]){2}14\d\d)( ?a?h)?\b/g;

@@ -1,37 +1,61 @@
-import {anyOf} from './phrases.js';
+import {anyOf, sourceOf} from './phrases.js';
 
 /** What documents call themselves, by kind. A title's first matching kind is its kind. */
 export const DOCUMENT_NOUNS = {
   bill: 'invoice|receipt|bill|credit note|factura|recibo|boleta|ticket|comprobante|rechnungs?|factuur|facture|فاتورة',
   contract:
-    'agreement|contract|lease|tenancy|addendum|amendment|memorandum|contrato|convenio|acuerdo|vertrag|договор|عقد',
+    'agreement|contract|lease|tenancy|addendum|amendment|memorandum|mou|contrato|convenio|acuerdo|vertrag|договор|عقد',
   policy:
-    'policy|declarations?|(certificate|evidence|proof|schedule|confirmation) of * insurance|insurance * (certificate|schedule|card)|cover note|poliza|certificado de seguro',
+    'policy|declarations|declaration$|declaration page|(certificate|evidence|proof|schedule|confirmation) of * insurance|insurance * (certificate|schedule|card)|cover note|poliza|certificado de seguro',
   licence: 'licen(c|s)e|licencia|patente|лицензия|(ال)?رخصة',
   permit:
-    'permit|authori(s|z)ation|approval|consent|clearance|permiso|autorizacion|habilitacion|(ال)?تصريح',
+    'permit|authori(s|z)ation|approval|consent|clearance|noc|permiso|autorizacion|habilitacion|(ال)?تصريح',
   membership: 'membership|affiliation|membresia|afiliacion|(ال)?عضوية',
   certificate:
-    'certificate|attestation|warranty|diploma|certificado|constancia|cedula|dictamen|zertifikat|zeugnis|bescheinigung|certificaa?t|сертификат|свидетельство|(ال)?شهادة',
+    'certificate|accreditation|attestation|(verification|declaration|statement) of (conformity|compliance)|verification statement|warranty|diploma|certificado|acreditacion|constancia|reconocimiento|distintivo|cedula|dictamen|zertifikat|zeugnis|bescheinigung|certificaa?t|сертификат|свидетельство|(ال)?شهادة',
   registration: 'registration|registro|inscripcion|matricula|(ال)?تسجيل',
 };
+
+const ANY_NOUN = sourceOf(Object.values(DOCUMENT_NOUNS));
 
 export const KINDS = Object.entries(DOCUMENT_NOUNS).map(([kind, nouns]) => ({
   kind,
   pattern: anyOf([nouns]),
 }));
 
+/** A heading that opens or closes with its noun is a title, whatever else it names. */
+export const FRAMED_BY_NOUN = new RegExp(`^${ANY_NOUN}|${ANY_NOUN}$`);
+
+/** What a certificate says, whatever its heading. */
+export const CERTIFYING = anyOf([
+  'certif(y|ies) that|this certificate|(este|presente) certificado|certifica',
+]);
+
+/** How a contract introduces its parties. */
+export const CONTRACTING = anyOf([
+  '(by and|made|signed|entered into) between|the parties (hereto)? agree',
+  'por una parte|reunidos',
+]);
+
+/** What only a bill has. */
+export const BILL_ENTRY = anyOf(['invoice (number|n o|date)|cashier|cajero']);
+
 /** With one of these, a line that names a document is a label or a section's heading. */
 export const NOT_A_TITLE = anyOf([
-  'number|date|dated|period|policy term|holder|type|fees?|total|details|summary|status|class|category|mark|body|eff|exp|expiry|expires',
-  'conditions|notice|address|amount|information|limits?|premium|discounts?|this|page \\d|(bill|invoice) to|see|keep|your|our|return|privacy|refund',
-  'numero|fecha|titular|tipo|datos|condiciones|importe|este|esta|presente|pagina',
+  'number|date|dated|period|policy term|holder|type|fees?|total|details|summary|status|class|category|mark|body|eff|exp|expiry|expires|valid|validity',
+  'conditions|notice|address|amount|information|limits?|premium|discounts?|this|page \\d|(bill|invoice) to|see|keep|your|our|must|shall|is|wording|copy of|return|privacy|refund',
+  'numero|fecha|titular|tipo|datos|condiciones|importe|este|esta|presente|pagina|periodo|vigencia',
   'datum|totaal|رقم|تاريخ',
 ]);
 
 /** A certificate may be headed only by its standard, or by the standing that it grants. */
 export const STANDARD_HEADING = /^is[o0][ /]?(iec )?\d{4,5} ?: ?\d{4}$/;
-export const STANDING_HEADING = /^(APPROVED|CERTIFIED|ACCREDITED) [A-Z]{3}/;
+export const STANDING_HEADING =
+  /^(APPROVED|CERTIFIED|ACCREDITED|AUTHORI[SZ]ED|REGISTERED) [A-Z]{3}|^[A-Z ]+ (MEMBER|PARTNER)$/;
+
+/** A contract with no heading names itself as it opens. */
+export const SELF_NAMING =
+  /(?<=^this )([a-z-]+ ){1,5}(agreement|contract)\b|^(contrato|convenio) de( [a-z]+){1,8}?(?=,? que)/gm;
 
 export const SUBJECT_LABEL = anyOf(['subject|sub|re|asunto']);
 
@@ -39,20 +63,27 @@ export const SUBJECT_LABEL = anyOf(['subject|sub|re|asunto']);
 export const GRANTED_IDS = [
   {
     kind: 'taxId',
-    pattern: anyOf(['tax|vat|gst|fiscal|tributari(o|a)|iva|contribuyentes?']),
+    pattern: anyOf([
+      '(tax|vat|gst) (registration|identification|number|certificate)|registration (for)? * (tax|vat|gst)',
+      'taxpayer|tin|pin|fiscal|tributari(o|a)|iva|contribuyentes?',
+    ]),
   },
   {
     kind: 'companyId',
-    pattern: anyOf(['incorporation|formation|good standing']),
+    pattern: anyOf([
+      'incorporation|formation|good standing|registration of a company',
+    ]),
   },
 ];
 
 // A heading or name that ends or starts with one of these runs over two lines.
 const JOINING_WORDS = 'of|for|and|&|de|del|para|y';
 export const ENDS_OPEN = new RegExp(`( (${JOINING_WORDS})|&)$`);
-export const TITLE_ENDS_OPEN = new RegExp(`${ENDS_OPEN.source}| to$`);
+export const TITLE_ENDS_OPEN = new RegExp(
+  `${ENDS_OPEN.source}| (to|on|under)$`,
+);
 export const STARTS_OPEN = new RegExp(`^(${JOINING_WORDS}) `);
 
 /** The number that ends a heading: "Permit No. 41", "Invoice INV-20417". */
 export const TRAILING_NUMBER =
-  /[ :-]+((n[o0°r]|number|n[uú]m(ero)?)\b[ .:]*\S*\d.*|# ?\S*\d.*|[a-z/-]*\d[\w/.-]{4,})$/i;
+  /[ :-]+((n[o0°r]|number|n[uú]m(ero)?)\b[ .:]*([a-z]{1,4} )?\S*\d.*|# ?\S*\d.*|[a-z/-]*\d[\w/.-]{4,})$/i;

@@ -1,9 +1,21 @@
-/** Words that a reading turns on, and that are long enough to mend safely. */
+/**
+ * Words that a reading turns on, and that no everyday word is a slip away from.
+ * The last row has the exceptions, listed so that they are left as they are.
+ */
 export const KEY_WORDS = `
-  agreement certificate certification department effective expiration insurance
-  invoice issue licence license receipt registration rounding subtotal total
-  certificado certificacion contrato expedicion expiracion factura licencia
-  registro vencimiento vigencia
+  accreditation agreement association assurance authority certificate
+  certification commission company corporation department effective expiration
+  expires expiry government industry insurance international invoice issue
+  licence license limited management membership ministry municipality national
+  number permit quality receipt registration renewal republic rounding subtotal
+  total until valid validity
+  certificado certificacion contrato emision expedicion expiracion factura
+  licencia ministerio municipalidad registro secretaria vencimiento vigencia
+  january february april august september october november december
+  febrero agosto septiembre octubre noviembre diciembre
+  abril avril compania compact decembre expire expired exploration industria
+  internacional nacional novembre republica secretary septembre setiembre
+  verification verificacion
 `
   .trim()
   .split(/\s+/);

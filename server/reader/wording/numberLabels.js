@@ -2,11 +2,12 @@ import {DOCUMENT_NOUNS} from './documents.js';
 import {labelTable} from './phrases.js';
 
 const NUMBER =
-  '(number|numero|nummer|num|nbr|nro|n o|nr|id|#|code|(ref|reference) (no|number)|ref|reference)';
+  '(number|numero|nummer|num|nbr|nro|n o|nr|n|identification (number|n o)?|id|#|code|(ref|reference) (no|number)|ref|reference)';
 
 const numberOf = nouns => [
   `(${nouns}) ${NUMBER}`,
-  `(numero|num|nro|n o|folio|codigo|clave) (del?)? (la)? (${nouns})`,
+  `(${nouns}) (sanitari(o|a)|municipal|mercantil|comercial|nacional) ${NUMBER}?`,
+  `(numero|num|nro|n o|n|folio|codigo|clave) (del?)? (la)? (${nouns})`,
   `رقم (${nouns})`,
 ];
 
@@ -16,15 +17,23 @@ const SHORT_NOUNS = {
   licence: 'lic',
   membership: 'member|socio',
   certificate:
-    'cert|certification|certificate (registration|registr|reg|serial|identity)',
-  registration: 'reg|regn|register|cr',
+    'cert|certification|certificacion|recognition|enroll?ment|certificate (registration|registr|reg|serial|identity)',
+  registration: 'reg|regn|regd|register|registered (charity|society)?|cr',
 };
 
 // A row whose meaning is a kind of document labels the number of that kind.
+// One marked `isInlineOnly` counts only right before its number, and one marked
+// `isHeading` may as well be a heading that some other number happens to follow.
 export const NUMBER_LABELS = labelTable([
   ...Object.entries(DOCUMENT_NOUNS).flatMap(([meaning, nouns]) => [
     {meaning, strength: 0.95, phrases: numberOf(nouns)},
-    {meaning, strength: 0.78, phrases: [nouns]},
+    {
+      meaning,
+      strength: 0.9,
+      isInlineOnly: true,
+      phrases: [`(this|este|esta) (${nouns})`],
+    },
+    {meaning, strength: 0.78, isHeading: true, phrases: [nouns]},
   ]),
   ...Object.entries(SHORT_NOUNS).map(([meaning, nouns]) => ({
     meaning,
@@ -36,28 +45,31 @@ export const NUMBER_LABELS = labelTable([
     strength: 0.72,
     phrases: [
       ...numberOf(
-        'document|doc|reference|ref|file|serial|transaction|documento|expediente|resolucion',
+        'document|doc|reference|ref|file|serial|transaction|letter|memo|control|unique (identification)?|documento|expediente|resolucion|oficio',
       ),
-      'our ref|folio|expediente',
+      'our (reference|ref) (n o|number)?|folio|expediente|radicado',
     ],
   },
   {
     meaning: 'reference',
     strength: 0.73,
     alone: true,
-    phrases: ['number|numero|n o|nr|#|ref|reference|referencia'],
+    phrases: [
+      'number|numero|n o|nr|#|id|serial|ref|reference|referencia|codigo',
+    ],
   },
   {
     meaning: 'reference',
     strength: 0.5,
-    phrases: ['(number|n o) :', ...numberOf('application|solicitud')],
+    phrases: numberOf('application|solicitud'),
   },
-  {meaning: 'inTitle', strength: 0.9, phrases: ['number|numero|n o|#']},
+  // What it is the number of is known only from the words before it.
+  {meaning: 'unnamed', strength: 0.9, phrases: ['number|numero|n o|nro|#|id']},
   {
     meaning: 'companyId',
     strength: 0.9,
     phrases: numberOf(
-      '(company|co|entity) (reg|registration)?|(england|wales|scotland) (under|with)?',
+      '(company|co|entity|corporate) (reg|registration|identity|identification)?|(england|wales|scotland) (under|with)?',
     ),
   },
   {
@@ -67,7 +79,8 @@ export const NUMBER_LABELS = labelTable([
       ...numberOf(
         '(tax|vat|gst|sst|btw|steuer|taxpayer|employer) (reg|registration|identification|id)?',
       ),
-      'trn|tin|ein|abn|gstin|pan|nif|cif|rfc|ruc|rut|nit|cuit',
+      'personal identification number',
+      `(trn|tin|ein|abn|gstin|pan|nif|cif|rfc|ruc|rut|nit|cuit) ${NUMBER}?`,
       'رقم التسجيل الضريبي',
     ],
   },
@@ -77,14 +90,14 @@ export const NUMBER_LABELS = labelTable([
     phrases: [
       ...numberOf('phone|telephone|tel|fax|mobile|contact|telefono'),
       ...numberOf(
-        'account|customer|client|order|po|item|part|table|loan|claim|agent|agency|revision|issue|version|form|page|naic|sl',
+        'account|customer|client|order|po|item|part|table|loan|claim|agent|agency|revision|issue|version|form|page|naic|sl|sr|room|model|batch|lot|report|standard|body|cashier|terminal|envelope',
       ),
       ...numberOf(
-        'law|act|decree|regulation|rule|circular|article|section|plot|unit|shop|office|building|box|passport|vehicle|chassis',
+        'law|(tax)? act|decree|regulation|rule|circular|article|section|plot|unit|shop|office|building|box|passport|vehicle|chassis|ordinance|driver s licen(c|s)e|door|flat|house|survey|street|road|block|ward',
       ),
-      ...numberOf('(previous|prior|former|old) *'),
+      ...numberOf('(previous|prior|former|old|renew(al)? of|replaces) *'),
       ...numberOf(
-        'cuenta|cliente|pedido|ley|decreto|articulo|calle|local|pasaporte|kunden',
+        'cuenta|cliente|pedido|ley|decreto|articulo|calle|carrera|avenida|local|ordenanza|seguridad|pasaporte|kunden',
       ),
       'phone|tel|fax|mobile|telefono|iban|swift|p o box|dni|vin',
     ],
@@ -94,3 +107,6 @@ export const NUMBER_LABELS = labelTable([
 /** Standards' own numbers, such as ISO 9001. */
 export const STANDARD =
   /^(BS |EN |UNE[ -]|DIN )*(IS[O0]|IEC|OHSAS)[ /]?(IEC )?\d{4,5}(-\d)?$/;
+
+/** Spanish says what a number is of after the word: "Número de proveedor:". */
+export const NAMED_AFTER = /^\.? del? [a-z ]+: $/;

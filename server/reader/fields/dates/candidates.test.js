@@ -37,6 +37,37 @@ const ENDING_ON_30_JUNE_2026 = {
     Audit date: | 12 May 2023
     Surveillance due: | 30 May 2024
     Certificate expiry: | 30 June 2026`,
+  'under only the first word of its label':
+    'Certificate of registration expiry\n30/06/26',
+  'over its caption in a stack of captioned dates':
+    '1 July 2025\nDate of issue\n30 June 2026\nDate of expiry',
+  'from a row of its own between its label and the translation':
+    'Expiry date | | Vervaldag\n| 30 June 2026 |',
+  'as the second of two dates with one label':
+    'Date of issue / expiry | 01/07/2025 / 30/06/2026',
+  'at the end of a range with time zones':
+    'Policy period: 07/01/2025 at 12:01 a.m. ET to 06/30/2026 at 11:59 p.m. ET',
+  'at the end of a range that breaks after its link':
+    'Policy period\nJuly 1, 2025 to\nJune 30, 2026',
+  'from "between … and"': 'Valid between 1 July 2025 and 30 June 2026',
+  'from a bare range of a year': '# Membership\nJuly 1, 2025 - June 30, 2026',
+  'from an unlabelled anniversary of the issue':
+    '# Certificate\nIssued: 1 July 2023\n\n\n\n\n| 30 June 2026',
+  'of an accreditation': 'This accreditation is valid until 30 June 2026',
+  'past a condition about audits':
+    'This certificate remains valid subject to surveillance audits until 30 June 2026',
+  'from a sentence that starts with its label':
+    'This certificate is dependent upon ongoing surveillance. Expires 30 June 2026',
+  'some words after the verb that announces it':
+    '# Supply Agreement\nThis Agreement shall terminate on the earlier of (a) June 30, 2026 or (b) delivery.',
+  "from a contract's definitions":
+    '# Supply Agreement\n"Expiration Date" means June 30, 2026.',
+  'from a term that runs on "thereafter" from its start':
+    '# Supply Agreement\nDate: 30 June 2025\nThis Agreement shall commence today and continue for a period of one (1) year thereafter.',
+  'from a term with a word before its count':
+    'Issued: 30 June 2025\nThis permit is valid for only one year.',
+  "from a contract's term rather than a far later paper's end":
+    '# Supply Agreement\nDate: 30 June 2025\nThe term of this Agreement is one year.\n---\nSigned\n---\nExpiry date: 31 May 2027',
 };
 
 for (const [place, sketch] of Object.entries(ENDING_ON_30_JUNE_2026)) {
@@ -66,6 +97,19 @@ const NEVER_EXPIRING = {
   'a date far under an empty entry': 'Expiry date\n\n\n\n30 June 2026',
   "a contract's renewal term":
     '# Supply Agreement\nDate: 30 June 2025\nThis Agreement shall renew for a further term of one (1) year.',
+  'the last day of a short course': '# Certificate\n14 May 2025 - 16 May 2025',
+  "a test period's end": '# Certificate\nTest period: 01/06/2025 - 15/06/2025',
+  'the end of a period that was over before the issue':
+    '# Certificate\nIssued: 30 June 2025\nThis certificate reflects what was filed through June 27, 2025.',
+  'a duration that says nothing of validity':
+    '# Permit\nIssued: 30 June 2025\nA false statement is punished with a term of six months.',
+  'a term that runs from some other event':
+    '# Licence\nIssued: 30 June 2025\nIt stays valid for three months from the day on which the firm is sold.',
+  "the end of a form's own approval":
+    'OMB No. 0910-0502 Expiration Date: 06/30/2026\n# Registration',
+  "the end of an owner's visa": '# Licence\nVisa expiry date: 30 June 2026',
+  'a start in a table whose ends are "N.A."':
+    'Effective from | Effective till\n21/12/2022 | N.A.\n14/05/2018 | N.A.\n02/05/2017 | N.A.',
 };
 
 for (const [date, sketch] of Object.entries(NEVER_EXPIRING)) {
@@ -82,6 +126,19 @@ test("a form's other policies are offered as alternatives", async () => {
     Automobile | 04/20/2025 | 04/20/2026`);
   assert.deepEqual(valuesOf(expiryDate), ['2026-01-17', '2026-04-20']);
   assert.ok(expiryDate.confidence < 0.85);
+});
+
+test('a licence for a calendar year ends on 31 December, with low confidence', async () => {
+  const {expiryDate} = await fieldsOf('# Licence\nValid for the year 2026');
+  assert.equal(expiryDate.value, '2026-12-31');
+  assert.ok(expiryDate.confidence < 0.6);
+});
+
+test("a receipt that is itself a year's licence has an expiry", async () => {
+  const {expiryDate} = await fieldsOf(
+    '# Business Tax Receipt\nValid July 1, 2025 through June 30, 2026',
+  );
+  assert.equal(expiryDate.value, '2026-06-30');
 });
 
 test('an expiry before the issue date has low confidence', async () => {
@@ -101,6 +158,14 @@ const ISSUED_ON_14_MAY_2025 = {
     'Moss Design Ltd is on this date 14 May 2025 incorporated under the Act.',
   'a label in the plural': 'Issues Date | 14/05/2025',
   'a day whose raised ending was partly lost': 'Issued: 14h, May, 2025',
+  "a form's blanks": '# Permit\nDated | 14th | day of May | 20 25',
+  'a date by the signature': `# Certificate${'\n'.repeat(30)}14 May 2025\nDirector`,
+  "the document's own label rather than a cited paper's":
+    'This is granted under circular 33/2016, dated 22.07.2016 as amended.\n\nDated: 14.05.2025',
+  'the current cycle rather than the first':
+    'Original cycle start date: 14 May 2019\nCycle start date: 14 May 2025',
+  "a dateline rather than the form's revision":
+    '14 May 2025\n# Certificate\nRev. Date: 1 January 2024',
   "a till's time stamp": '# Receipt\nReturn by 13/06/2025\n14/05/2025 12:41',
 };
 

@@ -2,14 +2,20 @@ import {findSpans, sentenceAfter, sentenceBefore} from '../../layout/spans.js';
 import {NUMBER_WORD, numberFrom} from '../../wording/calendar.js';
 import {OTHER_SUBJECT} from '../../wording/dateLabels.js';
 import {
+  CLEAR_VALIDITY,
+  COUNTED_FROM,
   FROM_ISSUE,
   OTHER_ORIGIN,
   OTHER_PERIOD,
   OTHER_TERM,
+  OWN_ORIGIN,
   PROVISO,
+  STARTING,
+  TERM_HEDGE,
   TERM_LEAD,
   TERM_TAIL,
   TERM_UNITS,
+  THEREAFTER,
   VALIDITY,
 } from '../../wording/terms.js';
 
@@ -17,11 +23,12 @@ const UNITS = Object.entries(TERM_UNITS)
   .map(([unit, words]) => `(?<${unit}>${words})`)
   .join('|');
 
-// "3 years", "three (3) years", "thirty-six (36) months", "3 (three) calendar years".
-const COUNT = `(?:[a-z -]{3,24}\\((?<bracketed>\\d{1,3})(?:st|nd|rd|th)?\\)|(?<count>\\d{1,3}|${NUMBER_WORD})(?: ?\\([a-z -]+\\))?)`;
-const DURATION = `${COUNT}[ -]?(?:calendar |consecutive |full )?(?:${UNITS})(?![a-z])`;
+// "3 years", "a year", "thirty-six (36) months", "3 (three) calendar years", "(1) one year".
+const BRACKETED = `[a-z -]{0,24}\\((?<bracketed>\\d{1,3})(?:st|nd|rd|th)?\\)(?: (?:${NUMBER_WORD}))?`;
+const COUNT = `(?:${BRACKETED}|(?<count>\\d{1,3}|${NUMBER_WORD})(?: ?\\([a-z -]+\\))?|a(?= year))`;
+const DURATION = `${COUNT}[ -]?(?:calendar |consecutive |full |contract |lease )*(?:${UNITS})(?![a-z])(?:\\(s\\))?`;
 const TERMS = [
-  `${TERM_LEAD}[:\\s]*(?:the )?${DURATION}`,
+  `${TERM_LEAD}[:\\s]*${TERM_HEDGE}${DURATION}`,
   `\\ban? (?:initial )?${DURATION} ${TERM_TAIL}`,
 ].map(source => new RegExp(source, 'g'));
 
@@ -29,12 +36,12 @@ const TERMS = [
  * The spans that say how long the document lasts, each with its `count` and
  * `unit`. `origin` is the date that its own sentence counts from, if any.
  */
-export function findDurations(page, dates) {
+export function findDurations(page, {dates, kind}) {
   return TERMS.flatMap(pattern => findSpans(page, pattern))
-    .filter(isDocumentsTerm)
+    .filter(span => isDocumentsTerm(span, kind))
     .map(span => ({
       ...span,
-      count: numberFrom(span.groups.bracketed ?? span.groups.count),
+      count: numberFrom(span.groups.bracketed ?? span.groups.count ?? '1'),
       unit: Object.keys(TERM_UNITS).find(unit => span.groups[unit]),
       origin: dates.find(
         date =>
@@ -44,17 +51,29 @@ export function findDurations(page, dates) {
     }));
 }
 
-function isDocumentsTerm(span) {
+function isDocumentsTerm(span, kind) {
   const lead = sentenceBefore(span).replace(PROVISO, '') + span.folded;
   const [ownClause] = sentenceAfter(span)
     .replace(PROVISO, ',')
-    .split(/,| and /);
+    .split(/,| and | with /);
+  const origin = ownClause.slice(0, 50);
   return (
-    VALIDITY.test(lead) &&
+    // A contract's sentences are sifted later, by whether they speak of its own term.
+    (kind === 'contract' ? VALIDITY : CLEAR_VALIDITY).test(lead) &&
     ![OTHER_TERM, OTHER_PERIOD, OTHER_SUBJECT].some(pattern =>
       pattern.test(lead),
     ) &&
-    !OTHER_ORIGIN.test(ownClause.slice(0, 50))
+    countsFromStart(lead, origin)
+  );
+}
+
+function countsFromStart(lead, origin) {
+  if (THEREAFTER.test(origin) || lead.includes('thereafter')) {
+    return STARTING.test(lead);
+  }
+  return (
+    !OTHER_ORIGIN.test(origin) &&
+    (!COUNTED_FROM.test(origin) || OWN_ORIGIN.test(origin))
   );
 }
 

@@ -1,4 +1,3 @@
-import {onSameRow} from '../../layout/boxes.js';
 import {linesAbove, linesBelow, rowOf} from '../../layout/page.js';
 import {
   inProse,
@@ -7,16 +6,23 @@ import {
   sentenceAfter,
   sentenceBefore,
 } from '../../layout/spans.js';
-import {DATE_LABELS, NO_DATE, OTHER_SUBJECT} from '../../wording/dateLabels.js';
-import {OTHER_PERIOD, RANGE_LINK, VALIDITY} from '../../wording/terms.js';
+import {
+  CONDITION,
+  DATE_LABELS,
+  ENDING,
+  FORMS_APPROVAL,
+  NO_DATE,
+  OTHER_SUBJECT,
+  SIDE_SUBJECT,
+} from '../../wording/dateLabels.js';
 import {attachLabels, findLabels} from '../labels.js';
-import {extraWords, rowBetween} from '../gaps.js';
+import {contextOf, isAboutValidity} from './context.js';
+import {withRanges} from './ranges.js';
 import {findDates} from './spellings.js';
 
-const RANGE_SCORE = 0.92;
-const RANGE_START_SCORE = 0.76;
-const UNEXPLAINED_SCORE = 0.58;
 const DEFINED_SCORE = 0.88;
+const ENDING_SCORE = 0.66;
+const SIDE_SUBJECT_PENALTY = 0.15;
 
 // In characters before a label.
 const SUBJECT_REACH = 32;
@@ -33,16 +39,7 @@ export function findMeaningfulDates(page) {
   const labelled = attachLabels(found, labels).map(date =>
     withDefinedName(date, labels),
   );
-  const dates = labelled.map(checkSubject);
-  labelled.forEach((start, index) => {
-    const endIndex = labelled.findIndex(
-      end => end !== start && formRange(start, end),
-    );
-    if (endIndex >= 0) {
-      [dates[index], dates[endIndex]] = asRange(dates[index], dates[endIndex]);
-    }
-  });
-  return dates;
+  return withRanges(labelled.map(checkSubject)).map(withEnding);
 }
 
 /** "Expiry date: none" must not borrow a neighbour's date. */
@@ -76,103 +73,41 @@ function checkSubject(date) {
   const ownLead = lead
     .split(/\d{4}|,/)
     .at(-1)
+    .replace(CONDITION, '')
     .slice(-SUBJECT_REACH);
   const tail = label.page.folded.slice(
-    label.start,
+    label.end,
     label.line === date.line ? date.start : label.line.end,
   );
-  if (
-    OTHER_SUBJECT.test(ownLead + (date.side === 'below' ? label.folded : tail))
-  ) {
+  const subject = [
+    ownLead,
+    label.isOwnSubject ? '' : label.folded,
+    date.side === 'below' ? '' : tail.replace(CONDITION, ''),
+  ].join('');
+  if (OTHER_SUBJECT.test(subject) || datesTheForm(label)) {
     return {...date, meaning: 'other'};
   }
   if (label.needsSubject && !isAboutValidity(contextOf(label))) {
     return {...date, meaning: 'to'};
   }
-  return date;
+  return SIDE_SUBJECT.test(subject)
+    ? {...date, score: date.score - SIDE_SUBJECT_PENALTY}
+    : date;
 }
 
-function isAboutValidity(context) {
-  return VALIDITY.test(context) && !OTHER_PERIOD.test(context);
-}
-
-function formRange(start, end) {
-  const gap = gapBetween(start, end);
-  const isBarePair =
-    gap?.trim() === '' && !end.label && start.dayFirst < end.dayFirst;
-  if (isBarePair || (gap !== null && isRangeLink(gap))) {
-    return true;
-  }
-  const opens = ['from', 'start'].includes(start.meaning);
-  const closes = end.meaning === 'to' || end.label?.needsSubject;
-  return (
-    opens &&
-    closes &&
-    (gap !== null || linesAbove(end.page, end.box, 2).includes(start.line))
+function datesTheForm({page, line}) {
+  return [line, ...linesAbove(page, line.box, 1)].some(({folded}) =>
+    FORMS_APPROVAL.test(folded),
   );
 }
 
-function gapBetween(start, end) {
-  const text = start.page.folded.slice(start.end, end.start);
-  if (start.end <= end.start && text.length < 80 && !text.includes('\n')) {
-    return text;
-  }
-  const sideBySide =
-    start.line !== end.line &&
-    onSameRow(start.box, end.box) &&
-    start.box.right < end.box.left;
-  return sideBySide ? rowBetween(start, end) : null;
-}
-
-function isRangeLink(gap) {
-  const isLinked = RANGE_LINK.test(gap) || /^ *[-~] *$/.test(gap);
-  return (
-    isLinked &&
-    extraWords(gap).every(word => word === 'and' || RANGE_LINK.test(word))
-  );
-}
-
-function asRange(start, end) {
-  const context = contextOf(start);
-  const scored = (date, meaning, score) => ({
-    ...date,
-    meaning,
-    score: date.meaning === meaning ? Math.max(date.score, score) : score,
-  });
-  if (OTHER_PERIOD.test(context)) {
-    return [scored(start, 'other', 0), scored(end, 'other', 0)];
-  }
-  if (VALIDITY.test(context)) {
-    return [
-      scored(start, 'start', RANGE_START_SCORE),
-      {...scored(end, 'expiry', RANGE_SCORE), rangeHeading: context},
-    ];
-  }
-  const isFormEntry =
-    ['from', 'start'].includes(start.meaning) && !inProse(start);
-  return isFormEntry
-    ? [
-        scored(start, 'start', UNEXPLAINED_SCORE),
-        scored(end, 'expiry', UNEXPLAINED_SCORE),
-      ]
-    : [start, end];
-}
-
-/** What introduces a span: its sentence, or in a form the headings beside and over it. */
-function contextOf(span) {
-  const {page, box} = span;
-  const row = rowOf(page, box)
-    .filter(line => line !== span.line && line.box.left < box.left)
-    .slice(-2);
-  const beside = [...row.map(line => line.folded), sentenceBefore(span)].join(
-    ' ',
-  );
-  if (VALIDITY.test(beside) || OTHER_PERIOD.test(beside)) {
-    return beside;
-  }
-  const left = (row.at(-1) ?? span.line).box.left;
-  return linesAbove(page, {...box, left}, 2.5)
-    .filter(line => !line.isProse)
-    .map(line => line.folded)
-    .join('\n');
+/** "This licence shall end on the earlier of (a)" leads to an expiry, though no label adjoins it. */
+function withEnding(date) {
+  const lead = sentenceBefore(date);
+  const isEnd =
+    [undefined, 'to'].includes(date.meaning) &&
+    ENDING.test(lead) &&
+    isAboutValidity(lead) &&
+    !OTHER_SUBJECT.test(lead.replace(CONDITION, ''));
+  return isEnd ? {...date, meaning: 'expiry', score: ENDING_SCORE} : date;
 }

@@ -1,6 +1,11 @@
 import moment from 'moment';
 import {findSpans, keepLongest} from '../../layout/spans.js';
-import {MONTH_NAMES, NUMBER_WORD, numberFrom} from '../../wording/calendar.js';
+import {
+  DATE_LINKS,
+  MONTH_NAMES,
+  NUMBER_WORD,
+  numberFrom,
+} from '../../wording/calendar.js';
 import {RANGE_LINK} from '../../wording/terms.js';
 
 // Years outside these are Hijri, or parts of other numbers.
@@ -10,10 +15,14 @@ const MAX_YEAR = 2099;
 const MONTH_CHOICES = MONTH_NAMES.flat().join('|').replaceAll('o', '[o0]');
 const MONTH = `(?<month>${MONTH_CHOICES})`;
 // Recognition may lose part of a raised "th", or take it for a quotation mark.
-const DAY = `(?<day>\\d{1,2}|(?<![a-z])(?:${NUMBER_WORD}))(?: ?(?:st?|[nr]?d|t?h|er|ro|\\.?o|"))?(?: \\(\\d+\\))?`;
-const YEAR = `(?<year>[12]\\.?\\d{3}|(?:two thousand(?: and)?|dos mil) (?:${NUMBER_WORD}))`;
-const GAP = '[ ,./-]{0,3}';
-const OF = `${GAP}(?:(?:day ?)?of|(?:dias )?del mes de|del? ?ano|in the year|del?)?${GAP}`;
+const ORDINAL = `(?: ?(?:st?|[nrt']?d|t?h|er|ro|\\.?o|["']))?`;
+// Deeds give the day twice: "second (2)", "2 dos".
+const REPEAT = `(?: \\(\\d+\\)| \\(?(?:${NUMBER_WORD})\\)?)?`;
+const DAY = `(?<day>\\d{1,2}|(?<![a-z])(?:${NUMBER_WORD}))${ORDINAL}${REPEAT}`;
+// A printed form leaves a blank after "20".
+const YEAR = `(?<year>[12]\\.?\\d{3}|20 \\d\\d(?![:.]\\d)|(?:two thousand(?: and)?|dos mil) (?:${NUMBER_WORD}))`;
+const GAP = "[ ,./'-]{0,3}";
+const OF = `${GAP}(?:${DATE_LINKS})?${GAP}`;
 // Recognition often runs a date into the time after it.
 const END = '(?=\\d\\d:\\d\\d|\\D|$)';
 
@@ -33,6 +42,9 @@ const inDigits = separator => {
 
 const SPELLINGS = [
   ...['/', '.', '-'].flatMap(inDigits),
+  '(?<![\\w/.,-])(?<first>\\d\\d)[/.,|-](?<second>\\d\\d)[/.,|-](?<year>20\\d\\d)(?![/.,-]?\\d)',
+  // Recognition may add a space, or lose the second stroke.
+  '(?<![\\w/.-])(?<first>\\d\\d)/(?<second>\\d ?\\d)/?(?<year>2 ?0 ?\\d ?\\d)(?![\\w/])',
   '(?<!\\d ?)(?<first>\\d\\d) (?<second>\\d\\d) (?<year>20\\d\\d)(?! ?\\d)',
   `(?<!\\d)${DAY}${OF}${MONTH}${OF}${YEAR}${END}`,
   `(?<!\\d)(?<day>\\d\\d?)[ /-]?${MONTH}[ /-]?'?(?<year>\\d\\d)(?![\\d:]|,? \\d{4})`,
@@ -44,13 +56,29 @@ const SPELLINGS = [
   '(?<![\\w/.-])(?<month>\\d\\d)/(?<year>20\\d\\d)(?![\\w/-])',
 ].map(source => new RegExp(source, 'g'));
 
+// Letters that recognition puts for digits, as in "2O26" and "2oth".
+const DIGITS = {o: '0', i: '1', l: '1', z: '2'};
+const MISREAD_DIGIT =
+  /(?<![a-z])[oilz](?=\d)|(?<=\d)[oilz](?=th|[/-]\d)|(?<=\b20\d)[oz]\b/g;
+
+// Numbers and sums are told from dates, so each page is asked three times.
+const datesByPage = new WeakMap();
+
 /**
  * The dates on a page, as spans. Each has its ISO value as read `dayFirst` and
  * `monthFirst`; the two differ only where the spelling leaves the order open.
  * `shows` names the order that a date such as 25/04/2025 proves.
  */
 export function findDates(page) {
-  const dates = SPELLINGS.flatMap(pattern => findSpans(page, pattern))
+  if (!datesByPage.has(page)) {
+    datesByPage.set(page, searchDates(page));
+  }
+  return datesByPage.get(page);
+}
+
+function searchDates(page) {
+  const text = page.folded.replace(MISREAD_DIGIT, letter => DIGITS[letter]);
+  const dates = SPELLINGS.flatMap(pattern => findSpans(page, pattern, text))
     .map(span => ({...span, ...readingsOf(span.groups)}))
     .filter(date => date.dayFirst);
   return keepLongest(dates);
@@ -59,7 +87,7 @@ export function findDates(page) {
 function readingsOf({first, second, day, month, year}) {
   const fullYear = yearFrom(year);
   if (first) {
-    return readingsOfDigits(fullYear, Number(first), Number(second));
+    return readingsOfDigits(fullYear, Number(first), numberFrom(second));
   }
   const value = isoDate(fullYear, monthFrom(month), day ? numberFrom(day) : 1);
   return {dayFirst: value, monthFirst: value, lacksDay: !day};
@@ -86,7 +114,7 @@ function yearFrom(text) {
   const inWords = text.match(/(?:thousand(?: and)?|mil) (.+)/);
   return inWords
     ? 2000 + numberFrom(inWords[1])
-    : Number(text.replace('.', ''));
+    : Number(text.replace(/\D/g, ''));
 }
 
 function monthFrom(text) {

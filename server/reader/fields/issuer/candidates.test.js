@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {fieldsOf} from '../../../dev/sampleDocuments/fieldsOf.js';
-import {layOutPage} from '../layout/page.js';
-import {findFields} from './findFields.js';
+import {fieldsOf} from '../../../../dev/sampleDocuments/fieldsOf.js';
+import {layOutPage} from '../../layout/page.js';
+import {findFields} from '../findFields.js';
 
 const ISSUED_BY_NORVALE = {
   'from its label': 'Insured: | Moss Design Ltd\nInsurer: | Norvale Ltd',
@@ -21,6 +21,13 @@ const ISSUED_BY_NORVALE = {
     '# Certificate\nAccredited by National Standards Council\nNorvale Ltd',
   "apart from an invoice's customer":
     '# Invoice\nBill to:\nMoss Design Ltd\n\nNorvale Ltd',
+  "apart from a customer under its contact's name":
+    '# Invoice\nBill to:\nAda Okafor\nMoss Design Ltd\n\nNorvale Ltd',
+  'from the verb on the line under it':
+    '# Certificate\nMoss Design Ltd\n\nNorvale Ltd\nhereby certifies the above',
+  'by its web address':
+    '# Certificate\nMoss Design Ltd\n\nNorvale Ltd\ninfo@norvale.example',
+  'apart from a holder that only its large type marks': `# Certificate${'\n'.repeat(8)}## Moss Design Ltd\n\n4 Mill Road\n\nNorvale Ltd`,
   'from its part in a contract':
     '# Lease\nThis lease is between Moss Design Ltd (the "Tenant") and Norvale Ltd (the "Landlord").',
 };
@@ -76,4 +83,25 @@ test('an issuer that was misread by its label is taken from where it is clear', 
   const page = layOutPage({number: 1, width: 600, height: 800, words});
   const {fields} = findFields([page], {monthFirst: false});
   assert.equal(fields.issuer.value, 'Norvale Assurance LLP');
+});
+
+test("the user's own company is not the issuer, whatever its legal form", async () => {
+  const {issuer} = await fieldsOf(
+    '# Supply Agreement\nThis agreement is between Moss Design Limited and Norvale Ltd.',
+    {holders: ['Moss Design Ltd.']},
+  );
+  assert.equal(issuer.value, 'Norvale Ltd.');
+});
+
+test('an agency is preferred to the ministry above it', async () => {
+  const {issuer} = await fieldsOf(
+    'Ministry of Labour\nBureau of Fire Protection\n# Permit',
+  );
+  assert.equal(issuer.value, 'Bureau of Fire Protection');
+});
+
+test('a name with a list in it is kept whole', async () => {
+  const name = 'Ministry of Trade, Industry and Tourism';
+  const {issuer} = await fieldsOf(`${name}\n# Permit`);
+  assert.equal(issuer.value, name);
 });

@@ -1,12 +1,12 @@
-import {enclose} from '../layout/boxes.js';
-import {linesAbove, similarSize} from '../layout/page.js';
+import {enclose} from '../../layout/boxes.js';
+import {linesAbove, similarSize} from '../../layout/page.js';
 import {
   findSpans,
   lineAfter,
   lineBefore,
   textWithout,
-} from '../layout/spans.js';
-import {ENDS_OPEN, STARTS_OPEN} from '../wording/documents.js';
+} from '../../layout/spans.js';
+import {ENDS_OPEN, STARTS_OPEN} from '../../wording/documents.js';
 import {
   ABBREVIATIONS,
   GENERIC_WORDS,
@@ -15,19 +15,26 @@ import {
   NOT_A_NAME,
   PARTY_LABELS,
   SUFFIXES,
-} from '../wording/parties.js';
-import {attachLabels, findLabels} from './labels.js';
-import {kindOf} from './title.js';
+  WHOLE_NAME,
+} from '../../wording/parties.js';
+import {attachLabels, findLabels} from '../labels.js';
+import {kindOf} from '../kind.js';
 
 // Capitalised words with the small words between them. A full stop ends a name
-// unless it closes an abbreviation, and a comma does unless a suffix follows.
+// unless it closes an abbreviation, and a comma does unless a suffix or the
+// end of a list ("Trade, Industry and Tourism") follows.
 const SHORTENED = `(?:(?:${ABBREVIATIONS}|${ABBREVIATIONS.toUpperCase()}|\\p{L})\\.)+\\p{L}*`;
 const WORD = `\\(?(?:${SHORTENED}|[\\p{Lu}\\p{Script=Arabic}][\\p{L}\\p{M}\\d'’&/-]*)\\)?`;
-const LINK = `(?: (?!The )(?:(?:${NAME_LINKS}) ){0,2}|, ?(?=(?:${SUFFIXES})\\b))`;
+const LIST_END = '\\p{Lu}\\p{L}+ (?:and|AND|&|y|Y) \\p{Lu}';
+const NEXT_PARTY = `(?<=\\b(?:${SUFFIXES}|Limited|LIMITED)\\.?) (?:and|AND|y) `;
+const LINK = `(?!${NEXT_PARTY})(?: (?!The )(?:(?:${NAME_LINKS}) ){0,2}|, ?(?=(?:${SUFFIXES})\\b|${LIST_END}))`;
 const NAME = new RegExp(
   `(?<![\\p{L}\\d@.(])(?:^\\d{1,3} )?(?![(\\p{Ll}])${WORD}(?:${LINK}${WORD}){0,13}`,
   'gmu',
 );
+
+const LOWER_CASE_LOGO = /^\p{Ll}[\p{L} .]{2,40}$/gmu;
+const MAX_WORDS_IN_LOGO_ROW = 3;
 
 /** The proper names on a page, each with the meaning that its label gives it. */
 export function findNames(page) {
@@ -43,7 +50,12 @@ export function findNames(page) {
   const names = attachLabels(found, labels).map(name =>
     followsItsLabel(name) ? name : {...name, meaning: undefined},
   );
-  return joinWrapped(names);
+  const whole = joinWrapped(names).map(withAddressee);
+  return [
+    ...whole,
+    ...stackedWords(whole),
+    ...findSpans(page, LOWER_CASE_LOGO, page.text),
+  ];
 }
 
 /** The words that tell a name from others: "Insurance Company Ltd" has none. */
@@ -76,6 +88,21 @@ function isFormLabel(label) {
 
 function followsItsLabel({side}) {
   return ['inline', 'right', 'below'].includes(side);
+}
+
+/** Under "Bill to", a person's name may come before the company's. */
+function withAddressee(name, _index, names) {
+  if (name.meaning || !fillsLine(name)) {
+    return name;
+  }
+  const [over] = linesAbove(name.page, name.line.box, 0.7);
+  const isUnderPerson = names.some(
+    other =>
+      other.line === over &&
+      other.meaning === 'holder' &&
+      !LEGAL_FORM.test(other.folded),
+  );
+  return isUnderPerson ? {...name, meaning: 'holder'} : name;
 }
 
 function joinWrapped(names) {
@@ -127,6 +154,25 @@ function wrapsInto(first, second) {
     !LEGAL_FORM.test(first.folded) &&
     distinctiveWords(second).length <= maxWords
   );
+}
+
+/** A logo or a crest may set a name a word or two to a row. */
+function stackedWords(names) {
+  const rows = names.filter(
+    name =>
+      name.text === name.line.text &&
+      !kindOf(name.text) &&
+      name.line.words.length <= MAX_WORDS_IN_LOGO_ROW,
+  );
+  return rows.flatMap(lower => {
+    const [over] = linesAbove(lower.page, lower.box, 1);
+    const upper = rows.find(row => row.line === over);
+    return upper &&
+      similarSize(upper, lower, 1.6) &&
+      ![upper, lower].some(row => WHOLE_NAME.test(row.folded))
+      ? {...join(upper, lower), isStacked: true}
+      : [];
+  });
 }
 
 function join(first, second) {

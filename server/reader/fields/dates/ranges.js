@@ -1,0 +1,138 @@
+import moment from 'moment';
+import {onSameRow} from '../../layout/boxes.js';
+import {linesAbove} from '../../layout/page.js';
+import {inProse, lineAfter, lineBefore} from '../../layout/spans.js';
+import {
+  BETWEEN,
+  FROM_ISSUE,
+  OTHER_PERIOD,
+  RANGE_LINK,
+  VALIDITY,
+} from '../../wording/terms.js';
+import {extraWords, rowBetween} from '../gaps.js';
+import {contextOf} from './context.js';
+
+const RANGE_SCORE = 0.92;
+const RANGE_START_SCORE = 0.76;
+const UNEXPLAINED_SCORE = 0.58;
+
+// A shorter range with no word on validity is a course, a visit or a stay.
+const MIN_TERM_MONTHS = 5;
+
+/** A page's dates, with the two ends of each range given the range's meaning. */
+export function withRanges(dates) {
+  const ranged = [...dates];
+  dates.forEach((start, index) => {
+    const endIndex = dates.findIndex(
+      end => end !== start && formRange(start, end),
+    );
+    if (endIndex >= 0) {
+      [ranged[index], ranged[endIndex]] = asRange(
+        ranged[index],
+        ranged[endIndex],
+      );
+    }
+  });
+  return ranged;
+}
+
+function formRange(start, end) {
+  const gap = gapBetween(start, end);
+  const isBarePair =
+    ['', '/'].includes(gap?.trim()) &&
+    !end.label &&
+    start.dayFirst < end.dayFirst;
+  const isBetween = BETWEEN.test(`${lineBefore(start)}…${gap}`);
+  if (isBarePair || isBetween || (gap !== null && isRangeLink(gap))) {
+    return true;
+  }
+  const opens = ['from', 'start'].includes(start.label?.meaning);
+  const closes = end.label?.meaning === 'to' || end.label?.needsSubject;
+  return (
+    opens &&
+    closes &&
+    ['inline', 'right', 'below'].includes(end.side) &&
+    (gap !== null || linesAbove(end.page, end.box, 2).includes(start.line))
+  );
+}
+
+function gapBetween(start, end) {
+  const text = start.page.folded.slice(start.end, end.start);
+  if (start.end <= end.start && text.length < 80 && !text.includes('\n')) {
+    return text;
+  }
+  if (wrapsBefore(start, end)) {
+    return lineAfter(start);
+  }
+  const sideBySide =
+    start.line !== end.line &&
+    onSameRow(start.box, end.box) &&
+    start.box.right < end.box.left;
+  return sideBySide ? rowBetween(start, end) : null;
+}
+
+/** In a narrow cell, a range breaks after its "to". */
+function wrapsBefore(start, end) {
+  return (
+    lineBefore(end) === '' &&
+    RANGE_LINK.test(lineAfter(start)) &&
+    linesAbove(end.page, end.line.box, 1)[0] === start.line
+  );
+}
+
+function isRangeLink(gap) {
+  const isLinked = RANGE_LINK.test(gap) || /^ *[-~] *$| - /.test(gap);
+  return (
+    isLinked &&
+    extraWords(gap).every(word => word === 'and' || RANGE_LINK.test(word))
+  );
+}
+
+function asRange(start, end) {
+  const context = contextOf(start);
+  if (OTHER_PERIOD.test(context)) {
+    return [withMeaning(start, 'other', 0), withMeaning(end, 'other', 0)];
+  }
+  const opening = start.meaning === 'issue' ? 'issue' : 'start';
+  // "Issue / expiry" is one label for two dates.
+  const sharesLabel =
+    start.meaning === 'expiry' &&
+    FROM_ISSUE.test(start.label?.line.folded ?? '');
+  if (VALIDITY.test(context) || sharesLabel) {
+    return [
+      withMeaning(start, opening, RANGE_START_SCORE),
+      {
+        ...withMeaning(end, 'expiry', RANGE_SCORE),
+        rangeStart: start,
+        rangeHeading: context,
+      },
+    ];
+  }
+  const isFormEntry =
+    ['from', 'start'].includes(start.meaning) && !inProse(start);
+  const isLong =
+    moment.utc(end.dayFirst).diff(start.dayFirst, 'months') >= MIN_TERM_MONTHS;
+  return isLong && (isFormEntry || standsOnFrontPage(start, end))
+    ? [
+        withMeaning(start, opening, UNEXPLAINED_SCORE),
+        withMeaning(end, 'expiry', UNEXPLAINED_SCORE),
+      ]
+    : [start, end];
+}
+
+/** A membership card or a certificate may give its term with no word to it. */
+function standsOnFrontPage(start, end) {
+  return (
+    start.page.number === 1 &&
+    !start.label &&
+    !/\w/.test(lineBefore(start) + lineAfter(end))
+  );
+}
+
+function withMeaning(date, meaning, score) {
+  return {
+    ...date,
+    meaning,
+    score: date.meaning === meaning ? Math.max(date.score, score) : score,
+  };
+}
