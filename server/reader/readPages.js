@@ -1,5 +1,5 @@
 import {agree, combineWords} from './combineWords.js';
-import {LOW} from './fields/choose.js';
+import {LOW, MEDIUM} from './fields/choose.js';
 import {findFields} from './fields/findFields.js';
 import {square} from './files/bitmap.js';
 import {rescale} from './layout/boxes.js';
@@ -35,7 +35,7 @@ export async function readPages(file, {hints, stopAt}) {
     layer => isScan(layer) || (layer.number === 1 && hidesWords(layer, found)),
   );
   for (const {layer, skimFor} of readingOrder(scans)) {
-    if (Date.now() > stopAt || (layer.number > 1 && isComplete(found))) {
+    if (Date.now() > stopAt || !isWorthReading(layer, found)) {
       break;
     }
     const bitmap = await file.draw(layer.number, square(RECOGNITION_LONG_SIDE));
@@ -86,12 +86,23 @@ function isScannersText({words}) {
   return words.some(word => word.certainty < 1);
 }
 
-/** A text layer that has given a date is no gibberish, and needs no second reading. */
-function isProvenTrue(layer, {fields}) {
+/** A text layer that has given a date or a kind is no gibberish, and needs no second reading. */
+function isProvenTrue(layer, {kind, fields}) {
   return (
     !isScan(layer) &&
     !isScannersText(layer) &&
-    Boolean(fields.issueDate || fields.expiryDate)
+    Boolean(kind || fields.issueDate || fields.expiryDate)
+  );
+}
+
+/** A covering letter may mention one expiry, and the paper behind it give another. */
+function isWorthReading({number}, found) {
+  const {expiryDate} = found.fields;
+  const isInDoubt = expiryDate !== null && expiryDate.confidence <= MEDIUM;
+  return (
+    number === 1 ||
+    !isComplete(found) ||
+    (isInDoubt && number <= MAX_PAGES_READ_WHOLE)
   );
 }
 

@@ -135,3 +135,12 @@ test('an issuer that a text PDF shows only as a picture is read', async () => {
   const {fields} = await readPdf(await scanOf(letterhead, {overlay}));
   assert.equal(fields.issuer.value, 'Norvale Assurance Ltd');
 });
+
+test("a scan is read past a covering letter's mention of the old expiry", async () => {
+  const renewal = await plainPdf(
+    'Your current policy expires on 30 April 2026.\n---\nExpiry date: 30 April 2027',
+    SLIP,
+  );
+  const {fields} = await readPdf(await scanOf(renewal));
+  assert.equal(fields.expiryDate.value, '2027-04-30');
+});

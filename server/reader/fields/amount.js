@@ -44,7 +44,8 @@ function asRoundedTotal(sum, index, sums) {
 }
 
 function isNegative(sum) {
-  return /(^| )-$/.test(lineBefore(sum));
+  const isBracketed = !inProse(sum) && /(^|: )\($/.test(lineBefore(sum));
+  return isBracketed || /(^| )-$/.test(lineBefore(sum));
 }
 
 function scoreOf(sum, sums, kind) {

@@ -6,6 +6,7 @@ const FIGURES = {
   '$1,250.50': '1250.50',
   '1.250,50 €': '1250.50',
   '1 250,50 EUR': '1250.50',
+  '$1 250.50': '1250.50',
   'AED 1,250': '1250.00',
   'Rs. 1,25,000': '125000.00',
   'KWD 12.500': '12.50',
@@ -72,5 +73,10 @@ test("a total of something else is not a certificate's amount", async () => {
   const {amount} = await fieldsOf(
     '# Tax Certificate\nTotal income | $7,820.67',
   );
+  assert.equal(amount, null);
+});
+
+test('a credit in brackets is no amount', async () => {
+  const {amount} = await fieldsOf('# Credit Note\nTotal: ($120.00)');
   assert.equal(amount, null);
 });

@@ -3,7 +3,7 @@
 // `isConfirmed`, where the rest of the document bears out a score short of High.
 import {heightOf, widthOf} from '../layout/boxes.js';
 import {LEGIBLE, SURE} from '../layout/words.js';
-import {fold} from '../wording/phrases.js';
+import {essenceOf} from './essence.js';
 
 // Ceilings that keep a value under the app's High (0.85) and Medium (0.6) badges.
 export const MEDIUM = 0.8;
@@ -44,11 +44,6 @@ export function ranked(candidates) {
 /** A document introduces itself on its first pages; later ones cite other documents. */
 export function laterPagePenalty({page}) {
   return Math.min(0.12, 0.03 * (page.number - 1));
-}
-
-/** The letters and digits by which two values count as the same. */
-export function essenceOf(value) {
-  return fold(value).replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 function distinct(candidates) {

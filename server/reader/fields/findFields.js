@@ -21,8 +21,13 @@ export function findFields(pages, {monthFirst = false, holders = []} = {}) {
   const sums = pages.slice(0, PRICED_PAGES).flatMap(findSums);
   const titles = ranked(titleCandidates(front));
   const kind = kindOfDocument({title: titles[0], front: pages[0], sums});
+  const prominent = ranked(prominentHeadings(pages[0]));
 
-  const dates = dateCandidates(pages, {kind, monthFirst});
+  const dates = dateCandidates(pages, {
+    kind,
+    title: titles[0] ?? prominent[0],
+    monthFirst,
+  });
   const issueDate = choose(dates.issueDate);
   const facts = {
     number: choose(numberCandidates(front, {kind, title: titles[0]})),
@@ -39,7 +44,7 @@ export function findFields(pages, {monthFirst = false, holders = []} = {}) {
     kind !== 'bill' &&
     Object.values(facts).some(Boolean)
   ) {
-    titles.push(...ranked(prominentHeadings(pages[0])));
+    titles.push(...prominent);
   }
   const issuer = choose(
     issuerCandidates(front, {kind, title: titles[0], holders}),

@@ -2,7 +2,7 @@
 import {middleOf, sharedWidth} from '../layout/boxes.js';
 import {rowOf} from '../layout/page.js';
 import {lineAfter, lineBefore} from '../layout/spans.js';
-import {CURRENCY} from '../wording/amountLabels.js';
+import {CURRENCY} from '../wording/currencies.js';
 import {HIJRI_DATE, TIME_OF_DAY} from '../wording/calendar.js';
 import {FILLER} from '../wording/grammar.js';
 

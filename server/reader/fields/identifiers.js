@@ -1,7 +1,7 @@
-import {findSpans, textWithout} from '../layout/spans.js';
+import {findSpans, lineAfter, textWithout} from '../layout/spans.js';
 import {DATE_LABELS} from '../wording/dateLabels.js';
 import {NUMBER_LABELS, STANDARD} from '../wording/numberLabels.js';
-import {essenceOf} from './choose.js';
+import {essenceOf} from './essence.js';
 import {findDates} from './dates/spellings.js';
 import {attachLabels, findLabels} from './labels.js';
 
@@ -48,13 +48,15 @@ function isOutsideIdentifier({page, start, end, text}) {
   );
 }
 
-function isPlausible({text}) {
+function isPlausible(span) {
+  const {text} = span;
   const {length} = essenceOf(text);
   return (
     length >= MIN_LENGTH &&
     length <= MAX_LENGTH &&
     /\d.*\d/.test(text) &&
     !STANDARD.test(text) &&
-    !SUM_OF_MONEY.test(text)
+    !SUM_OF_MONEY.test(text) &&
+    !/^,\d\d\b/.test(lineAfter(span))
   );
 }

@@ -2,6 +2,8 @@ import {
   BILL_ENTRY,
   CERTIFYING,
   CONTRACTING,
+  DEMAND,
+  INSURANCE_CONTRACT,
   KINDS,
 } from '../wording/documents.js';
 import {fold} from '../wording/phrases.js';
@@ -12,7 +14,9 @@ const TILL_LINES = ['total', 'net', 'tax', 'paid', 'change'];
 /** The kind of document that a heading names, if any. */
 export function kindOf(heading) {
   const folded = fold(heading);
-  return KINDS.find(({pattern}) => pattern.test(folded))?.kind;
+  return INSURANCE_CONTRACT.test(folded)
+    ? 'policy'
+    : KINDS.find(({pattern}) => pattern.test(folded))?.kind;
 }
 
 /** A clear title gives the kind. Without one, the wording of the front page does. */
@@ -33,5 +37,6 @@ export function kindOfDocument({title, front, sums}) {
   if (CERTIFYING.test(front.folded) && (!named || named === 'bill')) {
     return 'certificate';
   }
-  return !title && tillLines.length >= 2 ? 'bill' : named;
+  const asksForMoney = tillLines.length >= 2 || DEMAND.test(front.folded);
+  return !title && asksForMoney ? 'bill' : named;
 }

@@ -3,7 +3,8 @@ import {GRANTED_IDS, KINDS} from '../wording/documents.js';
 import {NAMED_AFTER} from '../wording/numberLabels.js';
 import {STREET} from '../wording/parties.js';
 import {fold} from '../wording/phrases.js';
-import {essenceOf, laterPagePenalty, MEDIUM} from './choose.js';
+import {laterPagePenalty, MEDIUM} from './choose.js';
+import {essenceOf} from './essence.js';
 import {findIdentifiers} from './identifiers.js';
 import {initialsOf} from './initials.js';
 

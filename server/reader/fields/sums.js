@@ -1,17 +1,17 @@
 import {findSpans, intersect, lineAfter, lineBefore} from '../layout/spans.js';
+import {AMOUNT_LABELS, TAX_INCLUDED} from '../wording/amountLabels.js';
 import {
-  AMOUNT_LABELS,
   CURRENCY,
   MULTIPLES,
-  TAX_INCLUDED,
   THREE_DECIMAL_CURRENCIES,
-} from '../wording/amountLabels.js';
+} from '../wording/currencies.js';
 import {findDates} from './dates/spellings.js';
 import {attachLabels, findLabels} from './labels.js';
 
 const FIGURE = [
   "\\d{1,3}(?:,\\d\\d)*(?:[.,']\\d{3})+(?:[.,]\\d\\d)?", // 1,250.00  1.250,00  1,25,000
   '\\d{1,3}(?: \\d{3})+(?:,\\d\\d|(?= ?€))', // 1 250,00
+  '(?<=[$€£] ?)\\d{1,3}(?: \\d{3})+\\.\\d\\d', // $1 250.00
   '\\d+(?: \\.|\\. )\\d\\d', // 12. 50, as tills' wide print is recognised
   '\\d+(?:[.,]\\d\\d?)?',
 ].join('|');

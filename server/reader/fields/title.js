@@ -14,7 +14,7 @@ import {
   STANDARD_HEADING,
   STANDING_HEADING,
   STARTS_OPEN,
-  SUBJECT_LABEL,
+  SUBJECT,
   TITLE_ENDS_OPEN,
   TRAILING_NUMBER,
 } from '../wording/documents.js';
@@ -36,10 +36,6 @@ const LARGEST_TELLING_SIZE = 2.2;
 
 const CLAUSE_LIST_OR_LABEL =
   /(,.*){3}|^\p{Ll}|^\d+[.)] |:(?!\d)|(#| N[oO0°º]\.?)$|( \S+){3}\.$/u;
-const SUBJECT = new RegExp(
-  `(?<=^${SUBJECT_LABEL.source} ?[:.][ :-]*)[a-z].{5,119}?(?=[ -]*(regarding|reg)?[ .]*$)`,
-  'gm',
-);
 
 /** The candidates for the title: headings that name a kind of document or what it grants, and a letter's subject. */
 export function titleCandidates(pages) {
@@ -99,7 +95,7 @@ function namesDocument(page, line) {
     !isSentence &&
     line.words.length <= MAX_WORDS &&
     !CLAUSE_LIST_OR_LABEL.test(text) &&
-    !NOT_A_TITLE.test(fold(text).replace(/number (?=certificate$)/, ''))
+    !NOT_A_TITLE.test(fold(text))
   );
 }
 

@@ -90,3 +90,8 @@ test('a title stays in doubt beside a line that is set like it', async () => {
   const {title} = await fieldsOf('MARINE AND RIVER\nTRANSPORT AGREEMENT');
   assert.ok(title.confidence < 0.85);
 });
+
+test("a title may hold a word that forms' labels end in", async () => {
+  const {title} = await fieldsOf('# Class B Liquor License');
+  assert.equal(title.value, 'Class B Liquor License');
+});

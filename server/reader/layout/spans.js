@@ -1,4 +1,5 @@
 // A span is a stretch of a page's text, with its place on the page.
+import assert from 'node:assert';
 import {enclose} from './boxes.js';
 
 const SENTENCE_REACH = 400;
@@ -23,8 +24,9 @@ export function spanAt(page, start, end) {
   };
 }
 
-/** Each match as a span with its `groups`. `text` must line up with the page's. */
+/** Each match of a global pattern as a span with its `groups`. `text` must line up with the page's. */
 export function findSpans(page, pattern, text = page.folded) {
+  assert(pattern.global);
   // matchAll would copy the pattern, which takes longer than the search.
   const spans = [];
   for (let match; (match = pattern.exec(text));) {

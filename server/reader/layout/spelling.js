@@ -1,6 +1,6 @@
 import {distance} from 'fastest-levenshtein';
 import {MONTH_NAMES} from '../wording/calendar.js';
-import {KEY_WORDS} from '../wording/keyWords.js';
+import {KEY_WORDS, PREFIXES} from '../wording/keyWords.js';
 import {fold} from '../wording/phrases.js';
 import {joinWords, SURE} from './words.js';
 
@@ -11,7 +11,7 @@ const MAX_PIECES = 6;
 
 const KNOWN = new Set([...KEY_WORDS, ...MONTH_NAMES.map(([name]) => name)]);
 const RUN_ON = new RegExp(
-  `(?<=[A-Z]{4})(?<!INTER|MULTI)(?=${KEY_WORDS.join('|').toUpperCase()})`,
+  `(?<=[A-Z]{4})(?<!${PREFIXES})(?=${KEY_WORDS.join('|').toUpperCase()})`,
   'g',
 );
 const ZERO_FOR_O = /(?<=\b[A-Z]+)0(?=[A-Z]+\b)|(?<=\b[A-Z]{4,})0\b/g;

@@ -33,14 +33,28 @@ const COUNTING = [
   'primero',
 ].map(list => list.split(/\s+/));
 
+// The longer terms, in months or days.
+const LARGER = {
+  'thirty-six': 36,
+  'forty-eight': 48,
+  sixty: 60,
+  ninety: 90,
+  'treinta-y-seis': 36,
+  'cuarenta-y-ocho': 48,
+  sesenta: 60,
+  noventa: 90,
+};
+
+const WORDS_AND_VALUES = [
+  ...COUNTING.flatMap(words => words.map((word, index) => [word, index + 1])),
+  ...Object.entries(LARGER),
+];
 const NUMBERS = new Map(
-  COUNTING.flatMap(words =>
-    words.map((word, index) => [word.replaceAll('-', ''), index + 1]),
-  ),
+  WORDS_AND_VALUES.map(([word, value]) => [word.replaceAll('-', ''), value]),
 );
 
 /** The source of a pattern for a small number in words. */
-export const NUMBER_WORD = COUNTING.flat()
+export const NUMBER_WORD = WORDS_AND_VALUES.map(([word]) => word)
   .sort((a, b) => b.length - a.length)
   .join('|')
   .replaceAll('-', '[ -]?');

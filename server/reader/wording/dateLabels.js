@@ -1,8 +1,17 @@
-import {anyOf, labelTable, sourceOf} from './phrases.js';
+import {labelTable} from './phrases.js';
 
 // A row marked `needsSubject` counts in a sentence only if that is about validity.
 // One marked `isOwnSubject` holds a word that would elsewhere show another subject.
 export const DATE_LABELS = labelTable([
+  {
+    meaning: 'expiry',
+    strength: 0.98,
+    phrases: [
+      '(new|revised|extended) (expiry|expiration|end) (date)?',
+      'extended (to|until|till|through|up to)',
+      'prorrog(a|ar|ado|ada) * hasta',
+    ],
+  },
   {
     meaning: 'expiry',
     strength: 0.96,
@@ -11,8 +20,8 @@ export const DATE_LABELS = labelTable([
       'date of * (expiry|expiration|expire)|expire on|end of validity',
       'expiry|expiration|expires|date expired',
       '(valid|validity|good|effective|current) (untill?|till?|to|up to|up till|up until|through|thru)',
-      '(validity|cover|coverage|policy|licen(c|s)e|contract|lease|term|cycle) (end|ends|ending)',
-      'policy exp|(void|not valid|invalid) after',
+      '(validity|cover|coverage|policy|licen(c|s)e|contract|lease|subscription|service|membership|term|cycle) (ending|ends|end) (date)?',
+      'policy exp|(void|not valid|not|invalid) after|runs out',
       'fecha (de)? (vencimiento|caducidad|expiracion|termino|terminacion|finalizacion|fin|vcto|vto|venc)',
       'vencimiento|caducidad|expiracion|vence|caduca|expira',
       '(valid(o|a)|vigente|vigencia|validez|vigor) (hasta|al)',
@@ -30,12 +39,12 @@ export const DATE_LABELS = labelTable([
       '(re certification|re assessment|renewal) (due date|due by|due before|due on or before|due)',
       '(re certification|renewal) date',
       'date of ((next)? re certification|validity|termination)',
-      'next renewal|renew(ed)? (by|before|on or before|no later than)|renews|due for renewal',
-      'next * (inspection|examination|test|calibration|check) (is)? (due|date) (date|by|on or before|before)?',
-      '(next|calibration) due (date)?',
-      '(end|ending|finish|termination|valid(ity)?|lapse) date',
+      'next renewal|renew(ed)? (by|before|on or before|no later than)|renews|automatically renew|due for renewal',
+      'next * (inspection|examination|test|calibration|check|service) (is)? (due|date) (date|by|on or before|before)?',
+      '(next|(re)? calibration|cal|re inspection|re test) due (date)?',
+      '(termination|valid(ity)?|lapse|maturity) date|active to',
       '(active|paid|renewed|member|licen(c|s)ed|registered|accredited|certified|approved) (until|till|through|thru|up to)',
-      'proxima (renovacion|inspeccion)|renovar antes|fecha de (vigencia|validez)',
+      'proxim(o|a) (renovacion|inspeccion|servicio|recarga)|renovar antes|debe ser renovad(o|a)|fecha de (vigencia|validez)',
     ],
   },
   {
@@ -49,6 +58,7 @@ export const DATE_LABELS = labelTable([
     strength: 0.78,
     phrases: [
       '(certificate|licen(c|s)e|permit|registration|membership) validity',
+      '(end|ending|finish) date',
     ],
   },
   {
@@ -121,7 +131,7 @@ export const DATE_LABELS = labelTable([
     phrases: [
       '(registration|reg|revision|formation) date|date of registration|(registered|certified) on',
       'signed|date registered|revised|renewed|last (updated|amended)|(fecha de|ultima) actualizacion',
-      'inspection date|date of inspection',
+      '(inspection|test|calibration) date|date of (inspection|test|calibration|examination)',
       'fecha de (registro|inscripcion|alta|inspeccion)',
       'تاريخ التسجيل',
     ],
@@ -148,6 +158,7 @@ export const DATE_LABELS = labelTable([
       'дата первичной сертификации',
     ],
   },
+  {meaning: 'due', strength: 0.9, alone: true, phrases: ['due date']},
   {
     meaning: 'other',
     strength: 0.9,
@@ -163,74 +174,3 @@ export const DATE_LABELS = labelTable([
     ],
   },
 ]);
-
-/** Just before a label, these show that it dates something else. */
-export const OTHER_SUBJECT = anyOf([
-  'previous|prior|preceding|former|old|last (certificate|cycle)|replaces|supersedes|renew(al)? of',
-  'audit|surveillance|visa|(owner|national|emirates) id|signature|passport|(my|notary) commission',
-  'offer|quote|coupon|voucher|points|promotion|discount|option|(credit|debit) card',
-  '(tax|vat|return|billing|reporting|accounting|trial|probation|notice) period',
-  '(financial|fiscal|tax) year|quarter',
-  'anterior|previ(o|a)|auditoria|pasaporte|oferta|cupon|puntos|cae|timbrado',
-  '(ال)?فترة',
-]);
-
-/** A United States form gives the day that its own approval ends. */
-export const FORMS_APPROVAL = anyOf(['omb|form approved']);
-
-/** Near a label, these show that it may date the issuer's own standing instead. */
-export const SIDE_SUBJECT = anyOf(['accreditation|acreditacion']);
-
-/** A condition on a date, which says nothing of what is dated. */
-export const CONDITION = /\b(subject to|sujet[oa] a)\b.*/;
-
-/** A sentence that ends in the day it was signed: "Given at Cardiff on". */
-export const SIGNING = new RegExp(
-  `${sourceOf([
-    'given|issued|signed|sealed|executed|witness|done at|made|entered|filed|incorporated',
-    'expide|expido|emite|extiende|firma|firman|suscribe|dad(o|a) en',
-  ])}.*${sourceOf(['on|this|the|as of|el|dia|a|a los'])} ([a-z]+day,? )?$`,
-);
-
-/** In a sentence on validity, what announces the end some words before its date. */
-export const ENDING = new RegExp(
-  `${sourceOf([
-    '(shall|will|to) (expire|terminate|end|cease|lapse)|expires|terminates|ceases|until|from the * date to',
-    'vence(ra)?|concluir(a|la)|terminar(a|la)|hasta',
-  ])}\\D{0,60}$`,
-);
-
-/** A document that holds for a calendar year, and names only that. */
-export const CALENDAR_YEAR = new RegExp(
-  `${sourceOf([
-    '(valid|issued|granted|licen(c|s)ed) (only)? (for|during|through|until) (the)? ((calendar)? year|end of)',
-    'valid (for|through|thru)|(licen(c|s)e|permit|membership) year',
-    '(valid(o|a)|vigente) (durante|para|por) (todo)? el (ano|ejercicio) (fiscal)?|vigencia',
-  ])}[: ]+(?<year>20\\d\\d)(?! ?[/-] ?\\d|\\d|\\.\\d)`,
-  'g',
-);
-
-/** A date written out as deeds give their own: "the 2nd day of May". */
-export const DEED_STYLE = /day ?of|dias del/;
-
-/** What leads into a letter's date: "Leeds, " or "En Sevilla, a ". */
-export const PLACE_OF_WRITING =
-  /^[^:\d]{2,60}(, ?|,? (a|a los|el) )([a-z]+(day|es|ado|ingo),? )?$/;
-
-/** The end of a label that is in no table. */
-export const UNKNOWN_LABEL = /:$|date|fecha/;
-
-/** A bill's own dates are for paying it, and a coupon's are beside the point. */
-export const EXPIRY_ON_A_BILL = anyOf([
-  '(expiry|expiration|renewal) date|vigencia',
-  '(licen(c|s)e|permit|policy|membership|subscription|registration|domain|warranty|certificate) * (expires|valid|renews)',
-  '(certificado|licencia|permiso|poliza) * (valid(o|a)|vence)',
-]);
-
-/** What a form says in place of a date that it doesn't have. */
-export const NO_DATE = new RegExp(
-  `^\\W*${sourceOf([
-    'n/a|n a|none|nil|never|not applicable|no expiry|unlimited|indefinite(ly)?|permanent|perpetual|life time|cancelled|revoked',
-    'no aplica|no caduca|ninguna|indefinid(o|a)|indeterminad(o|a)|permanente',
-  ])}`,
-);

@@ -2,7 +2,7 @@ import {anyOf, sourceOf} from './phrases.js';
 
 /** What documents call themselves, by kind. A title's first matching kind is its kind. */
 export const DOCUMENT_NOUNS = {
-  bill: 'invoice|receipt|bill|credit note|factura|recibo|boleta|ticket|comprobante|rechnungs?|factuur|facture|فاتورة',
+  bill: 'invoice|receipt|bill$|(account|bank|billing) statement|credit note|factura|recibo|boleta|ticket|estado de cuenta|cuenta de cobro|comprobante (de (pago|venta)|fiscal)|rechnungs?|factuur|facture|فاتورة',
   contract:
     'agreement|contract|lease|tenancy|addendum|amendment|memorandum|mou|contrato|convenio|acuerdo|vertrag|договор|عقد',
   policy:
@@ -23,6 +23,10 @@ export const KINDS = Object.entries(DOCUMENT_NOUNS).map(([kind, nouns]) => ({
   pattern: anyOf([nouns]),
 }));
 
+export const INSURANCE_CONTRACT = anyOf([
+  'insurance contract|contrato de seguro',
+]);
+
 /** A heading that opens or closes with its noun is a title, whatever else it names. */
 export const FRAMED_BY_NOUN = new RegExp(`^${ANY_NOUN}|${ANY_NOUN}$`);
 
@@ -40,9 +44,15 @@ export const CONTRACTING = anyOf([
 /** What only a bill has. */
 export const BILL_ENTRY = anyOf(['invoice (number|n o|date)|cashier|cajero']);
 
+/** What makes a bill of a document that names no kind. */
+export const DEMAND = anyOf([
+  '(amount|balance|total) (due|to pay)|total a pagar',
+]);
+
 /** With one of these, a line that names a document is a label or a section's heading. */
 export const NOT_A_TITLE = anyOf([
-  'number|date|dated|period|policy term|holder|type|fees?|total|details|summary|status|class|category|mark|body|eff|exp|expiry|expires|valid|validity',
+  '(number|type|class|category|mark)$|(licen(c|s)e|policy|registration) status|(number|type|status|class|category) of',
+  'date|dated|period|policy term|holder|fees?|total|details|summary|body|eff|exp|expiry|expires|valid|validity',
   'conditions|notice|address|amount|information|limits?|premium|discounts?|this|page \\d|(bill|invoice) to|see|keep|your|our|must|shall|is|wording|copy of|return|privacy|refund',
   'numero|fecha|titular|tipo|datos|condiciones|importe|este|esta|presente|pagina|periodo|vigencia',
   'datum|totaal|رقم|تاريخ',
@@ -57,7 +67,11 @@ export const STANDING_HEADING =
 export const SELF_NAMING =
   /(?<=^this )([a-z-]+ ){1,5}(agreement|contract)\b|^(contrato|convenio) de( [a-z]+){1,8}?(?=,? que)/gm;
 
-export const SUBJECT_LABEL = anyOf(['subject|sub|re|asunto']);
+/** A letter's subject, without the "regarding" that may close it. */
+export const SUBJECT = new RegExp(
+  `(?<=^${sourceOf(['subject|sub|re|asunto'])} ?[:.][ :-]*)[a-z].{5,119}?(?=[ -]*(regarding|reg)?[ .]*$)`,
+  'gm',
+);
 
 /** A tax or company number is a document's own only where its title says that it grants one. */
 export const GRANTED_IDS = [

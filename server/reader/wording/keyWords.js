@@ -19,3 +19,6 @@ export const KEY_WORDS = `
 `
   .trim()
   .split(/\s+/);
+
+/** These make one word with a key word: INTERNATIONAL, MANUFACTURA. */
+export const PREFIXES = 'INTER|MULTI|PLURI|MANU|VICE';

@@ -12,7 +12,7 @@ const numberOf = nouns => [
 ];
 
 const SHORT_NOUNS = {
-  bill: 'inv|slip|rcpt|check',
+  bill: 'bill|inv|slip|rcpt|check',
   policy: 'pol',
   licence: 'lic',
   membership: 'member|socio',

@@ -146,7 +146,7 @@ export const NO_PARTY = anyOf([
 
 /** Lines at the head of a page that name no organisation. */
 export const NOT_A_NAME = anyOf([
-  'street|road|jalan|avenue|ave|blvd|suite|floor|p o box|tel|phone|fax|e mail|www|page|dated?|issued|form|year|limit|paid|cash|details|number|copy|original|welcome|thank|order|name|address|total',
+  '(street|road)$|jalan|avenue|ave|blvd|suite|floor|p o box|tel|phone|fax|e mail|www|page|dated?|issued|form|year|limit|paid|cash|details|summary|articles|resolution|number|copy|original|welcome|thank|order|name|address|total',
   'shall|should|must|you|your|this|notice|act|coverage|mark|partner|website',
   'manager|director|officer|president|signature|signatory|scope|type|period|management system',
   'calle|avenida|telefono|pagina|fecha|copia|bienvenidos?|gracias|gerente|firma',
@@ -154,6 +154,9 @@ export const NOT_A_NAME = anyOf([
 
 /** Lower-case words that stand inside names. */
 export const NAME_LINKS = [...SMALL_WORDS, '&', 've', 'f[uü]r'].join('|');
+
+/** What joins the last two of a list, or two parties. */
+export const LAST_LINK = 'and|AND|&|y|Y';
 
 export const ABBREVIATIONS =
   'Inc|Ltd|Ltda|Co|Corp|Pvt|Pty|Pte|Sdn|Bhd|Bros|Dept|Govt|St|Mr|Dr|Cia|Excmo';
@@ -180,7 +183,7 @@ export const DEFINED_ROLE =
 
 /** Capitalised words that open a sentence before the name itself. */
 export const NAME_LEAD =
-  /^(the (certification body (of )?)?|for |we |el |la |m\/s\.? )/i;
+  /^(the (certification body (of )?)?|for |we |(el|la) (?=\p{L}{7})|m\/s\.? )/iu;
 
 export const FALSE_AUTHORITY = anyOf([
   '(travel|insurance|ins|estate|advertising|employment) agency|agency (code|name)',

@@ -16,7 +16,7 @@ const HOLDING = [
   'gultig|geldig|laufzeit|valable|срок действия',
 ];
 const PERIODS = 'term|tenure|duration|period|duracion|plazo|termino de|periodo';
-const GRANTS = [
+export const GRANTS = [
   'agreement|contract|mou|memorandum|lease|tenancy|licen(c|s)ed?|permit|policy|certificate|certification',
   'cover|coverage|insurance|member(ship)?|registration|subscription|authori(s|z)(ed|ation)|warranty',
   'accredit(ed|ation)|approval|consent|recognition|affiliation|appoint(ed|ment)',
@@ -31,17 +31,21 @@ export const CLEAR_VALIDITY = anyOf([
   ...HOLDING,
   `(${GRANTS}) * (${PERIODS})`,
   `(${PERIODS}) (of|del?) * (${GRANTS})`,
-  `^(initial|minimum)? (${PERIODS}) :`,
+  '^(initial|minimum)? (term|duration|duracion|plazo) :|for a term from',
 ]);
 
 /** Periods that end without anything expiring. */
 export const OTHER_PERIOD = anyOf([
   '(tax|vat|return|billing|bill|invoice|statement|reporting|accounting|usage|pay|trial|probation|free|test(ing)?|sampling|inspection|assessment) periods?',
   'period of (assessment|inspection|test)',
-  '(financial|fiscal|tax) year|audit(ed)?|previous|prior (policy|term|period)',
-  'per (month|annum|year)|(monthly|annual|base) rent',
+  'audit(ed)?|previous|prior (policy|term|period)|attended|worked|employed|labor(o|ado)',
   'periodo (de)? (facturacion|facturado|fiscal|impositivo|liquidacion|consumo|prueba|evaluacion)',
   'ejercicio|auditoria|anterior',
+]);
+
+/** So do these, unless the wording on validity is clear. */
+export const ACCOUNTING_PERIOD = anyOf([
+  '(financial|fiscal|tax) year|per (month|annum|year)|(monthly|annual|base) rent',
 ]);
 
 /** The source of a pattern for what leads into a duration: "valid for" three years. */
@@ -51,7 +55,7 @@ export const TERM_LEAD = sourceOf([
   '(term|period|validity|duration|length) (of)?',
   '(term|tenure|validity|duration) (of)? * (is|shall be|will be) (for)?',
   '(expires?|terminates?|ends?|ending|until) (after|upon|on|in)? (the (earlier|later) of)?',
-  '(valid(o|a)|vigente|vigor|otorga|concede) (por|durante)',
+  '(valid(o|a)|vigente|vigor|otorga|concede) (por|durante)|durara',
   '(vigencia|validez|duracion|plazo|periodo|termino) (inicial)? (de)?',
   '(vigencia|validez|duracion|plazo) (del?)? * ((es|sera) (de|por)|se (establece|fija) en)',
 ]);
@@ -69,7 +73,7 @@ export const TERM_TAIL = sourceOf([
 export const CONTRACTS_OWN_TERM = anyOf([
   'term|tenure|duration|validity|(contract|lease|rental) (period|length)|(expiry|expiration|termination|end) date',
   '(this|the) * (agreement|contract|mou|understanding|lease|tenancy|licen(c|s)e) (shall|will|is (valid|effective|in|for|made)|runs|expires|ends|terminates|continues|remains|commences|begins|starts|becomes|takes)',
-  'this * (shall|will) expire',
+  'this * (shall|will) expire|hereby extended|prorrogar',
   'vigencia|duracion|plazo|(este|presente|el) (contrato|convenio|arrendamiento)',
 ]);
 
@@ -87,9 +91,20 @@ export const DURING_TERM = anyOf(
   'g',
 );
 
+/** The source of a pattern for what may stand between a count and its unit. */
+export const UNIT_QUALIFIERS =
+  '(?:(?:calendar|consecutive|full|contract|lease) )*';
+
+/** The source of a pattern for what joins years to months. */
+export const AND = '(?:and|y)';
+
+/** What ends the clause that a duration stands in. */
+export const CLAUSE_END = /,| and | with /;
+
 export const TERM_UNITS = {
   years: 'years?|yrs?|anniversary|anos?',
   months: 'months?|mes(?:es)?',
+  weeks: 'weeks?|semanas?',
   days: 'days?|dias?',
 };
 
@@ -119,7 +134,7 @@ export const OWN_ORIGIN = anyOf([
 ]);
 
 /** "Thereafter" counts from the start only in a sentence that has named the start. */
-export const THEREAFTER = /^ ?thereafter/;
+export const THEREAFTER = anyOf(['thereafter']);
 export const STARTING = anyOf(['commenc(e|es|ing)|begin(s|ning)?|effective']);
 
 /** A clause that leaves its sentence's meaning alone: "unless ended by notice,". */
@@ -135,8 +150,8 @@ export const FORMAT_HINTS = {
 
 /** How the clause on a contract's term opens: "7. Term", "TERCERA.- Duración". */
 export const TERM_HEADING = new RegExp(
-  `^(\\S+ )?[\\d .:)-]*(the |la |el )?${sourceOf([
-    '(initial|lease)? term|term (and|of) *|duration|commencement|expiry|expiration|validity',
+  `^(\\S+ ){0,2}[\\d .:)-]*(the |la |el )?${sourceOf([
+    '(initial|lease)? term|term (and|of) *|contract period|duration|commencement|expiry|expiration|validity',
     'vigencia|duracion|plazo',
   ])}`,
 );

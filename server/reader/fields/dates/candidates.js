@@ -1,3 +1,4 @@
+import {fold} from '../../wording/phrases.js';
 import {laterPagePenalty} from '../choose.js';
 import {expiryCandidates} from './expiry.js';
 import {issueScore} from './issue.js';
@@ -9,15 +10,23 @@ const VAGUE_LABEL_SCORE = 0.72;
 const IMPLIED_START_SCORE = 0.66;
 
 /** The candidates for `issueDate` and `expiryDate`. */
-export function dateCandidates(pages, {kind, monthFirst}) {
-  const dates = pages.flatMap(findMeaningfulDates);
+export function dateCandidates(pages, {kind, title, monthFirst}) {
+  const heading = fold(title?.value ?? '');
+  const dates = pages.flatMap(page => findMeaningfulDates(page, heading));
   const orders = possibleOrders({pages, dates, monthFirst});
 
   const issueDates = dates.flatMap(date => {
     const score = issueScore(date, kind);
     return score ? readings(date, score - laterPagePenalty(date), orders) : [];
   });
-  const expiries = expiryCandidates({pages, dates, kind, orders, issueDates});
+  const expiries = expiryCandidates({
+    pages,
+    dates,
+    kind,
+    heading,
+    orders,
+    issueDates,
+  });
 
   const printed = expiries.filter(({span}) => dates.includes(span));
   const opensTerm = ({value}) =>

@@ -53,6 +53,9 @@ const ENDING_ON_30_JUNE_2026 = {
   'from a bare range of a year': '# Membership\nJuly 1, 2025 - June 30, 2026',
   'from an unlabelled anniversary of the issue':
     '# Certificate\nIssued: 1 July 2023\n\n\n\n\n| 30 June 2026',
+  'from a term of years and months':
+    'Issued: 30 December 2023\nValid for two years and six months',
+  'from a long term in words': 'Issued: 30 June 2021\nValid for sixty months',
   'of an accreditation': 'This accreditation is valid until 30 June 2026',
   'past a condition about audits':
     'This certificate remains valid subject to surveillance audits until 30 June 2026',
@@ -141,6 +144,13 @@ test("a receipt that is itself a year's licence has an expiry", async () => {
   assert.equal(expiryDate.value, '2026-06-30');
 });
 
+test('a permit for the year of its issue ends with that year', async () => {
+  const {expiryDate} = await fieldsOf(
+    'Issued: 14 January 2026\nThis permit expires on December 31 of the year of issue.',
+  );
+  assert.equal(expiryDate.value, '2026-12-31');
+});
+
 test('an expiry before the issue date has low confidence', async () => {
   const {expiryDate} = await fieldsOf(
     'Issue date: 1 July 2025\nExpiry date: 30 June 2020',
@@ -166,6 +176,8 @@ const ISSUED_ON_14_MAY_2025 = {
     'Original cycle start date: 14 May 2019\nCycle start date: 14 May 2025',
   "a dateline rather than the form's revision":
     '14 May 2025\n# Certificate\nRev. Date: 1 January 2024',
+  'a range over New Year that gives only its last year':
+    'Valid from 14 May to 30 April 2026',
   "a till's time stamp": '# Receipt\nReturn by 13/06/2025\n14/05/2025 12:41',
 };
 

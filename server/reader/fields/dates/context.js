@@ -1,6 +1,11 @@
 import {linesAbove, rowOf} from '../../layout/page.js';
 import {sentenceBefore} from '../../layout/spans.js';
-import {OTHER_PERIOD, VALIDITY} from '../../wording/terms.js';
+import {
+  ACCOUNTING_PERIOD,
+  CLEAR_VALIDITY,
+  OTHER_PERIOD,
+  VALIDITY,
+} from '../../wording/terms.js';
 
 /** What introduces a span: its sentence, or in a form the headings beside and over it. */
 export function contextOf(span) {
@@ -11,7 +16,7 @@ export function contextOf(span) {
   const beside = [...row.map(line => line.folded), sentenceBefore(span)].join(
     ' ',
   );
-  if (VALIDITY.test(beside) || OTHER_PERIOD.test(beside)) {
+  if (VALIDITY.test(beside) || isOtherPeriod(beside)) {
     return beside;
   }
   const left = (row.at(-1) ?? span.line).box.left;
@@ -22,5 +27,12 @@ export function contextOf(span) {
 }
 
 export function isAboutValidity(context) {
-  return VALIDITY.test(context) && !OTHER_PERIOD.test(context);
+  return VALIDITY.test(context) && !isOtherPeriod(context);
+}
+
+export function isOtherPeriod(context) {
+  return (
+    OTHER_PERIOD.test(context) ||
+    (ACCOUNTING_PERIOD.test(context) && !CLEAR_VALIDITY.test(context))
+  );
 }

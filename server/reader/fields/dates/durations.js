@@ -1,12 +1,14 @@
+import moment from 'moment';
 import {findSpans, sentenceAfter, sentenceBefore} from '../../layout/spans.js';
 import {NUMBER_WORD, numberFrom} from '../../wording/calendar.js';
-import {OTHER_SUBJECT} from '../../wording/dateLabels.js';
+import {OTHER_SUBJECT} from '../../wording/subjects.js';
 import {
+  AND,
+  CLAUSE_END,
   CLEAR_VALIDITY,
   COUNTED_FROM,
   FROM_ISSUE,
   OTHER_ORIGIN,
-  OTHER_PERIOD,
   OTHER_TERM,
   OWN_ORIGIN,
   PROVISO,
@@ -16,8 +18,10 @@ import {
   TERM_TAIL,
   TERM_UNITS,
   THEREAFTER,
+  UNIT_QUALIFIERS,
   VALIDITY,
 } from '../../wording/terms.js';
+import {isOtherPeriod} from './context.js';
 
 const UNITS = Object.entries(TERM_UNITS)
   .map(([unit, words]) => `(?<${unit}>${words})`)
@@ -26,23 +30,23 @@ const UNITS = Object.entries(TERM_UNITS)
 // "3 years", "a year", "thirty-six (36) months", "3 (three) calendar years", "(1) one year".
 const BRACKETED = `[a-z -]{0,24}\\((?<bracketed>\\d{1,3})(?:st|nd|rd|th)?\\)(?: (?:${NUMBER_WORD}))?`;
 const COUNT = `(?:${BRACKETED}|(?<count>\\d{1,3}|${NUMBER_WORD})(?: ?\\([a-z -]+\\))?|a(?= year))`;
-const DURATION = `${COUNT}[ -]?(?:calendar |consecutive |full |contract |lease )*(?:${UNITS})(?![a-z])(?:\\(s\\))?`;
+const EXTRA_MONTHS = `(?: ${AND} (?<extraMonths>\\d\\d?|${NUMBER_WORD}) (?:\\(\\d+\\) )?(?:${TERM_UNITS.months}))?`;
+const DURATION = `${COUNT}[ -]?${UNIT_QUALIFIERS}(?:${UNITS})(?![a-z])(?:\\(s\\))?${EXTRA_MONTHS}`;
 const TERMS = [
   `${TERM_LEAD}[:\\s]*${TERM_HEDGE}${DURATION}`,
   `\\ban? (?:initial )?${DURATION} ${TERM_TAIL}`,
 ].map(source => new RegExp(source, 'g'));
 
 /**
- * The spans that say how long the document lasts, each with its `count` and
- * `unit`. `origin` is the date that its own sentence counts from, if any.
+ * The spans that say how long the document lasts, each with its `length`.
+ * `origin` is the date that its own sentence counts from, if any.
  */
 export function findDurations(page, {dates, kind}) {
   return TERMS.flatMap(pattern => findSpans(page, pattern))
     .filter(span => isDocumentsTerm(span, kind))
     .map(span => ({
       ...span,
-      count: numberFrom(span.groups.bracketed ?? span.groups.count ?? '1'),
-      unit: Object.keys(TERM_UNITS).find(unit => span.groups[unit]),
+      length: lengthOf(span.groups),
       origin: dates.find(
         date =>
           ['start', 'from'].includes(date.meaning) && inSentenceOf(span, date),
@@ -51,24 +55,31 @@ export function findDurations(page, {dates, kind}) {
     }));
 }
 
+function lengthOf({bracketed, count = '1', extraMonths = '0', ...units}) {
+  const unit = Object.keys(TERM_UNITS).find(name => units[name]);
+  return moment
+    .duration(numberFrom(bracketed ?? count), unit)
+    .add(numberFrom(extraMonths), 'months');
+}
+
 function isDocumentsTerm(span, kind) {
   const lead = sentenceBefore(span).replace(PROVISO, '') + span.folded;
   const [ownClause] = sentenceAfter(span)
     .replace(PROVISO, ',')
-    .split(/,| and | with /);
+    .split(CLAUSE_END);
   const origin = ownClause.slice(0, 50);
   return (
     // A contract's sentences are sifted later, by whether they speak of its own term.
     (kind === 'contract' ? VALIDITY : CLEAR_VALIDITY).test(lead) &&
-    ![OTHER_TERM, OTHER_PERIOD, OTHER_SUBJECT].some(pattern =>
-      pattern.test(lead),
-    ) &&
+    !OTHER_TERM.test(lead) &&
+    !OTHER_SUBJECT.test(lead) &&
+    !isOtherPeriod(lead) &&
     countsFromStart(lead, origin)
   );
 }
 
 function countsFromStart(lead, origin) {
-  if (THEREAFTER.test(origin) || lead.includes('thereafter')) {
+  if (THEREAFTER.test(`${lead} ${origin.trim().split(' ')[0]}`)) {
     return STARTING.test(lead);
   }
   return (

@@ -2,113 +2,80 @@ import moment from 'moment';
 import {
   findSpans,
   inProse,
+  lineBefore,
   sentenceAfter,
   sentenceBefore,
 } from '../../layout/spans.js';
-import {CALENDAR_YEAR, EXPIRY_ON_A_BILL} from '../../wording/dateLabels.js';
 import {
-  CLEAR_VALIDITY,
-  CONTRACTS_OWN_TERM,
-  DURING_TERM,
-  NAMED_TERM,
-  OTHER_PERIOD,
-} from '../../wording/terms.js';
+  CALENDAR_YEAR,
+  UNKNOWN_LABEL,
+  YEAR_OF_ISSUE,
+} from '../../wording/dateCues.js';
+import {CLEAR_VALIDITY, NAMED_TERM} from '../../wording/terms.js';
 import {LOW, MEDIUM, ranked} from '../choose.js';
-import {contextOf} from './context.js';
+import {contextOf, isOtherPeriod} from './context.js';
 import {findDurations} from './durations.js';
 import {isWholeYears} from './order.js';
+import {isSurelyOwnEnd, mayBeOwnEnd} from './ownership.js';
 import {readings} from './readings.js';
-import {toIso} from './spellings.js';
+import {MAX_YEAR, toIso} from './spellings.js';
 
 const NAMED_TERM_SCORE = 0.74;
-const LATER_CLAUSE_SCORE = 0.72;
 const DURATION_SCORE = 0.7;
+const MAYBE_ANOTHERS_SHARE = 0.76;
 
-// A contract's later tables are schedules, with periods of their own.
-const SUMMARY_PAGES = 2;
+// A term is often counted from a decision some weeks before the issue.
+const SAME_END_DAYS = 90;
 
-/** The expiry as printed; failing that, as counted from a term; failing that, as implied. */
+/** The expiry as printed or as counted from a term; failing both, as implied. */
 export function expiryCandidates(document) {
   const printed = printedExpiries(document);
   if (document.kind === 'bill') {
     return printed;
   }
   const counted = countedExpiries(document).filter(
-    end => !printed.some(date => outranks(date, end, document.kind)),
+    end => !printed.some(date => isSameEnd(date, end)),
   );
-  const stated = [...printed, ...counted];
-  return stated.length > 0 || document.kind === 'contract'
-    ? stated
-    : impliedExpiries(document);
+  if (printed.length + counted.length === 0) {
+    return document.kind === 'contract' ? [] : impliedExpiries(document);
+  }
+  // A term that ends far from the printed date leaves that in doubt.
+  const bestScore = counted.length > 0 ? MEDIUM : 1;
+  return [
+    ...printed.map(date => ({...date, score: Math.min(date.score, bestScore)})),
+    ...counted,
+  ];
 }
 
-/** A contract's file may go on to schedules and other agreements, with ends of their own. */
-function outranks(printed, counted, kind) {
-  const isFarLater = printed.span.page.number > counted.span.page.number + 1;
-  return printed.score > DURATION_SCORE && !(kind === 'contract' && isFarLater);
+function isSameEnd(printed, counted) {
+  const days = moment
+    .utc(printed.value)
+    .diff(moment.utc(counted.value), 'days');
+  return !printed.span.lacksDay && Math.abs(days) <= SAME_END_DAYS;
 }
 
-function printedExpiries({dates, kind, orders, issueDates}) {
+function printedExpiries(document) {
+  const {dates, kind, orders, issueDates} = document;
   const [issue] = ranked(
-    issueDates.filter(({span}) => span.meaning === 'issue'),
+    issueDates.filter(({span}) => span.meaning !== 'start'),
   );
   return dates
-    .filter(date => isExpiry(date, kind))
-    .flatMap(date =>
-      readings(date, Math.min(date.score, bestScoreAt(date, kind)), orders),
-    )
+    .filter(date => date.meaning === 'expiry' && mayBeOwnEnd(date, kind))
+    .flatMap(date => {
+      const share = isSurelyOwnEnd(date, document) ? 1 : MAYBE_ANOTHERS_SHARE;
+      return readings(date, share * date.score, orders);
+    })
     .map(atMonthEnd)
     .filter(end => !endsPastPeriod(end, issue));
 }
 
 /** "Has filed all reports through 27 June", issued on the 30th, looks back. */
 function endsPastPeriod({value, span}, issue) {
-  const {label, rangeHeading} = span;
+  const {label, range} = span;
   const isClear =
     (label?.meaning === 'expiry' && !label.needsSubject) ||
-    CLEAR_VALIDITY.test(rangeHeading ?? sentenceBefore(span));
+    CLEAR_VALIDITY.test(range?.heading ?? sentenceBefore(span));
   return !isClear && value <= issue?.value;
-}
-
-/** Deep in a contract, even a clear label may be an amendment's. */
-function bestScoreAt(date, kind) {
-  return kind === 'contract' && date.page.number > SUMMARY_PAGES
-    ? LATER_CLAUSE_SCORE
-    : 1;
-}
-
-function isExpiry(date, kind) {
-  if (date.meaning !== 'expiry' || isSideClause(date, kind)) {
-    return false;
-  }
-  return kind !== 'bill' || (!date.lacksDay && endsWhatWasBought(date));
-}
-
-/** A receipt may itself be a year's licence, or say when one ends. */
-function endsWhatWasBought(date) {
-  const {rangeStart, rangeHeading, label} = date;
-  return (
-    EXPIRY_ON_A_BILL.test((label ?? date).line.folded) ||
-    (rangeHeading?.includes('valid') &&
-      isWholeYears({start: rangeStart.dayFirst, end: date.dayFirst}))
-  );
-}
-
-function isSideClause(span, kind) {
-  const wording = [
-    sentenceBefore(span) + span.folded,
-    span.label?.folded,
-    span.rangeHeading,
-  ]
-    .join(' ')
-    .replace(DURING_TERM, '');
-  const inSchedule = span.rangeHeading && span.page.number > SUMMARY_PAGES;
-  const isUnlabelled = !span.label && !span.rangeHeading;
-  return (
-    kind === 'contract' &&
-    (inProse(span) || inSchedule || isUnlabelled) &&
-    !CONTRACTS_OWN_TERM.test(wording)
-  );
 }
 
 /** "Expires May 2026" holds to the end of May. */
@@ -121,10 +88,11 @@ function atMonthEnd(candidate) {
 function countedExpiries({pages, dates, kind, orders, issueDates}) {
   return pages
     .flatMap(page => findDurations(page, {dates, kind}))
-    .filter(duration => !isSideClause(duration, kind))
+    .filter(duration => mayBeOwnEnd(duration, kind))
     .flatMap(duration =>
       endsOf(duration, originsOf(duration, issueDates, orders)),
-    );
+    )
+    .filter(({value}) => moment.utc(value).year() <= MAX_YEAR);
 }
 
 /** The readings of the date that a duration is counted from. */
@@ -152,7 +120,7 @@ function endsOf(duration, origins) {
       value: toIso(
         moment
           .utc(origin.value)
-          .add(duration.count, duration.unit)
+          .add(duration.length)
           .subtract(daysEarlier, 'days'),
       ),
       score: daysEarlier ? LOW : score,
@@ -163,12 +131,14 @@ function endsOf(duration, origins) {
 }
 
 /** A named calendar year ends on 31 December, and a term on its anniversary. */
-function impliedExpiries({pages, dates, orders}) {
-  const yearEnds = findSpans(pages[0], CALENDAR_YEAR).map(span => ({
-    value: `${span.groups.year}-12-31`,
-    score: LOW,
-    span,
-  }));
+function impliedExpiries({pages, dates, orders, issueDates}) {
+  const yearOfIssue = ranked(issueDates)[0]?.value.slice(0, 4);
+  const yearEnds = [CALENDAR_YEAR, YEAR_OF_ISSUE]
+    .flatMap(pattern => findSpans(pages[0], pattern))
+    .flatMap(span => {
+      const year = span.groups?.year ?? yearOfIssue;
+      return year ? {value: `${year}-12-31`, score: LOW, span} : [];
+    });
   const front = dates.filter(date => date.page === pages[0] && !date.lacksDay);
   const anniversaries = front
     .filter(date => closesWholeYears(date, front, orders[0]))
@@ -179,9 +149,10 @@ function impliedExpiries({pages, dates, orders}) {
 /** Whether a date with no telling label is the page's last, and whole years after its issue. */
 function closesWholeYears(date, dates, order) {
   return (
-    [undefined, 'to'].includes(date.meaning) &&
+    [undefined, 'to', 'due'].includes(date.meaning) &&
     !inProse(date) &&
-    !OTHER_PERIOD.test(contextOf(date)) &&
+    !isOtherPeriod(contextOf(date)) &&
+    (date.label || !UNKNOWN_LABEL.test(lineBefore(date).trim())) &&
     dates.every(other => other[order] <= date[order]) &&
     dates.some(
       other =>

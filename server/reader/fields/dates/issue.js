@@ -7,10 +7,11 @@ import {
 } from '../../layout/spans.js';
 import {
   DEED_STYLE,
+  NAMING_PARTIES,
   PLACE_OF_WRITING,
   SIGNING,
   UNKNOWN_LABEL,
-} from '../../wording/dateLabels.js';
+} from '../../wording/dateCues.js';
 import {LOW} from '../choose.js';
 
 const SIGNING_SCORE = 0.8;
@@ -76,9 +77,7 @@ function unlabelledScore(date, kind) {
 }
 
 function opensContract(date) {
-  return (
-    date.page.number === 1 && /\b(between|entre)\b/.test(sentenceBefore(date))
-  );
+  return date.page.number === 1 && NAMING_PARTIES.test(sentenceBefore(date));
 }
 
 /** A browser prints the day in the top left corner, and the address at the foot. */

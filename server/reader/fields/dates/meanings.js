@@ -1,34 +1,19 @@
-import {linesAbove, linesBelow, rowOf} from '../../layout/page.js';
-import {
-  inProse,
-  lineAfter,
-  lineBefore,
-  sentenceAfter,
-  sentenceBefore,
-} from '../../layout/spans.js';
-import {
-  CONDITION,
-  DATE_LABELS,
-  ENDING,
-  FORMS_APPROVAL,
-  NO_DATE,
-  OTHER_SUBJECT,
-  SIDE_SUBJECT,
-} from '../../wording/dateLabels.js';
+import {linesBelow, rowOf} from '../../layout/page.js';
+import {lineAfter, sentenceAfter, sentenceBefore} from '../../layout/spans.js';
+import {DEFINITION_OPENING, ENDING, NO_DATE} from '../../wording/dateCues.js';
+import {DATE_LABELS} from '../../wording/dateLabels.js';
+import {CONDITION, OTHER_SUBJECT} from '../../wording/subjects.js';
 import {attachLabels, findLabels} from '../labels.js';
 import {contextOf, isAboutValidity} from './context.js';
+import {hasOtherSubject} from './ownership.js';
 import {withRanges} from './ranges.js';
 import {findDates} from './spellings.js';
 
 const DEFINED_SCORE = 0.88;
 const ENDING_SCORE = 0.66;
-const SIDE_SUBJECT_PENALTY = 0.15;
-
-// In characters before a label.
-const SUBJECT_REACH = 32;
 
 /** A page's dates, each with the `meaning` and `score` that its surroundings give it. */
-export function findMeaningfulDates(page) {
+export function findMeaningfulDates(page, heading) {
   const found = findDates(page);
   if (found.length === 0) {
     return [];
@@ -39,7 +24,9 @@ export function findMeaningfulDates(page) {
   const labelled = attachLabels(found, labels).map(date =>
     withDefinedName(date, labels),
   );
-  return withRanges(labelled.map(checkSubject)).map(withEnding);
+  return withRanges(labelled.map(date => checkSubject(date, heading))).map(
+    withEnding,
+  );
 }
 
 /** "Expiry date: none" must not borrow a neighbour's date. */
@@ -55,7 +42,7 @@ function hasNoDate(label) {
 
 /** Contracts name a date after giving it: 1 May 2025 (the "Effective Date"). */
 function withDefinedName(date, labels) {
-  const opening = sentenceAfter(date).match(/^,? ?\((the |la )?"?/);
+  const opening = sentenceAfter(date).match(DEFINITION_OPENING);
   const label =
     opening && labels.find(({start}) => start === date.end + opening[0].length);
   return label
@@ -64,41 +51,13 @@ function withDefinedName(date, labels) {
 }
 
 /** Takes the meaning from a date whose label is about something else. */
-function checkSubject(date) {
-  const {label} = date;
-  if (!label) {
-    return date;
-  }
-  const lead = inProse(label) ? sentenceBefore(label) : lineBefore(label);
-  const ownLead = lead
-    .split(/\d{4}|,/)
-    .at(-1)
-    .replace(CONDITION, '')
-    .slice(-SUBJECT_REACH);
-  const tail = label.page.folded.slice(
-    label.end,
-    label.line === date.line ? date.start : label.line.end,
-  );
-  const subject = [
-    ownLead,
-    label.isOwnSubject ? '' : label.folded,
-    date.side === 'below' ? '' : tail.replace(CONDITION, ''),
-  ].join('');
-  if (OTHER_SUBJECT.test(subject) || datesTheForm(label)) {
+function checkSubject(date, heading) {
+  if (date.label && hasOtherSubject(date, heading)) {
     return {...date, meaning: 'other'};
   }
-  if (label.needsSubject && !isAboutValidity(contextOf(label))) {
-    return {...date, meaning: 'to'};
-  }
-  return SIDE_SUBJECT.test(subject)
-    ? {...date, score: date.score - SIDE_SUBJECT_PENALTY}
+  return date.label?.needsSubject && !isAboutValidity(contextOf(date.label))
+    ? {...date, meaning: 'to'}
     : date;
-}
-
-function datesTheForm({page, line}) {
-  return [line, ...linesAbove(page, line.box, 1)].some(({folded}) =>
-    FORMS_APPROVAL.test(folded),
-  );
 }
 
 /** "This licence shall end on the earlier of (a)" leads to an expiry, though no label adjoins it. */

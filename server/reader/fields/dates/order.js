@@ -9,16 +9,19 @@ const ORDERS = ['dayFirst', 'monthFirst'];
  */
 export function possibleOrders({pages, dates, monthFirst}) {
   const open = dates.filter(date => date.dayFirst !== date.monthFirst);
-  const plain = dates.filter(date => !open.includes(date) && !date.lacksDay);
+  const plain = dates.filter(
+    date => date.dayFirst === date.monthFirst && !date.lacksDay,
+  );
+  const openSeparators = new Set(open.map(separatorOf));
+  const plainValues = new Set(plain.map(date => date.dayFirst));
   const tests = [
+    // A footer that a browser or an archive added may keep another order than the form.
     order =>
       plain.some(
-        date =>
-          date.shows === order && open.some(other => writtenAlike(date, other)),
+        date => date.shows === order && openSeparators.has(separatorOf(date)),
       ),
     order => pages.some(page => FORMAT_HINTS[order].test(page.folded)),
-    order =>
-      open.some(date => plain.some(other => other[order] === date[order])),
+    order => open.some(date => plainValues.has(date[order])),
     order => termsOf(dates, order).some(isWholeYears),
     order => termsOf(dates, order).every(({start, end}) => start < end),
   ];
@@ -28,10 +31,8 @@ export function possibleOrders({pages, dates, monthFirst}) {
   return settled ?? (monthFirst ? ORDERS.toReversed() : ORDERS);
 }
 
-/** A footer that a browser or an archive added may keep another order than the form. */
-function writtenAlike(a, b) {
-  const separator = date => date.folded.match(/[/.-]/)?.[0];
-  return separator(a) === separator(b);
+function separatorOf(date) {
+  return date.folded.match(/[/.-]/)?.[0];
 }
 
 function termsOf(dates, order) {

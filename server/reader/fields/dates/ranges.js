@@ -4,19 +4,19 @@ import {linesAbove} from '../../layout/page.js';
 import {inProse, lineAfter, lineBefore} from '../../layout/spans.js';
 import {
   BETWEEN,
+  CLEAR_VALIDITY,
   FROM_ISSUE,
-  OTHER_PERIOD,
   RANGE_LINK,
   VALIDITY,
 } from '../../wording/terms.js';
 import {extraWords, rowBetween} from '../gaps.js';
-import {contextOf} from './context.js';
+import {contextOf, isOtherPeriod} from './context.js';
 
 const RANGE_SCORE = 0.92;
 const RANGE_START_SCORE = 0.76;
 const UNEXPLAINED_SCORE = 0.58;
 
-// A shorter range with no word on validity is a course, a visit or a stay.
+// A shorter range, unless clearly about validity, is a course, a visit or a stay.
 const MIN_TERM_MONTHS = 5;
 
 /** A page's dates, with the two ends of each range given the range's meaning. */
@@ -37,7 +37,7 @@ export function withRanges(dates) {
 }
 
 function formRange(start, end) {
-  const gap = gapBetween(start, end);
+  const gap = textBetween(start, end);
   const isBarePair =
     ['', '/'].includes(gap?.trim()) &&
     !end.label &&
@@ -51,12 +51,13 @@ function formRange(start, end) {
   return (
     opens &&
     closes &&
+    end.meaning !== 'other' &&
     ['inline', 'right', 'below'].includes(end.side) &&
     (gap !== null || linesAbove(end.page, end.box, 2).includes(start.line))
   );
 }
 
-function gapBetween(start, end) {
+function textBetween(start, end) {
   const text = start.page.folded.slice(start.end, end.start);
   if (start.end <= end.start && text.length < 80 && !text.includes('\n')) {
     return text;
@@ -90,34 +91,43 @@ function isRangeLink(gap) {
 
 function asRange(start, end) {
   const context = contextOf(start);
-  if (OTHER_PERIOD.test(context)) {
+  if (isOtherPeriod(context)) {
     return [withMeaning(start, 'other', 0), withMeaning(end, 'other', 0)];
   }
+  const range = {
+    heading: VALIDITY.test(context) ? context : '',
+    isLong:
+      moment.utc(end.dayFirst).diff(start.dayFirst, 'months') >=
+      MIN_TERM_MONTHS,
+  };
+  const score = termScore(start, end, range);
+  if (score === 0) {
+    return [
+      start,
+      end.label?.needsSubject ? withMeaning(end, 'other', 0) : end,
+    ];
+  }
   const opening = start.meaning === 'issue' ? 'issue' : 'start';
+  return [
+    withMeaning(start, opening, Math.min(score, RANGE_START_SCORE)),
+    {...withMeaning(end, 'expiry', score), range},
+  ];
+}
+
+/** How surely a range is the document's term. */
+function termScore(start, end, {heading, isLong}) {
   // "Issue / expiry" is one label for two dates.
   const sharesLabel =
     start.meaning === 'expiry' &&
     FROM_ISSUE.test(start.label?.line.folded ?? '');
-  if (VALIDITY.test(context) || sharesLabel) {
-    return [
-      withMeaning(start, opening, RANGE_START_SCORE),
-      {
-        ...withMeaning(end, 'expiry', RANGE_SCORE),
-        rangeStart: start,
-        rangeHeading: context,
-      },
-    ];
+  if (sharesLabel || CLEAR_VALIDITY.test(heading) || (heading && isLong)) {
+    return RANGE_SCORE;
   }
   const isFormEntry =
     ['from', 'start'].includes(start.meaning) && !inProse(start);
-  const isLong =
-    moment.utc(end.dayFirst).diff(start.dayFirst, 'months') >= MIN_TERM_MONTHS;
   return isLong && (isFormEntry || standsOnFrontPage(start, end))
-    ? [
-        withMeaning(start, opening, UNEXPLAINED_SCORE),
-        withMeaning(end, 'expiry', UNEXPLAINED_SCORE),
-      ]
-    : [start, end];
+    ? UNEXPLAINED_SCORE
+    : 0;
 }
 
 /** A membership card or a certificate may give its term with no word to it. */

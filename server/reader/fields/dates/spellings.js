@@ -10,10 +10,11 @@ import {RANGE_LINK} from '../../wording/terms.js';
 
 // Years outside these are Hijri, or parts of other numbers.
 const MIN_YEAR = 1950;
-const MAX_YEAR = 2099;
+export const MAX_YEAR = 2099;
 
 const MONTH_CHOICES = MONTH_NAMES.flat().join('|').replaceAll('o', '[o0]');
 const MONTH = `(?<month>${MONTH_CHOICES})`;
+const ANY_MONTH = new RegExp(`\\b(?:${MONTH_CHOICES})\\b`);
 // Recognition may lose part of a raised "th", or take it for a quotation mark.
 const ORDINAL = `(?: ?(?:st?|[nrt']?d|t?h|er|ro|\\.?o|["']))?`;
 // Deeds give the day twice: "second (2)", "2 dos".
@@ -27,7 +28,7 @@ const OF = `${GAP}(?:${DATE_LINKS})?${GAP}`;
 const END = '(?=\\d\\d:\\d\\d|\\D|$)';
 
 // The first date of "1 May to 30 June 2026" borrows the second's year.
-const LATER_YEAR = `(?= ?(?:-|${RANGE_LINK.source})[\\w ,]{5,25}?(?<year>\\d{4}))`;
+const LATER_YEAR = `(?= ?(?:-|${RANGE_LINK.source})(?<later>[\\w ,]{5,25}?)(?<year>\\d{4}))`;
 
 const inDigits = separator => {
   const mark = ` ?[${separator}] ?`;
@@ -84,13 +85,19 @@ function searchDates(page) {
   return keepLongest(dates);
 }
 
-function readingsOf({first, second, day, month, year}) {
-  const fullYear = yearFrom(year);
+function readingsOf({first, second, day, month, year, later}) {
+  const fullYear = yearFrom(year) - (crossesNewYear(month, later) ? 1 : 0);
   if (first) {
     return readingsOfDigits(fullYear, Number(first), numberFrom(second));
   }
   const value = isoDate(fullYear, monthFrom(month), day ? numberFrom(day) : 1);
   return {dayFirst: value, monthFirst: value, lacksDay: !day};
+}
+
+/** "1 July to 30 June 2027" starts in 2026. */
+function crossesNewYear(month, laterDate = '') {
+  const [laterMonth] = laterDate.match(ANY_MONTH) ?? [];
+  return laterMonth !== undefined && monthFrom(laterMonth) < monthFrom(month);
 }
 
 function readingsOfDigits(year, first, second) {

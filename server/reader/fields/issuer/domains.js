@@ -1,5 +1,5 @@
 import {GENERIC_WORDS, SHARED_DOMAINS} from '../../wording/parties.js';
-import {essenceOf} from '../choose.js';
+import {essenceOf} from '../essence.js';
 import {initialsOf} from '../initials.js';
 
 const ADDRESS =

@@ -10,6 +10,7 @@ import {ENDS_OPEN, STARTS_OPEN} from '../../wording/documents.js';
 import {
   ABBREVIATIONS,
   GENERIC_WORDS,
+  LAST_LINK,
   LEGAL_FORM,
   NAME_LINKS,
   NOT_A_NAME,
@@ -25,11 +26,11 @@ import {kindOf} from '../kind.js';
 // end of a list ("Trade, Industry and Tourism") follows.
 const SHORTENED = `(?:(?:${ABBREVIATIONS}|${ABBREVIATIONS.toUpperCase()}|\\p{L})\\.)+\\p{L}*`;
 const WORD = `\\(?(?:${SHORTENED}|[\\p{Lu}\\p{Script=Arabic}][\\p{L}\\p{M}\\d'’&/-]*)\\)?`;
-const LIST_END = '\\p{Lu}\\p{L}+ (?:and|AND|&|y|Y) \\p{Lu}';
-const NEXT_PARTY = `(?<=\\b(?:${SUFFIXES}|Limited|LIMITED)\\.?) (?:and|AND|y) `;
+const LIST_END = `\\p{Lu}\\p{L}+ (?:${LAST_LINK}) \\p{Lu}`;
+const NEXT_PARTY = `(?<=\\b(?:${SUFFIXES}|Limited|LIMITED)\\.?) (?:${LAST_LINK}) `;
 const LINK = `(?!${NEXT_PARTY})(?: (?!The )(?:(?:${NAME_LINKS}) ){0,2}|, ?(?=(?:${SUFFIXES})\\b|${LIST_END}))`;
 const NAME = new RegExp(
-  `(?<![\\p{L}\\d@.(])(?:^\\d{1,3} )?(?![(\\p{Ll}])${WORD}(?:${LINK}${WORD}){0,13}`,
+  `(?<![\\p{L}\\d@.(])(?:^\\d{1,3} )?(?![(\\p{Ll}])${WORD}(?:${LINK}${WORD}){0,13}(?: plc\\b)?`,
   'gmu',
 );
 

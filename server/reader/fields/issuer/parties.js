@@ -21,7 +21,7 @@ import {
   TRADE,
 } from '../../wording/parties.js';
 import {fold} from '../../wording/phrases.js';
-import {essenceOf} from '../choose.js';
+import {essenceOf} from '../essence.js';
 import {initialsOf} from '../initials.js';
 import {tidyText} from '../tidyText.js';
 import {kindOf} from '../kind.js';

@@ -44,7 +44,7 @@ const SIGNS = [
   [9, isRepeated],
   // Its place
   [18, isInLetterhead],
-  [8, party => isInLetterhead(party) && rowOf(party) < OPENING_LINES],
+  [8, party => isInLetterhead(party) && lineIndexOf(party) < OPENING_LINES],
   [15, (party, {kind, first}) => kind === 'bill' && party.line === first?.line],
   [10, ({page, line}) => relativeSize(page, line) > LARGE_SIZE],
   [5, isOverAddress],
@@ -114,14 +114,14 @@ function isRepeated(party) {
   return otherMentions(party).some(other => other.essence === party.essence);
 }
 
-function rowOf({page, line}) {
+function lineIndexOf({page, line}) {
   return page.lines.indexOf(line);
 }
 
 function isInLetterhead(party) {
   return (
     party.page.number === 1 &&
-    rowOf(party) < LETTERHEAD_LINES &&
+    lineIndexOf(party) < LETTERHEAD_LINES &&
     party.box.top < LETTERHEAD_DEPTH * party.page.height
   );
 }
