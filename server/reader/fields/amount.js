@@ -1,5 +1,5 @@
 import {middleOf} from '../layout/boxes.js';
-import {inProse, lineBefore} from '../layout/spans.js';
+import {inProse, lineAfter, lineBefore} from '../layout/spans.js';
 import {NOT_THE_COST, TAX_SUMMARY} from '../wording/amountLabels.js';
 import {LOW, MEDIUM} from './choose.js';
 import {hasCents, hasMoneyMarks} from './sums.js';
@@ -158,5 +158,6 @@ function isLargestTotal(sum, sums) {
 
 /** A contract names many sums, and which is "the" amount is a matter of choice. */
 function ceilingOf(sum, kind) {
-  return kind === 'contract' || !hasMoneyMarks(sum) ? MEDIUM : 1;
+  const runsOn = sum.side === 'below' && /[a-z]{3}/.test(lineAfter(sum));
+  return kind === 'contract' || !hasMoneyMarks(sum) || runsOn ? MEDIUM : 1;
 }

@@ -9,7 +9,8 @@ import {FILLER} from '../wording/grammar.js';
 const MAX_EXTRA_LABEL_WORDS = 4;
 const EXTRA_WORDS_FIT = 0.86;
 
-const ASIDE = /\([^)]*\)/g;
+// An aside may close on the next line.
+const ASIDE = /\([^)]*\)|\([^)\d]*$/g;
 const RATE = /[\d.,]+ ?%/g;
 const CURRENCIES = new RegExp(CURRENCY, 'g');
 

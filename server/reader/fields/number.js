@@ -1,5 +1,5 @@
 import {inProse, lineAfter, lineBefore} from '../layout/spans.js';
-import {GRANTED_IDS, KINDS} from '../wording/documents.js';
+import {GRANTED_IDS, KINDS, REGISTRATION} from '../wording/documents.js';
 import {NAMED_AFTER} from '../wording/numberLabels.js';
 import {STREET} from '../wording/parties.js';
 import {fold} from '../wording/phrases.js';
@@ -14,6 +14,7 @@ const RELEVANCE = {
   certificate: 0.93,
   anotherKind: 0.84,
   registration: 0.8,
+  order: 0.65,
   unnamed: 0.6,
   bill: 0.55,
   companyId: 0,
@@ -24,22 +25,26 @@ const RELEVANCE_ON_A_BILL = {
   ...RELEVANCE,
   certificate: 0.55,
   anotherKind: 0.55,
+  order: 0.55,
   unnamed: 0.5,
   registration: 0,
 };
 const GRANTED_RELEVANCE = 0.93;
+const REGISTERED_RELEVANCE = 0.45;
 
 // What is left of a label's relevance in a sentence, which may cite another paper.
 const OWN_KIND_CITED = 0.88;
 const OTHER_KIND_CITED = 0.75;
 
 const REPEAT_BONUS = 0.02;
+const VAGUE_LATER_FACTOR = 3;
 const HEADING_PENALTY = 0.08;
+const RUNNING_CODE_SCORE = 0.58;
 const STAMPED_SCORE = 0.42;
 const SURE_LENGTH = 4;
 const FOOTER_TOP = 0.88;
 
-const SERIAL_CODE = /^([A-Z]{1,3} )?[A-Z][A-Z/-]*\d{4}[A-Z\d/-]*$/;
+const SERIAL_CODE = /^(?=.*[A-Z])(?=(.*\d){4})([A-Z]{1,3} )?[A-Z\d/.-]+$/;
 
 // Recognition is sure of itself even where print can't tell these from 0 and 1.
 const LOOKALIKE = /[OIl]\d|\d[OIl]|[A-Z][01][A-Z]|[A-Z][01]\b|\b[01][A-Z]/;
@@ -59,13 +64,17 @@ export function numberCandidates(pages, {title, kind}) {
         span.score * relevance(span, {title, kind}) +
         (isRepeated(span) ? REPEAT_BONUS : 0) -
         (span.label.isHeading && span.side !== 'inline' ? HEADING_PENALTY : 0) -
-        laterPagePenalty(span),
+        (isVague(span.label) ? VAGUE_LATER_FACTOR : 1) * laterPagePenalty(span),
       span,
       ceiling: mayBeMisread(span) ? MEDIUM : 1,
     }));
   const stamped = identifiers
     .filter(span => isStamped(span, kind))
-    .map(span => ({value: span.text, score: STAMPED_SCORE, span}));
+    .map(span => ({
+      value: span.text,
+      score: isRepeated(span) ? RUNNING_CODE_SCORE : STAMPED_SCORE,
+      span,
+    }));
   return [...labelled, ...stamped];
 }
 
@@ -98,8 +107,7 @@ function isWellPlaced(span, title) {
       span.start === label.end + 1 && /\d{4}/.test(span.text) && !isYear(span)
     );
   }
-  const isVague = label.strength < 0.9 || label.meaning === 'unnamed';
-  if (!isVague || isTitlesOwn(span, title)) {
+  if (!isVague(label) || isTitlesOwn(span, title)) {
     return true;
   }
   const runsOn = /^,? ?[a-z]{2}[^:]*$/.test(lineAfter(span));
@@ -120,9 +128,13 @@ function isWellPlaced(span, title) {
       isPhone,
       isUnderHeading,
       isAddress,
-      inProse(span),
+      inProse(span) && (label.meaning !== 'reference' || Boolean(label.alone)),
     ].includes(true)
   );
+}
+
+function isVague({strength, meaning}) {
+  return strength < 0.9 || meaning === 'unnamed';
 }
 
 function isYear({text}) {
@@ -138,7 +150,7 @@ function isTitlesOwn({meaning, label, line}, title) {
   }
   const lead = essenceOf(lineBefore(label));
   return (
-    title.lines.includes(line) ||
+    (title.lines.includes(line) && !line.isProse) ||
     (lead.length > 1 && initialsOf(title.value).includes(lead))
   );
 }
@@ -161,9 +173,20 @@ function relevance(span, {title, kind}) {
   if (kind !== 'bill' && isNamedByTitle(GRANTED_IDS)) {
     return GRANTED_RELEVANCE;
   }
+  if (isRegistersId(span, title)) {
+    return REGISTERED_RELEVANCE;
+  }
   const table = kind === 'bill' ? RELEVANCE_ON_A_BILL : RELEVANCE;
   return (
     (table[span.meaning] ?? table.anotherKind) *
     (inProse(span) ? OTHER_KIND_CITED : 1)
+  );
+}
+
+/** A registration with no number of its own goes by its holder's tax or company number. */
+function isRegistersId({meaning}, title) {
+  return (
+    GRANTED_IDS.some(({kind}) => kind === meaning) &&
+    REGISTRATION.test(fold(title?.value ?? ''))
   );
 }

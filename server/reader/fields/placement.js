@@ -106,7 +106,7 @@ function toTheRight(value, label) {
     'right',
     (value.box.left - label.box.right) / value.page.width +
       2 * step +
-      (/^ [a-z]{3}[^:]*$/.test(lineAfter(value)) ? RUNS_ON_COST : 0),
+      (/^ [a-z]{3}[^:]*\d[^:]*$/.test(lineAfter(value)) ? RUNS_ON_COST : 0),
     fit,
   );
 }

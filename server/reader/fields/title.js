@@ -160,6 +160,7 @@ function heading(page, line, score) {
   // "Certificate" alone, or lines that we joined, may not be the whole title or only it.
   const isWhole =
     lines.length === 1 &&
+    !/\d/.test(value) &&
     ![over, next].some(other => other && isSetAlike(line, other)) &&
     (value.includes(' ') || kindOf(value) === 'bill');
   return {

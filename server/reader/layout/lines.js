@@ -14,6 +14,7 @@ const MAX_SIZE_RATIO = 1.8;
 const MAX_WORD_LENGTH = 150;
 
 const RIGHT_TO_LEFT = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
+const NUMBER_SIGN_ON_CODE = /^N[o°](?=[A-Z][A-Z-]*\d)/;
 const UNPRINTED = /[\p{C}\uFFFD]|_{2,}|-{4,}|\.{4,}|…{2,}|\u0640/gu;
 
 /** Groups a page's words into lines of `{words, text, box}`, from the top down. */
@@ -44,6 +45,7 @@ function tidy(text) {
   return text
     .replace(UNPRINTED, '')
     .normalize('NFKC')
+    .replace(NUMBER_SIGN_ON_CODE, '$& ')
     .replace(/^_|_$/g, '')
     .trim();
 }

@@ -1,6 +1,6 @@
 import {distance} from 'fastest-levenshtein';
 import {MONTH_NAMES} from '../wording/calendar.js';
-import {KEY_WORDS, PREFIXES} from '../wording/keyWords.js';
+import {KEY_WORDS, PREFIXES, SHORT_MISREADINGS} from '../wording/keyWords.js';
 import {fold} from '../wording/phrases.js';
 import {joinWords, SURE} from './words.js';
 
@@ -47,11 +47,18 @@ function piecesOfKeyWord(words) {
 function mendWord(word) {
   const text =
     word.certainty < SURE
-      ? word.text.replace(/[\p{L}\d]{5,}/gu, nearestKeyWord)
+      ? mendShortWord(word.text).replace(/[\p{L}\d]{5,}/gu, nearestKeyWord)
       : word.text;
   return word.certainty === 1
     ? word
     : {...word, text: text.replace(RUN_ON, ' ').replace(ZERO_FOR_O, 'O')};
+}
+
+function mendShortWord(text) {
+  return SHORT_MISREADINGS.reduce(
+    (mended, [misread, meant]) => mended.replace(misread, meant),
+    text,
+  );
 }
 
 function nearestKeyWord(word) {

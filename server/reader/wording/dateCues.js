@@ -21,7 +21,7 @@ export const ENDING = new RegExp(
 export const CALENDAR_YEAR = new RegExp(
   `${sourceOf([
     '(valid|issued|granted|licen(c|s)ed) (only)? (for|during|through|until) (the)? ((calendar)? year|end of)',
-    'valid (for|through|thru)|(licen(c|s)e|permit|membership) year',
+    'valid (for|through|thru)|validity|(licen(c|s)e|permit|membership) year',
     '(valid(o|a)|vigente) (durante|para|por) (todo)? el (ano|ejercicio) (fiscal)?|vigencia',
   ])}[: ]+(?<year>20\\d\\d)(?! ?[/-] ?\\d|\\d|\\.\\d)`,
   'g',
@@ -59,3 +59,7 @@ export const NAMING_PARTIES = anyOf(['between|entre']);
 
 /** What opens the name that a contract gives a date: (the "Effective Date"). */
 export const DEFINITION_OPENING = /^,? ?\((the |la )?"?/;
+
+/** What is left of an expiry's label, however it is worded or misread. */
+export const EXPIRY_STEM =
+  /vali[dt]|xpir|until|\btill|renew|re-?cert|venc|vigen|caduc|hasta|renova/;

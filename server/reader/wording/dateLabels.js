@@ -36,7 +36,7 @@ export const DATE_LABELS = labelTable([
     meaning: 'expiry',
     strength: 0.87,
     phrases: [
-      '(re certification|re assessment|renewal) (due date|due by|due before|due on or before|due)',
+      '(re certification|re certificate|re assessment|renewal) (due date|due by|due before|due on or before|due)',
       '(re certification|renewal) date',
       'date of ((next)? re certification|validity|termination)',
       'next renewal|renew(ed)? (by|before|on or before|no later than)|renews|automatically renew|due for renewal',
@@ -74,7 +74,7 @@ export const DATE_LABELS = labelTable([
     phrases: [
       'expire|expiring|terminates?|terminating|ends?|ending|conclud(e|es|ing)|lapses?',
       '(expires?|terminates?|ends?) automatically',
-      'until|till|through|thru|up to',
+      'untill?|till|through|thru|up to',
       'vencera|caducara|expirara|terminara|finalizara|concluira',
       'termina|finaliza|concluye|terminando|finalizando|concluyendo|hasta',
     ],
@@ -104,7 +104,7 @@ export const DATE_LABELS = labelTable([
     strength: 0.88,
     phrases: [
       'issued?|granted|awarded|on this (date|day)',
-      '(certification|approval|agreement|contract|transaction|sale|tax) date',
+      '(certification|approval|agreement|contract|transaction|sale|service|tax) date',
       'date of (certification|approval|agreement|award|purchase)',
       '(made|entered into|executed) (and effective)? (on|as of|this|the)',
       'dated (as of|this)|(agreement|lease|contract) is dated',
@@ -129,7 +129,7 @@ export const DATE_LABELS = labelTable([
     meaning: 'issue',
     strength: 0.76,
     phrases: [
-      '(registration|reg|revision|formation) date|date of registration|(registered|certified) on',
+      '(registration|reg|revision|formation) date|date of * registration|(registered|certified) on',
       'signed|date registered|revised|renewed|last (updated|amended)|(fecha de|ultima) actualizacion',
       '(inspection|test|calibration) date|date of (inspection|test|calibration|examination)',
       'fecha de (registro|inscripcion|alta|inspeccion)',

@@ -6,7 +6,7 @@ export const DOCUMENT_NOUNS = {
   contract:
     'agreement|contract|lease|tenancy|addendum|amendment|memorandum|mou|contrato|convenio|acuerdo|vertrag|договор|عقد',
   policy:
-    'policy|declarations|declaration$|declaration page|(certificate|evidence|proof|schedule|confirmation) of * insurance|insurance * (certificate|schedule|card)|cover note|poliza|certificado de seguro',
+    'policy|declarations|declaration$|declaration page|(certificate|evidence|proof|schedule|summary|confirmation) of * insurance|insurance * (certificate|schedule|card)|cover note|poliza|certificado de seguro',
   licence: 'licen(c|s)e|licencia|patente|лицензия|(ال)?رخصة',
   permit:
     'permit|authori(s|z)ation|approval|consent|clearance|noc|permiso|autorizacion|habilitacion|(ال)?تصريح',
@@ -22,6 +22,8 @@ export const KINDS = Object.entries(DOCUMENT_NOUNS).map(([kind, nouns]) => ({
   kind,
   pattern: anyOf([nouns]),
 }));
+
+export const REGISTRATION = anyOf([DOCUMENT_NOUNS.registration]);
 
 export const INSURANCE_CONTRACT = anyOf([
   'insurance contract|contrato de seguro',
@@ -51,8 +53,8 @@ export const DEMAND = anyOf([
 
 /** With one of these, a line that names a document is a label or a section's heading. */
 export const NOT_A_TITLE = anyOf([
-  '(number|type|class|category|mark)$|(licen(c|s)e|policy|registration) status|(number|type|status|class|category) of',
-  'date|dated|period|policy term|holder|fees?|total|details|summary|body|eff|exp|expiry|expires|valid|validity',
+  '(number|id|due|type|class|category|mark|cent(re|er))$|^office of|(licen(c|s)e|policy|registration|approval) status|(number|type|status|class|category) of',
+  'date|dated|period|policy term|holder|fees?|total|details|summary$|scope of licen(c|s)e|to be|body|eff|exp|expiry|expires|valid|validity',
   'conditions|notice|address|amount|information|limits?|premium|discounts?|this|page \\d|(bill|invoice) to|see|keep|your|our|must|shall|is|wording|copy of|return|privacy|refund',
   'numero|fecha|titular|tipo|datos|condiciones|importe|este|esta|presente|pagina|periodo|vigencia',
   'datum|totaal|رقم|تاريخ',
@@ -69,7 +71,7 @@ export const SELF_NAMING =
 
 /** A letter's subject, without the "regarding" that may close it. */
 export const SUBJECT = new RegExp(
-  `(?<=^${sourceOf(['subject|sub|re|asunto'])} ?[:.][ :-]*)[a-z].{5,119}?(?=[ -]*(regarding|reg)?[ .]*$)`,
+  `(?<=^${sourceOf(['subject|sub|re|asunto'])} ?[:.][ :-]*)[a-z].{5,300}?(?=[ -]*(regarding|reg)?[ .]*$)`,
   'gm',
 );
 

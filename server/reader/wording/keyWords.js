@@ -4,7 +4,7 @@
  */
 export const KEY_WORDS = `
   accreditation agreement association assurance authority certificate
-  certification commission company corporation department effective expiration
+  certification commission company compliance conformity incorporation corporation department effective expiration
   expires expiry government industry insurance international invoice issue
   licence license limited management membership ministry municipality national
   number permit quality receipt registration renewal republic rounding subtotal
@@ -22,3 +22,10 @@ export const KEY_WORDS = `
 
 /** These make one word with a key word: INTERNATIONAL, MANUFACTURA. */
 export const PREFIXES = 'INTER|MULTI|PLURI|MANU|VICE';
+
+/** Words too short to mend by likeness, as recognition tends to give them. */
+export const SHORT_MISREADINGS = [
+  [/^D[aou][tlcfn][ec](?=\W|$)/, 'Date'],
+  [/^([cung]f|o[lte])$/, 'of'],
+  [/^([CG]F|OE)$/, 'OF'],
+];

@@ -45,7 +45,7 @@ export const NUMBER_LABELS = labelTable([
     strength: 0.72,
     phrases: [
       ...numberOf(
-        'document|doc|reference|ref|file|serial|transaction|letter|memo|control|unique (identification)?|documento|expediente|resolucion|oficio',
+        'document|doc|reference (code)?|ref|file|serial|transaction|letter|memo|control|unique (identification)?|documento|expediente|resolucion|oficio',
       ),
       'our (reference|ref) (n o|number)?|folio|expediente|radicado',
     ],
@@ -64,7 +64,12 @@ export const NUMBER_LABELS = labelTable([
     phrases: numberOf('application|solicitud'),
   },
   // What it is the number of is known only from the words before it.
-  {meaning: 'unnamed', strength: 0.9, phrases: ['number|numero|n o|nro|#|id']},
+  {
+    meaning: 'unnamed',
+    strength: 0.9,
+    phrases: ['number|numero|n o|nro|#|id|code'],
+  },
+  {meaning: 'order', strength: 0.9, phrases: numberOf('order|pedido')},
   {
     meaning: 'companyId',
     strength: 0.9,
@@ -90,14 +95,14 @@ export const NUMBER_LABELS = labelTable([
     phrases: [
       ...numberOf('phone|telephone|tel|fax|mobile|contact|telefono'),
       ...numberOf(
-        'account|customer|client|order|po|item|part|table|loan|claim|agent|agency|revision|issue|version|form|page|naic|sl|sr|room|model|batch|lot|report|standard|body|cashier|terminal|envelope',
+        'account|customer|client|po|item|part|table|loan|claim|agent|agency|revision|issue|version|form|page|naic|sl|sr|room|model|batch|lot|report|standard|body|cashier|terminal|envelope|post|postal|zip|pin|area|activity|qr|ea|nace|iaf|sort',
       ),
       ...numberOf(
-        'law|(tax)? act|decree|regulation|rule|circular|article|section|plot|unit|shop|office|building|box|passport|vehicle|chassis|ordinance|driver s licen(c|s)e|door|flat|house|survey|street|road|block|ward',
+        'law|(tax)? act|executive order|decree|regulation|rule|circular|article|section|plot|unit|shop|office|building|box|passport|vehicle|chassis|ordinance|driver s licen(c|s)e|door|flat|house|survey|street|road|block|ward',
       ),
       ...numberOf('(previous|prior|former|old|renew(al)? of|replaces) *'),
       ...numberOf(
-        'cuenta|cliente|pedido|ley|decreto|articulo|calle|carrera|avenida|local|ordenanza|seguridad|pasaporte|kunden',
+        'cuenta|cliente|ley|decreto|articulo|calle|carrera|avenida|local|ordenanza|seguridad|pasaporte|kunden',
       ),
       'phone|tel|fax|mobile|telefono|iban|swift|p o box|dni|vin',
     ],

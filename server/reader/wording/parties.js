@@ -106,7 +106,7 @@ export const AUTHORITY = anyOf([
 
 /** Above its departments on a letterhead, and less exact than they are. */
 export const GOVERNMENT = anyOf([
-  '(government|state|city|county|town|borough|commonwealth) of|\\w+ county',
+  '(government|state|city|county|town|borough|commonwealth|federal republic) of|\\w+ county',
   '(gobierno|junta) del?|gobierno municipal',
 ]);
 
@@ -148,7 +148,7 @@ export const NO_PARTY = anyOf([
 export const NOT_A_NAME = anyOf([
   '(street|road)$|jalan|avenue|ave|blvd|suite|floor|p o box|tel|phone|fax|e mail|www|page|dated?|issued|form|year|limit|paid|cash|details|summary|articles|resolution|number|copy|original|welcome|thank|order|name|address|total',
   'shall|should|must|you|your|this|notice|act|coverage|mark|partner|website',
-  'manager|director|officer|president|signature|signatory|scope|type|period|management system',
+  'manager|director|officer|executive$|president|signature|signatory|scope|type|period|management system',
   'calle|avenida|telefono|pagina|fecha|copia|bienvenidos?|gracias|gerente|firma',
 ]);
 

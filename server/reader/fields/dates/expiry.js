@@ -1,21 +1,9 @@
 import moment from 'moment';
-import {
-  findSpans,
-  inProse,
-  lineBefore,
-  sentenceAfter,
-  sentenceBefore,
-} from '../../layout/spans.js';
-import {
-  CALENDAR_YEAR,
-  UNKNOWN_LABEL,
-  YEAR_OF_ISSUE,
-} from '../../wording/dateCues.js';
+import {sentenceAfter, sentenceBefore} from '../../layout/spans.js';
 import {CLEAR_VALIDITY, NAMED_TERM} from '../../wording/terms.js';
 import {LOW, MEDIUM, ranked} from '../choose.js';
-import {contextOf, isOtherPeriod} from './context.js';
 import {findDurations} from './durations.js';
-import {isWholeYears} from './order.js';
+import {impliedExpiries} from './implied.js';
 import {isSurelyOwnEnd, mayBeOwnEnd} from './ownership.js';
 import {readings} from './readings.js';
 import {MAX_YEAR, toIso} from './spellings.js';
@@ -127,37 +115,5 @@ function endsOf(duration, origins) {
       span: duration,
       ceiling: Math.min(origin.ceiling, origin.score, MEDIUM),
     })),
-  );
-}
-
-/** A named calendar year ends on 31 December, and a term on its anniversary. */
-function impliedExpiries({pages, dates, orders, issueDates}) {
-  const yearOfIssue = ranked(issueDates)[0]?.value.slice(0, 4);
-  const yearEnds = [CALENDAR_YEAR, YEAR_OF_ISSUE]
-    .flatMap(pattern => findSpans(pages[0], pattern))
-    .flatMap(span => {
-      const year = span.groups?.year ?? yearOfIssue;
-      return year ? {value: `${year}-12-31`, score: LOW, span} : [];
-    });
-  const front = dates.filter(date => date.page === pages[0] && !date.lacksDay);
-  const anniversaries = front
-    .filter(date => closesWholeYears(date, front, orders[0]))
-    .flatMap(date => readings(date, LOW, orders));
-  return [...anniversaries, ...yearEnds];
-}
-
-/** Whether a date with no telling label is the page's last, and whole years after its issue. */
-function closesWholeYears(date, dates, order) {
-  return (
-    [undefined, 'to', 'due'].includes(date.meaning) &&
-    !inProse(date) &&
-    !isOtherPeriod(contextOf(date)) &&
-    (date.label || !UNKNOWN_LABEL.test(lineBefore(date).trim())) &&
-    dates.every(other => other[order] <= date[order]) &&
-    dates.some(
-      other =>
-        [undefined, 'issue', 'start', 'from'].includes(other.meaning) &&
-        isWholeYears({start: other[order], end: date[order]}),
-    )
   );
 }

@@ -26,10 +26,10 @@ const FIRST_ISSUE_SCORE = 0.5;
 const PRINT_MARGIN = 0.035;
 
 /** How surely a date is the day that the document was issued or took effect. */
-export function issueScore(date, kind) {
+export function issueScore(date, {kind, columnLabels}) {
   switch (date.meaning) {
     case 'issue':
-      return labelledScore(date);
+      return labelledScore(date, columnLabels);
     case 'start':
       return date.score;
     case 'firstIssue':
@@ -42,14 +42,15 @@ export function issueScore(date, kind) {
   }
 }
 
-/** "Under circular 33, dated" gives the day of another paper. */
-function labelledScore(date) {
+/** "Under circular 33, dated" gives the day of another paper, and a column headed "Date" those of its entries. */
+function labelledScore(date, columnLabels) {
   if (date.side === 'column') {
     return 0;
   }
-  const isCited =
-    date.label.alone && inProse(date) && /\d/.test(sentenceBefore(date));
-  return isCited ? CITED_SCORE : date.score;
+  const isCited = inProse(date) && /\d/.test(sentenceBefore(date));
+  return date.label.alone && (isCited || columnLabels.has(date.label))
+    ? CITED_SCORE
+    : date.score;
 }
 
 /** Letters, deeds and receipts give their own date without a label. */

@@ -1,5 +1,5 @@
-import moment from 'moment';
 import {FORMAT_HINTS} from '../../wording/terms.js';
+import {isWholeYears} from './termLength.js';
 
 const ORDERS = ['dayFirst', 'monthFirst'];
 
@@ -46,14 +46,5 @@ function termsOf(dates, order) {
   const ends = valuesOf(['expiry']);
   return valuesOf(['issue', 'start']).flatMap(start =>
     ends.map(end => ({start, end})),
-  );
-}
-
-/** A term runs to its anniversary, or to the day before. */
-export function isWholeYears({start, end}) {
-  const anniversaries = [moment.utc(end), moment.utc(end).add(1, 'day')];
-  return (
-    start < end &&
-    anniversaries.some(day => start.endsWith(day.format('MM-DD')))
   );
 }

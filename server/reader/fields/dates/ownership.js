@@ -13,7 +13,11 @@ import {
   RENEWABLE_GOODS,
   RENEWAL_OPTION,
 } from '../../wording/subjects.js';
-import {CONTRACTS_OWN_TERM, DURING_TERM} from '../../wording/terms.js';
+import {
+  CONTRACTS_OWN_TERM,
+  DURING_TERM,
+  NAMED_TERM,
+} from '../../wording/terms.js';
 import {extraWords} from '../gaps.js';
 
 // In characters before a label.
@@ -101,7 +105,10 @@ function isSideClause(span) {
 
 /** Whether nothing about a printed expiry suggests that it is another's. */
 export function isSurelyOwnEnd(date, {kind, heading}) {
-  const isBuried = kind === 'contract' && date.page.number > SUMMARY_PAGES;
+  const isBuried =
+    kind === 'contract' &&
+    date.page.number > SUMMARY_PAGES &&
+    !NAMED_TERM.test(sentenceBefore(date));
   if (kind === 'bill' || isBuried || OUTGOING.test(sentenceBefore(date))) {
     return false;
   }

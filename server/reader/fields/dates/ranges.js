@@ -1,4 +1,3 @@
-import moment from 'moment';
 import {onSameRow} from '../../layout/boxes.js';
 import {linesAbove} from '../../layout/page.js';
 import {inProse, lineAfter, lineBefore} from '../../layout/spans.js';
@@ -11,13 +10,12 @@ import {
 } from '../../wording/terms.js';
 import {extraWords, rowBetween} from '../gaps.js';
 import {contextOf, isOtherPeriod} from './context.js';
+import {isLong} from './termLength.js';
 
 const RANGE_SCORE = 0.92;
+const PROSE_RANGE_SCORE = 0.88;
 const RANGE_START_SCORE = 0.76;
 const UNEXPLAINED_SCORE = 0.58;
-
-// A shorter range, unless clearly about validity, is a course, a visit or a stay.
-const MIN_TERM_MONTHS = 5;
 
 /** A page's dates, with the two ends of each range given the range's meaning. */
 export function withRanges(dates) {
@@ -96,9 +94,7 @@ function asRange(start, end) {
   }
   const range = {
     heading: VALIDITY.test(context) ? context : '',
-    isLong:
-      moment.utc(end.dayFirst).diff(start.dayFirst, 'months') >=
-      MIN_TERM_MONTHS,
+    isLong: isLong({start: start.dayFirst, end: end.dayFirst}),
   };
   const score = termScore(start, end, range);
   if (score === 0) {
@@ -115,17 +111,21 @@ function asRange(start, end) {
 }
 
 /** How surely a range is the document's term. */
-function termScore(start, end, {heading, isLong}) {
+function termScore(start, end, range) {
   // "Issue / expiry" is one label for two dates.
   const sharesLabel =
     start.meaning === 'expiry' &&
     FROM_ISSUE.test(start.label?.line.folded ?? '');
-  if (sharesLabel || CLEAR_VALIDITY.test(heading) || (heading && isLong)) {
-    return RANGE_SCORE;
+  if (
+    sharesLabel ||
+    CLEAR_VALIDITY.test(range.heading) ||
+    (range.heading && range.isLong)
+  ) {
+    return inProse(start) ? PROSE_RANGE_SCORE : RANGE_SCORE;
   }
   const isFormEntry =
     ['from', 'start'].includes(start.meaning) && !inProse(start);
-  return isLong && (isFormEntry || standsOnFrontPage(start, end))
+  return range.isLong && (isFormEntry || standsOnFrontPage(start, end))
     ? UNEXPLAINED_SCORE
     : 0;
 }

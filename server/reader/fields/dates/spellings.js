@@ -16,7 +16,7 @@ const MONTH_CHOICES = MONTH_NAMES.flat().join('|').replaceAll('o', '[o0]');
 const MONTH = `(?<month>${MONTH_CHOICES})`;
 const ANY_MONTH = new RegExp(`\\b(?:${MONTH_CHOICES})\\b`);
 // Recognition may lose part of a raised "th", or take it for a quotation mark.
-const ORDINAL = `(?: ?(?:st?|[nrt']?d|t?h|er|ro|\\.?o|["']))?`;
+const ORDINAL = `(?: ?(?:st?|[nrt']?d|t?h|er|ro|\\.?o|["'])|[trnm?*](?= ))?`;
 // Deeds give the day twice: "second (2)", "2 dos".
 const REPEAT = `(?: \\(\\d+\\)| \\(?(?:${NUMBER_WORD})\\)?)?`;
 const DAY = `(?<day>\\d{1,2}|(?<![a-z])(?:${NUMBER_WORD}))${ORDINAL}${REPEAT}`;
