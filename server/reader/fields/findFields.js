@@ -3,7 +3,7 @@ import {choose, LOW, ranked} from './choose.js';
 import {dateCandidates} from './dates/candidates.js';
 import {issuerCandidates} from './issuer/candidates.js';
 import {kindOfDocument} from './kind.js';
-import {numberCandidates} from './number.js';
+import {numberCandidates} from './number/candidates.js';
 import {findSums} from './sums.js';
 import {prominentHeadings, titleCandidates} from './title.js';
 
@@ -30,7 +30,9 @@ export function findFields(pages, {monthFirst = false, holders = []} = {}) {
   });
   const issueDate = choose(dates.issueDate);
   const facts = {
-    number: choose(numberCandidates(front, {kind, title: titles[0]})),
+    number: choose(
+      numberCandidates(front, {kind, title: titles[0], issueDate}),
+    ),
     issueDate,
     expiryDate: choose(
       dates.expiryDate.map(candidate => doubtIfBefore(issueDate, candidate)),

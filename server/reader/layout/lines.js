@@ -15,7 +15,8 @@ const MAX_WORD_LENGTH = 150;
 
 const RIGHT_TO_LEFT = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 const NUMBER_SIGN_ON_CODE = /^N[o°](?=[A-Z][A-Z-]*\d)/;
-const UNPRINTED = /[\p{C}\uFFFD]|_{2,}|-{4,}|\.{4,}|…{2,}|\u0640/gu;
+const DOTTED_BLANK = /\.{2,}/g;
+const UNPRINTED = /[\p{C}\uFFFD]|_{2,}|-{4,}|\u0640/gu;
 
 /** Groups a page's words into lines of `{words, text, box}`, from the top down. */
 export function groupIntoLines(pageWords) {
@@ -45,6 +46,7 @@ function tidy(text) {
   return text
     .replace(UNPRINTED, '')
     .normalize('NFKC')
+    .replace(DOTTED_BLANK, ' ')
     .replace(NUMBER_SIGN_ON_CODE, '$& ')
     .replace(/^_|_$/g, '')
     .trim();

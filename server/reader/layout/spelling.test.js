@@ -36,6 +36,10 @@ test('a key word that came in pieces is joined', () => {
   assert.equal(mended('TAX INVOI CE', SURE), 'TAX INVOICE');
 });
 
+test('the usual misreadings of short words are mended', () => {
+  assert.equal(mended('Dute cf', DOUBTFUL), 'Date of');
+});
+
 test('a zero among capitals is an O', () => {
   assert.equal(mended('DOT-T0P-0551', SURE), 'DOT-TOP-0551');
 });

@@ -33,10 +33,13 @@ function foldCharacter(character) {
   return zero ? String(code - zero) : character.normalize('NFD')[0];
 }
 
+export function withLookalikes(source) {
+  return source.replace(/[ilo]/g, letter => LOOKALIKES[letter]);
+}
+
 /** The source of a pattern that finds any of the phrases in folded text. */
 export function sourceOf(phrases) {
-  const choices = fold(phrases.join('|'))
-    .replace(/[ilo]/g, letter => LOOKALIKES[letter])
+  const choices = withLookalikes(fold(phrases.join('|')))
     .replaceAll('(', '(?:')
     .replace(/ \*| /g, gap => (gap === ' ' ? SPACE : OTHER_WORDS));
   return `(?<!${LETTER})(?:${choices})(?!(?<=${LETTER})${LETTER})`;

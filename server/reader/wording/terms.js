@@ -116,6 +116,16 @@ export const OTHER_TERM = anyOf([
   'prorrog(a|as|ara|able|ado)|renov(ara|able|acion|ado)|sucesiv(o|a)s|preaviso|adicional(es)?',
 ]);
 
+/** What is left of the wording of a term, however it is put or misread. */
+export const TERM_STEM =
+  /valid|xpir|in force|grant|renewed|accredit|approv|authori[sz]|appoint|recogni[sz]|affiliat|regist|member|(certificate|licen[cs]e) period|vigen|otorg|conced/;
+
+/** In a duration's sentence, these show a duty, a penalty or a span of the past. */
+export const NO_TERM = anyOf([
+  '(every|each|within|within the|last|past|first|once in|than|over|after|cada|ultimos|dentro de) $',
+  'keep|kept|maintain(ed)?|retain(ed)?|imprisonment|experience|existence|shelf|warranty|guarantee|may|deemed|sociedad',
+]);
+
 /** Just after a duration, these show that it isn't counted from the start. */
 export const OTHER_ORIGIN = anyOf([
   '(after|following|from|of) * (termination|expiration|expiry|incorporation|delivery|receipt|completion|notice)',
@@ -129,7 +139,7 @@ export const COUNTED_FROM =
   /^ ?(from|after|following|(contados? )?(desde|a partir)) /;
 export const OWN_ORIGIN = anyOf([
   'issued?|issuance|effective|commencement|start|beginning|inception|hereof|above|below|its date|this|today|date$',
-  'sign(ing|ed|ature)|execution|grant(ing)?|approval|registration|certification|certificate|agreement|inspection|\\d',
+  'sign(ing|ed|ature)|execution|grant(ing)?|approval|registration|certification|certificate|agreement|letter|licen(c|s)e|permit|authori(s|z)ation|appointment|accreditation|award|renewal|mentioned|shown|stated|inspection|\\d',
   'emision|expedicion|firma|suscripcion|presente|inicio|otorgamiento|notificacion|vigor|concesion|otorgacion|fecha$',
 ]);
 

@@ -56,6 +56,10 @@ const ENDING_ON_30_JUNE_2026 = {
   'from a term of years and months':
     'Issued: 30 December 2023\nValid for two years and six months',
   'from a long term in words': 'Issued: 30 June 2021\nValid for sixty months',
+  "as a certificate's last date, beside what is left of its label":
+    'Issued: 12 March 2024\nValidty of the said approvl lasts | 30 June 2026',
+  'from a term in words that no table has':
+    'Issued: 30 June 2023\nMoss Design is appointed our dealer for three years.',
   'of an accreditation': 'This accreditation is valid until 30 June 2026',
   'past a condition about audits':
     'This certificate remains valid subject to surveillance audits until 30 June 2026',
@@ -100,6 +104,8 @@ const NEVER_EXPIRING = {
   'a date far under an empty entry': 'Expiry date\n\n\n\n30 June 2026',
   "a contract's renewal term":
     '# Supply Agreement\nDate: 30 June 2025\nThis Agreement shall renew for a further term of one (1) year.',
+  'a duty that recurs':
+    '# Licence\nIssued: 30 June 2025\nThe registration is reviewed every three years.',
   'the last day of a short course': '# Certificate\n14 May 2025 - 16 May 2025',
   "a test period's end": '# Certificate\nTest period: 01/06/2025 - 15/06/2025',
   'the end of a period that was over before the issue':

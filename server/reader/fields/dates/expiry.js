@@ -1,15 +1,14 @@
 import moment from 'moment';
-import {sentenceAfter, sentenceBefore} from '../../layout/spans.js';
-import {CLEAR_VALIDITY, NAMED_TERM} from '../../wording/terms.js';
-import {LOW, MEDIUM, ranked} from '../choose.js';
+import {sentenceBefore} from '../../layout/spans.js';
+import {CLEAR_VALIDITY} from '../../wording/terms.js';
+import {MEDIUM, ranked} from '../choose.js';
+import {countedExpiries} from './counted.js';
 import {findDurations} from './durations.js';
 import {impliedExpiries} from './implied.js';
 import {isSurelyOwnEnd, mayBeOwnEnd} from './ownership.js';
 import {readings} from './readings.js';
-import {MAX_YEAR, toIso} from './spellings.js';
+import {toIso} from './spellings.js';
 
-const NAMED_TERM_SCORE = 0.74;
-const DURATION_SCORE = 0.7;
 const MAYBE_ANOTHERS_SHARE = 0.76;
 
 // A term is often counted from a decision some weeks before the issue.
@@ -21,7 +20,10 @@ export function expiryCandidates(document) {
   if (document.kind === 'bill') {
     return printed;
   }
-  const counted = countedExpiries(document).filter(
+  const durations = document.pages.flatMap(page =>
+    findDurations(page, document),
+  );
+  const counted = countedExpiries(durations, document).filter(
     end => !printed.some(date => isSameEnd(date, end)),
   );
   if (printed.length + counted.length === 0) {
@@ -71,49 +73,4 @@ function atMonthEnd(candidate) {
   return candidate.span.lacksDay
     ? {...candidate, value: toIso(moment.utc(candidate.value).endOf('month'))}
     : candidate;
-}
-
-function countedExpiries({pages, dates, kind, orders, issueDates}) {
-  return pages
-    .flatMap(page => findDurations(page, {dates, kind}))
-    .filter(duration => mayBeOwnEnd(duration, kind))
-    .flatMap(duration =>
-      endsOf(duration, originsOf(duration, issueDates, orders)),
-    )
-    .filter(({value}) => moment.utc(value).year() <= MAX_YEAR);
-}
-
-/** The readings of the date that a duration is counted from. */
-function originsOf(duration, issueDates, orders) {
-  if (duration.origin) {
-    return readings(duration.origin, DURATION_SCORE, orders);
-  }
-  const wanted = duration.runsFromIssue ? 'issue' : 'start';
-  const all = ranked(issueDates);
-  const best =
-    all.find(
-      ({span}) =>
-        span.meaning === wanted && span.page.number <= duration.page.number,
-    ) ?? all[0];
-  return all.filter(({span}) => span === best.span);
-}
-
-/** Issuers differ on whether a term includes its anniversary, so both days are offered. */
-function endsOf(duration, origins) {
-  const sentence =
-    sentenceBefore(duration) + duration.folded + sentenceAfter(duration);
-  const score = NAMED_TERM.test(sentence) ? NAMED_TERM_SCORE : DURATION_SCORE;
-  return [0, 1].flatMap(daysEarlier =>
-    origins.map(origin => ({
-      value: toIso(
-        moment
-          .utc(origin.value)
-          .add(duration.length)
-          .subtract(daysEarlier, 'days'),
-      ),
-      score: daysEarlier ? LOW : score,
-      span: duration,
-      ceiling: Math.min(origin.ceiling, origin.score, MEDIUM),
-    })),
-  );
 }

@@ -9,6 +9,8 @@ import {
   YEAR_OF_ISSUE,
 } from '../../wording/dateCues.js';
 import {LOW, ranked} from '../choose.js';
+import {countedExpiries} from './counted.js';
+import {findLooseDurations} from './durations.js';
 import {readings} from './readings.js';
 import {isLong, isWholeYears} from './termLength.js';
 
@@ -18,7 +20,11 @@ const FRONT_PAGES = 2;
 const STEM_REACH = 2.5;
 
 export function impliedExpiries(document) {
-  return [...lastDates(document), ...yearEnds(document)];
+  return [
+    ...lastDates(document),
+    ...yearEnds(document),
+    ...looseTermEnds(document),
+  ];
 }
 
 /** A certificate's last date is its expiry, if that is well after the rest and something more says so. */
@@ -63,4 +69,14 @@ function yearEnds({pages, issueDates}) {
       const year = span.groups?.year ?? yearOfIssue;
       return year ? {value: `${year}-12-31`, score: LOW, span} : [];
     });
+}
+
+function looseTermEnds(document) {
+  const durations = document.pages
+    .slice(0, FRONT_PAGES)
+    .flatMap(page => findLooseDurations(page, document));
+  return countedExpiries(durations, document).map(end => ({
+    ...end,
+    score: LOW,
+  }));
 }

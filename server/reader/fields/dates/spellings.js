@@ -6,13 +6,16 @@ import {
   NUMBER_WORD,
   numberFrom,
 } from '../../wording/calendar.js';
+import {withLookalikes} from '../../wording/phrases.js';
 import {RANGE_LINK} from '../../wording/terms.js';
 
 // Years outside these are Hijri, or parts of other numbers.
 const MIN_YEAR = 1950;
 export const MAX_YEAR = 2099;
 
-const MONTH_CHOICES = MONTH_NAMES.flat().join('|').replaceAll('o', '[o0]');
+const MONTH_SOURCES = MONTH_NAMES.map(names => withLookalikes(names.join('|')));
+const MONTHS = MONTH_SOURCES.map(source => new RegExp(`^(?:${source})$`));
+const MONTH_CHOICES = MONTH_SOURCES.join('|');
 const MONTH = `(?<month>${MONTH_CHOICES})`;
 const ANY_MONTH = new RegExp(`\\b(?:${MONTH_CHOICES})\\b`);
 // Recognition may lose part of a raised "th", or take it for a quotation mark.
@@ -125,10 +128,7 @@ function yearFrom(text) {
 }
 
 function monthFrom(text) {
-  const name = text.replaceAll('0', 'o');
-  return (
-    Number(text) || MONTH_NAMES.findIndex(names => names.includes(name)) + 1
-  );
+  return Number(text) || MONTHS.findIndex(month => month.test(text)) + 1;
 }
 
 function isoDate(year, month, day) {

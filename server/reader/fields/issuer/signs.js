@@ -5,6 +5,7 @@ import {lineBefore} from '../../layout/spans.js';
 import {MINISTRY, NO_PARTY, POST, STREET} from '../../wording/parties.js';
 import {LEGIBLE} from '../../layout/words.js';
 import {MEDIUM} from '../choose.js';
+import {weigh} from '../weigh.js';
 
 const OPENING_LINES = 3;
 const LETTERHEAD_LINES = 8;
@@ -56,10 +57,7 @@ const SIGNS = [
 
 /** `document` has its `kind`, its `parties`, and the `first` of them to have a line to itself. */
 export function pointsOf(party, document) {
-  return SIGNS.filter(([, holds]) => holds(party, document)).reduce(
-    (total, [points]) => total + points,
-    0,
-  );
+  return weigh(SIGNS, party, document);
 }
 
 export function isOrganisation({sorts}) {

@@ -1,12 +1,13 @@
-import {inProse, lineAfter, lineBefore} from '../layout/spans.js';
-import {GRANTED_IDS, KINDS, REGISTRATION} from '../wording/documents.js';
-import {NAMED_AFTER} from '../wording/numberLabels.js';
-import {STREET} from '../wording/parties.js';
-import {fold} from '../wording/phrases.js';
-import {laterPagePenalty, MEDIUM} from './choose.js';
-import {essenceOf} from './essence.js';
+import {inProse, lineAfter, lineBefore} from '../../layout/spans.js';
+import {GRANTED_IDS, KINDS, REGISTRATION} from '../../wording/documents.js';
+import {NAMED_AFTER} from '../../wording/numberLabels.js';
+import {STREET} from '../../wording/parties.js';
+import {fold} from '../../wording/phrases.js';
+import {laterPagePenalty, LOW, MEDIUM} from '../choose.js';
+import {essenceOf} from '../essence.js';
 import {findIdentifiers} from './identifiers.js';
-import {initialsOf} from './initials.js';
+import {initialsOf} from '../initials.js';
+import {isInFooter, shapeScore} from './signs.js';
 
 // How much a label counts when it isn't for the document's own kind.
 const RELEVANCE = {
@@ -36,13 +37,10 @@ const REGISTERED_RELEVANCE = 0.45;
 const OWN_KIND_CITED = 0.88;
 const OTHER_KIND_CITED = 0.75;
 
-const REPEAT_BONUS = 0.02;
 const VAGUE_LATER_FACTOR = 3;
 const HEADING_PENALTY = 0.08;
-const RUNNING_CODE_SCORE = 0.58;
 const STAMPED_SCORE = 0.42;
 const SURE_LENGTH = 4;
-const FOOTER_TOP = 0.88;
 
 const SERIAL_CODE = /^(?=.*[A-Z])(?=(.*\d){4})([A-Z]{1,3} )?[A-Z\d/.-]+$/;
 
@@ -50,32 +48,31 @@ const SERIAL_CODE = /^(?=.*[A-Z])(?=(.*\d){4})([A-Z]{1,3} )?[A-Z\d/.-]+$/;
 const LOOKALIKE = /[OIl]\d|\d[OIl]|[A-Z][01][A-Z]|[A-Z][01]\b|\b[01][A-Z]/;
 
 /** The candidates for the document's own number. */
-export function numberCandidates(pages, {title, kind}) {
+export function numberCandidates(pages, {title, kind, issueDate}) {
   const identifiers = pages.flatMap(findIdentifiers);
-  const essences = identifiers.map(span => essenceOf(span.text));
-  const isRepeated = ({text}) =>
-    essences.indexOf(essenceOf(text)) < essences.lastIndexOf(essenceOf(text));
-
-  const labelled = identifiers
-    .filter(span => span.label && isWellPlaced(span, title))
-    .map(span => ({
+  const yearOfIssue = issueDate?.value.slice(0, 4);
+  return identifiers.map(span => {
+    const score = labelScore(span, {title, kind});
+    return {
       value: span.text.replace(/ ?([/–.-]) ?/g, '$1'),
-      score:
-        span.score * relevance(span, {title, kind}) +
-        (isRepeated(span) ? REPEAT_BONUS : 0) -
-        (span.label.isHeading && span.side !== 'inline' ? HEADING_PENALTY : 0) -
-        (isVague(span.label) ? VAGUE_LATER_FACTOR : 1) * laterPagePenalty(span),
+      score: score + shapeScore(span, {identifiers, yearOfIssue}),
       span,
-      ceiling: mayBeMisread(span) ? MEDIUM : 1,
-    }));
-  const stamped = identifiers
-    .filter(span => isStamped(span, kind))
-    .map(span => ({
-      value: span.text,
-      score: isRepeated(span) ? RUNNING_CODE_SCORE : STAMPED_SCORE,
-      span,
-    }));
-  return [...labelled, ...stamped];
+      // Its shape may choose a number, but only its label makes it sure.
+      ceiling: Math.min(Math.max(score, LOW), mayBeMisread(span) ? MEDIUM : 1),
+    };
+  });
+}
+
+function labelScore(span, {title, kind}) {
+  const {label, side} = span;
+  if (!label || !isWellPlaced(span, title)) {
+    return isStamped(span, kind) ? STAMPED_SCORE : 0;
+  }
+  return (
+    span.score * relevance(span, {title, kind}) -
+    (label.isHeading && side !== 'inline' ? HEADING_PENALTY : 0) -
+    (isVague(label) ? VAGUE_LATER_FACTOR : 1) * laterPagePenalty(span)
+  );
 }
 
 /** A very short number, or one written in a form's boxes, may be only a part. */
@@ -88,14 +85,15 @@ function mayBeMisread({text, certainty}) {
 }
 
 /** A licence or certificate may show its code alone. One in the footer is the form's. */
-function isStamped({label, text, line, page, box}, kind) {
+function isStamped(span, kind) {
+  const {label, text, line, page} = span;
   return (
     ![undefined, 'bill', 'contract'].includes(kind) &&
     !label &&
     text === line.text.replace(/^: /, '') &&
     SERIAL_CODE.test(text) &&
     page.number === 1 &&
-    box.bottom < FOOTER_TOP * page.height
+    !isInFooter(span)
   );
 }
 

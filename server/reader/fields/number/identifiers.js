@@ -1,10 +1,15 @@
-import {heightOf, sharedHeight, sharedWidth} from '../layout/boxes.js';
-import {findSpans, inProse, lineAfter, textWithout} from '../layout/spans.js';
-import {DATE_LABELS} from '../wording/dateLabels.js';
-import {NUMBER_LABELS, STANDARD} from '../wording/numberLabels.js';
-import {essenceOf} from './essence.js';
-import {findDates} from './dates/spellings.js';
-import {attachLabels, findLabels} from './labels.js';
+import {heightOf, sharedHeight, sharedWidth} from '../../layout/boxes.js';
+import {
+  findSpans,
+  inProse,
+  lineAfter,
+  textWithout,
+} from '../../layout/spans.js';
+import {DATE_LABELS} from '../../wording/dateLabels.js';
+import {NUMBER_LABELS, STANDARD} from '../../wording/numberLabels.js';
+import {essenceOf} from '../essence.js';
+import {findDates} from '../dates/spellings.js';
+import {attachLabels, findLabels} from '../labels.js';
 
 const MIN_LENGTH = 3;
 const MAX_LENGTH = 40;
@@ -41,7 +46,9 @@ export function findIdentifiers(page) {
     ...dateLabels.filter(label => label.text.length > 3),
     ...dates,
   ]);
-  const identifiers = findSpans(page, IDENTIFIER, text).filter(isPlausible);
+  const identifiers = findSpans(page, IDENTIFIER, text)
+    .map(span => ({...span, essence: essenceOf(span.text)}))
+    .filter(isPlausible);
   const labelled = attachLabels(identifiers, labels);
   const spare = labels.filter(
     label => !labelled.some(span => span.label === label),
@@ -76,7 +83,7 @@ function isOutsideIdentifier({page, start, end, text}) {
 
 function isPlausible(span) {
   const {text} = span;
-  const {length} = essenceOf(text);
+  const {length} = span.essence;
   return (
     length >= MIN_LENGTH &&
     length <= MAX_LENGTH &&

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {fieldsOf} from '../../../dev/sampleDocuments/fieldsOf.js';
+import {fieldsOf} from '../../../../dev/sampleDocuments/fieldsOf.js';
 
 for (const printed of [
   'CR-2024/001755',
@@ -79,6 +79,9 @@ test('a label is matched at its full length', async () => {
 });
 
 const NUMBERED_551208 = {
+  'from well above its caption': '# Licence\n\n551208\n\n\nLicence Number',
+  'rather than a short one with the same label':
+    '# Certificate\nRef: 104\nRef: 551208',
   "under the title's initials":
     '# Business Licence\nB.L. No: 551208\nReceipt No: 840685',
   'under a label that no table knows': '# Certificate\nScheme Number: 551208',
