@@ -37,6 +37,14 @@ export function kindOfDocument({title, front, sums}) {
   if (CERTIFYING.test(front.folded) && (!named || named === 'bill')) {
     return 'certificate';
   }
+  // A policy may have its first receipt bound in behind it.
+  if (
+    named === 'bill' &&
+    title.span.page !== front &&
+    !DEMAND.test(front.folded)
+  ) {
+    return undefined;
+  }
   const asksForMoney = tillLines.length >= 2 || DEMAND.test(front.folded);
   return !title && asksForMoney ? 'bill' : named;
 }

@@ -83,10 +83,10 @@ export const NAMED_TERM = anyOf([
   '(vigencia|duracion) del? (este|presente)? (contrato|convenio)',
 ]);
 
-/** Mentions the term only to introduce some other duty. */
+/** Mentions the contract or its term only to introduce some other matter. */
 export const DURING_TERM = anyOf(
   [
-    '(during|throughout|within|after) the * term|durante (la vigencia|el plazo) (del (presente)? contrato)?',
+    '(during|throughout|within|after) the * term|(in|under) this (agreement|contract|lease)|durante (la vigencia|el plazo) (del (presente)? contrato)?',
   ],
   'g',
 );

@@ -34,6 +34,8 @@ const OTHERS_ENDS = {
   "a batch's": '# Certificate\nBatch | Expiry date\nB-77 | 30 June 2026',
   'a day to pay, on a bill that calls itself none,':
     'Fecha de vencimiento: 30/06/2026\nTotal a pagar: $ 48.220',
+  'the end of a price that a contract fixes':
+    '# Services Agreement\nThe rates in this Agreement shall remain fixed until June 30, 2026.',
   "a statement's month": 'For the period 1 June 2026 to 30 June 2026',
   'the day until which it is not valid':
     'This licence is not valid until 30 June 2026.',

@@ -19,7 +19,7 @@ const MONTH_CHOICES = MONTH_SOURCES.join('|');
 const MONTH = `(?<month>${MONTH_CHOICES})`;
 const ANY_MONTH = new RegExp(`\\b(?:${MONTH_CHOICES})\\b`);
 // Recognition may lose part of a raised "th", or take it for a quotation mark.
-const ORDINAL = `(?: ?(?:st?|[nrt']?d|t?h|er|ro|\\.?o|["'])|[trnm?*](?= ))?`;
+const ORDINAL = `(?: ?(?:st?|[nrt']?d|t? ?h|er|ro|\\.?o|["'])|[trnm?*](?= ))?`;
 // Deeds give the day twice: "second (2)", "2 dos".
 const REPEAT = `(?: \\(\\d+\\)| \\(?(?:${NUMBER_WORD})\\)?)?`;
 const DAY = `(?<day>\\d{1,2}|(?<![a-z])(?:${NUMBER_WORD}))${ORDINAL}${REPEAT}`;
@@ -63,7 +63,7 @@ const SPELLINGS = [
 // Letters that recognition puts for digits, as in "2O26" and "2oth".
 const DIGITS = {o: '0', i: '1', l: '1', z: '2'};
 const MISREAD_DIGIT =
-  /(?<![a-z])[oilz](?=\d)|(?<=\d)[oilz](?=th|[/-]\d)|(?<=\b20\d)[oz]\b/g;
+  /(?<![a-z])[oilz](?=\d)|(?<=\d)[oilz](?=s?t|[/-]\d)|(?<=\b20\d)[oz]\b/g;
 
 // Numbers and sums are told from dates, so each page is asked three times.
 const datesByPage = new WeakMap();

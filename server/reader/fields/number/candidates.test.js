@@ -79,6 +79,8 @@ test('a label is matched at its full length', async () => {
 });
 
 const NUMBERED_551208 = {
+  'from a policy with a receipt behind it':
+    'Número de póliza | 551208\n---\n# Primer Recibo\nRef: 4471',
   'from well above its caption': '# Licence\n\n551208\n\n\nLicence Number',
   'rather than a short one with the same label':
     '# Certificate\nRef: 104\nRef: 551208',
