@@ -2,7 +2,7 @@ import {distance} from 'fastest-levenshtein';
 import {MONTH_NAMES} from '../wording/calendar.js';
 import {KEY_WORDS, PREFIXES, SHORT_MISREADINGS} from '../wording/keyWords.js';
 import {fold} from '../wording/phrases.js';
-import {joinWords, SURE} from './words.js';
+import {joinWords, LEGIBLE, SURE} from './words.js';
 
 const LETTERS_PER_SLIP = 5;
 // A shorter word with a letter more or less is as likely to be another word.
@@ -39,19 +39,30 @@ function joinBrokenWords(words) {
 
 /** How many of these words, from the first, spell a key word; 1 if none do. */
 function piecesOfKeyWord(words) {
-  let text = '';
-  const last = words.findIndex(word => KNOWN.has((text += fold(word.text))));
+  const pieces = words.map(word => fold(word.text));
+  const last = pieces.findIndex((_, index) =>
+    KNOWN.has(pieces.slice(0, index + 1).join('')),
+  );
   return Math.max(last, 0) + 1;
 }
 
 function mendWord(word) {
+  if (word.certainty === 1) {
+    return word;
+  }
   const text =
     word.certainty < SURE
       ? mendShortWord(word.text).replace(/[\p{L}\d]{5,}/gu, nearestKeyWord)
       : word.text;
-  return word.certainty === 1
+  return withLetterO({...word, text: text.replace(RUN_ON, ' ')});
+}
+
+/** A code may really have a zero there, so the word is no longer sure. */
+function withLetterO(word) {
+  const text = word.text.replace(ZERO_FOR_O, 'O');
+  return text === word.text
     ? word
-    : {...word, text: text.replace(RUN_ON, ' ').replace(ZERO_FOR_O, 'O')};
+    : {...word, text, certainty: Math.min(word.certainty, LEGIBLE)};
 }
 
 function mendShortWord(text) {

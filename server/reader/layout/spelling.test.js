@@ -4,10 +4,12 @@ import {mendSpelling} from './spelling.js';
 
 const DOUBTFUL = 0.5;
 const SURE = 0.99;
+const BOX = {left: 0, top: 0, right: 10, bottom: 10};
 
 function mended(line, certainty) {
-  const box = {left: 0, top: 0, right: 10, bottom: 10};
-  return mendSpelling(line.split(' ').map(text => ({text, certainty, box})))
+  return mendSpelling(
+    line.split(' ').map(text => ({text, certainty, box: BOX})),
+  )
     .map(word => word.text)
     .join(' ');
 }
@@ -42,6 +44,11 @@ test('the usual misreadings of short words are mended', () => {
 
 test('a zero among capitals is an O', () => {
   assert.equal(mended('DOT-T0P-0551', SURE), 'DOT-TOP-0551');
+});
+
+test('a word whose zero was taken for an O is no longer sure', () => {
+  const [word] = mendSpelling([{text: 'T0P-0551', certainty: SURE, box: BOX}]);
+  assert.ok(word.certainty < 0.95);
 });
 
 test('a word that was read surely is left alone', () => {

@@ -5,8 +5,8 @@ import {STREET} from '../../wording/parties.js';
 import {fold} from '../../wording/phrases.js';
 import {laterPagePenalty, LOW, MEDIUM} from '../choose.js';
 import {essenceOf} from '../essence.js';
-import {findIdentifiers} from './identifiers.js';
 import {initialsOf} from '../initials.js';
+import {findIdentifiers} from './identifiers.js';
 import {isInFooter, shapeScore} from './signs.js';
 
 // How much a label counts when it isn't for the document's own kind.
