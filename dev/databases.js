@@ -48,12 +48,7 @@ export async function createDatabaseIfMissing(url) {
 
 // Not `with (force)`, which only a superuser may use while autovacuum is at work.
 export async function dropDatabase(url) {
-  await run(
-    url,
-    `select pg_terminate_backend(pid) from pg_stat_activity
-      where datname = current_database() and usename = current_user
-        and pid <> pg_backend_pid()`,
-  );
+  await cutConnections(url);
   await administer(`drop database ${quotedNameIn(url)}`);
 }
 
