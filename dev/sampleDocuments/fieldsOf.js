@@ -4,11 +4,11 @@ import {layOutPage} from '../../server/reader/layout/page.js';
 import {plainPdf} from './plain.js';
 
 /** What the reader's rules find in a `plainPdf` sketch, with no child process or recognition. */
-export async function fieldsOf(sketch, hints = {}) {
+export async function fieldsOf(sketch, hints) {
   return fieldsOfPdf(await plainPdf(sketch), hints);
 }
 
-export function fieldsOfPdf(bytes, hints = {}) {
+export function fieldsOfPdf(bytes, hints) {
   return withFile({bytes, type: 'application/pdf'}, file => {
     const pages = Array.from({length: file.pageCount}, (_, index) =>
       layOutPage({number: index + 1, ...file.textLayer(index + 1)}),

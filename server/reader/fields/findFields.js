@@ -21,7 +21,8 @@ export function findFields(pages, {monthFirst = false, holders = []} = {}) {
   const sums = pages.slice(0, PRICED_PAGES).flatMap(findSums);
   const titles = ranked(titleCandidates(front));
   const kind = kindOfDocument({title: titles[0], front: pages[0], sums});
-  const prominent = ranked(prominentHeadings(pages[0]));
+  const prominent =
+    titles.length === 0 ? ranked(prominentHeadings(pages[0])) : [];
 
   const dates = dateCandidates(pages, {
     kind,
@@ -41,11 +42,7 @@ export function findFields(pages, {monthFirst = false, holders = []} = {}) {
   };
 
   // Any poster has a largest line. It is a title only on something with a document's facts.
-  if (
-    titles.length === 0 &&
-    kind !== 'bill' &&
-    Object.values(facts).some(Boolean)
-  ) {
+  if (kind !== 'bill' && Object.values(facts).some(Boolean)) {
     titles.push(...prominent);
   }
   const issuer = choose(

@@ -92,8 +92,8 @@ function inline(value, label) {
 
 function toTheRight(value, label) {
   const isBeside =
-    sharedHeight(value.box, cellOf(label)) > 0 &&
-    centreOf(value.box) > label.lastLine.box.right;
+    centreOf(value.box) > label.lastLine.box.right &&
+    sharedHeight(value.box, cellOf(label)) > 0;
   if (!isBeside || value.line.isProse || label.line !== label.lastLine) {
     return null;
   }
@@ -240,4 +240,9 @@ function stackedGap(upper, lower) {
 function stackedDistance({box: a}, {box: b}, gap) {
   const misalignment = 1 - sharedWidth(a, b) / Math.min(widthOf(a), widthOf(b));
   return 0.6 * gap + Math.min(misalignment, 1);
+}
+
+/** Whether a labelled value comes after its label, as one reads. */
+export function followsItsLabel({side}) {
+  return ['inline', 'right', 'below'].includes(side);
 }

@@ -24,6 +24,7 @@ import {fold} from '../wording/phrases.js';
 import {laterPagePenalty, MEDIUM} from './choose.js';
 import {kindOf} from './kind.js';
 import {tidyText} from './tidyText.js';
+import {weigh} from './weigh.js';
 
 const MAX_WORDS = 14;
 const SUBJECT_SCORE = 0.72;
@@ -36,6 +37,19 @@ const LARGEST_TELLING_SIZE = 2.2;
 
 const CLAUSE_LIST_OR_LABEL =
   /(,.*){3}|^\p{Ll}|^\d+[.)] |:(?!\d)|(#| N[oO0°º]\.?)$|( \S+){3}\.$/u;
+
+const HEADING_SIGNS = [
+  [0.06, isInCapitals],
+  [-0.2, line => namesOrganisation(line) && !FRAMED_BY_NOUN.test(line.folded)],
+  [
+    -0.12,
+    ({text}, size) =>
+      TRAILING_NUMBER.test(text) &&
+      (size < PROMINENT_SIZE || text.includes(':')),
+  ],
+  // Of a title in two scripts, the Latin one suits the app's languages.
+  [-0.1, ({folded}) => !/[a-z]/.test(folded)],
+];
 
 /** The candidates for the title: headings that name a kind of document or what it grants, and a letter's subject. */
 export function titleCandidates(pages) {
@@ -110,22 +124,8 @@ function namesGrant(line) {
 function headingScore(page, line) {
   const size = Math.min(relativeSize(page, line), LARGEST_TELLING_SIZE);
   const depth = line.box.top / page.height;
-  const signs = [
-    [isInCapitals(line), 0.06],
-    [namesOrganisation(line) && !FRAMED_BY_NOUN.test(line.folded), -0.2],
-    [
-      TRAILING_NUMBER.test(line.text) &&
-        (size < PROMINENT_SIZE || line.text.includes(':')),
-      -0.12,
-    ],
-    // Of a title in two scripts, the Latin one suits the app's languages.
-    [!/[a-z]/.test(line.folded), -0.1],
-  ];
   const base = 0.5 + 0.2 * (size - depth) - 2 * laterPagePenalty({page});
-  return signs.reduce(
-    (score, [holds, weight]) => (holds ? score + weight : score),
-    base,
-  );
+  return base + weigh(HEADING_SIGNS, line, size);
 }
 
 function isInCapitals({text}) {

@@ -103,6 +103,11 @@ export function linesAbove(page, box, reach) {
     .reverse();
 }
 
+/** A box widened to the whole of its page. */
+export function acrossPage(page, box) {
+  return {...box, left: 0, right: page.width};
+}
+
 /** The lines level with a box, from left to right. */
 export function rowOf(page, box) {
   return page.lines

@@ -1,5 +1,5 @@
 import {distance} from 'fastest-levenshtein';
-import {MONTH_NAMES} from '../wording/calendar.js';
+import {ENGLISH_MONTHS} from '../wording/calendar.js';
 import {KEY_WORDS, PREFIXES, SHORT_MISREADINGS} from '../wording/keyWords.js';
 import {fold} from '../wording/phrases.js';
 import {joinWords, LEGIBLE, SURE} from './words.js';
@@ -9,7 +9,7 @@ const LETTERS_PER_SLIP = 5;
 const MIN_LENGTH_TO_RESIZE = 7;
 const MAX_PIECES = 6;
 
-const KNOWN = new Set([...KEY_WORDS, ...MONTH_NAMES.map(([name]) => name)]);
+const KNOWN = new Set([...KEY_WORDS, ...ENGLISH_MONTHS]);
 const RUN_ON = new RegExp(
   `(?<=[A-Z]{4})(?<!${PREFIXES})(?=${KEY_WORDS.join('|').toUpperCase()})`,
   'g',

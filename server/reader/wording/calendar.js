@@ -69,7 +69,8 @@ export function numberFrom(text) {
 export const DATE_LINKS =
   '(?:(?:this )?d[ae]y ?)?o[ft]|a\\.d|in the year|(?:dias )?del mes de|del? ?ano|del?';
 
-const ENGLISH_MONTH = MONTH_NAMES.map(([name]) => name).join('|');
+export const ENGLISH_MONTHS = MONTH_NAMES.map(([name]) => name);
+const ENGLISH_MONTH = ENGLISH_MONTHS.join('|');
 
 /** Two words of a date that was typed into a form's blanks: "19th … day of May … 20 26". */
 export const DATE_OVER_BLANKS = new RegExp(

@@ -23,8 +23,6 @@ export const KINDS = Object.entries(DOCUMENT_NOUNS).map(([kind, nouns]) => ({
   pattern: anyOf([nouns]),
 }));
 
-export const REGISTRATION = anyOf([DOCUMENT_NOUNS.registration]);
-
 export const INSURANCE_CONTRACT = anyOf([
   'insurance contract|contrato de seguro',
 ]);

@@ -1,5 +1,5 @@
 // A document dates many things besides itself. This tells its own expiry from theirs.
-import {linesAbove, rowOf} from '../../layout/page.js';
+import {acrossPage, linesAbove, rowOf} from '../../layout/page.js';
 import {inProse, lineBefore, sentenceBefore} from '../../layout/spans.js';
 import {LEGAL_FORM} from '../../wording/parties.js';
 import {
@@ -61,8 +61,8 @@ function leadOf(label) {
 
 function isInOtherEntry(label) {
   const {page, box} = label;
-  const across = {...box, left: 0, right: page.width};
-  return [...rowOf(page, box), ...linesAbove(page, across, 1)].some(
+  const over = linesAbove(page, acrossPage(page, box), 1);
+  return [...rowOf(page, box), ...over].some(
     line =>
       (line === label.line || !line.isProse) && OTHER_ENTRY.test(line.folded),
   );

@@ -9,6 +9,7 @@ import {
   VALIDITY,
 } from '../../wording/terms.js';
 import {extraWords, rowBetween} from '../gaps.js';
+import {followsItsLabel} from '../placement.js';
 import {contextOf, isOtherPeriod} from './context.js';
 import {isLong} from './termLength.js';
 
@@ -50,7 +51,7 @@ function formRange(start, end) {
     opens &&
     closes &&
     end.meaning !== 'other' &&
-    ['inline', 'right', 'below'].includes(end.side) &&
+    followsItsLabel(end) &&
     (gap !== null || linesAbove(end.page, end.box, 2).includes(start.line))
   );
 }

@@ -13,12 +13,13 @@ const BEST_CONFIDENCE = 0.92;
 
 /** The candidates for who issued the document, as opposed to who holds it. */
 export function issuerCandidates(pages, {kind, title, holders}) {
+  const ownNames = holders.map(bareNameOf);
   const parties = findParties(pages).filter(
     party =>
       !title?.lines.includes(party.line) &&
       party.meaning !== 'other' &&
       !isClearerElsewhere(party) &&
-      !isHolder(party, holders) &&
+      !isHolder(party, ownNames) &&
       // Any poster opens with some name.
       (kind || title || isOrganisation(party) || party.meaning),
   );
@@ -49,11 +50,11 @@ function isBorneOut(party, points) {
 }
 
 /** Whether the document calls a party its holder, or it is one of the user's own companies. */
-function isHolder({bareName, essence, mentions}, holders) {
+function isHolder({bareName, essence, mentions}, ownNames) {
   return (
     mentions.some(
       other => other.meaning === 'holder' && other.essence === essence,
-    ) || holders.some(holder => bareNameOf(holder) === bareName)
+    ) || ownNames.includes(bareName)
   );
 }
 

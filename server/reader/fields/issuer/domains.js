@@ -16,13 +16,16 @@ export function domainsOn(page) {
   );
 }
 
-/** Whether a domain starts like the name, or with its initials. */
-export function isDomainOf(name, domain) {
+/** Whether any of the domains starts like the name, or with its initials. */
+export function ownsOneOf(domains, name) {
+  const essence = essenceOf(name);
   const firstWord = essenceOf(name.split(' ')[0]).replace(GENERIC_WORDS, '');
-  return (
-    essenceOf(name).startsWith(domain.slice(0, 8)) ||
-    [firstWord, initialsOf(name).slice(0, 4)].some(
-      key => key.length >= MIN_LENGTH && domain.startsWith(key),
-    )
+  const keys = [firstWord, initialsOf(name).slice(0, 4)].filter(
+    key => key.length >= MIN_LENGTH,
+  );
+  return domains.some(
+    domain =>
+      essence.startsWith(domain.slice(0, 8)) ||
+      keys.some(key => domain.startsWith(key)),
   );
 }

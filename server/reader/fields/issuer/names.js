@@ -20,6 +20,7 @@ import {
 } from '../../wording/parties.js';
 import {attachLabels, findLabels} from '../labels.js';
 import {kindOf} from '../kind.js';
+import {followsItsLabel} from '../placement.js';
 
 // Capitalised words with the small words between them. A full stop ends a name
 // unless it closes an abbreviation, and a comma does unless a suffix or the
@@ -85,10 +86,6 @@ function isFormLabel(label) {
     !/[a-z]{2}/.test(lineBefore(label)) &&
     /^ ?(:|\/|[^a-z]*$)/.test(lineAfter(label))
   );
-}
-
-function followsItsLabel({side}) {
-  return ['inline', 'right', 'below'].includes(side);
 }
 
 /** Under "Bill to", a person's name may come before the company's. */

@@ -1,7 +1,7 @@
 // A party is a name that could be an organisation's, with its `value` for the form,
 // its role as `meaning`, and its `mentions`: all the parties that stand for the same one.
 import {heightOf} from '../../layout/boxes.js';
-import {linesAbove, linesBelow} from '../../layout/page.js';
+import {acrossPage, linesAbove, linesBelow} from '../../layout/page.js';
 import {lineAfter, lineBefore, sentenceAfter} from '../../layout/spans.js';
 import {
   AUTHORITY,
@@ -25,7 +25,7 @@ import {essenceOf} from '../essence.js';
 import {initialsOf} from '../initials.js';
 import {tidyText} from '../tidyText.js';
 import {kindOf} from '../kind.js';
-import {domainsOn, isDomainOf} from './domains.js';
+import {domainsOn, ownsOneOf} from './domains.js';
 import {distinctiveWords, fillsLine, findNames} from './names.js';
 
 const ORGANISATION_WORDS = {
@@ -80,7 +80,7 @@ function describe(name, domains) {
     essence: essenceOf(value),
     bareName: bareNameOf(value),
     initials: initialsOf(value),
-    ownsDomain: domains.some(domain => isDomainOf(value, domain)),
+    ownsDomain: ownsOneOf(domains, value),
   });
 }
 
@@ -122,7 +122,7 @@ function findHolderLines(page) {
     .filter(line => line.folded.search(SAID_OF_HOLDER) === 0)
     .slice(0, 1)
     .map(({box}) =>
-      linesAbove(page, {...box, left: 0, right: page.width}, HOLDER_REACH).find(
+      linesAbove(page, acrossPage(page, box), HOLDER_REACH).find(
         over =>
           heightOf(over.box) > HOLDER_SIZE * heightOf(box) &&
           !/\d{3}|,.*,/.test(over.text),

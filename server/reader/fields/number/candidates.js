@@ -1,11 +1,12 @@
 import {inProse, lineAfter, lineBefore} from '../../layout/spans.js';
-import {GRANTED_IDS, KINDS, REGISTRATION} from '../../wording/documents.js';
+import {GRANTED_IDS, KINDS} from '../../wording/documents.js';
 import {NAMED_AFTER} from '../../wording/numberLabels.js';
 import {STREET} from '../../wording/parties.js';
 import {fold} from '../../wording/phrases.js';
 import {laterPagePenalty, LOW, MEDIUM} from '../choose.js';
 import {essenceOf} from '../essence.js';
 import {initialsOf} from '../initials.js';
+import {followsItsLabel} from '../placement.js';
 import {findIdentifiers} from './identifiers.js';
 import {isInFooter, shapeScore} from './signs.js';
 
@@ -51,8 +52,12 @@ const LOOKALIKE = /[OIl]\d|\d[OIl]|[A-Z][01][A-Z]|[A-Z][01]\b|\b[01][A-Z]/;
 export function numberCandidates(pages, {title, kind, issueDate}) {
   const identifiers = pages.flatMap(findIdentifiers);
   const yearOfIssue = issueDate?.value.slice(0, 4);
+  const heading = fold(title?.value ?? '');
+  const named = [...KINDS, ...GRANTED_IDS]
+    .filter(({pattern}) => pattern.test(heading))
+    .map(row => row.kind);
   return identifiers.map(span => {
-    const score = labelScore(span, {title, kind});
+    const score = labelScore(span, {title, kind, named});
     return {
       value: span.text.replace(/ ?([/–.-]) ?/g, '$1'),
       score: score + shapeScore(span, {identifiers, yearOfIssue}),
@@ -63,13 +68,13 @@ export function numberCandidates(pages, {title, kind, issueDate}) {
   });
 }
 
-function labelScore(span, {title, kind}) {
+function labelScore(span, {title, kind, named}) {
   const {label, side} = span;
   if (!label || !isWellPlaced(span, title)) {
     return isStamped(span, kind) ? STAMPED_SCORE : 0;
   }
   return (
-    span.score * relevance(span, {title, kind}) -
+    span.score * relevance(span, {title, kind, named}) -
     (label.isHeading && side !== 'inline' ? HEADING_PENALTY : 0) -
     (isVague(label) ? VAGUE_LATER_FACTOR : 1) * laterPagePenalty(span)
   );
@@ -110,7 +115,7 @@ function isWellPlaced(span, title) {
   }
   const runsOn = /^,? ?[a-z]{2}[^:]*$/.test(lineAfter(span));
   const isBeside =
-    ['inline', 'right', 'below'].includes(span.side) &&
+    followsItsLabel(span) &&
     (span.score > 0.95 * label.strength ||
       NAMED_AFTER.test(span.page.folded.slice(label.end, span.start)));
   const isPhone = /\($|\d\) ?$/.test(lineBefore(span));
@@ -153,38 +158,30 @@ function isTitlesOwn({meaning, label, line}, title) {
   );
 }
 
-/** An invoice's own number is its invoice number, though it may cite a contract's. */
-function relevance(span, {title, kind}) {
-  const isNamedByTitle = rows =>
-    rows.some(
-      row =>
-        row.kind === span.meaning && row.pattern.test(fold(title?.value ?? '')),
-    );
-  const isOwnKind =
-    kind === 'bill' ? span.meaning === kind : isNamedByTitle(KINDS);
+/**
+ * An invoice's own number is its invoice number, though it may cite a contract's.
+ * `named` has the kinds of document and of id that the title names.
+ */
+function relevance(span, {title, kind, named}) {
+  const {meaning} = span;
+  const isId = GRANTED_IDS.some(row => row.kind === meaning);
+  const isOwn = kind === 'bill' ? meaning === kind : named.includes(meaning);
   if (isTitlesOwn(span, title)) {
     return 1;
   }
-  if (isOwnKind) {
-    return inProse(span) ? OWN_KIND_CITED : 1;
-  }
-  if (kind !== 'bill' && isNamedByTitle(GRANTED_IDS)) {
+  if (isOwn && isId) {
     return GRANTED_RELEVANCE;
   }
-  if (isRegistersId(span, title)) {
+  if (isOwn) {
+    return inProse(span) ? OWN_KIND_CITED : 1;
+  }
+  // A registration with no number of its own goes by its holder's tax or company number.
+  if (isId && named.includes('registration')) {
     return REGISTERED_RELEVANCE;
   }
   const table = kind === 'bill' ? RELEVANCE_ON_A_BILL : RELEVANCE;
   return (
-    (table[span.meaning] ?? table.anotherKind) *
+    (table[meaning] ?? table.anotherKind) *
     (inProse(span) ? OTHER_KIND_CITED : 1)
-  );
-}
-
-/** A registration with no number of its own goes by its holder's tax or company number. */
-function isRegistersId({meaning}, title) {
-  return (
-    GRANTED_IDS.some(({kind}) => kind === meaning) &&
-    REGISTRATION.test(fold(title?.value ?? ''))
   );
 }
