@@ -14,7 +14,7 @@ export function databaseNamed(name) {
 
 const NO_SUCH_DATABASE = '3D000';
 
-async function run(connectionString, statement) {
+export async function runSql(connectionString, statement) {
   const client = new pg.Client({
     connectionString,
     connectionTimeoutMillis: 5000,
@@ -27,7 +27,7 @@ async function run(connectionString, statement) {
   }
 }
 
-const administer = statement => run(databaseNamed('postgres'), statement);
+const administer = statement => runSql(databaseNamed('postgres'), statement);
 
 const nameIn = url => decodeURIComponent(new URL(url).pathname.slice(1));
 
@@ -35,7 +35,7 @@ const quotedNameIn = url => pg.escapeIdentifier(nameIn(url));
 
 export async function createDatabaseIfMissing(url) {
   try {
-    await run(url, 'select 1');
+    await runSql(url, 'select 1');
   } catch (error) {
     if (error.code !== NO_SUCH_DATABASE) {
       throw error;

@@ -22,15 +22,19 @@ function stoppedClock(start) {
 /**
  * The real server on a throw-away database, with a clock that stands still.
  * It sweeps only when told to. With `readsFiles` it runs scans and thumbnails.
+ * `restore(settings)` can fill the database and files folder before it starts.
  */
 export async function startTestServer({
   now = '2025-03-01T09:00:00Z',
   hasWhatsApp = true,
   readsFiles = false,
+  restore,
 } = {}) {
   const {settings, mailbox, whatsApp, remove} = await startSurroundings({
     hasWhatsApp,
   });
+
+  await restore?.(settings);
 
   // It listens first, since the services need to know the address.
   const front = express();

@@ -39,8 +39,8 @@ afterEach(async () => {
 });
 
 /** A phone whose app is closed, and on which the person, if any, has signed in. */
-export async function preparePhone(person) {
-  const network = await startNetwork(SERVER_URL);
+export async function preparePhone(person, serverUrl = SERVER_URL) {
+  const network = await startNetwork(serverUrl);
   afterTheTest(network.close);
   const {reportSignal, ...hardware} = createMemoryDevice(network.url);
   if (person) {
@@ -84,8 +84,8 @@ function deviceDuring(run, device) {
 export const pdfNamed = name => `%PDF-1.7 ${name}`;
 
 /** The app, running. `records` are those that it has already seen. */
-export async function startPhone(person, {records = []} = {}) {
-  const hardware = await preparePhone(person);
+export async function startPhone(person, {records = [], prepared} = {}) {
+  const hardware = prepared ?? (await preparePhone(person));
   const {device, disk} = hardware;
   let run;
 
@@ -113,7 +113,7 @@ export async function startPhone(person, {records = []} = {}) {
   await launch();
   await app().records.update({seen: records});
   // The launch's own call is over before the test starts to tamper with calls.
-  await until(hardware.network.isQuiet);
+  await until(() => hardware.network.isQuiet() || !app().connection.isOnline());
 
   return {
     ...hardware,

@@ -80,3 +80,6 @@ export const lastCodeFor = email => ask('lastCodeFor', email);
 
 /** The API gives it to nobody. */
 export const pushTokenOf = ({uid}) => ask('pushTokenOf', uid);
+
+/** Gives the address of a second server, which holds what release 1.0 stored. */
+export const startUpgradedServer = () => ask('startUpgradedServer');

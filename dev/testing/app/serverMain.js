@@ -10,10 +10,12 @@ import {listen} from '../../../server/start.js';
 import {clientFor} from '../../apiClient.js';
 import {setPlan} from '../../people.js';
 import {startBusiness} from '../business.js';
+import {restoreRelease1} from '../release1/restore.js';
 import {startTestServer} from '../testServer.js';
 
 const server = await startTestServer();
 const businesses = new Map();
+const servers = [server];
 
 const clientOf = ({email, workspaceId}) =>
   clientFor(server, email, workspaceId);
@@ -24,6 +26,11 @@ const ACTIONS = {
     businesses.set(business.id, business);
     const {documentWith, expenseWith} = business;
     return {...business, document: documentWith(), expense: expenseWith()};
+  },
+  async startUpgradedServer() {
+    const upgraded = await startTestServer({restore: restoreRelease1});
+    servers.push(upgraded);
+    return upgraded.url;
   },
   addPerson: (workspaceId, role) => businesses.get(workspaceId).addPerson(role),
   callApi: async (person, verb, ...details) =>
@@ -68,7 +75,7 @@ const backstage = await listen(
 // However Jest ends, Ctrl-C included, it disconnects and the database is dropped.
 process.on('SIGINT', () => {});
 process.once('disconnect', () =>
-  Promise.all([backstage.close(), server.stop()]),
+  Promise.all([backstage.close(), ...servers.map(each => each.stop())]),
 );
 process.send({
   url: server.url,

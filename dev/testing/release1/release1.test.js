@@ -1,0 +1,103 @@
+import assert from 'node:assert/strict';
+import {readFile} from 'node:fs/promises';
+import {test} from 'node:test';
+import {pick} from '@foredue/domain/changes';
+import {clientFor, createApiClient} from '../../apiClient.js';
+import {valuesOf} from '../business.js';
+import {reminderSubjectsTo} from '../notices.js';
+import {shareTestServer} from '../sharedServer.js';
+import {clientWith} from '../signIn.js';
+import {readReleased, restoreRelease1} from './restore.js';
+
+const server = await shareTestServer({restore: restoreRelease1});
+const answers = await readReleased('answers');
+const secrets = await readReleased('secrets');
+
+const [{workspaceId}] = answers['/companies'];
+const signedIn = role =>
+  clientFor(server, `${role}@harbor.example`, workspaceId);
+const owner = await signedIn('owner');
+const visitor = createApiClient(server.url);
+
+const releasedDocument = wanted =>
+  answers['/documents'].find(({title}) => title === wanted);
+const licence = releasedDocument('Trade licence');
+const [fileKey] = licence.fileKeys;
+
+for (const [path, released] of Object.entries(answers)) {
+  test(`GET ${path} still gives every value that the release gave`, async () => {
+    const fields = Object.keys(released[0]);
+    const {items} = await owner.get(path);
+
+    assert.deepEqual(
+      items.map(item => pick(item, fields)),
+      released.map(item => pick(item, fields)),
+    );
+  });
+}
+
+test('a stored file has the same bytes', async () => {
+  const stored = `files/${fileKey.slice(0, 2)}/${fileKey}/original`;
+
+  assert.deepEqual(
+    await owner.get(`/files/${fileKey}`),
+    await readFile(new URL(stored, import.meta.url)),
+  );
+});
+
+test('a shared link still serves its file', async () => {
+  assert.deepEqual(
+    await visitor.get(`${secrets.link}/files/${fileKey}`),
+    await owner.get(`/files/${fileKey}`),
+  );
+});
+
+test('a calendar feed still answers', async () => {
+  assert.match(await visitor.get(secrets.feed), /Expires: Trade licence/);
+});
+
+test('a phone that was signed in stays signed in', async () => {
+  const tokens = await visitor.post('/auth/refresh', {
+    refreshToken: secrets.membersRefreshToken,
+  });
+  const {member} = await clientWith(server, tokens).get('/me');
+
+  assert.equal(member.displayName, 'Mina Okafor');
+});
+
+test('a code that was just emailed still signs in', async () => {
+  const {status} = await visitor.call('POST', '/auth/verify', {
+    email: 'manager@harbor.example',
+    code: secrets.managersCode,
+  });
+
+  assert.equal(status, 200);
+});
+
+test('an inbox reads as it did', async () => {
+  const viewer = await signedIn('viewer');
+
+  assert.deepEqual(valuesOf(await viewer.get('/notifications'), 'text'), [
+    'Resumen semanal: 2 documentos vencen en 30 días o menos, 5 gastos atrasados.',
+    'Olivia Hart te mencionó en General: «Welcome, @Marcus Bell and @Victor Reyes»',
+  ]);
+});
+
+test('the email that was waiting goes, and no reminder is repeated', async () => {
+  await server.sweep();
+
+  assert.deepEqual(
+    [...server.mailbox.messages, ...server.whatsApp.messages].map(
+      ({to, subject}) => `${to}: ${subject}`,
+    ),
+    ['manager@harbor.example: Health card expires in 30 days'],
+  );
+});
+
+test('a reminder that was planned goes on its day', async () => {
+  await server.sweepAt('2025-03-08T06:00Z');
+
+  assert.deepEqual(reminderSubjectsTo(server, await signedIn('member')), [
+    'Trade licence expires today',
+  ]);
+});
