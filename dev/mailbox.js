@@ -13,8 +13,10 @@ export async function startMailbox({port = 0, onMessage} = {}) {
     onMessage,
     // While this is set, every recipient is turned away for the time being.
     isDown: false,
-    // While this is set, the sender is refused as one who has no account here.
-    refusesRelay: false,
+    // While this holds a reply, such as '550 5.4.5 Over quota', every recipient gets it.
+    refusesWith: null,
+    // While this is set, a message is taken and the line is cut with no answer.
+    hangsUp: false,
     // These addresses are refused for good.
     unknownAddresses: new Set(),
   });
@@ -47,15 +49,16 @@ export async function startMailbox({port = 0, onMessage} = {}) {
     if (mailbox.isDown) {
       return smtpError(451, 'Try again later');
     }
-    if (mailbox.refusesRelay) {
-      return smtpError(554, '5.7.1 Relay access denied');
+    if (mailbox.refusesWith) {
+      const [code, ...words] = mailbox.refusesWith.split(' ');
+      return smtpError(Number(code), words.join(' '));
     }
     return mailbox.unknownAddresses.has(address)
       ? smtpError(550, '5.1.1 No such user')
       : null;
   }
 
-  async function keep(stream, {envelope}) {
+  async function keep(stream, {id, envelope}) {
     const {subject, text, html, messageId, date} = await simpleParser(stream, {
       skipTextToHtml: true,
     });
@@ -63,6 +66,9 @@ export async function startMailbox({port = 0, onMessage} = {}) {
     const message = {to, subject, text, html, messageId, date};
     mailbox.messages.push(message);
     await mailbox.onMessage?.(message);
+    if (mailbox.hangsUp) {
+      [...smtp.connections].find(connection => connection.id === id).close();
+    }
   }
 
   async function listenOn(wantedPort) {

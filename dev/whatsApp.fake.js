@@ -59,6 +59,8 @@ export async function startFakeWhatsApp() {
     onMessage: null,
     // While this holds an error code, every message gets it.
     refusesWith: null,
+    // While this is set, a message is taken and the line is cut with no answer.
+    hangsUp: false,
   });
   const fake = {
     ...emptyAndWorking(),
@@ -81,6 +83,10 @@ export async function startFakeWhatsApp() {
     const message = {id, to, language, parameters, date: new Date()};
     fake.messages.push(message);
     await fake.onMessage?.(message);
+    if (fake.hangsUp) {
+      response.destroy();
+      return;
+    }
     response.json({
       messaging_product: 'whatsapp',
       contacts: [{input: to, wa_id: to.slice(1)}],

@@ -24,6 +24,8 @@ export function latestMorningIn(timeZone, now) {
   return addDays(local.format(DAY), local.hour() < MORNING_HOUR ? -1 : 0);
 }
 
+export const startOfDay = (day, timeZone) => moment.tz(day, timeZone).toDate();
+
 export const morningOf = (day, timeZone) =>
   moment.tz(day, timeZone).hour(MORNING_HOUR).toDate();
 

@@ -1,22 +1,13 @@
-import {addDays} from './dates.js';
-
 export const NEXT_DUE_COUNT = 5;
 
-// A backlog must not hide the licence that expires tomorrow, so each side has
-// places of its own, and takes the other's only when those are left empty.
-export const NEXT_DUE_PLACES = {past: 2, coming: 3};
+// A backlog must not hide the licence that expires tomorrow, so what is coming
+// has places of its own. Either side takes those that the other leaves empty.
+const PLACES_FOR_COMING = 3;
 
-/** The Dashboard's list, from what is overdue and what is to come, in order. */
-export function nextDueOf({past, coming}) {
-  const comingCount = Math.min(coming.length, NEXT_DUE_PLACES.coming);
-  return [...past.slice(0, NEXT_DUE_COUNT - comingCount), ...coming].slice(
-    0,
-    NEXT_DUE_COUNT,
-  );
+/** The Dashboard's list. `expired` documents come latest first, the rest by date. */
+export function nextDueOf({expired, overdue, coming}) {
+  const placesForPast =
+    NEXT_DUE_COUNT - Math.min(coming.length, PLACES_FOR_COMING);
+  const past = [...expired, ...overdue].slice(0, placesForPast);
+  return [...past, ...coming].slice(0, NEXT_DUE_COUNT);
 }
-
-/** The calendar's filters for each side. */
-export const nextDueFilters = today => ({
-  past: {owed: true, to: addDays(today, -1)},
-  coming: {owed: true, from: today},
-});

@@ -58,12 +58,19 @@ const withoutBlanks = query =>
     ),
   );
 
+function askedLanguageOf(request) {
+  const isNamed = request.acceptsLanguages().some(tag => tag !== '*');
+  return (isNamed && request.acceptsLanguages(...LANGUAGES)) || undefined;
+}
+
 const startContext = services => (request, response, next) => {
   response.set('Cache-Control', 'no-store');
+  const askedLanguage = askedLanguageOf(request);
   response.locals.context = {
     ...services,
     now: services.clock.now(),
-    language: request.acceptsLanguages(...LANGUAGES) || LANGUAGES[0],
+    askedLanguage,
+    language: askedLanguage ?? LANGUAGES[0],
   };
   next();
 };

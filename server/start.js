@@ -6,6 +6,8 @@ import {closeServices} from './services.js';
 import {queueJob} from './sweep/queue.js';
 import {ALL_TASKS, startWorkers} from './sweep/workers.js';
 
+const SWEEP_EVERY_MS = 60_000;
+
 export async function listen(handler, {port, host}) {
   const server = createServer(handler).listen(port, host);
   await once(server, 'listening');
@@ -25,9 +27,19 @@ export async function startServer(services, address) {
   // First, so that a port in use ends the process before anything is being sent.
   const api = await listen(createApp(services), address);
   const workers = await startWorkers(services, ALL_TASKS);
-  await queueJob(services, 'sweep', 'at start');
+  const queueSweep = () => queueJob(services, 'sweep', 'every minute');
+  await queueSweep();
+  // A timer, since a cron that has seen a fast clock waits for that time to come.
+  const timer = setInterval(
+    () =>
+      queueSweep().catch(error =>
+        services.log.warn({err: error}, 'could not queue a sweep'),
+      ),
+    SWEEP_EVERY_MS,
+  );
 
   async function stop() {
+    clearInterval(timer);
     await Promise.all([api.close(), workers.stop()]);
     await closeServices(services);
   }

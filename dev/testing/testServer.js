@@ -1,3 +1,4 @@
+import {addTime} from '@foredue/domain/dates';
 import express from 'express';
 import pino from 'pino';
 import {createApp} from '../../server/app.js';
@@ -60,6 +61,11 @@ export async function startTestServer({
     sweepAt(instant) {
       clock.set(instant);
       return sweep(services);
+    },
+    /** Nothing is cleaned up within an hour of a jump of the clock. */
+    async cleanUpAt(instant) {
+      await this.sweepAt(addTime(instant, -1, 'hour'));
+      await this.sweepAt(instant);
     },
     async stop() {
       await Promise.all([api.close(), workers.stop()]);

@@ -15,6 +15,18 @@ export const asDocumentFilters = ({from = FIRST_DAY, to, ...filters}) => ({
   expiresTo: to,
 });
 
+export const asExpiry = document => ({
+  ...document,
+  kind: 'document',
+  date: document.expiryDate,
+});
+
+export const asPayment = expense => ({
+  ...expense,
+  kind: 'expense',
+  date: expense.dueDate,
+});
+
 const sortValuesOf = item => [item.date, item.id];
 
 const byDateAndId = (one, other) =>
@@ -31,16 +43,8 @@ export async function listCalendarItems(context, filters, query) {
       : listExpenses(context, filters, query),
   ]);
   const merged = [
-    ...documents.items.map(each => ({
-      ...each,
-      kind: 'document',
-      date: each.expiryDate,
-    })),
-    ...expenses.items.map(each => ({
-      ...each,
-      kind: 'expense',
-      date: each.dueDate,
-    })),
+    ...documents.items.map(asExpiry),
+    ...expenses.items.map(asPayment),
   ].sort(byDateAndId);
 
   const page = toPage(merged, parse(dayPage, query), sortValuesOf);

@@ -104,3 +104,25 @@ test('a backlog of overdue expenses does not hide what expires tomorrow', async 
     ['2024-09-10', '2024-10-10', '2025-03-02', '2025-03-10', '2025-04-10'],
   );
 });
+
+test('expired documents, latest first, go before overdue bills', async () => {
+  const {owner, addDocument, addExpense} = await startBusiness(server);
+  await addExpense({dueDate: '2024-01-10'});
+  await addExpense({dueDate: '2024-02-10'});
+  for (const expiryDate of [
+    '2024-06-01',
+    '2025-02-28',
+    '2026-01-01',
+    '2026-02-01',
+    '2026-03-01',
+  ]) {
+    await addDocument({expiryDate});
+  }
+
+  const {nextDue} = await owner.get('/dashboard');
+
+  assert.deepEqual(
+    nextDue.map(({date}) => date),
+    ['2025-02-28', '2024-06-01', '2026-01-01', '2026-02-01', '2026-03-01'],
+  );
+});

@@ -1,16 +1,16 @@
 import {addDays, periodOf} from '@foredue/domain/dates';
 import {totalIn} from '@foredue/domain/money';
-import {
-  NEXT_DUE_COUNT,
-  nextDueFilters,
-  nextDueOf,
-} from '@foredue/domain/nextDue';
+import {NEXT_DUE_COUNT, nextDueOf} from '@foredue/domain/nextDue';
 import {sum} from 'drizzle-orm';
 import {Router} from 'express';
-import {listCalendarItems} from '../calendar/items.js';
-import {countByStatus, documentsMatching} from '../documents/listing.js';
+import {asExpiry, asPayment, listCalendarItems} from '../calendar/items.js';
+import {
+  countByStatus,
+  documentsMatching,
+  listDocuments,
+} from '../documents/listing.js';
 import {documents} from '../documents/tables.js';
-import {totalExpenses} from '../expenses/listing.js';
+import {listExpenses, totalExpenses} from '../expenses/listing.js';
 import {answer} from '../http/handlers.js';
 
 async function comingRenewalCost(context) {
@@ -25,13 +25,17 @@ async function comingRenewalCost(context) {
 }
 
 async function listNextDue(context) {
-  const filters = nextDueFilters(context.today);
-  const [past, coming] = await Promise.all(
-    [filters.past, filters.coming].map(side =>
-      listCalendarItems(context, side, {limit: NEXT_DUE_COUNT}),
-    ),
-  );
-  return nextDueOf({past: past.items, coming: coming.items});
+  const page = {limit: NEXT_DUE_COUNT};
+  const [expired, overdue, coming] = await Promise.all([
+    listDocuments(context, {status: 'expired', order: 'desc'}, page),
+    listExpenses(context, {status: 'overdue'}, page),
+    listCalendarItems(context, {owed: true, from: context.today}, page),
+  ]);
+  return nextDueOf({
+    expired: expired.items.map(asExpiry),
+    overdue: overdue.items.map(asPayment),
+    coming: coming.items,
+  });
 }
 
 async function describeDashboard(context) {

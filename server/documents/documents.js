@@ -1,17 +1,22 @@
+import {randomUUID} from 'node:crypto';
 import {changesTo, overwrittenBy, pick, touches} from '@foredue/domain/changes';
 import {addMonths} from '@foredue/domain/dates';
 import {changeFileKeys} from '@foredue/domain/files';
 import {canSee} from '@foredue/domain/permissions';
 import {wholeDocument} from '@foredue/domain/schemas/documents';
 import {and, desc, eq, sql} from 'drizzle-orm';
-import {randomUUID} from 'node:crypto';
 import {prepared} from '../database/prepared.js';
 import {attachFiles} from '../files/files.js';
 import {allowItemChanges, allowNewItem} from '../filing/checks.js';
 import {FILING_FIELDS} from '../filing/columns.js';
 import {Refusal, foundIn, parse} from '../http/refusals.js';
 import {allow, ours} from '../members/access.js';
-import {planReminders} from '../reminders/planning.js';
+import {withdrawFalseAlarms} from '../reminders/inbox.js';
+import {
+  hasSamePlan,
+  planReminders,
+  scheduleReminders,
+} from '../reminders/planning.js';
 import {insertRecord, updateRecord} from '../workspaces/records.js';
 import {presentDocument, withDerivedColumns} from './rows.js';
 import {documents} from './tables.js';
@@ -58,7 +63,7 @@ export async function insertVersion(context, version) {
   parse(wholeDocument, version);
   const values = withDerivedColumns(context, version);
   const row = await insertRecord(context, documents, values);
-  await planReminders(context, row);
+  await scheduleReminders(context, row);
   return presentDocument(context, row);
 }
 
@@ -69,7 +74,10 @@ export async function updateVersion(context, document, changes) {
   }
   const values = withDerivedColumns(context, changed);
   const row = await updateRecord(context, documents, document.id, values);
-  await planReminders(context, row, document);
+  if (!hasSamePlan(document, row)) {
+    await planReminders(context, row);
+    await withdrawFalseAlarms(context, row);
+  }
   return presentDocument(context, row);
 }
 

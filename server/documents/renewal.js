@@ -1,6 +1,6 @@
+import {randomUUID} from 'node:crypto';
 import {renewedVersion} from '@foredue/domain/renewal';
 import {withLaterExpiryThan} from '@foredue/domain/schemas/documents';
-import {randomUUID} from 'node:crypto';
 import {z} from 'zod';
 import {renewalCategory} from '../categories/categories.js';
 import {expenses} from '../expenses/tables.js';
@@ -9,7 +9,6 @@ import {allowItemChanges} from '../filing/checks.js';
 import {parse} from '../http/refusals.js';
 import {allow} from '../members/access.js';
 import {ifResponsible} from '../members/members.js';
-import {takeOutOfInboxes} from '../reminders/inbox.js';
 import {insertRecord} from '../workspaces/records.js';
 import {
   findDocument,
@@ -48,7 +47,7 @@ export async function renewDocument(context, id, renewal) {
     feedSequence: document.feedSequence + 1,
   });
   await updateVersion(context, document, {nextVersionId: version.id});
-  await takeOutOfInboxes(context, document);
+
   if (version.renewedFor) {
     await addRenewalExpense(context, version);
   }

@@ -86,9 +86,9 @@ test('a key is remembered for 90 days', async () => {
   const send = () => owner.post('/documents', documentWith(), KEY);
   const {id} = await send();
 
-  await server.sweepAt('2025-05-29T09:00:00Z');
+  await server.cleanUpAt('2025-05-29T09:00:00Z');
   assert.equal((await send()).id, id);
-  await server.sweepAt('2025-05-31T09:00:00Z');
+  await server.cleanUpAt('2025-05-31T09:00:00Z');
   assert.notEqual((await send()).id, id);
 });
 

@@ -1,25 +1,26 @@
 import {createTransport} from 'nodemailer';
 import {renderLetter} from './letter.js';
 import {SendFailure} from './sendFailure.js';
+import {finalRefusalIn} from './smtpReplies.js';
 
-const REFUSALS = {'RCPT TO': 'address_refused', DATA: 'message_refused'};
+// RFC 5321 gives a server ten minutes to answer a message.
+const ANSWER_TIMEOUT_MS = 10 * 60_000;
 
-// "Sign in first", or a refusal on grounds of policy such as "relay denied".
-const SENDER_NOT_ALLOWED = /^530|^5\d\d[ -]5\.7\./;
+function asSendFailure(cause, wasHandedOver) {
+  const refusal = finalRefusalIn(cause);
+  if (refusal) {
+    return new SendFailure(refusal, {permanent: true, cause});
+  }
+  const mayHaveArrived = wasHandedOver && !cause.responseCode;
+  return new SendFailure(mayHaveArrived ? 'unconfirmed' : 'mail_unavailable', {
+    cause,
+  });
+}
 
-/**
- * Only a refusal of the address or the message is final. What an operator can
- * mend, such as a wrong password, keeps the message to be tried again.
- */
-function asSendFailure(cause) {
-  const {responseCode, response, command} = cause;
-  const refusal =
-    responseCode >= 500 &&
-    !SENDER_NOT_ALLOWED.test(response) &&
-    REFUSALS[command];
-  return refusal
-    ? new SendFailure(refusal, {permanent: true, cause})
-    : new SendFailure('mail_unavailable', {cause});
+/** Nodemailer reads a message to its end only once the server has asked for it. */
+function reportHandOver({message, data}, done) {
+  message.processFunc(stream => stream.once('end', data.onHandedOver));
+  done();
 }
 
 export function createMailer({SMTP_URL, MAIL_FROM, PUBLIC_URL}) {
@@ -27,28 +28,31 @@ export function createMailer({SMTP_URL, MAIL_FROM, PUBLIC_URL}) {
     {
       url: SMTP_URL,
       pool: true,
-      maxConnections: 10,
+      // More than a sweep sends at once, so nothing goes stale in a queue here.
+      maxConnections: 24,
       maxRequeues: 1,
       connectionTimeout: 10_000,
       greetingTimeout: 10_000,
-      socketTimeout: 30_000,
+      socketTimeout: ANSWER_TIMEOUT_MS,
     },
     {from: MAIL_FROM, headers: {'Auto-Submitted': 'auto-generated'}},
-  );
+  ).use('stream', reportHandOver);
   const {hostname} = new URL(PUBLIC_URL);
 
   return {
     /** A message sent again with the same `id` has the same Message-ID. */
     async send({to, letter, id}) {
+      let wasHandedOver = false;
       const message = {
         ...renderLetter(letter),
         to,
         messageId: id && `<${id}@${hostname}>`,
+        onHandedOver: () => (wasHandedOver = true),
       };
       try {
         await transport.sendMail(message);
       } catch (error) {
-        throw asSendFailure(error);
+        throw asSendFailure(error, wasHandedOver);
       }
     },
     close: () => transport.close(),

@@ -34,7 +34,11 @@ export async function asMember(context, workspaceId) {
   if (!found) {
     throw new Refusal(403, 'not_a_member');
   }
-  return {...inWorkspace(context, found.workspace), member: found.member};
+  return {
+    ...inWorkspace(context, found.workspace),
+    member: found.member,
+    language: context.askedLanguage ?? found.member.language,
+  };
 }
 
 export function allow({member}, action) {

@@ -1,20 +1,8 @@
-import {eq, not} from 'drizzle-orm';
-import {translatorFor} from '../locales/index.js';
+import {eq, lte, not} from 'drizzle-orm';
 import {ours} from '../members/access.js';
 import {notify} from '../notifications/notifications.js';
 import {notifications} from '../notifications/tables.js';
 import {readersOf} from './access.js';
-
-const MOST_QUOTED = 120;
-
-const graphemes = new Intl.Segmenter();
-
-/** The start of a message on one line, never cut inside a letter or an emoji. */
-function quoteFrom(text) {
-  const line = text.replace(/\s+/g, ' ');
-  const firstLeftOut = [...graphemes.segment(line)][MOST_QUOTED];
-  return firstLeftOut ? `${line.slice(0, firstLeftOut.index)}…` : line;
-}
 
 /**
  * Those of the people named who can see the thread. Naming another is no reason
@@ -25,27 +13,21 @@ export async function mentionedIn(context, thread, uids) {
   return readers.filter(({uid}) => uids.includes(uid) && uid !== context.uid);
 }
 
-export function notifyMentioned(context, {id, document}, mentioned, text) {
-  const sentence = document ? 'mentionOnDocument' : 'mentionInGeneral';
-  const values = {
-    author: context.member.displayName,
-    title: document?.title,
-    quote: quoteFrom(text),
-  };
+export function notifyMentioned(context, {id, document}, mentioned, message) {
   return notify(
     context,
-    mentioned.map(({uid, language}) => ({
+    mentioned.map(({uid}) => ({
       uid,
       kind: 'mention',
       authorUid: context.uid,
-      text: translatorFor(language)(`messages.${sentence}`, values),
+      messagePosition: message.position,
       targetId: id,
       documentId: document?.lastingId,
     })),
   );
 }
 
-export const markMentionsRead = (context, thread) =>
+export const markMentionsRead = (context, thread, readUpTo) =>
   context.db
     .update(notifications)
     .set({read: true})
@@ -56,6 +38,7 @@ export const markMentionsRead = (context, thread) =>
         eq(notifications.uid, context.uid),
         eq(notifications.kind, 'mention'),
         eq(notifications.targetId, thread.id),
+        lte(notifications.messagePosition, readUpTo),
         not(notifications.read),
       ),
     );

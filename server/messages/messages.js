@@ -62,6 +62,6 @@ export async function createMessage(context, {threadId, mentions, ...input}) {
     createdAt: context.now,
   });
   await countOwnMessageAsRead(context, thread);
-  await notifyMentioned(context, thread, mentioned, message.text);
+  await notifyMentioned(context, thread, mentioned, message);
   return {...message, authorName: context.member.displayName};
 }

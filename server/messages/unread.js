@@ -82,7 +82,5 @@ export async function markThreadRead(context, thread, {position}) {
     // A second phone may be further behind.
     setWhere: lt(readMarks.readUpTo, readUpTo),
   });
-  if (readUpTo === lastPosition) {
-    await markMentionsRead(context, thread);
-  }
+  await markMentionsRead(context, thread, readUpTo);
 }

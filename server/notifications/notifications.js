@@ -1,12 +1,17 @@
-import {eq, exists, isNull, not, or} from 'drizzle-orm';
+import {desc, eq, exists, gt, isNull, not, or} from 'drizzle-orm';
+import {omit} from 'es-toolkit';
 import {pageByPosition} from '../database/paging.js';
-import {insertAll} from '../database/queries.js';
+import {insertAll, isAnyOf} from '../database/queries.js';
 import {documents} from '../documents/tables.js';
 import {foundIn} from '../http/refusals.js';
 import {ours, visible} from '../members/access.js';
+import {members} from '../members/tables.js';
+import {isLatestVersionOf} from '../messages/access.js';
+import {messages} from '../messages/tables.js';
 import {notifications} from './tables.js';
+import {inboxText} from './wording.js';
 
-/** Each entry is {uid, kind, text, targetId?, documentId?}. */
+/** Each entry is {uid, kind, details?, targetId?, documentId?, authorUid?}. */
 export const notify = ({db, workspace, now}, entries) =>
   insertAll(
     db,
@@ -34,29 +39,64 @@ function inInbox(context, ...conditions) {
   );
 }
 
-export const listNotifications = (context, query) =>
-  pageByPosition(
+async function selectEntries(context, condition) {
+  const rows = await context.db
+    .select({
+      entry: notifications,
+      document: documents,
+      author: members.displayName,
+      message: messages.text,
+    })
+    .from(notifications)
+    .leftJoin(documents, isLatestVersionOf(notifications.documentId))
+    .leftJoin(
+      members,
+      ours(context, members, eq(members.uid, notifications.authorUid)),
+    )
+    .leftJoin(
+      messages,
+      ours(
+        context,
+        messages,
+        eq(messages.threadId, notifications.targetId),
+        eq(messages.position, notifications.messagePosition),
+      ),
+    )
+    .where(condition)
+    .orderBy(desc(notifications.position));
+  return rows.map(row => ({
+    ...omit(row.entry, ['details']),
+    text: inboxText(context, row),
+  }));
+}
+
+export async function listNotifications(context, query) {
+  const {items: ids, nextCursor} = await pageByPosition(
     context.db,
-    {table: notifications, where: inInbox(context), descending: true},
+    {
+      table: notifications,
+      where: inInbox(context),
+      descending: true,
+      present: ({id}) => id,
+    },
     query,
   );
+  return {
+    items: await selectEntries(context, isAnyOf(notifications.id, ids)),
+    nextCursor,
+  };
+}
 
 export const findNotification = (context, id) =>
-  foundIn(
-    context.db
-      .select()
-      .from(notifications)
-      .where(inInbox(context, eq(notifications.id, id))),
-  );
+  foundIn(selectEntries(context, inInbox(context, eq(notifications.id, id))));
 
-export const markNotification = (context, id, {read}) =>
-  foundIn(
-    context.db
-      .update(notifications)
-      .set({read})
-      .where(inInbox(context, eq(notifications.id, id)))
-      .returning(),
-  );
+export async function markNotification(context, id, {read}) {
+  await context.db
+    .update(notifications)
+    .set({read})
+    .where(inInbox(context, eq(notifications.id, id)));
+  return findNotification(context, id);
+}
 
 export async function markAllRead(context) {
   await context.db
@@ -73,3 +113,8 @@ export async function deleteNotification(context, id) {
       .returning(),
   );
 }
+
+export const forgetNotificationsAfter = (context, time) =>
+  context.db
+    .delete(notifications)
+    .where(ours(context, notifications, gt(notifications.createdAt, time)));

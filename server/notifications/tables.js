@@ -1,5 +1,13 @@
 import {sql} from 'drizzle-orm';
-import {boolean, index, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {idColumn, instant, positionColumn} from '../database/columns.js';
 import {documents} from '../documents/tables.js';
 import {workspaceIdColumn} from '../workspaces/tables.js';
@@ -13,10 +21,13 @@ export const notifications = pgTable(
     uid: uuid().notNull(),
     // A reminder step's kind, or 'summary', 'mention' or 'test'.
     kind: text().notNull(),
-    text: text().notNull(),
+    // What its wording needs. It is put into words when it is read.
+    details: jsonb().notNull().default({}),
     // What the entry opens: a document's id, or for a mention a thread's.
     targetId: text(),
-    // The entry shows only while its reader may see this document.
+    // A mention's place in its thread.
+    messagePosition: integer(),
+    // A document's lasting id. The entry shows only while its reader may see that.
     documentId: uuid().references(() => documents.id, {onDelete: 'cascade'}),
     // Who is named in a mention, which goes when their account does.
     authorUid: uuid(),

@@ -1,47 +1,34 @@
 // The documents whose reminders may not be reaching anyone.
-import {canAct} from '@foredue/domain/permissions';
+import {canAct, isLead} from '@foredue/domain/permissions';
 import {outsideChannelsOf} from '@foredue/domain/reminders';
-import {and, eq, gt, isNotNull, ne, notExists, or} from 'drizzle-orm';
-import {alias} from 'drizzle-orm/pg-core';
+import {eq, isNotNull, isNull, ne, or} from 'drizzle-orm';
 import {pageByDay} from '../database/paging.js';
 import {isAnyOf} from '../database/queries.js';
 import {presentDocument} from '../documents/rows.js';
 import {documents, isCurrent} from '../documents/tables.js';
 import {allow, ours} from '../members/access.js';
 import {teamOf} from '../members/members.js';
-import {serverChannels} from './deliveries.js';
+import {isLastReminder, selectNotices, serverChannels} from './deliveries.js';
+import {isStillTheirs} from './readdressing.js';
 import {deliveries, reminderSteps} from './tables.js';
 
-async function withLastReminderFailed(context) {
-  const {db} = context;
-  const laterStep = alias(reminderSteps, 'later_step');
-  const laterDelivery = alias(deliveries, 'later_delivery');
-  const laterOnes = db
-    .select({id: laterStep.id})
-    .from(laterStep)
-    .innerJoin(laterDelivery, eq(laterDelivery.stepId, laterStep.id))
-    .where(
-      and(
-        eq(laterStep.documentId, reminderSteps.documentId),
-        eq(laterStep.kind, 'reminder'),
-        gt(laterStep.fireDate, reminderSteps.fireDate),
-      ),
-    );
-  const rows = await db
-    .selectDistinct({id: reminderSteps.documentId})
-    .from(deliveries)
-    .innerJoin(reminderSteps, eq(reminderSteps.id, deliveries.stepId))
-    .where(
-      ours(
-        context,
-        deliveries,
-        isNotNull(deliveries.failureReason),
-        ne(deliveries.state, 'cancelled'),
-        notExists(laterOnes),
-      ),
-    );
-  return rows.map(row => row.id);
+/** A failure counts while its date stands and its person is the one to tell. */
+async function withLastReminderFailed(context, team) {
+  const failed = await selectNotices(
+    context,
+    isNotNull(deliveries.failureReason),
+    ne(deliveries.state, 'cancelled'),
+    eq(reminderSteps.expiryDate, documents.expiryDate),
+    isCurrent,
+    isLastReminder(context),
+  );
+  return failed
+    .filter(notice => isStillTheirs(context, team, notice))
+    .map(({document}) => document.id);
 }
+
+const isReachable = (context, member) =>
+  outsideChannelsOf(member, serverChannels(context)).length > 0;
 
 function troubleWith(context, member) {
   if (member.status === 'invited') {
@@ -50,17 +37,20 @@ function troubleWith(context, member) {
   if (!canAct(member)) {
     return 'cannot_act';
   }
-  const outside = outsideChannelsOf(member, serverChannels(context));
-  return outside.length === 0 ? 'unreachable' : null;
+  return isReachable(context, member) ? null : 'unreachable';
 }
 
 export async function listNeedingAttention(context, query) {
   allow(context, 'seeTeam');
-  const failedIds = await withLastReminderFailed(context);
+  const team = await teamOf(context);
+  const failedIds = await withLastReminderFailed(context, team);
   const troubles = new Map(
-    (await teamOf(context))
+    team
       .map(member => [member.uid, troubleWith(context, member)])
       .filter(([, trouble]) => trouble),
+  );
+  const reachesLeads = team.some(
+    member => isLead(member) && isReachable(context, member),
   );
   const where = ours(
     context,
@@ -70,13 +60,14 @@ export async function listNeedingAttention(context, query) {
     or(
       isAnyOf(documents.id, failedIds),
       isAnyOf(documents.responsibleUid, [...troubles.keys()]),
+      reachesLeads ? undefined : isNull(documents.responsibleUid),
     ),
   );
   const present = row => ({
     ...presentDocument(context, row),
     reason: failedIds.includes(row.id)
       ? 'reminder_failed'
-      : troubles.get(row.responsibleUid),
+      : (troubles.get(row.responsibleUid) ?? 'leads_unreachable'),
   });
 
   const list = {table: documents, where, present};

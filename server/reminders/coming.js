@@ -5,6 +5,7 @@ import {and, eq, isNotNull, isNull, or, sql} from 'drizzle-orm';
 import {groupsOf} from '../collections.js';
 import {isAnyOf} from '../database/queries.js';
 import {documents} from '../documents/tables.js';
+import {translatorFor} from '../locales/index.js';
 import {ours, visible} from '../members/access.js';
 import {teamOf} from '../members/members.js';
 import {channelsFor} from './deliveries.js';
@@ -77,7 +78,11 @@ export async function listComingDays(context) {
       date: step.fireDate,
       count: due.length,
       documentId: document.id,
-      headline: headlineOf({...context, today: step.fireDate}, document),
+      headline: headlineOf(
+        translatorFor(context.language),
+        step.fireDate,
+        document,
+      ),
     };
   });
   return {items, nextCursor: null};

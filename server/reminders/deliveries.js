@@ -1,6 +1,7 @@
 import {addDays} from '@foredue/domain/dates';
 import {channelsOf} from '@foredue/domain/reminders';
-import {eq, sql} from 'drizzle-orm';
+import {and, eq, gt, notExists, sql} from 'drizzle-orm';
+import {alias} from 'drizzle-orm/pg-core';
 import {branches, companies} from '../companies/tables.js';
 import {isAnyOf} from '../database/queries.js';
 import {documents} from '../documents/tables.js';
@@ -20,6 +21,7 @@ export const channelsFor = (context, member) =>
 /** What a notice needs to know of its document. */
 export const noticeFields = {
   id: documents.id,
+  lastingId: documents.lastingId,
   title: documents.title,
   status: documents.status,
   number: documents.number,
@@ -73,7 +75,30 @@ export const selectNotices = (context, ...conditions) =>
     .leftJoin(branches, eq(branches.id, documents.branchId))
     .where(ours(context, deliveries, ...conditions));
 
+export const isDeliveryOf = notices =>
+  isAnyOf(
+    deliveries.id,
+    notices.map(({delivery}) => delivery.id),
+  );
+
 export async function updateDeliveries({db}, notices, values) {
-  const ids = notices.map(({delivery}) => delivery.id);
-  await db.update(deliveries).set(values).where(isAnyOf(deliveries.id, ids));
+  await db.update(deliveries).set(values).where(isDeliveryOf(notices));
+}
+
+/** No reminder of the step's document has gone out since it. */
+export function isLastReminder({db}) {
+  const later = alias(reminderSteps, 'later_step');
+  return notExists(
+    db
+      .select({id: later.id})
+      .from(later)
+      .where(
+        and(
+          eq(later.documentId, reminderSteps.documentId),
+          eq(later.kind, 'reminder'),
+          eq(later.state, 'done'),
+          gt(later.fireDate, reminderSteps.fireDate),
+        ),
+      ),
+  );
 }

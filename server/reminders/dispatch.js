@@ -79,7 +79,7 @@ async function dispatchWorkspace(context) {
   );
   await context.db
     .update(reminderSteps)
-    .set({state: 'done'})
+    .set({state: 'done', doneAt: context.now})
     .where(ours(context, reminderSteps, isDue));
 }
 

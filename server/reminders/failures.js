@@ -1,5 +1,5 @@
 import {addTime} from '@foredue/domain/dates';
-import {eq, gte} from 'drizzle-orm';
+import {eq, gte, sql} from 'drizzle-orm';
 import {ours} from '../members/access.js';
 import {updateDeliveries} from './deliveries.js';
 import {deliverOnce} from './dispatch.js';
@@ -9,7 +9,7 @@ import {deliveries, isSummary} from './tables.js';
 const LONGEST_WAIT_MINUTES = 60;
 
 /** WhatsApp can report a failure after the document has been dealt with. */
-const isStillTrue = ({step, document}) =>
+export const isStillTrue = ({step, document}) =>
   !step ||
   (document.status !== 'archived' && document.expiryDate === step.expiryDate);
 
@@ -56,10 +56,15 @@ export async function recordFailure(context, member, notices, failure) {
 
   await updateDeliveries(context, notices, {
     state: 'failed',
+    nextAttemptAt: context.now,
     attempts: earlierAttempts + 1,
     failureReason: failure.reason,
-    bundleId: null,
     sentAt: null,
+    // What may have arrived goes again as the same message, and only so often.
+    ...(failure.reason !== 'unconfirmed' && {
+      bundleId: null,
+      unconfirmedTries: sql`greatest(${deliveries.unconfirmedTries} - 1, 0)`,
+    }),
   });
   await updateDeliveries(context, notices.filter(isWorthRetrying), {
     state: 'scheduled',

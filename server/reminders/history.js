@@ -38,6 +38,12 @@ export async function listReminders(context, documentId) {
     return reminderOf(step, recipient, delivery);
   });
   const planned = notDone
+    .filter(
+      ({step}) =>
+        !delivered.some(
+          each => each.step.id === step.id && step.state === 'cancelled',
+        ),
+    )
     .flatMap(row => addressed(context, everyone, row))
     .map(({step, member, channel}) =>
       reminderOf(step, member, {channel, state: step.state}),

@@ -1,17 +1,17 @@
-import {and, eq, ne, or} from 'drizzle-orm';
+import {STEP_KINDS} from '@foredue/domain/reminders';
+import {and, eq, inArray, or} from 'drizzle-orm';
 import {groupsOf} from '../collections.js';
 import {isAnyOf} from '../database/queries.js';
 import {ours} from '../members/access.js';
 import {notify} from '../notifications/notifications.js';
 import {notifications} from '../notifications/tables.js';
-import {inboxText, onePerDocument} from './wording.js';
+import {onePerDocument} from './wording.js';
 
-const entryFor = (context, notice) => ({
-  uid: notice.member.uid,
-  kind: notice.step.kind,
-  text: inboxText({today: context.today, member: notice.member}, notice),
-  targetId: notice.document.id,
-  documentId: notice.document.id,
+const entryFor = ({member, step, document}) => ({
+  uid: member.uid,
+  kind: step.kind,
+  targetId: document.id,
+  documentId: document.lastingId,
 });
 
 const isAboutTheSame = theirs =>
@@ -19,7 +19,7 @@ const isAboutTheSame = theirs =>
     eq(notifications.uid, theirs[0].member.uid),
     isAnyOf(
       notifications.documentId,
-      theirs.map(({document}) => document.id),
+      theirs.map(({document}) => document.lastingId),
     ),
   );
 
@@ -30,14 +30,17 @@ const removeEntries = (context, condition) =>
       ours(
         context,
         notifications,
-        ne(notifications.kind, 'mention'),
+        inArray(notifications.kind, STEP_KINDS),
         condition,
       ),
     );
 
-/** Once a version is renewed, its reminders would be a false alarm. */
-export const takeOutOfInboxes = (context, document) =>
-  removeEntries(context, eq(notifications.documentId, document.id));
+/** Once a document is renewed, archived or no longer near its expiry. */
+export async function withdrawFalseAlarms(context, {status, lastingId}) {
+  if (status === 'active' || status === 'archived') {
+    await removeEntries(context, eq(notifications.documentId, lastingId));
+  }
+}
 
 /** A person has one entry a document: the newest takes the last one's place. */
 export async function putInInbox(context, notices) {
@@ -46,8 +49,5 @@ export async function putInInbox(context, notices) {
   }
   const byPerson = groupsOf(notices, ({member}) => member.uid);
   await removeEntries(context, or(...byPerson.map(isAboutTheSame)));
-  await notify(
-    context,
-    byPerson.flatMap(onePerDocument).map(each => entryFor(context, each)),
-  );
+  await notify(context, byPerson.flatMap(onePerDocument).map(entryFor));
 }

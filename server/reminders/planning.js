@@ -1,11 +1,9 @@
 import {FIRST_DAY} from '@foredue/domain/dates';
 import {plannedSteps} from '@foredue/domain/reminders';
-import {and, eq, inArray} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
+import {isEqual} from 'es-toolkit';
 import {isAnyOf} from '../database/queries.js';
 import {deliveries, isScheduled, reminderSteps} from './tables.js';
-
-const nameOf = ({expiryDate, kind, fireDate}) =>
-  `${expiryDate} ${kind} ${fireDate}`;
 
 const stepsFrom = (day, document) =>
   plannedSteps(document, day).map(step => ({
@@ -15,55 +13,35 @@ const stepsFrom = (day, document) =>
     expiryDate: document.expiryDate,
   }));
 
-const wholePlanOf = document => stepsFrom(FIRST_DAY, document).map(nameOf);
+const wholePlanOf = document => stepsFrom(FIRST_DAY, document);
 
-async function cancel({db}, ids) {
+const isSameStep = (one, other) =>
+  ['expiryDate', 'kind', 'fireDate'].every(
+    field => one[field] === other[field],
+  );
+
+const idsOf = steps => steps.map(({id}) => id);
+
+async function cancel({db}, steps) {
   const cancelIn = (table, stepId) =>
     db
       .update(table)
       .set({state: 'cancelled'})
-      .where(and(isAnyOf(stepId, ids), isScheduled(table)));
+      .where(and(isAnyOf(stepId, idsOf(steps)), isScheduled(table)));
   await cancelIn(reminderSteps, reminderSteps.id);
-  await cancelIn(deliveries, deliveries.stepId);
-}
-
-/** Today's message, if it was cancelled while it waited, is owed again. */
-async function reopen({db, today}, ids) {
-  const cutShort = db
-    .select({id: deliveries.stepId})
-    .from(deliveries)
-    .where(
-      and(isAnyOf(deliveries.stepId, ids), eq(deliveries.state, 'cancelled')),
-    );
+  // A step whose message never went is owed again if it returns to the plan.
+  const cutShort = await cancelIn(deliveries, deliveries.stepId).returning({
+    id: deliveries.stepId,
+  });
   await db
     .update(reminderSteps)
-    .set({state: 'scheduled'})
-    .where(
-      and(
-        inArray(reminderSteps.id, cutShort),
-        eq(reminderSteps.fireDate, today),
-      ),
-    );
-}
-
-/** A step that was missed and is in both plans stays, to go out late. */
-async function changePlan(context, document, {from, to}) {
-  const steps = await context.db
-    .select()
-    .from(reminderSteps)
-    .where(eq(reminderSteps.documentId, document.id));
-  const idsOnlyIn = (plan, other) =>
-    steps
-      .filter(
-        step => plan.includes(nameOf(step)) && !other.includes(nameOf(step)),
-      )
-      .map(({id}) => id);
-  await cancel(context, idsOnlyIn(from, to));
-  await reopen(context, idsOnlyIn(to, from));
+    .set({state: 'cancelled'})
+    .where(isAnyOf(reminderSteps.id, idsOf(cutShort)));
 }
 
 /** A step that is already done for this expiry date is left done. */
-async function schedule({db}, steps) {
+export async function scheduleReminders({db, today}, document) {
+  const steps = stepsFrom(today, document);
   const {documentId, expiryDate, kind, fireDate, state} = reminderSteps;
   if (steps.length > 0) {
     await db
@@ -77,14 +55,19 @@ async function schedule({db}, steps) {
   }
 }
 
-/** Brings the stored steps in line with a new or changed document. */
-export async function planReminders(context, document, before) {
-  if (before) {
-    const [from, to] = [before, document].map(wholePlanOf);
-    if (from.join() === to.join()) {
-      return;
-    }
-    await changePlan(context, document, {from, to});
-  }
-  await schedule(context, stepsFrom(context.today, document));
+export const hasSamePlan = (one, other) =>
+  isEqual(wholePlanOf(one), wholePlanOf(other));
+
+/** Brings the stored steps in line. One that was missed and still fits goes late. */
+export async function planReminders(context, document) {
+  const plan = wholePlanOf(document);
+  const stored = await context.db
+    .select()
+    .from(reminderSteps)
+    .where(eq(reminderSteps.documentId, document.id));
+  await cancel(
+    context,
+    stored.filter(step => !plan.some(planned => isSameStep(planned, step))),
+  );
+  await scheduleReminders(context, document);
 }

@@ -9,6 +9,7 @@ import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';
 import {
   WITH_WHATSAPP,
   changeSettings,
+  reminderSubjectsTo,
   remindersInInbox,
 } from '../../dev/testing/notices.js';
 
@@ -59,6 +60,44 @@ test('a renewed document no longer needs attention for a failed reminder', async
   await server.sweepAt(REMINDER_MORNING);
   await renew();
   assert.deepEqual(await reasonsForAttention(manager), []);
+});
+
+async function startWithFailedReminder() {
+  const business = await startWithAssignedLicence(server);
+  server.mailbox.unknownAddresses.add(business.member.email);
+  await server.sweepAt(REMINDER_MORNING);
+  return business;
+}
+
+test('a failed reminder needs no attention once the document is reassigned', async () => {
+  const {manager, edit} = await startWithFailedReminder();
+  await edit({responsibleUid: manager.uid});
+  assert.deepEqual(await reasonsForAttention(manager), []);
+});
+
+test('a failed reminder needs no attention once the date has changed', async () => {
+  const {manager, edit} = await startWithFailedReminder();
+  await edit({expiryDate: '2026-03-20'});
+  assert.deepEqual(await reasonsForAttention(manager), []);
+});
+
+test('whoever takes over a document gets the reminder that failed, once', async () => {
+  const {manager, edit} = await startWithFailedReminder();
+  await edit({responsibleUid: manager.uid});
+  await server.sweepAt('2025-03-14T06:00Z');
+  await server.sweepAt('2025-03-15T06:00Z');
+  assert.deepEqual(reminderSubjectsTo(server, manager), [
+    'Trade licence expires in 6 days',
+  ]);
+});
+
+test('a document that is nobody’s needs attention when no lead can be reached', async () => {
+  const {owner, manager} = await startWithAssignedLicence(server, {
+    responsibleUid: null,
+  });
+  await changeSettings(owner, {channels: {email: false}});
+  await changeSettings(manager, {channels: {email: false}});
+  assert.deepEqual(await reasonsForAttention(owner), ['leads_unreachable']);
 });
 
 test('a document needs attention when its member cannot be reached outside the app', async () => {

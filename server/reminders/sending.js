@@ -1,54 +1,26 @@
 // Sends the deliveries that wait on a channel outside the app.
-import {recipientsOf} from '@foredue/domain/reminders';
-import {and, eq, inArray, lte, not} from 'drizzle-orm';
+import {pick} from '@foredue/domain/changes';
+import {and, eq, lte, not} from 'drizzle-orm';
 import pMap from 'p-map';
 import {groupsOf} from '../collections.js';
 import {inWorkspaceTurn} from '../database/locks.js';
-import {isAnyOf} from '../database/queries.js';
-import {failureOf} from '../mail/sendFailure.js';
-import {teamOf} from '../members/members.js';
+import {SendFailure, failureOf} from '../mail/sendFailure.js';
+import {ours} from '../members/access.js';
 import {hashOf} from '../secrets.js';
-import {forEachWorkspace} from '../sweep/eachWorkspace.js';
+import {forEachWorkspace, workspacesWith} from '../sweep/eachWorkspace.js';
 import {unlessUnderWay} from '../sweep/exclusive.js';
-import {workspaces} from '../workspaces/tables.js';
 import {SEND_BY_CHANNEL} from './channels.js';
-import {channelsFor, selectNotices, updateDeliveries} from './deliveries.js';
-import {addressed, deliverOnce} from './dispatch.js';
+import {isDeliveryOf, selectNotices, updateDeliveries} from './deliveries.js';
 import {recordFailure} from './failures.js';
+import {readdress, recipientIn} from './readdressing.js';
 import {summaryMessage} from './summary.js';
 import {deliveries, isScheduled, isSummary} from './tables.js';
 import {remindersMessage} from './wording.js';
 
 const MESSAGES_AT_ONCE = 5;
 
-const recipientIn = (team, {delivery}) =>
-  team.find(({uid}) => uid === delivery.recipientUid);
-
-function isStillTheirs(context, team, notice) {
-  const {delivery, step, document} = notice;
-  const member = recipientIn(team, notice);
-  return (
-    member?.status === 'active' &&
-    channelsFor(context, member).includes(delivery.channel) &&
-    (!step || recipientsOf(step.kind, document, team).includes(member))
-  );
-}
-
-/**
- * While a delivery waited, its person may have left, handed the document on or
- * changed channels. The step then goes to whoever should hear of it now.
- */
-async function readdress(context, team, stale) {
-  await updateDeliveries(context, stale, {state: 'cancelled'});
-  const steps = groupsOf(
-    stale.filter(({step}) => step),
-    ({step}) => step.id,
-  );
-  await deliverOnce(
-    context,
-    steps.flatMap(([notice]) => addressed(context, team, notice)),
-  );
-}
+// Each of these tries may have put a copy in front of the person.
+const MAX_UNCONFIRMED_TRIES = 3;
 
 /** The same deliveries make the same id, and so the same Message-ID. */
 const bundleIdOf = notices =>
@@ -60,27 +32,40 @@ const bundleIdOf = notices =>
       .join(),
   );
 
-async function sendBundle(context, team, notices) {
-  const [{step, delivery}] = notices;
-  const member = recipientIn(team, notices[0]);
-  const theirs = {...context, member};
-  const message = step
-    ? remindersMessage(theirs, team, notices)
-    : await summaryMessage(theirs);
-  if (!message) {
-    await updateDeliveries(context, notices, {state: 'cancelled'});
+const isStillWaiting = notices =>
+  and(isDeliveryOf(notices), isScheduled(deliveries));
+
+/** A renewal during the attempt cancels a delivery, which must stay cancelled. */
+const fail = (context, notices, failure) =>
+  inWorkspaceTurn(context, async turn =>
+    recordFailure(
+      turn,
+      turn.member,
+      await selectNotices(turn, isStillWaiting(notices)),
+      failure,
+    ),
+  );
+
+async function sendMessage(context, notices, message) {
+  const {channel, unconfirmedTries} = notices[0].delivery;
+  if (unconfirmedTries >= MAX_UNCONFIRMED_TRIES) {
+    await fail(
+      context,
+      notices,
+      new SendFailure('unconfirmed', {permanent: true}),
+    );
     return;
   }
-
   const bundleId = bundleIdOf(notices);
   await context.renewClaim();
-  await updateDeliveries(context, notices, {bundleId});
-  const sending = SEND_BY_CHANNEL[delivery.channel](theirs, message, bundleId);
+  await updateDeliveries(context, notices, {
+    bundleId,
+    unconfirmedTries: unconfirmedTries + 1,
+  });
+  const sending = SEND_BY_CHANNEL[channel](context, message, bundleId);
   const failure = await failureOf(context, sending);
   if (failure) {
-    await inWorkspaceTurn(context, async turn =>
-      recordFailure(turn, member, await stillWaiting(turn, notices), failure),
-    );
+    await fail(context, notices, failure);
   } else {
     await updateDeliveries(context, notices, {
       ...(await sending),
@@ -91,57 +76,67 @@ async function sendBundle(context, team, notices) {
   }
 }
 
-/** A renewal during the attempt cancels a delivery, which must stay cancelled. */
-function stillWaiting(context, notices) {
-  const ids = notices.map(({delivery}) => delivery.id);
-  return selectNotices(
+/** Sending can be slow, so a bundle is read just before it goes, and again after. */
+async function sendBundle(context, bundle) {
+  const {team, current: notices} = await readdress(
     context,
-    isAnyOf(deliveries.id, ids),
-    isScheduled(deliveries),
+    isStillWaiting(bundle),
   );
+  if (notices.length === 0) {
+    return;
+  }
+  const theirs = {...context, member: recipientIn(team, notices[0])};
+  const message = notices[0].step
+    ? remindersMessage(theirs, team, notices)
+    : await summaryMessage(theirs);
+  if (message) {
+    await sendMessage(theirs, notices, message);
+    await readdress(context, isDeliveryOf(notices));
+  } else {
+    await updateDeliveries(context, notices, {state: 'cancelled'});
+  }
 }
 
 async function sendInWorkspace(context, isWaiting) {
-  const team = await teamOf(context);
-  let waiting = await selectNotices(context, isWaiting);
-  const stale = waiting.filter(each => !isStillTheirs(context, team, each));
-  if (stale.length > 0) {
-    await inWorkspaceTurn(context, async turn =>
-      readdress(turn, team, await stillWaiting(turn, stale)),
-    );
-    waiting = await selectNotices(context, isWaiting);
-  }
+  const waiting = await context.db
+    .select({
+      delivery: pick(deliveries, [
+        'id',
+        'recipientUid',
+        'stepId',
+        'bundleId',
+        'nextAttemptAt',
+      ]),
+    })
+    .from(deliveries)
+    .where(ours(context, deliveries, isWaiting));
 
   // When anything is due for a person, all that waits for them goes with it.
-  // A bundle that was on the wire at a crash goes again as it was.
+  // A bundle that may have arrived goes again as it was.
   const bundles = groupsOf(
     waiting,
-    ({delivery, step}) =>
-      `${delivery.recipientUid} ${step ? 'steps' : 'summary'} ${delivery.bundleId}`,
+    ({delivery}) =>
+      `${delivery.recipientUid} ${delivery.stepId ? 'steps' : 'summary'} ${delivery.bundleId}`,
   ).filter(bundle =>
     bundle.some(({delivery}) => delivery.nextAttemptAt <= context.now),
   );
-  await pMap(bundles, bundle => sendBundle(context, team, bundle), {
+  await pMap(bundles, bundle => sendBundle(context, bundle), {
     concurrency: MESSAGES_AT_ONCE,
     stopOnError: false,
   });
 }
 
 async function sendOnChannel(context, channel, isWanted) {
-  const {db, now} = context;
   const isWaiting = and(
     eq(deliveries.channel, channel),
     isScheduled(deliveries),
     isWanted,
   );
-  const withDueDeliveries = db
-    .select({id: deliveries.workspaceId})
-    .from(deliveries)
-    .where(and(isWaiting, lte(deliveries.nextAttemptAt, now)));
-  const due = await db
-    .select()
-    .from(workspaces)
-    .where(inArray(workspaces.id, withDueDeliveries));
+  const due = await workspacesWith(
+    context,
+    deliveries,
+    and(isWaiting, lte(deliveries.nextAttemptAt, context.now)),
+  );
   if (due.length === 0) {
     return;
   }

@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {addTime} from '@foredue/domain/dates';
+import {partition} from 'es-toolkit';
 import {
   REMINDER_MORNING,
   startWithAssignedLicence,
 } from '../../dev/testing/assignedLicence.js';
+import {startBusiness} from '../../dev/testing/business.js';
 import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';
 import {
   WITH_WHATSAPP,
@@ -13,6 +15,7 @@ import {
   reminderSubjectsTo,
   remindersInInbox,
 } from '../../dev/testing/notices.js';
+import {until} from '../../dev/testing/until.js';
 
 const server = await startEmptiedServer();
 const {mailbox} = server;
@@ -84,13 +87,77 @@ test('a refused address is marked failed with the reason, and not tried again', 
   assert.equal(first, '2025-03-13 failed address_refused');
 });
 
-test('a mail server that refuses to relay loses no reminder once it is mended', async () => {
-  const {member} = await startWithAssignedLicence(server);
-  mailbox.refusesRelay = true;
-  await server.sweepAt(REMINDER_MORNING);
-  mailbox.refusesRelay = false;
-  await sweepMinutesLater(1);
-  assert.equal(reminderSubjectsTo(server, member).length, 1);
+for (const reply of [
+  '554 5.7.1 Relay access denied',
+  '550 5.4.5 Daily sending quota exceeded',
+]) {
+  test(`a reminder that meets "${reply}" waits, and goes later`, async () => {
+    const {member} = await startWithAssignedLicence(server);
+    mailbox.refusesWith = reply;
+    await server.sweepAt(REMINDER_MORNING);
+    mailbox.refusesWith = null;
+    await sweepMinutesLater(1);
+    assert.equal(reminderSubjectsTo(server, member).length, 1);
+  });
+}
+
+test('an email that is taken and never answered is sent three times, and no more', async () => {
+  const {member, licence} = await startWithAssignedLicence(server);
+  mailbox.hangsUp = true;
+  for (const minutes of [0, 60, 120, 180, 240]) {
+    await sweepMinutesLater(minutes);
+  }
+
+  assert.equal(reminderSubjectsTo(server, member).length, 3);
+  assert.equal(
+    (await historyOf(member, licence))[0],
+    '2025-03-13 failed unconfirmed',
+  );
+});
+
+/** Six people have a reminder. Five emails hang on the wire, and one waits its turn. */
+async function duringSlowSend(change) {
+  const business = await startBusiness(server);
+  const assigned = [];
+  while (assigned.length < 6) {
+    const person = await business.addPerson('member');
+    const {id} = await business.addDocument({
+      expiryDate: '2025-03-08',
+      responsibleUid: person.uid,
+    });
+    assigned.push({person, path: `/documents/${id}`});
+  }
+  const isOnTheWire = ({person}) =>
+    reminderSubjectsTo(server, person).length > 0;
+  const held = mailbox.holdAnswers();
+  const sweeping = server.sweep();
+  await until(() => assigned.filter(isOnTheWire).length === 5);
+  const [[sent], [queued]] = partition(assigned, isOnTheWire);
+  await change(business.owner, {sent, queued});
+  held.release();
+  await sweeping;
+  await server.sweep();
+  return {owner: business.owner, queued: queued.person};
+}
+
+for (const [what, change] of Object.entries({
+  'its person is removed': (owner, {queued}) =>
+    owner.delete(`/members/${queued.person.uid}`),
+  'its document is renewed': (owner, {queued}) =>
+    owner.post(`${queued.path}/renew`, {expiryDate: '2026-03-08'}),
+  'its document is deleted': (owner, {queued}) => owner.delete(queued.path),
+})) {
+  test(`an email does not go if ${what} during a slow send`, async () => {
+    const {queued} = await duringSlowSend(change);
+    assert.deepEqual(reminderSubjectsTo(server, queued), []);
+  });
+}
+
+test('a successor is told when someone is removed with their email on the wire', async () => {
+  const {owner} = await duringSlowSend((remover, {sent}) =>
+    remover.delete(`/members/${sent.person.uid}`),
+  );
+  assert.equal(reminderSubjectsTo(server, owner).length, 1);
 });
 
 test('one bad address holds nobody else up', async () => {

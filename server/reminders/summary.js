@@ -14,7 +14,7 @@ import {members} from '../members/tables.js';
 import {notify} from '../notifications/notifications.js';
 import {channelsFor, insertDeliveries, newDelivery} from './deliveries.js';
 import {deliveries, isScheduled, isSummary} from './tables.js';
-import {documentItem, moreText} from './wording.js';
+import {documentItem, moreText, summaryCounts} from './wording.js';
 
 const LISTED = {limit: 100};
 
@@ -65,12 +65,14 @@ export async function summaryMessage(context) {
     more: moreText(t, count, items),
   }));
   const [{title, status}] = sections[0].items;
-  const counts = sections.map(section => section.title).join(', ');
-  const values = {workspace: workspace.name, counts};
+  const counts = Object.fromEntries(
+    parts.map(([name, {count}]) => [name, count]),
+  );
+  const values = {workspace: workspace.name, counts: summaryCounts(t, counts)};
   return {
     count: parts.reduce((all, [, part]) => all + part.count, 0),
     mostUrgent: `${title} (${status})`,
-    inboxText: t('summary.inbox', values),
+    counts,
     letter: {
       language: member.language,
       subject: t('summary.subject', values),
@@ -91,7 +93,7 @@ export async function deliverSummary(context, member, channels) {
   const rows = channels.map(channel => newDelivery(context, {member, channel}));
   await insertDeliveries(context, rows);
   if (channels.includes('inApp')) {
-    const entry = {uid: member.uid, kind: 'summary', text: message.inboxText};
+    const entry = {uid: member.uid, kind: 'summary', details: message.counts};
     await notify(context, [entry]);
   }
 }

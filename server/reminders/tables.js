@@ -1,4 +1,4 @@
-import {isNull, sql} from 'drizzle-orm';
+import {and, gt, isNull, sql} from 'drizzle-orm';
 import {
   date,
   index,
@@ -25,6 +25,7 @@ export const reminderSteps = pgTable(
     fireDate: date().notNull(),
     // 'scheduled', 'done' or 'cancelled'.
     state: text().notNull().default('scheduled'),
+    doneAt: instant(),
   },
   table => [
     uniqueIndex('reminder_steps_once').on(
@@ -34,6 +35,9 @@ export const reminderSteps = pgTable(
       table.fireDate,
     ),
     index().on(table.workspaceId),
+    index('reminder_steps_done')
+      .on(table.doneAt)
+      .where(sql`state = 'done'`),
     index('reminder_steps_scheduled')
       .on(table.workspaceId, table.fireDate)
       .where(sql`state = 'scheduled'`),
@@ -54,6 +58,8 @@ export const deliveries = pgTable(
     state: text().notNull(),
     usefulUntil: date().notNull(),
     attempts: integer().notNull().default(0),
+    // How often its message has set out with no word of how that ended.
+    unconfirmedTries: integer().notNull().default(0),
     nextAttemptAt: instant(),
     // Set from the moment its message sets out, unless that is known to have failed.
     bundleId: text(),
@@ -82,3 +88,6 @@ export const deliveries = pgTable(
 export const isSummary = isNull(deliveries.stepId);
 
 export const isScheduled = table => sql`${table.state} = 'scheduled'`;
+
+export const isDoneAfter = time =>
+  and(sql`${reminderSteps.state} = 'done'`, gt(reminderSteps.doneAt, time));

@@ -28,13 +28,11 @@ async function tryChannel(context, channel) {
   if (!channelsFor(context, member).includes(channel)) {
     return {channel, state: 'off', failureReason: null};
   }
-  const message = testMessage(context);
+
   const sending =
     channel === 'inApp'
-      ? notify(context, [
-          {uid: member.uid, kind: 'test', text: message.mostUrgent},
-        ])
-      : SEND_BY_CHANNEL[channel](context, message);
+      ? notify(context, [{uid: member.uid, kind: 'test'}])
+      : SEND_BY_CHANNEL[channel](context, testMessage(context));
   const failure = await failureOf(context, sending);
   return {
     channel,

@@ -26,32 +26,31 @@ export function onePerDocument(notices) {
 }
 
 /** Says the true days left, however late the notice is. */
-function expiryText({member, today}, key, {title, expiryDate}) {
+function expiryText(t, today, key, {title, expiryDate}) {
   const daysLeft = daysBetween(today, expiryDate);
   const tense = ['past', 'today', 'coming'][Math.sign(daysLeft) + 1];
-  return translatorFor(member.language)(`reminders.${key}.${tense}`, {
+  return t(`reminders.${key}.${tense}`, {
     title,
     expiryDate,
     count: Math.abs(daysLeft),
   });
 }
 
-export const headlineOf = (context, document) =>
-  expiryText(context, 'headline', document);
+export const headlineOf = (t, today, document) =>
+  expiryText(t, today, 'headline', document);
 
-export function inboxText(context, {step, document}) {
-  const t = translatorFor(context.member.language);
-  const isUnattended = isEscalation(step) && !document.renewalStartedAt;
-  return t(isUnattended ? 'reminders.inboxNotStarted' : 'reminders.inbox', {
-    headline: headlineOf(context, document),
-    expiryDate: document.expiryDate,
-  });
-}
+/** "1 document expired, 2 expenses overdue". */
+export const summaryCounts = (t, counts) =>
+  ['expired', 'expiring', 'overdue']
+    .filter(part => counts[part] > 0)
+    .map(part => t(`summary.${part}`, {count: counts[part]}))
+    .join(', ');
 
 export function documentItem(context, document, lines = []) {
+  const t = translatorFor(context.member.language);
   return {
     title: document.title,
-    status: expiryText(context, 'status', document),
+    status: expiryText(t, context.today, 'status', document),
     tone: document.expiryDate > context.today ? 'warning' : 'danger',
     url: openInAppUrl(context, `documents/${document.id}`),
     lines,
@@ -88,7 +87,7 @@ export function remindersMessage(context, team, allNotices) {
   const t = translatorFor(language);
   const notices = onePerDocument(allNotices);
   const count = notices.length;
-  const mostUrgent = headlineOf(context, notices[0].document);
+  const mostUrgent = headlineOf(t, context.today, notices[0].document);
   const values = {workspace: context.workspace.name, count};
   const items = notices
     .slice(0, MOST_LISTED)

@@ -1,5 +1,7 @@
+import {inArray} from 'drizzle-orm';
 import pMap from 'p-map';
 import {inWorkspace} from '../members/access.js';
+import {workspaces} from '../workspaces/tables.js';
 
 // Fewer than the pool's connections, so the API answers during a busy morning.
 const WORKSPACES_AT_ONCE = 4;
@@ -12,3 +14,15 @@ export const forEachWorkspace = (context, workspaces, work) =>
       work(inWorkspace({...context, now: context.clock.now()}, workspace)),
     {concurrency: WORKSPACES_AT_ONCE, stopOnError: false},
   );
+
+/** The workspaces in which a table has such a row. */
+export const workspacesWith = ({db}, table, condition) =>
+  db
+    .select()
+    .from(workspaces)
+    .where(
+      inArray(
+        workspaces.id,
+        db.select({id: table.workspaceId}).from(table).where(condition),
+      ),
+    );

@@ -1,3 +1,4 @@
+import pMap from 'p-map';
 import {forgetExpiredCodes} from '../auth/codes.js';
 import {forgetSpentLimits} from '../auth/rateLimits.js';
 import {forgetExpiredSessions} from '../auth/sessions.js';
@@ -7,31 +8,49 @@ import {forgetOldWrites} from '../http/idempotency.js';
 import {forgetExpiredLinks} from '../links/links.js';
 import {reviewEndedPurchases} from '../plans/entitlements.js';
 import {dispatchDueReminders} from '../reminders/dispatch.js';
+import {readdressFailedReminders} from '../reminders/readdressing.js';
 import {
   sendWaitingDeliveries,
   sendWaitingReminders,
 } from '../reminders/sending.js';
 import {failLateScans} from '../scans/scans.js';
 import {applyWhatsAppFailures} from '../whatsapp/failures.js';
+import {isClockSteady, undoWorkDoneEarly} from './clockFaults.js';
 import {runDailyJobs} from './dailyJob.js';
-import {heartbeats} from './tables.js';
+import {beat} from './heartbeats.js';
 
-const STEPS = [
-  dispatchDueReminders,
-  sendWaitingReminders,
-  // The reminders do not wait for the daily job, whose summaries go after it.
-  runDailyJobs,
-  sendWaitingDeliveries,
-  applyWhatsAppFailures,
-  reviewEndedPurchases,
-  failLateScans,
-  queueLostThumbnails,
+const CLEAN_UPS = [
   removeUnusedFiles,
   forgetExpiredCodes,
   forgetExpiredSessions,
   forgetExpiredLinks,
   forgetSpentLimits,
   forgetOldWrites,
+  reviewEndedPurchases,
+];
+
+/** These cannot be undone, so they wait until the clock can be believed. */
+async function cleanUp(context) {
+  if (await isClockSteady(context)) {
+    await pMap(CLEAN_UPS, step => step(context), {
+      concurrency: 1,
+      stopOnError: false,
+    });
+  }
+}
+
+const STEPS = [
+  undoWorkDoneEarly,
+  dispatchDueReminders,
+  readdressFailedReminders,
+  sendWaitingReminders,
+  // The reminders do not wait for the daily job, whose summaries go after it.
+  runDailyJobs,
+  sendWaitingDeliveries,
+  applyWhatsAppFailures,
+  failLateScans,
+  queueLostThumbnails,
+  cleanUp,
 ];
 
 /**
@@ -53,9 +72,5 @@ export async function sweep(services) {
     throw new AggregateError(errors, 'The sweep did not finish');
   }
 
-  const beatAt = services.clock.now();
-  await services.db
-    .insert(heartbeats)
-    .values({name: 'sweep', beatAt})
-    .onConflictDoUpdate({target: heartbeats.name, set: {beatAt}});
+  await beat(services, 'sweep');
 }

@@ -1,4 +1,4 @@
-import {Logger, parseCrontab, run} from 'graphile-worker';
+import {Logger, run} from 'graphile-worker';
 import {makeThumbnail} from '../files/thumbnails.js';
 import {runScan} from '../scans/scans.js';
 import {sweep} from './sweep.js';
@@ -11,11 +11,7 @@ export const FILE_TASKS = {
 export const ALL_TASKS = {
   ...FILE_TASKS,
   // Three may overlap: both channels can hang and leave one sweep to carry on.
-  sweep: {
-    work: sweep,
-    concurrency: 3,
-    crontab: '* * * * * sweep ?max=1&jobKey=sweep',
-  },
+  sweep: {work: sweep, concurrency: 3},
 };
 
 const LOG_LEVELS = {error: 'error', warning: 'warn'};
@@ -27,10 +23,10 @@ export async function startWorkers(services, tasks) {
       services.log[LOG_LEVELS[level] ?? 'debug'](message),
   );
   const runners = await Promise.all(
-    Object.entries(tasks).map(([name, {work, concurrency = 1, crontab = ''}]) =>
+    Object.entries(tasks).map(([name, {work, concurrency = 1}]) =>
       run({
         taskList: {[name]: ({subject}) => work(services, subject)},
-        parsedCronItems: parseCrontab(crontab),
+        parsedCronItems: [],
         pgPool: services.pools.jobs,
         noHandleSignals: true,
         concurrency,

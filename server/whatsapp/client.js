@@ -1,14 +1,18 @@
 import {SendFailure} from '../mail/sendFailure.js';
 
-const TIMEOUT_MS = 15_000;
+const TIMEOUT_MS = 2 * 60_000;
 
 // The Cloud API's error codes for rate limits and its own passing faults.
 const PASSING = [
   1, 2, 4, 80007, 130429, 131000, 131016, 131048, 131056, 131057, 133004,
   2494100,
 ];
-// A dead token, a missing permission, an unpaid bill, an unregistered sender.
-const SETUP_FAULTS = [0, 3, 10, 190, 200, 131005, 131042, 133010];
+// A dead token, a missing permission, an unpaid bill, an unregistered sender,
+// a restricted account, or a template that is missing, unapproved or paused.
+const SETUP_FAULTS = [
+  0, 3, 10, 190, 200, 368, 131005, 131031, 131037, 131042, 132000, 132001,
+  132015, 132016, 133010,
+];
 const UNDELIVERABLE = 131026;
 
 export function failureFor(code, cause) {
@@ -23,6 +27,12 @@ export function failureFor(code, cause) {
     code === UNDELIVERABLE ? 'whatsapp_undeliverable' : 'whatsapp_refused';
   return new SendFailure(reason, {permanent: true, cause});
 }
+
+// Unlike a refused connection, these can come after the request has arrived.
+const CUT_OFF = ['UND_ERR_SOCKET', 'ECONNRESET'];
+
+const mayHaveArrived = error =>
+  error.name === 'TimeoutError' || CUT_OFF.includes(error.cause?.code);
 
 export function createWhatsApp(settings) {
   const url = `${settings.WHATSAPP_API_URL}/${settings.WHATSAPP_PHONE_NUMBER_ID}/messages`;
@@ -40,7 +50,9 @@ export function createWhatsApp(settings) {
       });
       return await response.json();
     } catch (error) {
-      throw failureFor(undefined, error);
+      throw mayHaveArrived(error)
+        ? new SendFailure('unconfirmed', {cause: error})
+        : failureFor(undefined, error);
     }
   }
 

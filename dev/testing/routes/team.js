@@ -57,9 +57,7 @@ export async function startTeam(server) {
         workspace: {id},
         now: server.clock.now(),
       };
-      await notify(context, [
-        {uid: member.uid, kind: 'test', text: CONFIDENTIAL},
-      ]);
+      await notify(context, [{uid: member.uid, kind: 'test'}]);
       return (await member.get('/notifications')).items[0];
     },
     async invitation() {

@@ -1,26 +1,10 @@
 import {addDays, periodOf} from '@foredue/domain/dates';
-import {
-  NEXT_DUE_COUNT,
-  NEXT_DUE_PLACES,
-  nextDueFilters,
-  nextDueOf,
-} from '@foredue/domain/nextDue';
+import {NEXT_DUE_COUNT, nextDueOf} from '@foredue/domain/nextDue';
 import {useMemo} from 'react';
 import {fetchDashboard} from '../../api/documents';
-import {
-  useCurrentRecords,
-  useRecordList,
-  useTally,
-} from '../../hooks/useRecords';
-import {useServices} from '../../hooks/useServices';
+import {useRecordList, useTally} from '../../hooks/useRecords';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {
-  absorbPage,
-  calendarList,
-  documentList,
-  expenseList,
-  recordsIn,
-} from '../../sync/lists';
+import {calendarList, documentList, expenseList} from '../../sync/lists';
 import {shiftCounts, shiftTotal, where} from '../../sync/tallies';
 
 const ALL_DOCUMENTS = documentList({});
@@ -30,39 +14,25 @@ export const next90Days = today => ({
   expiresTo: addDays(today, 90),
 });
 
-/** The server's list is the start of two: what is overdue and what is to come. */
-function absorbNextDue({records, today}, nextDue) {
-  for (const [side, filters] of Object.entries(nextDueFilters(today))) {
-    const list = calendarList(filters);
-    const items = nextDue.filter(list.holds);
-    const isLast =
-      items.length < NEXT_DUE_PLACES[side] || nextDue.length < NEXT_DUE_COUNT;
-    absorbPage({records, today}, list, {items, isLast});
-  }
-}
+const EXPIRED = documentList({status: 'expired', order: 'desc'});
+const OVERDUE = expenseList({status: 'overdue'});
 
-function nextDueAmong(records, today) {
-  const {past, coming} = nextDueFilters(today);
-  const matching = filters => recordsIn(calendarList(filters), records, {});
-  return nextDueOf({past: matching(past), coming: matching(coming)});
-}
+const useFirstOf = list =>
+  useRecordList(list, {limit: NEXT_DUE_COUNT}).data ?? [];
 
 export function useDashboard() {
-  const {records} = useServices();
   const {today} = useWorkspace();
-  const current = useCurrentRecords();
   // So that the most urgent documents are here if the signal goes.
   useRecordList(ALL_DOCUMENTS, {limit: 200, staleTime: Infinity});
 
-  const {data, error, shifts} = useTally(['dashboard'], async client => {
-    const {nextDue: items, ...figures} = await fetchDashboard(client);
-    absorbNextDue({records, today}, items);
-    return figures;
+  const {data, error, shifts} = useTally(['dashboard'], fetchDashboard);
+  const nextDue = nextDueOf({
+    expired: useFirstOf(EXPIRED),
+    overdue: useFirstOf(OVERDUE),
+    coming: useFirstOf(
+      useMemo(() => calendarList({owed: true, from: today}), [today]),
+    ),
   });
-  const nextDue = useMemo(
-    () => nextDueAmong([...current.values()], today),
-    [current, today],
-  );
   if (!data) {
     return {error};
   }

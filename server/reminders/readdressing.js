@@ -1,0 +1,78 @@
+// While a delivery waits, is on the wire or lies failed, its person may leave,
+// hand the document on or change channels. Its step then goes to whoever should
+// hear of it now.
+import {todayIn} from '@foredue/domain/dates';
+import {recipientsOf} from '@foredue/domain/reminders';
+import {and, eq, gte, isNotNull, not} from 'drizzle-orm';
+import {partition, uniqBy} from 'es-toolkit';
+import {inWorkspaceTurn} from '../database/locks.js';
+import {teamOf} from '../members/members.js';
+import {forEachWorkspace, workspacesWith} from '../sweep/eachWorkspace.js';
+import {
+  channelsFor,
+  isLastReminder,
+  selectNotices,
+  updateDeliveries,
+} from './deliveries.js';
+import {addressed, deliverOnce} from './dispatch.js';
+import {isStillTrue} from './failures.js';
+import {deliveries, isSummary} from './tables.js';
+
+export const recipientIn = (team, {delivery}) =>
+  team.find(({uid}) => uid === delivery.recipientUid);
+
+export function isStillTheirs(context, team, notice) {
+  const {delivery, step, document} = notice;
+  const member = recipientIn(team, notice);
+  return (
+    member?.status === 'active' &&
+    channelsFor(context, member).includes(delivery.channel) &&
+    (!step || recipientsOf(step.kind, document, team).includes(member))
+  );
+}
+
+async function sortByAddressee(context, condition) {
+  const team = await teamOf(context);
+  const [current, stale] = partition(
+    await selectNotices(context, condition),
+    notice => isStillTheirs(context, team, notice),
+  );
+  return {team, current, stale};
+}
+
+async function passOn(context, condition) {
+  const {team, stale} = await sortByAddressee(context, condition);
+  const waiting = stale.filter(({delivery}) => delivery.state === 'scheduled');
+  await updateDeliveries(context, waiting, {state: 'cancelled'});
+  const owed = uniqBy(
+    stale.filter(notice => notice.step && isStillTrue(notice)),
+    ({step}) => step.id,
+  );
+  await deliverOnce(
+    context,
+    owed.flatMap(notice => addressed(context, team, notice)),
+  );
+}
+
+/** Passes on those that are no longer their recipient's, and gives {team, current}. */
+export async function readdress(context, condition) {
+  const {stale, ...rest} = await sortByAddressee(context, condition);
+  if (stale.length > 0) {
+    await inWorkspaceTurn(context, turn => passOn(turn, condition));
+  }
+  return rest;
+}
+
+export async function readdressFailedReminders(context) {
+  const hasFailed = and(
+    eq(deliveries.state, 'failed'),
+    isNotNull(deliveries.failureReason),
+    not(isSummary),
+    gte(deliveries.usefulUntil, todayIn('UTC', context.now)),
+  );
+  await forEachWorkspace(
+    context,
+    await workspacesWith(context, deliveries, hasFailed),
+    each => readdress(each, and(hasFailed, isLastReminder(each))),
+  );
+}

@@ -1,0 +1,77 @@
+// A clock that runs fast has the sweep do the work of days that have not come.
+// Once the clock is corrected, that work is undone, to be done on its day.
+import {
+  addDays,
+  addTime,
+  latestMorningIn,
+  startOfDay,
+  todayIn,
+} from '@foredue/domain/dates';
+import {eq, gte} from 'drizzle-orm';
+import {uniqBy} from 'es-toolkit';
+import {inWorkspaceTurn} from '../database/locks.js';
+import {refreshStatuses} from '../documents/listing.js';
+import {forgetNotificationsAfter} from '../notifications/notifications.js';
+import {rewindReminders} from '../reminders/rewinding.js';
+import {isDoneAfter, reminderSteps} from '../reminders/tables.js';
+import {workspaces} from '../workspaces/tables.js';
+import {forEachWorkspace, workspacesWith} from './eachWorkspace.js';
+import {beat, lastBeat} from './heartbeats.js';
+
+// Retries are planned up to an hour ahead, and servers' clocks differ a little.
+const SLACK_HOURS = 2;
+// In no time zone is it this many days later than in UTC.
+const SLACK_DAYS = 2;
+
+async function rewindWorkspace(context) {
+  const {db, now, today, workspace} = context;
+  // What went a few hours early still went on its day.
+  const future = new Date(
+    Math.max(
+      startOfDay(addDays(today, 1), workspace.timeZone),
+      addTime(now, SLACK_HOURS, 'hours'),
+    ),
+  );
+  await rewindReminders(context, future);
+  await forgetNotificationsAfter(context, future);
+  if (workspace.dailyJobOn > today) {
+    await db
+      .update(workspaces)
+      .set({dailyJobOn: latestMorningIn(workspace.timeZone, now)})
+      .where(eq(workspaces.id, workspace.id));
+    await refreshStatuses(context);
+  }
+}
+
+export async function undoWorkDoneEarly(context) {
+  const {db, now} = context;
+  const soon = addTime(now, SLACK_HOURS, 'hours');
+  const ahead = [
+    ...(await workspacesWith(context, reminderSteps, isDoneAfter(soon))),
+    ...(await db
+      .select()
+      .from(workspaces)
+      .where(
+        gte(workspaces.dailyJobOn, addDays(todayIn('UTC', now), SLACK_DAYS)),
+      )),
+  ];
+  await forEachWorkspace(
+    context,
+    uniqBy(ahead, ({id}) => id),
+    each => inWorkspaceTurn(each, rewindWorkspace),
+  );
+}
+
+const hoursApart = (one, other) => Math.abs(one - other) / 3_600_000;
+
+/** Notes any jump since the last sweep, and tells whether the last hour had none. */
+export async function isClockSteady(context) {
+  const {now} = context;
+  const lastSeen = await lastBeat(context, 'clock');
+  if (lastSeen && hoursApart(lastSeen, now) > SLACK_HOURS) {
+    await beat(context, 'jump');
+  }
+  await beat(context, 'clock');
+  const lastJump = await lastBeat(context, 'jump');
+  return !lastJump || hoursApart(lastJump, now) >= 1;
+}
