@@ -1,6 +1,6 @@
-import {stringify} from 'csv-stringify/sync';
 import {FILING_FIELDS} from '../filing/columns.js';
 import {allRows} from './rows.js';
+import {amountCell, csvText, dialectFor, textCell} from './spreadsheet.js';
 import {FIELD_TYPES} from './wording.js';
 
 const COLUMNS = {
@@ -26,48 +26,25 @@ const COLUMNS = {
   ],
 };
 
-// Where decimals follow a comma, Excel splits columns at semicolons.
-const DIALECTS = {
-  en: {delimiter: ',', decimalMark: '.'},
-  es: {delimiter: ';', decimalMark: ','},
-};
-
-// Excel would turn these into 1755, 1.23E+11, 1200000 and a day in December.
-const MISREAD_AS_NUMBER = /^(0\d+|\d{12,}|\d+e\d+|\d{1,4}([-/]\d{1,4}){1,2})$/i;
-
-// An Excel that expects the other delimiter starts a new cell after it.
-const BEFORE_INNER_FORMULA = /(?<=[,;])(?="*[=+\-@])/g;
-
-/** csv-stringify's apostrophe covers only a formula at the start of a cell. */
-const keptAsText = text =>
-  MISREAD_AS_NUMBER.test(text)
-    ? `'${text}`
-    : text.replace(BEFORE_INNER_FORMULA, "'");
-
 /** Gives the file piece by piece. Days stay YYYY-MM-DD, which any Excel reads. */
 export async function* writeCsv(context, {report, wording}) {
-  const {delimiter, decimalMark} = DIALECTS[context.language];
+  const dialect = dialectFor(context.language);
   const columns = COLUMNS[report.kind];
-  const options = {
-    delimiter,
-    record_delimiter: 'windows',
-    escape_formulas: true,
-  };
 
   function cell(row, field) {
     switch (FIELD_TYPES[field]) {
       case 'day':
         return row[field];
       case 'amount':
-        return row[field]?.replace('.', decimalMark);
+        return amountCell(row[field], dialect);
       default:
-        return keptAsText(wording.value(row, field));
+        return textCell(wording.value(row, field));
     }
   }
 
-  yield stringify([columns.map(wording.label)], {...options, bom: true});
+  yield csvText([columns.map(wording.label)], dialect, {bom: true});
   for await (const rows of allRows(context, report)) {
     const lines = rows.map(row => columns.map(field => cell(row, field)));
-    yield stringify(lines, options);
+    yield csvText(lines, dialect);
   }
 }

@@ -118,7 +118,7 @@ test('no formula appears when a CSV is split at the wrong delimiter', async () =
 });
 
 test('a document’s number is kept from becoming another number or a date', async () => {
-  const atRisk = ['001755', '1234567890123456', '12E5', '12/2024'];
+  const atRisk = ['001755', '2024.0010', 'MAR-24', '12.345.678'];
   const safe = ['1755', 'CR-2024/001755'];
 
   assert.deepEqual(await exported('Number', [...atRisk, ...safe]), [
