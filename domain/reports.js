@@ -11,6 +11,9 @@ export const REPORTS = {
 
 export const EXPORT_TYPES = {pdf: 'application/pdf', csv: 'text/csv'};
 
+// A PDF is laid out whole, so its time and memory grow with every row.
+export const MAX_PDF_ROWS = 2000;
+
 export const PERIODS = ['month', 'quarter', 'year'];
 
 export const DEFAULT_DAYS_AHEAD = 30;

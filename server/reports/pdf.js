@@ -1,5 +1,7 @@
 import {formatDay} from '@foredue/domain/format';
 import {totalIn} from '@foredue/domain/money';
+import {MAX_PDF_ROWS} from '@foredue/domain/reports';
+import {Refusal} from '../http/refusals.js';
 import {print} from './printer/print.js';
 import {allRows} from './rows.js';
 import {summarise} from './summary.js';
@@ -22,69 +24,70 @@ const COLUMNS = {
 };
 
 /** The figures of the screen's chart. */
-async function* groupsTable(context, {report, wording}) {
-  const {groups} = await summarise(context, report);
+function chartTable(groups, {report, wording}) {
   const groupField = report.groupedBy === 'status' ? 'status' : 'period';
-  const columns = [
-    {label: wording.label(groupField), share: 1},
-    {label: wording.t('total'), share: 3, align: 'right'},
-  ];
   const measured = ({count, total}) =>
     report.measure === 'money' ? wording.total(total) : wording.count(count);
-
-  yield ['startTable', columns];
-  for (const group of groups) {
-    yield ['addRow', [wording.group(group), measured(group)]];
-  }
+  return {
+    columns: [
+      {label: wording.label(groupField), share: 1, align: 'left'},
+      {label: wording.t('total'), share: 3, align: 'right'},
+    ],
+    rows: groups.map(group => [wording.group(group), measured(group)]),
+  };
 }
 
-const columnsOf = (report, wording) =>
-  Object.entries(COLUMNS[report.type]).map(([field, share]) => ({
-    field,
-    share,
-    label: wording.label(field),
-    align: FIELD_TYPES[field] === 'amount' ? 'right' : 'left',
-    isVaried: ['text', 'amount'].includes(FIELD_TYPES[field]),
-  }));
-
-const addedTo = (total, rows, {amountField}) =>
-  totalIn(total.currency, [
-    total,
-    ...total.others,
-    ...rows.map(row => ({amount: row[amountField], currency: row.currency})),
-  ]);
-
-async function* rowsTable(context, {report, wording}) {
-  const columns = columnsOf(report, wording);
-  // Summed as they are printed, so the last line is true to the rows above it.
-  let count = 0;
-  let total = totalIn(context.workspace.currency, []);
-
-  yield ['startTable', columns];
-  for await (const rows of allRows(context, report)) {
-    count += rows.length;
-    total = addedTo(total, rows, report.source);
-    for (const row of rows) {
-      yield ['addRow', columns.map(({field}) => wording.value(row, field))];
-    }
-  }
-  const counted = `${wording.t('total')}: ${wording.count(count)}`;
-  const summed = report.measure === 'money' ? wording.total(total) : '';
-  yield ['addTotal', [counted, summed]];
+function recordsTable(rows, {report, wording}) {
+  const shares = COLUMNS[report.type];
+  const fields = Object.keys(shares);
+  return {
+    columns: fields.map(field => ({
+      label: wording.label(field),
+      share: shares[field],
+      align: FIELD_TYPES[field] === 'amount' ? 'right' : 'left',
+    })),
+    rows: rows.map(row => fields.map(field => wording.value(row, field))),
+  };
 }
 
-export function writePdf(context, content) {
+/** Summed from the printed rows, so the last line is true to those above it. */
+function totalsOf({workspace}, rows, {report, wording}) {
+  const {amountField} = report.source;
+  const total = totalIn(
+    workspace.currency,
+    rows.map(row => ({amount: row[amountField], currency: row.currency})),
+  );
+  return {
+    count: `${wording.t('total')}: ${wording.count(rows.length)}`,
+    amount: report.measure === 'money' ? wording.total(total) : '',
+  };
+}
+
+/** The file's bytes. Throws a Refusal for a report of too many rows. */
+export async function makePdf(context, content, signal) {
   const {workspace, today, language} = context;
   const {t, title, filters} = content.wording;
 
-  async function* calls() {
-    yield [
-      'addNote',
-      `${workspace.name}  ·  ${formatDay(today, language, 'long')}`,
-    ];
-    yield ['addNote', filters.join('  ·  ') || t('noFilters')];
-    yield* groupsTable(context, content);
-    yield* rowsTable(context, content);
+  const {count, groups} = await summarise(context, content.report);
+  if (count > MAX_PDF_ROWS) {
+    throw new Refusal(413, 'too_many_rows', {values: {count: MAX_PDF_ROWS}});
   }
-  return print({title, language, footer: t('footer', {title})}, calls());
+  const rows = [];
+  for await (const batch of allRows(context, content.report)) {
+    rows.push(...batch);
+  }
+
+  const data = {
+    title,
+    language,
+    footer: t('footer', {title}),
+    notes: [
+      [workspace.name, formatDay(today, language, 'long')],
+      filters.length > 0 ? filters : [t('noFilters')],
+    ],
+    chart: chartTable(groups, content),
+    records: recordsTable(rows, content),
+    totals: totalsOf(context, rows, content),
+  };
+  return print(data, signal);
 }

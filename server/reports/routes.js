@@ -1,3 +1,4 @@
+import {finished} from 'node:stream';
 import {REPORTS, exportFileName} from '@foredue/domain/reports';
 import {comparisonFilters, reportFormat} from '@foredue/domain/schemas/reports';
 import {Router} from 'express';
@@ -7,14 +8,12 @@ import {parse} from '../http/refusals.js';
 import {compareExpenses} from './comparison.js';
 import {writeCsv} from './csv.js';
 import {defineReport} from './definitions.js';
-import {writePdf} from './pdf.js';
+import {makePdf} from './pdf.js';
 import {pageOfRows} from './rows.js';
 import {summarise} from './summary.js';
 import {wordingFor} from './wording.js';
 
-const WRITERS = {csv: writeCsv, pdf: writePdf};
-
-// A download that has stopped must not keep other PDFs waiting for ever.
+// A download that has stopped must not hold its rows in memory for ever.
 const STALL_MS = 120_000;
 
 /** A page of rows. The first also has the figures for the whole report. */
@@ -26,12 +25,34 @@ async function pageOfReport(context, report, query) {
   return {...summary, ...page};
 }
 
+async function sendCsv(response, content, fileName) {
+  const {context} = response.locals;
+  response.setTimeout(STALL_MS);
+  await stream(writeCsv(context, content), response.attachment(fileName));
+}
+
+async function sendPdf(response, content, fileName) {
+  const {context} = response.locals;
+  const download = new AbortController();
+  finished(response, () => download.abort());
+  try {
+    const pdf = await makePdf(context, content, download.signal);
+    response.attachment(fileName).send(pdf);
+  } catch (error) {
+    // A phone that stops waiting is no fault.
+    if (error.name !== 'AbortError') {
+      throw error;
+    }
+  }
+}
+
+const SENDERS = {csv: sendCsv, pdf: sendPdf};
+
 async function sendExport(response, report, format) {
   const {context} = response.locals;
   const wording = await wordingFor(context, report);
-  response.setTimeout(STALL_MS);
-  response.attachment(exportFileName(wording.title, context.today, format));
-  await stream(WRITERS[format](context, {report, wording}), response);
+  const fileName = exportFileName(wording.title, context.today, format);
+  await SENDERS[format](response, {report, wording}, fileName);
 }
 
 const sendReport =

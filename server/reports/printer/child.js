@@ -1,19 +1,24 @@
-// Reads paper.js calls from standard input, and writes the PDF to standard output.
-import {createInterface} from 'node:readline';
-import {pipeline} from 'node:stream/promises';
-import {startPaper} from './paper.js';
+// Reads a report's JSON from standard input, and writes its PDF to standard output.
+import path from 'node:path';
+import {text} from 'node:stream/consumers';
+import {NodeCompiler} from '@myriaddreamin/typst-ts-node-compiler';
+import {FONT_FAMILIES, FONT_FOLDERS} from './fonts.js';
 
-async function* pages() {
-  const paper = startPaper(JSON.parse(process.argv[2]));
-  for await (const line of createInterface(process.stdin)) {
-    const [call, value] = JSON.parse(line);
-    paper[call](value);
-    const page = paper.takeFinished();
-    if (page) {
-      yield page;
-    }
-  }
-  yield* paper.finish();
+const compiler = NodeCompiler.create({
+  workspace: import.meta.dirname,
+  fontArgs: [{fontPaths: FONT_FOLDERS}],
+});
+const compiled = compiler.compile({
+  mainFilePath: path.join(import.meta.dirname, 'report.typ'),
+  inputs: {
+    report: await text(process.stdin),
+    fonts: JSON.stringify(FONT_FAMILIES),
+  },
+});
+
+if (compiled.hasError()) {
+  compiled.printErrors();
+  process.exitCode = 1;
+} else {
+  process.stdout.write(compiler.pdf(compiled.result, {pdfTags: false}));
 }
-
-await pipeline(pages, process.stdout);

@@ -1,43 +1,33 @@
-// Laying out text is slow and takes memory, so each PDF is made in a process of
-// its own, where even thousands of pages cannot hold up the API.
-import {spawn} from 'node:child_process';
-import {once} from 'node:events';
+// Typst blocks its thread and keeps the memory that it took, so each PDF is made
+// in a process of its own.
+import {execFile} from 'node:child_process';
 import path from 'node:path';
-import {pipeline} from 'node:stream/promises';
+import {promisify} from 'node:util';
+import pLimit from 'p-limit';
 
 const CHILD = path.join(import.meta.dirname, 'child.js');
 
-export const MOST_AT_ONCE = 4;
+export const MAX_CONCURRENT_PDFS = 2;
 
-const underWay = new Set();
+// A process that hangs must not keep other PDFs waiting for ever.
+const TIMEOUT_MS = 60_000;
 
-async function* asLines(calls) {
-  for await (const call of calls) {
-    yield `${JSON.stringify(call)}\n`;
-  }
-}
+const run = promisify(execFile);
+const limit = pLimit(MAX_CONCURRENT_PDFS);
 
-/** The bytes of `startPaper(settings)` after each [name, value] of `calls`. */
-export async function* print(settings, calls) {
-  while (underWay.size >= MOST_AT_ONCE) {
-    await Promise.race(underWay);
-  }
-  const child = spawn(process.execPath, [CHILD, JSON.stringify(settings)], {
-    stdio: ['pipe', 'pipe', 'inherit'],
+async function compile(data, signal) {
+  signal?.throwIfAborted();
+  const running = run(process.execPath, [CHILD], {
+    encoding: 'buffer',
+    maxBuffer: Infinity,
+    timeout: TIMEOUT_MS,
+    signal,
   });
-  const ended = Promise.allSettled([
-    pipeline(asLines(calls), child.stdin),
-    once(child, 'exit'),
-  ]).finally(() => underWay.delete(ended));
-  underWay.add(ended);
-
-  try {
-    yield* child.stdout;
-    const [{reason}] = await ended;
-    if (reason || child.exitCode !== 0) {
-      throw new Error('The PDF was cut short', {cause: reason});
-    }
-  } finally {
-    child.kill();
-  }
+  // A child that ends early breaks the pipe, and `running` rejects with the cause.
+  running.child.stdin.on('error', () => {}).end(JSON.stringify(data));
+  const {stdout} = await running;
+  return stdout;
 }
+
+/** The bytes of report.typ, filled with `data`. `signal` gives up its turn. */
+export const print = (data, signal) => limit(compile, data, signal);
