@@ -71,6 +71,19 @@ test('a PDF with only edit restrictions is read', async () => {
   assert.equal(fields.number.value, LICENCE.number);
 });
 
+const behindStrayBytes = Buffer.concat([Buffer.alloc(1024, '*'), licence]);
+
+test('a PDF behind 1,024 stray bytes is read', async () => {
+  const {fields} = await readPdf(behindStrayBytes);
+  assert.equal(fields.number.value, LICENCE.number);
+});
+
+test('a PDF behind 1,024 stray bytes gets a thumbnail', async () => {
+  const file = {bytes: behindStrayBytes, type: 'application/pdf'};
+  const {format} = await sharp(await reader.thumbnail(file)).metadata();
+  assert.equal(format, 'jpeg');
+});
+
 test('a PDF that needs a password is refused as such', async () => {
   const locked = await certificatePdf({userPassword: 'secret'});
   await assert.rejects(readPdf(locked), {

@@ -18,10 +18,10 @@ export function amountCandidates(found, {kind}) {
   return sums
     .filter(sum => sum.cents > 0 && sum.cents < MAX_CENTS && !isNegative(sum))
     .map(sum => ({
-      value: (sum.cents / 100).toFixed(2),
+      value: (sum.cents / 100).toFixed(hasThirdDecimal(sum) ? 3 : 2),
       score: scoreOf(sum, sums, kind),
       span: sum,
-      ceiling: ceilingOf(sum, kind),
+      ceiling: hasThirdDecimal(sum) ? LOW : ceilingOf(sum, kind),
       isConfirmed: kind === 'bill' && isLargestTotal(sum, sums),
     }));
 }
@@ -41,6 +41,11 @@ function asRoundedTotal(sum, index, sums) {
   }
   const {label, meaning, side, score} = unrounded;
   return {...sum, label, meaning, side, score, isRounded: true};
+}
+
+/** The form takes two decimals, and only the user may decide what becomes of a third. */
+function hasThirdDecimal({cents}) {
+  return !Number.isInteger(cents);
 }
 
 function isNegative(sum) {

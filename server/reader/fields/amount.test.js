@@ -10,6 +10,8 @@ const FIGURES = {
   'AED 1,250': '1250.00',
   'Rs. 1,25,000': '125000.00',
   'KWD 12.500': '12.50',
+  '2,100.250 KWD': '2100.25',
+  '2100.250 KWD': '2100.25',
 };
 
 for (const [printed, value] of Object.entries(FIGURES)) {
@@ -18,6 +20,12 @@ for (const [printed, value] of Object.entries(FIGURES)) {
     assert.equal(amount.value, value);
   });
 }
+
+test('a third decimal is given as printed, with low confidence', async () => {
+  const {amount} = await fieldsOf('Licence fee: 12.345 KWD');
+  assert.equal(amount.value, '12.345');
+  assert.ok(amount.confidence < 0.6);
+});
 
 test('a total that its other figures lead to has high confidence', async () => {
   const {amount} = await fieldsOf(

@@ -8,11 +8,13 @@ import {
 import {findDates} from './dates/spellings.js';
 import {attachLabels, findLabels} from './labels.js';
 
+const DINAR = `(?:${THREE_DECIMAL_CURRENCIES})`;
 const FIGURE = [
   "\\d{1,3}(?:,\\d\\d)*(?:[.,']\\d{3})+(?:[.,]\\d\\d)?", // 1,250.00  1.250,00  1,25,000
   '\\d{1,3}(?: \\d{3})+(?:,\\d\\d|(?= ?€))', // 1 250,00
   '(?<=[$€£] ?)\\d{1,3}(?: \\d{3})+\\.\\d\\d', // $1 250.00
   '\\d+(?: \\.|\\. )\\d\\d', // 12. 50, as tills' wide print is recognised
+  `(?<=${DINAR} ?)\\d+\\.\\d{3}|\\d+\\.\\d{3}(?= ?${DINAR})`, // KWD 2100.250
   '\\d+(?:[.,]\\d\\d?)?',
 ].join('|');
 const NOT_PART_OF_MORE = `(?![.,:/-]?\\d| ?%| ?(?:${MULTIPLES})\\b)`;
@@ -20,7 +22,7 @@ const MONEY = new RegExp(
   `(?:(?<before>${CURRENCY})\\.?[ *]*|(?<![\\w/]|\\d[.,:-]))(?<figure>${FIGURE})${NOT_PART_OF_MORE}(?: ?(?<after>${CURRENCY})(?! ?\\d))?`,
   'g',
 );
-const THREE_DECIMALS = new RegExp(`^(${THREE_DECIMAL_CURRENCIES})$`);
+const THREE_DECIMALS = new RegExp(`^${DINAR}$`);
 
 /** The sums of money on a page, each with its `cents` and its label's meaning. */
 export function findSums(page) {
@@ -64,5 +66,6 @@ function centsOf({figure, before, after}) {
     ? /\.(\d{1,3})$/
     : /[.,] ?(\d{1,2})$/;
   const [whole, fraction = '0'] = figure.split(decimals);
-  return Math.round(Number(`${whole.replace(/\D/g, '')}.${fraction}`) * 100);
+  // Not rounded: a third decimal stays as a tenth of a cent.
+  return Number(`${whole.replace(/\D/g, '')}.${fraction}e2`);
 }
