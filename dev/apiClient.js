@@ -1,4 +1,6 @@
+import {LAST_DAY} from '@foredue/domain/dates';
 import {personWithEmail} from '../server/auth/people.js';
+import {sessions} from '../server/auth/tables.js';
 
 async function bodyOf(response) {
   const bytes = Buffer.from(await response.arrayBuffer());
@@ -86,8 +88,17 @@ export function fileForm(bytes, name) {
 /** A client that is signed in with no code, and whose token never runs out. */
 export async function clientFor({url, services}, email, workspaceId = null) {
   const {uid} = await personWithEmail(services, email);
-  const person = {uid, email, workspaceId};
+  const [{id: sessionId}] = await services.db
+    .insert(sessions)
+    .values({uid, tokenHash: '', expiresAt: new Date(LAST_DAY)})
+    .returning();
+  const person = {uid, email, workspaceId, sessionId};
   const issueToken = () =>
     services.accessTokens.issue(person, services.clock.now());
   return {...person, ...createApiClient(url, issueToken)};
 }
+
+export const A_BROWSER = {
+  'User-Agent':
+    'Mozilla/5.0 (X11; Linux x86_64; rv:140.0) Gecko/20100101 Firefox/140.0',
+};

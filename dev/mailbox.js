@@ -27,7 +27,7 @@ export async function startMailbox({port = 0, onMessage} = {}) {
     lastCodeFor: address =>
       mailbox
         .to(address)
-        .flatMap(({subject}) => subject.match(/^\d{6}/) ?? [])
+        .flatMap(({subject}) => subject.match(/^\d{6,}/) ?? [])
         .at(-1),
 
     /** Keeps senders waiting with their message on the wire, until released. */

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {fromCents, readAmount, sumAmounts, toCents, totalIn} from './money.js';
+import {fromCents, sumAmounts, toCents, totalIn} from './money.js';
+import {plainAmount, readAmount} from './typedAmounts.js';
 
 const READ = [
   ['1200', '1200.00'],
@@ -32,7 +33,7 @@ const REFUSED = {
   amountDecimals: ['1200.505', '0.125', '1,200.505'],
   amountNotPositive: ['0', '0,00', '-5', '−5', '-.5'],
   amountTooLarge: ['1000000000000'],
-  amount: ['.', '$12', '1e3', '1.200.50', '1,2,3', '12.05.202', '1,200,50,000'],
+  amount: ['.', '1e3', '1.200.50', '1,2,3', '12.05.202', '1,200,50,000'],
 };
 
 for (const [problem, examples] of Object.entries(REFUSED)) {
@@ -41,6 +42,34 @@ for (const [problem, examples] of Object.entries(REFUSED)) {
       assert.deepEqual(readAmount(typed), {problem});
     });
   }
+}
+
+for (const [typed, language, currency, result] of [
+  ['$1,200.50', 'en', 'USD', {amount: '1200.50'}],
+  ['$.50', 'en', 'USD', {amount: '0.50'}],
+  ['MX$ 350', 'es', 'MXN', {amount: '350.00'}],
+  ['AED 350', 'en', 'AED', {amount: '350.00'}],
+  ['350 د.إ', 'en', 'AED', {amount: '350.00'}],
+  ['75,50 €', 'es', 'EUR', {amount: '75.50'}],
+  ['\u202a1200.50\u202c', 'en', 'USD', {amount: '1200.50'}],
+  ['75,50 €', 'en', 'USD', {problem: 'amountCurrency'}],
+  ['AED 350', 'en', 'USD', {problem: 'amountCurrency'}],
+  ['1,200', 'en', 'USD', {amount: '1200.00'}],
+  ['1.200', 'es', 'EUR', {amount: '1200.00'}],
+  ['1.200', 'en', 'USD', {problem: 'amountAmbiguous'}],
+  ['1,200', 'es', 'EUR', {problem: 'amountAmbiguous'}],
+  ['1,200', undefined, 'USD', {problem: 'amountAmbiguous'}],
+  ['2,100.250', 'en', 'KWD', {amount: '2100.25'}],
+  ['12.500', 'en', 'KWD', {amount: '12.50'}],
+  ['12.345', 'en', 'KWD', {problem: 'amountDecimals'}],
+  ['12.345', 'es', 'KWD', {problem: 'amountAmbiguous'}],
+]) {
+  test(`"${typed}" in ${currency} and ${language ?? 'no language'} gives ${Object.values(result)}`, () => {
+    assert.deepEqual(
+      readAmount(plainAmount(typed, {language, currency})),
+      result,
+    );
+  });
 }
 
 test('a sum is exact where floating point is not', () => {

@@ -4,9 +4,9 @@ const ROLES_BY_ACTION = {
   seeAllItems: ['owner', 'manager', 'viewer'],
   // A member may edit what they can see, which is what is assigned to them.
   editItems: ['owner', 'manager', 'member'],
-  // Add, archive and reassign.
+  // Add, archive, reassign and delete.
   manageItems: ['owner', 'manager'],
-  deleteItems: ['owner', 'manager'],
+
   seeReports: ['owner', 'manager', 'viewer'],
   writeChat: ['owner', 'manager', 'member'],
   // Categories and the default reminder days.
@@ -17,12 +17,7 @@ const ROLES_BY_ACTION = {
   manageWorkspace: ['owner'],
 };
 
-const LEFT_WHEN_READ_ONLY = [
-  'seeAllItems',
-  'deleteItems',
-  'seeReports',
-  'seeTeam',
-];
+const LEFT_WHEN_READ_ONLY = ['seeAllItems', 'seeReports', 'seeTeam'];
 
 export const roleAllows = (role, action) =>
   ROLES_BY_ACTION[action].includes(role);

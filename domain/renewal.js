@@ -7,6 +7,7 @@ export const renewedVersion = (document, renewal) => ({
   version: document.version + 1,
   previousVersionId: document.id,
   renewedFor: renewal.cost === undefined ? document.renewalCost : renewal.cost,
+  renewalCost: renewal.cost ?? document.renewalCost,
   notRenewing: false,
   renewalStartedAt: null,
   renewalStartedBy: null,

@@ -1,3 +1,5 @@
+import {withPlainDigits} from './characters.js';
+
 // Letters that Unicode does not split into a base letter and an accent.
 const PLAIN_LETTERS = {
   ß: 'ss',
@@ -10,6 +12,13 @@ const PLAIN_LETTERS = {
   þ: 'th',
   ı: 'i',
   ς: 'σ',
+  // Arabic letters that are written for one another, and the line that only stretches a word.
+  ة: 'ه',
+  ى: 'ي',
+  ی: 'ي',
+  ک: 'ك',
+  ٱ: 'ا',
+  ـ: '',
 };
 const ODD_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
@@ -17,7 +26,7 @@ const ODD_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 const MOST_SEARCHED = 800;
 
 const fold = text =>
-  text
+  withPlainDigits(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(/\p{M}/gu, '')

@@ -48,3 +48,14 @@ test('punctuation alone finds nothing, and is no wildcard', () => {
 
   assert.deepEqual(finding, []);
 });
+
+for (const [stored, typed] of [
+  ['رخصة البلدية', 'رخصه البلديه'],
+  ['مستشفى', 'مستشفي'],
+  ['عقـــد', 'عقد'],
+  ['١٧٥٥', '1755'],
+]) {
+  test(`"${stored}" is found by "${typed}"`, () => {
+    assert.ok(matchesSearch({title: stored}, typed));
+  });
+}

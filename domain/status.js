@@ -45,3 +45,7 @@ export function expenseStatus(expense, today) {
 /** An expense as it is stored, where overdue is only unpaid. */
 export const withChosenStatus = expense =>
   expense.status === 'overdue' ? {...expense, status: 'unpaid'} : expense;
+
+/** On a screen "Unpaid" includes what is overdue, which the API calls `owed`. */
+export const withUnpaidAsOwed = ({status, ...filters}) =>
+  status === 'unpaid' ? {...filters, owed: true} : {...filters, status};

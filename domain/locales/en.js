@@ -8,7 +8,7 @@ export default {
   email: 'Enter an email address, such as name@company.com.',
   emailRefused: 'The mail server does not accept this address.',
   alreadyMember: 'This person is already in the team.',
-  code: 'Enter the six digits from the email.',
+  code: 'Enter the code from the email.',
   codeWrong:
     'That code is wrong or has run out. Check it or ask for a new one.',
   day: 'Enter a real date as YYYY-MM-DD.',
@@ -24,10 +24,10 @@ export default {
   seriesOnly: 'This can only be changed for all future expenses.',
   currency: 'Choose a currency, such as USD or EUR.',
   timeZone: 'Choose a time zone, such as Europe/Madrid.',
-  amount: 'Enter the amount in digits, with no currency sign: 1200.50.',
+  amount: 'Enter the amount in digits, such as 1200.50.',
   amountAmbiguous:
     'This could mean thousands or decimals. Leave the separator out (1200) or use two decimals (1.20).',
-  amountDecimals: 'Use at most two decimals.',
+  amountDecimals: 'Amounts have at most two decimals.',
   amountNotPositive: 'The amount must be more than 0.',
   amountTooLarge: 'Use at most 12 digits before the decimals.',
   reminderDay: 'Enter a whole number of days from 1 to 365.',
@@ -40,4 +40,12 @@ export default {
   nameTaken: 'This name is already in use.',
   idTaken: 'This id is already in use.',
   nameNotConfirmed: 'Type the name as it is shown.',
+  amountCurrency:
+    'This amount is in another currency than the one chosen. Change the currency, or convert it.',
+  costNotPositive:
+    'A cost must be more than 0. If there is none, leave it empty.',
+  tooManyPast:
+    'This would add more than 120 past payments. Start from a later date.',
+  thisOnePaid:
+    'This one is paid. To move to another month, edit the next unpaid one.',
 };

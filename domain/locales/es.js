@@ -8,7 +8,7 @@ export default {
   email: 'Escribe un correo, como nombre@empresa.com.',
   emailRefused: 'El servidor de correo no acepta esta dirección.',
   alreadyMember: 'Esta persona ya está en el equipo.',
-  code: 'Escribe los seis dígitos del correo.',
+  code: 'Escribe el código del correo.',
   codeWrong: 'El código es incorrecto o ha caducado. Revísalo o pide otro.',
   day: 'Escribe una fecha real como AAAA-MM-DD.',
   dayRange: 'Elige un año entre 1900 y 2999.',
@@ -24,10 +24,10 @@ export default {
   seriesOnly: 'Esto solo se puede cambiar para todos los gastos futuros.',
   currency: 'Elige una moneda, como USD o EUR.',
   timeZone: 'Elige una zona horaria, como Europe/Madrid.',
-  amount: 'Escribe el importe en cifras, sin símbolo de moneda: 1200,50.',
+  amount: 'Escribe el importe en cifras, como 1200,50.',
   amountAmbiguous:
     'Pueden ser miles o decimales. Quita el separador (1200) o usa dos decimales (1,20).',
-  amountDecimals: 'Usa dos decimales como máximo.',
+  amountDecimals: 'Los importes tienen como máximo dos decimales.',
   amountNotPositive: 'El importe debe ser mayor que 0.',
   amountTooLarge: 'Usa 12 cifras como máximo antes de los decimales.',
   reminderDay: 'Escribe un número entero de días entre 1 y 365.',
@@ -41,4 +41,12 @@ export default {
   nameTaken: 'Este nombre ya está en uso.',
   idTaken: 'Este identificador ya está en uso.',
   nameNotConfirmed: 'Escribe el nombre tal como aparece.',
+  amountCurrency:
+    'Este importe está en una moneda distinta de la elegida. Cambia la moneda o conviértelo.',
+  costNotPositive:
+    'Un coste debe ser mayor que 0. Si no hay ninguno, déjalo vacío.',
+  tooManyPast:
+    'Esto añadiría más de 120 pagos pasados. Empieza en una fecha posterior.',
+  thisOnePaid:
+    'Este ya está pagado. Para cambiar de mes, edita el siguiente pendiente.',
 };

@@ -21,7 +21,7 @@ export const documentFields = z.strictObject({
   expiryDate: field.orNull(field.day).optional(),
   reminderDays: field.reminderDays.optional(),
   responsibleUid: field.orNull(field.id).optional(),
-  renewalCost: field.orNull(field.amount).optional(),
+  renewalCost: field.cost.optional(),
   currency: field.currency.optional(),
   notes: field.notes.optional(),
 });
@@ -54,7 +54,7 @@ export const documentChanges = documentFields
 export const renewalFields = z.strictObject({
   id: field.id.optional(),
   expiryDate: field.day,
-  cost: field.orNull(field.amount).optional(),
+  cost: field.cost.optional(),
   number: field.orNull(field.line).optional(),
   issueDate: field.orNull(field.day).optional(),
   fileKeys: fileKeys.optional(),

@@ -13,6 +13,8 @@ export const expenseFields = z.strictObject({
   dueDate: field.day,
   recurrence: z.enum(RECURRENCES).optional(),
   recurrenceEnd: field.orNull(field.day).optional(),
+  // Whether the past instances that this save adds to a series were paid.
+  pastPaid: z.boolean().optional(),
   documentId: field.orNull(field.id).optional(),
   responsibleUid: field.orNull(field.id).optional(),
   status: z.enum(CHOSEN_EXPENSE_STATUSES).optional(),

@@ -1,9 +1,12 @@
 // The rules of single values. Every message is a key of ../locales.
+import {isPlainObject, mapValues} from 'es-toolkit';
 import {z} from 'zod';
+import {withoutInvisibles} from '../characters.js';
 import {FIRST_DAY, LAST_DAY} from '../dates.js';
 import {FILE_TYPES} from '../files.js';
-import {CURRENCIES, readAmount} from '../money.js';
+import {CURRENCIES} from '../money.js';
 import {MOST_REMINDER_DAYS} from '../reminders.js';
+import {plainAmount, readAmount} from '../typedAmounts.js';
 
 const isBlank = value => typeof value === 'string' && value.trim() === '';
 
@@ -35,13 +38,22 @@ export const notes = longText.nullable().transform(value => value ?? '');
 
 export const id = z.guid().toLowerCase();
 
+// One mailbox and no more: nothing in it can start a name, a comment or a list.
+const ATOM = "[\\p{L}\\p{M}\\p{N}!#$%&'*+/=?^_`{|}~-]+";
+const LABEL = '[\\p{L}\\p{N}][\\p{L}\\p{M}\\p{N}-]*';
+const ADDRESS = new RegExp(
+  `^${ATOM}(\\.${ATOM})*@(${LABEL}\\.)+\\p{L}[\\p{L}\\p{M}\\p{N}-]+$`,
+  'u',
+);
+
 export const email = z
   .string()
+  .overwrite(typed => withoutInvisibles(typed).normalize())
   .trim()
   .toLowerCase()
   .min(1, 'required')
   .max(254, 'email')
-  .pipe(z.email('email'));
+  .pipe(z.string().regex(ADDRESS, 'email'));
 
 export const day = z
   .string()
@@ -55,17 +67,43 @@ export const currency = z
   .toUpperCase()
   .refine(code => CURRENCIES.includes(code), 'currency');
 
-export const amount = z
-  .union([z.string(), z.number()])
-  .transform(String)
-  .pipe(z.string().trim().min(1, 'required').max(40, 'amountTooLarge'))
-  .transform((typed, check) => {
-    const read = readAmount(typed);
-    if (read.problem) {
-      check.addIssue(read.problem);
-    }
-    return read.amount;
-  });
+const positiveAmount = whenZero =>
+  z
+    .union([z.string(), z.number()])
+    .transform(String)
+    .pipe(z.string().trim().min(1, 'required').max(40, 'amountTooLarge'))
+    .transform((typed, check) => {
+      const read = readAmount(typed);
+      if (read.problem) {
+        check.addIssue(
+          read.problem === 'amountNotPositive' ? whenZero : read.problem,
+        );
+      }
+      return read.amount;
+    });
+
+export const amount = positiveAmount('amountNotPositive');
+
+export const cost = orNull(positiveAmount('costNotPositive'));
+
+const AMOUNT_FIELDS = ['amount', 'cost', 'renewalCost'];
+
+/** Reads a record's amounts as they are meant in its language and currency. */
+export const withTypedAmounts = (schema, {language, currency: usual}) =>
+  z.preprocess(
+    values =>
+      isPlainObject(values)
+        ? mapValues(values, (value, name) =>
+            AMOUNT_FIELDS.includes(name) && typeof value === 'string'
+              ? plainAmount(value, {
+                  language,
+                  currency: currency.safeParse(values.currency).data ?? usual,
+                })
+              : value,
+          )
+        : values,
+    schema,
+  );
 
 export const reminderDay = z
   .int('reminderDay')

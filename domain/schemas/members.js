@@ -1,11 +1,18 @@
 import {parsePhoneNumberFromString} from 'libphonenumber-js';
 import {z} from 'zod';
+import {withPlainDigits} from '../characters.js';
 import {LANGUAGES} from '../format.js';
 import {ROLES} from '../permissions.js';
 import * as field from './fields.js';
 
 const whatsappNumber = field.line.transform((typed, check) => {
-  const phone = parsePhoneNumberFromString(typed.replace(/^00/, '+'));
+  const phone = parsePhoneNumberFromString(
+    withPlainDigits(typed)
+      .trim()
+      .replace(/^00/, '+')
+      // WhatsApp still shows Mexican mobiles with a 1 that is no longer dialled.
+      .replace(/^\+52\D*1(?=(\D*\d){10}$)/, '+52'),
+  );
   if (!phone?.isValid()) {
     check.addIssue('whatsapp');
   }

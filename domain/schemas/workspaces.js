@@ -14,6 +14,8 @@ export const newWorkspace = workspaceFields.extend({
   displayName: field.line.optional(),
 });
 
+export const workspaceFilters = z.object({holding: field.id.optional()});
+
 export const workspaceChanges = workspaceFields
   .extend({defaultReminderDays: field.reminderDays})
   .partial();
@@ -21,7 +23,7 @@ export const workspaceChanges = workspaceFields
 /** The name of a company or workspace, typed out to delete all that it holds. */
 export const typedConfirmation = z.object({confirmName: field.line.optional()});
 
-export const isNameConfirmed = (name, typed = '') =>
+export const isSameName = (name, typed = '') =>
   typed.trim().normalize().toLowerCase() === name.normalize().toLowerCase();
 
 export const companyFields = z.strictObject({

@@ -14,8 +14,8 @@ export function createAccessTokens(secret) {
   );
 
   return {
-    async issue({uid, email, workspaceId}, now) {
-      return new SignJWT({email, workspaceId})
+    async issue({uid, email, workspaceId, sessionId}, now) {
+      return new SignJWT({email, workspaceId, sid: sessionId})
         .setProtectedHeader({alg: 'HS256'})
         .setSubject(uid)
         .setIssuedAt(now)
@@ -25,10 +25,18 @@ export function createAccessTokens(secret) {
 
     /** Who a token stands for, or null if it is not one of ours or has run out. */
     async read(token, now) {
-      const options = {algorithms: ['HS256'], currentDate: now};
+      const options = {
+        algorithms: ['HS256'],
+        currentDate: now,
+        requiredClaims: ['sid'],
+      };
       try {
         const {payload} = await jwtVerify(token, await importedKey, options);
-        return {uid: payload.sub, workspaceId: payload.workspaceId};
+        return {
+          uid: payload.sub,
+          workspaceId: payload.workspaceId,
+          sessionId: payload.sid,
+        };
       } catch {
         return null;
       }

@@ -1,9 +1,11 @@
 import {and, eq, ne} from 'drizzle-orm';
 import {inWorkspaceTurn} from '../database/locks.js';
+import {forgetAnswersAbout} from '../http/idempotency.js';
 import {answeredWrites} from '../http/tables.js';
 import {inWorkspace} from '../members/access.js';
 import {removeMember, requireAnotherOwner} from '../members/departures.js';
 import {members} from '../members/tables.js';
+import {eraseMentionsOf} from '../messages/anonymising.js';
 import {notifications} from '../notifications/tables.js';
 import {workspaces} from '../workspaces/tables.js';
 import {people} from './tables.js';
@@ -29,9 +31,17 @@ export async function deleteAccount(context) {
   for (const membership of memberships) {
     await inWorkspaceTurn(membership, turn => removeMember(turn, uid, {}));
   }
+  for (const member of await db
+    .select()
+    .from(members)
+    .where(eq(members.uid, uid))) {
+    const workspace = {id: member.workspaceId};
+    await eraseMentionsOf({...context, workspace}, member);
+    await forgetAnswersAbout({...context, workspace}, uid);
+  }
   await db
     .update(members)
-    .set({status: 'removed', email: '', displayName: ''})
+    .set({status: 'removed', email: '', displayName: '', formerNames: []})
     .where(eq(members.uid, uid));
   await db.delete(notifications).where(eq(notifications.authorUid, uid));
   await db.delete(answeredWrites).where(eq(answeredWrites.uid, uid));

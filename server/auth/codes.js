@@ -1,11 +1,18 @@
 import {randomInt} from 'node:crypto';
 import {addTime} from '@foredue/domain/dates';
+import {CODE_DIGITS, LONG_CODE_DIGITS} from '@foredue/domain/schemas/auth';
 import {and, eq, gt, lt, sql} from 'drizzle-orm';
 import {Refusal, invalid} from '../http/refusals.js';
 import {translatorFor} from '../locales/index.js';
-import {failureOf} from '../mail/sendFailure.js';
+import {promptFailureOf} from '../mail/sendFailure.js';
 import {signatureOf} from '../secrets.js';
-import {countAgainstLimit} from './rateLimits.js';
+import {
+  callerKey,
+  countGuesses,
+  hasGuessesLeft,
+  uncountGuesses,
+} from './guesses.js';
+import {countAgainstLimit, countUse, rateLimited} from './rateLimits.js';
 import {signInCodes} from './tables.js';
 
 const MINUTES_VALID = 10;
@@ -27,58 +34,104 @@ function codeLetter(language, code) {
   };
 }
 
-export async function sendCode(context, {email}, source) {
-  const {db, now, mailer, language} = context;
-  await countAgainstLimit(context, 'codesFromSource', source);
-  await countAgainstLimit(context, 'codesForAddress', email);
-  await countAgainstLimit(context, 'dailyCodesForAddress', email);
+const isLiveFor = ({now}, email) =>
+  and(eq(signInCodes.email, email), gt(signInCodes.expiresAt, now));
 
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const fresh = {
-    codeHash: hashCode(context, email, code),
+const hasTriesLeft = lt(signInCodes.tries, MOST_TRIES);
+
+const isAskedBy = (context, {email, source}) =>
+  and(isLiveFor(context, email), eq(signInCodes.source, source));
+
+async function mailNewCode(context, caller) {
+  const {db, now, mailer, language} = context;
+  const digits = (await hasGuessesLeft(context, caller, MOST_TRIES))
+    ? CODE_DIGITS
+    : LONG_CODE_DIGITS;
+  const code = String(randomInt(10 ** digits)).padStart(digits, '0');
+  const codeHash = hashCode(context, caller.email, code);
+  await db.insert(signInCodes).values({
+    ...caller,
+    codeHash,
     tries: 0,
     expiresAt: addTime(now, MINUTES_VALID, 'minutes'),
-  };
-  await db
-    .insert(signInCodes)
-    .values({email, ...fresh})
-    .onConflictDoUpdate({target: signInCodes.email, set: fresh});
+  });
 
   const letter = codeLetter(language, code);
-  const failure = await failureOf(context, mailer.send({to: email, letter}));
-  if (failure) {
-    throw failure.permanent
+  const failure = await promptFailureOf(
+    context,
+    mailer.send({to: caller.email, letter}),
+  );
+  if (failure && failure.reason !== 'unconfirmed') {
+    await db
+      .delete(signInCodes)
+      .where(
+        and(isAskedBy(context, caller), eq(signInCodes.codeHash, codeHash)),
+      );
+    throw failure.reason === 'address_refused'
       ? invalid({email: 'emailRefused'})
       : new Refusal(503, 'mail_unavailable');
   }
 }
 
-export async function spendCode(context, {email, code}) {
-  const {db, now} = context;
+/**
+ * A new code ends no earlier one. A caller, {email, source}, who has asked too
+ * often is sent another only when theirs have run out.
+ */
+export async function sendCode(context, caller) {
+  await countAgainstLimit(context, 'codesFromSource', caller.source);
+  const key = callerKey(caller.email, caller.source);
+  const hasAskedOften =
+    (await countUse(context, 'codesForCaller', key)) > 0 ||
+    (await countUse(context, 'dailyCodesForCaller', key)) > 0;
+  const theirs = await context.db
+    .select()
+    .from(signInCodes)
+    .where(isAskedBy(context, caller));
+  if (!hasAskedOften || theirs.length === 0) {
+    await mailNewCode(context, caller);
+  } else if (theirs.every(({tries}) => tries >= MOST_TRIES)) {
+    throw rateLimited(MINUTES_VALID);
+  }
+}
+
+/** The caller's own codes, or any for the address if their phone changed network. */
+async function codesToTry(context, caller) {
+  const {db} = context;
+  if ((await db.$count(signInCodes, isAskedBy(context, caller))) === 0) {
+    return db
+      .select()
+      .from(signInCodes)
+      .where(and(isLiveFor(context, caller.email), hasTriesLeft));
+  }
+  // The try is counted before the guess is looked at, so a race gains none.
+  return db
+    .update(signInCodes)
+    .set({tries: sql`${signInCodes.tries} + 1`})
+    .where(and(isAskedBy(context, caller), hasTriesLeft))
+    .returning();
+}
+
+export async function spendCode(context, caller, code) {
   const wrongCode = new Refusal(401, 'wrong_code', {
     fields: {code: 'codeWrong'},
   });
-  const isTheirs = eq(signInCodes.email, email);
-
-  // The try is counted before the guess is looked at, so a race gains none.
-  const tried = await db
-    .update(signInCodes)
-    .set({tries: sql`${signInCodes.tries} + 1`})
-    .where(
-      and(
-        isTheirs,
-        lt(signInCodes.tries, MOST_TRIES),
-        gt(signInCodes.expiresAt, now),
-      ),
-    );
-  if (tried.rowCount === 0) {
+  const codes = await codesToTry(context, caller);
+  // One guess at several codes is several guesses.
+  const guesses = code.length === CODE_DIGITS ? codes.length : 0;
+  const mayGuess =
+    guesses === 0 || (await countGuesses(context, caller, guesses));
+  const isRight = ({codeHash}) =>
+    codeHash === hashCode(context, caller.email, code);
+  if (!mayGuess || !codes.some(isRight)) {
     throw wrongCode;
   }
-  const codeHash = hashCode(context, email, code);
-  const spent = await db
+
+  await uncountGuesses(context, caller, guesses);
+  const spent = await context.db
     .delete(signInCodes)
-    .where(and(isTheirs, eq(signInCodes.codeHash, codeHash)));
-  if (spent.rowCount === 0) {
+    .where(eq(signInCodes.email, caller.email))
+    .returning();
+  if (!spent.some(isRight)) {
     throw wrongCode;
   }
 }

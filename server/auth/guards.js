@@ -1,21 +1,42 @@
+import {eq, sql} from 'drizzle-orm';
+import {prepared} from '../database/prepared.js';
 import {Refusal} from '../http/refusals.js';
-import {asMember} from '../members/access.js';
+import {isActiveMember, withMembership} from '../members/access.js';
+import {members} from '../members/tables.js';
+import {workspaces} from '../workspaces/tables.js';
+import {sessions} from './tables.js';
 
+const findSignIn = prepared('sign-in', db =>
+  db
+    .select({sessionId: sessions.id, member: members, workspace: workspaces})
+    .from(sessions)
+    .leftJoin(
+      members,
+      isActiveMember(sessions.uid, sql.placeholder('workspaceId')),
+    )
+    .leftJoin(workspaces, eq(workspaces.id, members.workspaceId))
+    .where(eq(sessions.id, sql.placeholder('sessionId'))),
+);
+
+/** An access token works only while its sign-in has not been ended. */
 export async function requirePerson(request, {locals}, next) {
-  const {accessTokens, now} = locals.context;
+  const {accessTokens, db, now} = locals.context;
   const [, token] = /^Bearer (.+)$/i.exec(request.get('Authorization')) ?? [];
-  locals.bearer = token && (await accessTokens.read(token, now));
-  if (!locals.bearer) {
+  const bearer = token && (await accessTokens.read(token, now));
+  const [signIn] = bearer ? await findSignIn(db, bearer) : [];
+  if (!signIn) {
     throw new Refusal(401, 'signed_out');
   }
-  locals.context.uid = locals.bearer.uid;
+  locals.signIn = {...bearer, ...signIn};
+  locals.context.uid = bearer.uid;
   next();
 }
 
-export async function requireMember(_request, {locals}, next) {
-  if (!locals.bearer.workspaceId) {
-    throw new Refusal(403, 'no_workspace');
+export function requireMember(_request, {locals}, next) {
+  const {workspaceId, member} = locals.signIn;
+  if (!member) {
+    throw new Refusal(403, workspaceId ? 'not_a_member' : 'no_workspace');
   }
-  locals.context = await asMember(locals.context, locals.bearer.workspaceId);
+  locals.context = withMembership(locals.context, locals.signIn);
   next();
 }

@@ -1,5 +1,6 @@
-import {getTableName} from 'drizzle-orm';
+import {getTableName, not} from 'drizzle-orm';
 import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
+import {within} from '../database/queries.js';
 import {Refusal} from '../http/refusals.js';
 import {rateLimits} from './tables.js';
 
@@ -7,10 +8,13 @@ const QUARTER_HOUR = 15 * 60;
 const DAY = 24 * 60 * 60;
 
 const LIMITS = {
-  codesForAddress: {points: 5, duration: QUARTER_HOUR},
-  dailyCodesForAddress: {points: 20, duration: DAY},
-  // A whole office signs in from one address.
-  codesFromSource: {points: 120, duration: QUARTER_HOUR},
+  // A whole office signs in from one source.
+  codesFromSource: {points: 1000, duration: QUARTER_HOUR},
+  // A caller is one email address at one source, so nobody spends another's share.
+  codesForCaller: {points: 5, duration: QUARTER_HOUR},
+  dailyCodesForCaller: {points: 20, duration: DAY},
+  wrongGuessesByCaller: {points: 25, duration: DAY},
+  wrongGuessesAtAddress: {points: 100, duration: DAY},
   invitationsFromWorkspace: {points: 200, duration: DAY},
   testRemindersForPerson: {points: 5, duration: QUARTER_HOUR},
 };
@@ -26,19 +30,48 @@ const limiterFor = ({pools}, name) =>
     clearExpiredByTimeout: false,
   });
 
-/** Counts one use, across all server processes, and refuses past the limit. */
-export async function countAgainstLimit(context, name, key) {
+/** Counts a use, across all server processes. Gives the minutes to wait, or 0. */
+export async function countUse(context, name, key, points = 1) {
   try {
-    await limiterFor(context, name).consume(key);
+    await limiterFor(context, name).consume(key, points);
+    return 0;
   } catch (outcome) {
     if (!(outcome instanceof RateLimiterRes)) {
       throw outcome;
     }
-    const count = Math.max(1, Math.ceil(outcome.msBeforeNext / 60_000));
-    throw new Refusal(429, 'rate_limited', {values: {count}});
+    return Math.max(1, Math.ceil(outcome.msBeforeNext / 60_000));
   }
 }
 
-// The limiter keeps the system's time, and all the limits share one table.
-export const forgetSpentLimits = context =>
-  limiterFor(context, 'codesForAddress').clearExpired(Date.now());
+export const uncountUse = (context, name, key, points) =>
+  limiterFor(context, name).reward(key, points);
+
+export async function usesLeft(context, name, key) {
+  const used = await limiterFor(context, name).get(key);
+  return used?.remainingPoints ?? LIMITS[name].points;
+}
+
+export const rateLimited = minutes =>
+  new Refusal(429, 'rate_limited', {values: {count: minutes}});
+
+export async function countAgainstLimit(context, name, key, points) {
+  const minutes = await countUse(context, name, key, points);
+  if (minutes > 0) {
+    throw rateLimited(minutes);
+  }
+}
+
+// The limiter keeps the system's time. A count that ends over a day from now was
+// begun by a fast clock.
+export const forgetSpentLimits = ({db}) =>
+  db
+    .delete(rateLimits)
+    .where(
+      not(
+        within(
+          rateLimits.expire,
+          Date.now(),
+          Date.now() + (DAY + QUARTER_HOUR) * 1000,
+        ),
+      ),
+    );

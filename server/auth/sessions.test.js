@@ -47,20 +47,21 @@ test('a refresh token stops working once its successor has been used', async () 
 });
 
 test('a refresh whose reply was lost can be repeated, even days later', async () => {
-  const tokens = await signIn(server, EMAIL);
-  const lost = await refresh(tokens);
+  const {id, tokens} = await signInAsOwner();
+  await refresh(tokens);
   server.clock.set('2025-03-09T09:00Z');
-  assert.equal((await refresh(tokens)).refreshToken, lost.refreshToken);
+  assert.equal(await workspaceIdFor(await refresh(tokens)), id);
 });
 
-test('five refreshes at once all give tokens that work', async () => {
+test('five refreshes at once all work, and any one can be carried on', async () => {
   const {id, tokens} = await signInAsOwner();
   const pairs = await Promise.all(
     Array.from({length: 5}, () => refresh(tokens)),
   );
   for (const pair of pairs) {
-    assert.equal(await workspaceIdFor(await refresh(pair)), id);
+    assert.equal(await workspaceIdFor(pair), id);
   }
+  assert.equal(await workspaceIdFor(await refresh(pairs[2])), id);
 });
 
 test('a session outlasts a year without use, but not 400 days', async () => {
@@ -93,4 +94,27 @@ test("a switch to someone else's workspace is refused, and signs nobody out", as
   const theirs = await startBusiness(server);
   await assert.rejects(refresh(tokens, theirs.id), /not_found/);
   assert.equal(await workspaceIdFor(await refresh(tokens)), id);
+});
+
+test('a copied refresh token ends the sign-in once both holders have used it', async () => {
+  const {tokens} = await signInAsOwner();
+  const [real, copy] = [await refresh(tokens), await refresh(tokens)];
+  const copyAgain = await refresh(copy);
+
+  await assert.rejects(refresh(real), SIGNED_OUT);
+  await assert.rejects(refresh(copyAgain), SIGNED_OUT);
+});
+
+test('an access token stops working at sign-out', async () => {
+  const {tokens} = await signInAsOwner();
+  await phone.post('/auth/sign-out', {refreshToken: tokens.refreshToken});
+  await assert.rejects(workspaceIdFor(tokens), SIGNED_OUT);
+});
+
+test('signing out everywhere ends the sign-in of another phone', async () => {
+  const {tokens: lostPhone} = await signInAsOwner();
+  await clientWith(server, await signIn(server, EMAIL)).post(
+    '/auth/sign-out-everywhere',
+  );
+  await assert.rejects(workspaceIdFor(lostPhone), SIGNED_OUT);
 });

@@ -7,12 +7,18 @@ export const people = pgTable('people', {
   lastWorkspaceId: uuid(),
 });
 
-export const signInCodes = pgTable('sign_in_codes', {
-  email: text().primaryKey(),
-  codeHash: text().notNull(),
-  tries: integer().notNull(),
-  expiresAt: instant().notNull(),
-});
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    email: text().notNull(),
+    // The network address that asked for it. Only guesses from there spend its tries.
+    source: text(),
+    codeHash: text().notNull(),
+    tries: integer().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  table => [index().on(table.email)],
+);
 
 export const sessions = pgTable(
   'sessions',
@@ -20,6 +26,7 @@ export const sessions = pgTable(
     id: idColumn(),
     uid: partOf(() => people.uid),
     workspaceId: uuid(),
+    // The refresh token that was last given out, and the one that was last used.
     tokenHash: text().notNull(),
     previousTokenHash: text(),
     expiresAt: instant().notNull(),

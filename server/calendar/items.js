@@ -1,9 +1,9 @@
 import {pick} from '@foredue/domain/changes';
 import {FIRST_DAY} from '@foredue/domain/dates';
+import {FILING_FIELDS} from '@foredue/domain/filing';
 import {dayPage, toPage} from '../database/paging.js';
 import {listDocuments} from '../documents/listing.js';
 import {listExpenses} from '../expenses/listing.js';
-import {FILING_FIELDS} from '../filing/columns.js';
 import {parse} from '../http/refusals.js';
 
 const NOTHING = {items: [], nextCursor: null};

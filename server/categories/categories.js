@@ -1,8 +1,8 @@
-import {eq, ne, sql} from 'drizzle-orm';
+import {isSameName} from '@foredue/domain/schemas/workspaces';
+import {eq, ne} from 'drizzle-orm';
 import {first} from '../database/queries.js';
 import {requireUnused} from '../filing/usage.js';
-import {Refusal} from '../http/refusals.js';
-import {translatorFor} from '../locales/index.js';
+import {Refusal, nameTaken} from '../http/refusals.js';
 import {allow, ours} from '../members/access.js';
 import {
   deleteRecord,
@@ -10,6 +10,7 @@ import {
   insertRecord,
   updateRecord,
 } from '../workspaces/records.js';
+import {categoryName, presentCategory} from './names.js';
 import {categories} from './tables.js';
 
 const PRESETS = {
@@ -34,15 +35,13 @@ const PRESETS = {
   ],
 };
 
-export function addDefaultCategories({db, workspace, language}) {
-  const t = translatorFor(language);
+export function addDefaultCategories({db, workspace}) {
   return db.insert(categories).values(
     Object.entries(PRESETS).flatMap(([kind, presets]) =>
       presets.map(preset => ({
         workspaceId: workspace.id,
         kind,
         preset,
-        name: t(`categories.${preset}`),
       })),
     ),
   );
@@ -56,16 +55,27 @@ export const renewalCategory = context =>
       .where(ours(context, categories, eq(categories.preset, 'renewal'))),
   );
 
+export const findCategory = async (context, id) =>
+  presentCategory(context, await findRecord(context, categories, id));
+
 async function requireFreeName(context, {id, kind, name}) {
-  const isNamesake = ours(
-    context,
-    categories,
-    eq(categories.kind, kind),
-    sql`lower(${categories.name}) = lower(${name})`,
-    id && ne(categories.id, id),
-  );
-  if (await context.db.$count(categories, isNamesake)) {
-    throw new Refusal(409, 'invalid', {fields: {name: 'nameTaken'}});
+  const others = await context.db
+    .select()
+    .from(categories)
+    .where(
+      ours(
+        context,
+        categories,
+        eq(categories.kind, kind),
+        id && ne(categories.id, id),
+      ),
+    );
+  if (
+    others.some(other =>
+      isSameName(categoryName(context.language, other), name),
+    )
+  ) {
+    throw nameTaken();
   }
 }
 
@@ -76,14 +86,17 @@ export async function createCategory(context, input) {
 }
 
 export async function renameCategory(context, id, {name}) {
-  const category = await findRecord(context, categories, id);
+  const category = await findCategory(context, id);
   allow(context, 'manageDefaults');
+  if (!name || name === category.name) {
+    return category;
+  }
   await requireFreeName(context, {...category, name});
   return updateRecord(context, categories, id, {name});
 }
 
 export async function deleteCategory(context, id) {
-  const category = await findRecord(context, categories, id);
+  const category = await findCategory(context, id);
   allow(context, 'manageDefaults');
   if (category.preset === 'renewal') {
     throw new Refusal(409, 'built_in', {values: {name: category.name}});

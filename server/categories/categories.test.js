@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import problems from '@foredue/domain/locales/en';
 import {startBusiness, valuesOf} from '../../dev/testing/business.js';
+import {changeSettings} from '../../dev/testing/notices.js';
 import {shareTestServer} from '../../dev/testing/sharedServer.js';
 
 const server = await shareTestServer();
@@ -80,4 +81,19 @@ test('the Renewal category gets renewals’ costs under any name', async () => {
   assert.deepEqual(valuesOf(await owner.get('/expenses'), 'categoryId'), [
     renewal.id,
   ]);
+});
+
+test('a default category reads in each person’s language until it is renamed', async () => {
+  const {
+    owner,
+    categories: [licence, permit],
+  } = await startBusiness(server);
+  await owner.patch(`/categories/${permit.id}`, {name: 'City permit'});
+  await changeSettings(owner, {language: 'es'});
+
+  assert.equal((await owner.get(`/categories/${licence.id}`)).name, 'Licencia');
+  assert.equal(
+    (await owner.get(`/categories/${permit.id}`)).name,
+    'City permit',
+  );
 });

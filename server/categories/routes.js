@@ -6,16 +6,31 @@ import {
 import {Router} from 'express';
 import {CREATED, answer, idIn, write} from '../http/handlers.js';
 import {parse} from '../http/refusals.js';
-import {findRecord, listRecords} from '../workspaces/records.js';
-import {createCategory, deleteCategory, renameCategory} from './categories.js';
+import {listRecords} from '../workspaces/records.js';
+import {
+  createCategory,
+  deleteCategory,
+  findCategory,
+  renameCategory,
+} from './categories.js';
+import {presentCategory} from './names.js';
 import {categories} from './tables.js';
 
 export const categoryRoutes = Router()
   .get(
     '/categories',
-    answer((context, {query}) =>
-      listRecords(context, categories, parse(categoryFilters, query), query),
-    ),
+    answer(async (context, {query}) => {
+      const page = await listRecords(
+        context,
+        categories,
+        parse(categoryFilters, query),
+        query,
+      );
+      return {
+        ...page,
+        items: page.items.map(row => presentCategory(context, row)),
+      };
+    }),
   )
   .post(
     '/categories',
@@ -26,9 +41,7 @@ export const categoryRoutes = Router()
   )
   .get(
     '/categories/:id',
-    answer((context, request) =>
-      findRecord(context, categories, idIn(request)),
-    ),
+    answer((context, request) => findCategory(context, idIn(request))),
   )
   .patch(
     '/categories/:id',
@@ -36,7 +49,7 @@ export const categoryRoutes = Router()
       renameCategory(
         context,
         idIn(request),
-        parse(categoryFields, request.body),
+        parse(categoryFields.partial(), request.body),
       ),
     ),
   )

@@ -8,7 +8,8 @@ export const categories = pgTable(
     id: idColumn(),
     workspaceId: workspaceIdColumn(),
     position: positionColumn(),
-    name: text().notNull(),
+    // null for a default one that was never renamed: it reads in each person's language.
+    name: text(),
     kind: text().notNull(),
     // Which default category this began as, whatever it is now called.
     preset: text(),

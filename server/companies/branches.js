@@ -1,15 +1,52 @@
+import {isSameName} from '@foredue/domain/schemas/workspaces';
+import {eq, ne} from 'drizzle-orm';
 import {requireWritablePlace} from '../filing/checks.js';
 import {requireUnused} from '../filing/usage.js';
-import {allow} from '../members/access.js';
+import {nameTaken} from '../http/refusals.js';
+import {allow, ours} from '../members/access.js';
 import {markWhatIsOverLimit, requireRoomFor} from '../plans/limits.js';
-import {deleteRecord, findRecord, insertRecord} from '../workspaces/records.js';
+import {
+  deleteRecord,
+  findRecord,
+  insertRecord,
+  requireNewId,
+  updateRecord,
+} from '../workspaces/records.js';
+import {findWritablePlace} from './companies.js';
 import {branches} from './tables.js';
+
+async function requireFreeName(context, {id, companyId, name}) {
+  const others = await context.db
+    .select()
+    .from(branches)
+    .where(
+      ours(
+        context,
+        branches,
+        eq(branches.companyId, companyId),
+        id && ne(branches.id, id),
+      ),
+    );
+  if (others.some(other => isSameName(other.name, name))) {
+    throw nameTaken();
+  }
+}
 
 export async function createBranch(context, input) {
   allow(context, 'manageWorkspace');
   await requireWritablePlace(context, {companyId: input.companyId});
+  await requireNewId(context, branches, input.id);
   await requireRoomFor(context, 'branches');
+  await requireFreeName(context, input);
   return insertRecord(context, branches, input);
+}
+
+export async function changeBranch(context, id, changes) {
+  const branch = await findWritablePlace(context, branches, id);
+  if (changes.name && changes.name !== branch.name) {
+    await requireFreeName(context, {...branch, ...changes});
+  }
+  return updateRecord(context, branches, id, changes);
 }
 
 export async function deleteBranch(context, id) {

@@ -1,4 +1,4 @@
-import {isNameConfirmed} from '@foredue/domain/schemas/workspaces';
+import {isSameName} from '@foredue/domain/schemas/workspaces';
 import {count, eq, ne} from 'drizzle-orm';
 import {documents, isCurrent} from '../documents/tables.js';
 import {expenses} from '../expenses/tables.js';
@@ -12,22 +12,29 @@ import {
   deleteRecord,
   findRecord,
   insertRecord,
+  requireNewId,
   updateRecord,
 } from '../workspaces/records.js';
 import {companies} from './tables.js';
 
 export async function createCompany(context, input) {
   allow(context, 'manageWorkspace');
+  await requireNewId(context, companies, input.id);
   await requireRoomFor(context, 'companies');
   return insertRecord(context, companies, input);
 }
 
-/** Changes a company or a branch. */
-export async function changePlace(context, table, id, changes) {
+/** A company or a branch that the caller may change. */
+export async function findWritablePlace(context, table, id) {
   const place = await findRecord(context, table, id);
   allow(context, 'manageWorkspace');
   requireWritable(place);
-  return updateRecord(context, table, id, changes);
+  return place;
+}
+
+export async function changeCompany(context, id, changes) {
+  await findWritablePlace(context, companies, id);
+  return updateRecord(context, companies, id, changes);
 }
 
 export async function deleteCompany(context, id, {confirmName}) {
@@ -35,7 +42,7 @@ export async function deleteCompany(context, id, {confirmName}) {
   allow(context, 'manageWorkspace');
   if (confirmName === undefined) {
     await requireUnused(context, 'companyId', company, 'company_not_empty');
-  } else if (!isNameConfirmed(company.name, confirmName)) {
+  } else if (!isSameName(company.name, confirmName)) {
     throw invalid({confirmName: 'nameNotConfirmed'});
   }
   await deleteRecord(context, companies, id);

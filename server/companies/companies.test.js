@@ -122,3 +122,13 @@ test('an edit of a company changes only the fields that it names', async () => {
 
   assert.deepEqual(saved, {...company, taxId: 'B-12'});
 });
+
+test('two branches of a company cannot share a name', async () => {
+  const {owner, company} = await startBusiness(server);
+  await owner.post('/branches', {companyId: company.id, name: 'Dock Street'});
+
+  await assert.rejects(
+    owner.post('/branches', {companyId: company.id, name: 'dock street'}),
+    {status: 409},
+  );
+});

@@ -10,9 +10,9 @@ import {Router} from 'express';
 import {CREATED, answer, idIn, write} from '../http/handlers.js';
 import {parse} from '../http/refusals.js';
 import {findRecord, listRecords} from '../workspaces/records.js';
-import {createBranch, deleteBranch} from './branches.js';
+import {changeBranch, createBranch, deleteBranch} from './branches.js';
 import {
-  changePlace,
+  changeCompany,
   createCompany,
   deleteCompany,
   membersOfCompany,
@@ -22,9 +22,9 @@ import {branches, companies} from './tables.js';
 const show = table =>
   answer((context, request) => findRecord(context, table, idIn(request)));
 
-const change = (table, schema) =>
+const change = (save, schema) =>
   write((context, request) =>
-    changePlace(context, table, idIn(request), parse(schema, request.body)),
+    save(context, idIn(request), parse(schema, request.body)),
   );
 
 export const companyRoutes = Router()
@@ -44,7 +44,7 @@ export const companyRoutes = Router()
     '/companies/:id/members',
     answer((context, request) => membersOfCompany(context, idIn(request))),
   )
-  .patch('/companies/:id', change(companies, companyFields.partial()))
+  .patch('/companies/:id', change(changeCompany, companyFields.partial()))
   .delete(
     '/companies/:id',
     write((context, request) =>
@@ -69,7 +69,7 @@ export const companyRoutes = Router()
     ),
   )
   .get('/branches/:id', show(branches))
-  .patch('/branches/:id', change(branches, branchFields.partial()))
+  .patch('/branches/:id', change(changeBranch, branchFields.partial()))
   .delete(
     '/branches/:id',
     write((context, request) => deleteBranch(context, idIn(request))),

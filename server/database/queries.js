@@ -25,3 +25,6 @@ export const countWhere = condition =>
   sql`count(*) filter (where ${condition})`.mapWith(Number);
 
 export const first = async query => (await query)[0];
+
+export const holdsText = (column, part) =>
+  sql`strpos(${column}::text, ${part}) > 0`;

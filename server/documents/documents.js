@@ -2,13 +2,13 @@ import {randomUUID} from 'node:crypto';
 import {changesTo, overwrittenBy, pick, touches} from '@foredue/domain/changes';
 import {addMonths} from '@foredue/domain/dates';
 import {changeFileKeys} from '@foredue/domain/files';
+import {FILING_FIELDS} from '@foredue/domain/filing';
 import {canSee} from '@foredue/domain/permissions';
 import {wholeDocument} from '@foredue/domain/schemas/documents';
 import {and, desc, eq, sql} from 'drizzle-orm';
 import {prepared} from '../database/prepared.js';
 import {attachFiles} from '../files/files.js';
 import {allowItemChanges, allowNewItem} from '../filing/checks.js';
-import {FILING_FIELDS} from '../filing/columns.js';
 import {Refusal, foundIn, parse} from '../http/refusals.js';
 import {allow, ours} from '../members/access.js';
 import {withdrawFalseAlarms} from '../reminders/inbox.js';
@@ -105,10 +105,9 @@ function renewalProgress({uid, now}, document, renewalStarted) {
   };
 }
 
-export async function changeDocument(context, id, input) {
+export async function changeDocument(context, document, input) {
   const {previous, addFileKeys, removeFileKeys, renewalStarted, ...values} =
     input;
-  const document = await findDocument(context, id);
   const changes = changesTo(document, values);
   await allowItemChanges(context, 'document', document, changes);
   requireLatestVersion(document);
@@ -144,7 +143,7 @@ export async function changeDocument(context, id, input) {
 /** Deletes a document with all its versions. Its expenses stay. */
 export async function deleteDocument(context, id) {
   const document = await findDocument(context, id);
-  allow(context, 'deleteItems');
+  allow(context, 'manageItems');
   requireLatestVersion(document);
   await context.db.delete(documents).where(isVersionOf(context, document));
 }

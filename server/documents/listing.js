@@ -1,4 +1,5 @@
 import {addDays} from '@foredue/domain/dates';
+import {FILING_FIELDS} from '@foredue/domain/filing';
 import {MOST_REMINDER_DAYS} from '@foredue/domain/reminders';
 import {searchTermsOf} from '@foredue/domain/search';
 import {
@@ -18,7 +19,6 @@ import {
 } from 'drizzle-orm';
 import {jsonPageByDay, pageByDay} from '../database/paging.js';
 import {countWhere, matching, within} from '../database/queries.js';
-import {FILING_FIELDS} from '../filing/columns.js';
 import {ours, visible} from '../members/access.js';
 import {documentJson, presentDocument} from './rows.js';
 import {documents, isCurrent} from './tables.js';

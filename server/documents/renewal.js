@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {renewedVersion} from '@foredue/domain/renewal';
 import {withLaterExpiryThan} from '@foredue/domain/schemas/documents';
+import {eq} from 'drizzle-orm';
 import {z} from 'zod';
 import {renewalCategory} from '../categories/categories.js';
-import {expenses} from '../expenses/tables.js';
+import {expenseSeries, expenses} from '../expenses/tables.js';
 import {attachFiles} from '../files/files.js';
 import {allowItemChanges} from '../filing/checks.js';
 import {parse} from '../http/refusals.js';
@@ -11,7 +12,6 @@ import {allow} from '../members/access.js';
 import {ifResponsible} from '../members/members.js';
 import {insertRecord} from '../workspaces/records.js';
 import {
-  findDocument,
   insertVersion,
   requireLatestVersion,
   updateVersion,
@@ -31,8 +31,7 @@ async function addRenewalExpense(context, version) {
   });
 }
 
-export async function renewDocument(context, id, renewal) {
-  const document = await findDocument(context, id);
+export async function renewDocument(context, document, renewal) {
   await allowItemChanges(context, 'document', document, {});
   requireLatestVersion(document);
   if (document.notRenewing) {
@@ -48,6 +47,13 @@ export async function renewDocument(context, id, renewal) {
   });
   await updateVersion(context, document, {nextVersionId: version.id});
 
+  // Expenses belong to the document, whatever its version.
+  for (const table of [expenses, expenseSeries]) {
+    await context.db
+      .update(table)
+      .set({documentId: version.id})
+      .where(eq(table.documentId, document.id));
+  }
   if (version.renewedFor) {
     await addRenewalExpense(context, version);
   }

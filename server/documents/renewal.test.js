@@ -210,3 +210,15 @@ test('correcting the expiry by a few days leaves the renewal under way', async (
 
   assert.equal(edited.renewalStartedAt, renewalStartedAt);
 });
+
+test('what a renewal cost becomes the new version’s renewal cost', async () => {
+  const {owner, addDocument} = await startBusiness(server);
+  const {id} = await addDocument({renewalCost: '300'});
+
+  const renewed = await owner.post(`/documents/${id}/renew`, {
+    expiryDate: '2026-03-20',
+    cost: '500',
+  });
+
+  assert.equal(renewed.renewalCost, '500.00');
+});

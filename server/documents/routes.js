@@ -6,7 +6,7 @@ import {
 } from '@foredue/domain/schemas/documents';
 import {Router} from 'express';
 import {CREATED, answer, idIn, write} from '../http/handlers.js';
-import {parse} from '../http/refusals.js';
+import {parse, parseWithAmounts} from '../http/refusals.js';
 import {
   changeDocument,
   createDocument,
@@ -17,6 +17,15 @@ import {
 import {countByStatus, listDocumentsAsJson} from './listing.js';
 import {renewDocument} from './renewal.js';
 import {presentDocument} from './rows.js';
+
+const onDocument = (work, schema) => async (context, request) => {
+  const document = await findDocument(context, idIn(request));
+  return work(
+    context,
+    document,
+    parseWithAmounts(context, schema, request.body, document),
+  );
+};
 
 export const documentRoutes = Router()
   .get(
@@ -34,7 +43,11 @@ export const documentRoutes = Router()
   .post(
     '/documents',
     write(
-      (context, {body}) => createDocument(context, parse(newDocument, body)),
+      (context, {body}) =>
+        createDocument(
+          context,
+          parseWithAmounts(context, newDocument, body, context.workspace),
+        ),
       CREATED,
     ),
   )
@@ -48,27 +61,10 @@ export const documentRoutes = Router()
     '/documents/:id/versions',
     answer((context, request) => listVersions(context, idIn(request))),
   )
-  .patch(
-    '/documents/:id',
-    write((context, request) =>
-      changeDocument(
-        context,
-        idIn(request),
-        parse(documentChanges, request.body),
-      ),
-    ),
-  )
+  .patch('/documents/:id', write(onDocument(changeDocument, documentChanges)))
   .post(
     '/documents/:id/renew',
-    write(
-      (context, request) =>
-        renewDocument(
-          context,
-          idIn(request),
-          parse(renewalFields, request.body),
-        ),
-      CREATED,
-    ),
+    write(onDocument(renewDocument, renewalFields), CREATED),
   )
   .delete(
     '/documents/:id',

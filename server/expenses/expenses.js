@@ -1,6 +1,9 @@
-import {changesTo, overwrittenBy, touches} from '@foredue/domain/changes';
+import {changesTo, overwrittenBy, pick, touches} from '@foredue/domain/changes';
+import {can} from '@foredue/domain/permissions';
+import {SCHEDULE_FIELDS} from '@foredue/domain/recurrence';
 import {withEndAfterDue} from '@foredue/domain/schemas/expenses';
 import {withChosenStatus} from '@foredue/domain/status';
+import {omit} from 'es-toolkit';
 import {z} from 'zod';
 import {documents} from '../documents/tables.js';
 import {attachFiles} from '../files/files.js';
@@ -9,20 +12,15 @@ import {foundIn, invalid, parse} from '../http/refusals.js';
 import {allow} from '../members/access.js';
 import {ifResponsible} from '../members/members.js';
 import {
-  deleteRecord,
   insertRecord,
+  selectRecord,
   selectVisible,
 } from '../workspaces/records.js';
-import {presentExpense} from './listing.js';
-import {
-  changeLaterInstances,
-  endSeriesAt,
-  leaveGapAt,
-  startSeries,
-  updateExpense,
-} from './series.js';
+import {removeInstances, updateExpense} from './instances.js';
+import {latestIdOf, presentExpense} from './listing.js';
+import {changeLaterInstances, cutFromSeries, startSeries} from './series.js';
 import {allowScope} from './seriesChecks.js';
-import {SCHEDULE_FIELDS, expenses} from './tables.js';
+import {expenses} from './tables.js';
 
 const wholeExpense = withEndAfterDue(z.looseObject({}));
 
@@ -33,7 +31,11 @@ async function linkedDocument(context, {documentId}) {
   if (!documentId) {
     return null;
   }
-  const [document] = await selectVisible(context, documents, documentId);
+  const [document] = await selectVisible(
+    context,
+    documents,
+    latestIdOf(context, documentId),
+  );
   if (!document) {
     throw invalid({documentId: 'notFound'});
   }
@@ -59,52 +61,83 @@ export async function createExpense(context, input) {
     responsibleUid: await ifResponsible(context, document?.responsibleUid),
     recurrence: 'none',
     ...input,
+    documentId: document?.id,
   };
   const expense = await insertRecord(context, expenses, {
     ...values,
     ...dependentFields(context, values),
   });
-  return presentExpense(context, await withItsSeries(context, expense));
+  return presentExpense(context, await withItsSeries(context, expense, input));
 }
 
-const withItsSeries = (context, expense) =>
-  expense.recurrence === 'none' ? expense : startSeries(context, expense);
+const withItsSeries = (context, expense, input) =>
+  expense.recurrence === 'none' || expense.seriesId
+    ? expense
+    : startSeries(context, expense, input);
 
-export async function changeExpense(context, id, input, {scope}) {
-  const {previous, ...edit} = input;
-  const expense = await findExpense(context, id);
-  const changes = changesTo(expense, edit);
+/** Someone who was given an expense by its document does not keep it without that. */
+async function withLinkFollowed(context, expense, edit) {
+  if (!touches(changesTo(expense, edit), ['documentId'])) {
+    return edit;
+  }
+  const document = await linkedDocument(context, edit);
+  const [former] = expense.documentId
+    ? await selectRecord(context, documents, expense.documentId)
+    : [];
+  const cameWithLink =
+    Boolean(former?.responsibleUid) &&
+    former.responsibleUid === expense.responsibleUid;
+  const follows = cameWithLink && can(context.member, 'manageItems');
+  return {
+    ...(follows && {
+      responsibleUid: await ifResponsible(context, document?.responsibleUid),
+    }),
+    ...edit,
+    documentId: document?.id ?? null,
+  };
+}
+
+// All that an edit for "all future ones" changes of a paid instance itself.
+const OPEN_ONCE_PAID = ['status', 'paidAt', 'receiptKey', ...SCHEDULE_FIELDS];
+
+export async function changeExpense(
+  context,
+  expense,
+  {previous, ...input},
+  query,
+) {
+  const edit = await withLinkFollowed(context, expense, input);
+  const changes = changesTo(expense, omit(edit, ['pastPaid']));
+  // The last of a series that was stopped starts it again by being made to recur.
+  const resumes = expense.recurrence === 'none' && changes.recurrence;
+  const scope = resumes ? 'future' : query.scope;
+  const reachesLater = expense.seriesId && scope === 'future';
+  const staysPaid =
+    reachesLater && expense.status === 'paid' && !changes.status;
   const values = {
-    ...changes,
+    ...(staysPaid ? pick(changes, OPEN_ONCE_PAID) : changes),
     ...dependentFields(context, {...expense, ...changes}),
   };
-  const reachesLater = expense.seriesId && scope === 'future';
-  const reschedules =
-    touches(changes, SCHEDULE_FIELDS) || (reachesLater && changes.dueDate);
 
   await allowItemChanges(context, 'expense', expense, changes);
-  if (reschedules) {
+  if (touches(changes, SCHEDULE_FIELDS) || (reachesLater && changes.dueDate)) {
     // Another schedule adds and deletes expenses.
     allow(context, 'manageItems');
-
     parse(wholeExpense, {...expense, ...values});
   }
   if (expense.seriesId) {
     await allowScope(context, expense, changes, scope);
   }
-  await linkedDocument(context, changes);
   await attachReceipt(context, changes);
 
-  if (reachesLater && changes.recurrence === 'none') {
-    await endSeriesAt(context, expense);
-    Object.assign(values, {seriesId: null, seriesIndex: null});
-  } else if (reachesLater) {
+  if (reachesLater) {
     await changeLaterInstances(context, expense, edit);
   }
-  let saved = await updateExpense(context, expense, values);
-  if (changes.recurrence && !saved.seriesId) {
-    saved = await withItsSeries(context, saved);
-  }
+  const saved = await withItsSeries(
+    context,
+    await updateExpense(context, expense, values),
+    edit,
+  );
   const overwritten =
     previous && overwrittenBy(changes, withChosenStatus(previous), expense);
   return {...presentExpense(context, saved), overwritten};
@@ -112,11 +145,9 @@ export async function changeExpense(context, id, input, {scope}) {
 
 export async function deleteExpense(context, id, {scope}) {
   const expense = await findExpense(context, id);
-  allow(context, 'deleteItems');
-  if (expense.seriesId && scope === 'future') {
-    await endSeriesAt(context, expense);
-  } else if (expense.seriesId) {
-    await leaveGapAt(context, expense);
-  }
-  await deleteRecord(context, expenses, id);
+  allow(context, 'manageItems');
+  await removeInstances(
+    context,
+    expense.seriesId ? await cutFromSeries(context, expense, scope) : [expense],
+  );
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {startBusiness, titlesOf} from '../../dev/testing/business.js';
+import {startBusiness, titlesOf, valuesOf} from '../../dev/testing/business.js';
 import {shareTestServer} from '../../dev/testing/sharedServer.js';
 
 const server = await shareTestServer();
@@ -148,4 +148,46 @@ test('a member’s totals count only what is assigned to them', async () => {
   await addExpense({amount: '900'});
 
   assert.equal((await member.get('/expenses/totals')).unpaid.amount, '5.00');
+});
+
+test('an amount is read in the caller’s language and the expense’s currency', async () => {
+  const {owner, addExpense} = await startBusiness(server);
+  const {id} = await addExpense({currency: 'EUR'});
+
+  const {amount} = await owner.patch(
+    `/expenses/${id}`,
+    {amount: '1.200 €'},
+    {'Accept-Language': 'es'},
+  );
+
+  assert.equal(amount, '1200.00');
+});
+
+test('unlinking a member’s document takes the expense from them again', async () => {
+  const {owner, addDocument, addExpense, addPerson} =
+    await startBusiness(server);
+  const member = await addPerson('member');
+  const visa = await addDocument({responsibleUid: member.uid});
+  const {id} = await addExpense({documentId: visa.id});
+
+  await owner.patch(`/expenses/${id}`, {documentId: null});
+
+  assert.deepEqual(await member.list('/expenses'), []);
+});
+
+test('linked expenses follow their document through a renewal', async () => {
+  const {owner, addDocument, addExpense} = await startBusiness(server);
+  const lease = await addDocument();
+  await addExpense({documentId: lease.id});
+
+  const renewed = await owner.post(`/documents/${lease.id}/renew`, {
+    expiryDate: '2026-03-20',
+  });
+
+  for (const {id} of [lease, renewed]) {
+    assert.deepEqual(
+      valuesOf(await owner.get(`/expenses?documentId=${id}`), 'documentId'),
+      [renewed.id],
+    );
+  }
 });

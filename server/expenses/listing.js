@@ -1,10 +1,12 @@
+import {FILING_FIELDS} from '@foredue/domain/filing';
 import {totalIn} from '@foredue/domain/money';
 import {CHOSEN_EXPENSE_STATUSES, expenseStatus} from '@foredue/domain/status';
-import {and, eq, gte, lt, sum} from 'drizzle-orm';
+import {and, eq, gte, inArray, lt, sum} from 'drizzle-orm';
 import {pageByDay} from '../database/paging.js';
 import {matching, within} from '../database/queries.js';
-import {FILING_FIELDS} from '../filing/columns.js';
+import {documents} from '../documents/tables.js';
 import {visible} from '../members/access.js';
+import {isLatestVersionOf} from '../messages/access.js';
 import {expenses} from './tables.js';
 
 export const presentExpense = ({today}, row) => ({
@@ -26,6 +28,18 @@ function hasStatus(status, today) {
   return status && eq(expenses.status, status);
 }
 
+/** The id of a document's latest version, from that of any version. */
+export function latestIdOf({db}, documentId) {
+  const lastingId = db
+    .select({id: documents.lastingId})
+    .from(documents)
+    .where(eq(documents.id, documentId));
+  return db
+    .select({id: documents.id})
+    .from(documents)
+    .where(isLatestVersionOf(lastingId));
+}
+
 /** The expenses that the member may see and that pass the list's filters. */
 export const expensesMatching = (context, filters) =>
   visible(
@@ -34,7 +48,9 @@ export const expensesMatching = (context, filters) =>
     within(expenses.dueDate, filters.from, filters.to),
     hasStatus(filters.status, context.today),
     filters.owed ? isOwed : undefined,
-    matching(expenses, filters, [...FILING_FIELDS, 'documentId']),
+    matching(expenses, filters, FILING_FIELDS),
+    filters.documentId &&
+      inArray(expenses.documentId, latestIdOf(context, filters.documentId)),
   );
 
 export const listExpenses = (context, filters, query) =>

@@ -6,7 +6,7 @@ import {
 } from '@foredue/domain/schemas/expenses';
 import {Router} from 'express';
 import {CREATED, answer, idIn, write} from '../http/handlers.js';
-import {parse} from '../http/refusals.js';
+import {parse, parseWithAmounts} from '../http/refusals.js';
 import {
   changeExpense,
   createExpense,
@@ -31,7 +31,11 @@ export const expenseRoutes = Router()
   .post(
     '/expenses',
     write(
-      (context, {body}) => createExpense(context, parse(newExpense, body)),
+      (context, {body}) =>
+        createExpense(
+          context,
+          parseWithAmounts(context, newExpense, body, context.workspace),
+        ),
       CREATED,
     ),
   )
@@ -43,14 +47,21 @@ export const expenseRoutes = Router()
   )
   .patch(
     '/expenses/:id',
-    write((context, request) =>
-      changeExpense(
+    write(async (context, request) => {
+      const expense = await findExpense(context, idIn(request));
+      const edit = parseWithAmounts(
         context,
-        idIn(request),
-        parse(expenseChanges, request.body),
+        expenseChanges,
+        request.body,
+        expense,
+      );
+      return changeExpense(
+        context,
+        expense,
+        edit,
         parse(seriesScope, request.query),
-      ),
-    ),
+      );
+    }),
   )
   .delete(
     '/expenses/:id',

@@ -1,40 +1,28 @@
 import {changesTo, pick, touches} from '@foredue/domain/changes';
-import {LAST_DAY, addDays, periodOf} from '@foredue/domain/dates';
+import {periodOf} from '@foredue/domain/dates';
 import {
+  MAX_PAST_INSTANCES,
+  REPEATED_FIELDS,
+  SCHEDULE_FIELDS,
   comingInstances,
   dueDateAt,
   indexAfter,
   isInRhythm,
   isPastEnd,
-  nextIndexWithinEnd,
+  seriesFrom,
 } from '@foredue/domain/recurrence';
-import {and, eq, exists, gt, isNull, lt, lte, ne, or} from 'drizzle-orm';
-import {insertAll} from '../database/queries.js';
-import {ours} from '../members/access.js';
+import {and, eq, exists, gt, isNull, or} from 'drizzle-orm';
+import {partition} from 'es-toolkit';
+import {invalid} from '../http/refusals.js';
 import {findRecord, insertRecord, updateRecord} from '../workspaces/records.js';
 import {
-  REPEATED_FIELDS,
-  SCHEDULE_FIELDS,
-  expenseSeries,
-  expenses,
-} from './tables.js';
-
-const COPIED_FIELDS = [...REPEATED_FIELDS, ...SCHEDULE_FIELDS];
-
-const isAfter = expense =>
-  and(
-    eq(expenses.seriesId, expense.seriesId),
-    gt(expenses.seriesIndex, expense.seriesIndex),
-  );
-
-const isUnpaidAfter = expense =>
-  and(isAfter(expense), ne(expenses.status, 'paid'));
-
-export const countPaidAfter = ({db}, expense) =>
-  db.$count(expenses, and(isAfter(expense), eq(expenses.status, 'paid')));
-
-export const unpaidAfter = ({db}, expense) =>
-  db.select().from(expenses).where(isUnpaidAfter(expense));
+  addInstances,
+  instancesOf,
+  removeInstances,
+  unpaidAfter,
+  updateExpense,
+} from './instances.js';
+import {expenseSeries, expenses} from './tables.js';
 
 export const seriesOf = (context, expense) =>
   findRecord(context, expenseSeries, expense.seriesId);
@@ -58,102 +46,97 @@ export const isRunning = ({db, today}) =>
 const repeatedStatus = ({status}) =>
   status && status !== 'paid' ? {status} : {};
 
-const SHOWN_IN_FEED = ['title', 'dueDate', 'amount', 'currency', 'status'];
+export const paidIfPast = ({today}, {dueDate}) =>
+  dueDate < today && {status: 'paid', paidAt: dueDate};
 
-function withFeedSequence(expense, changes) {
-  const movesEvent = touches(changesTo(expense, changes), SHOWN_IN_FEED);
-  return {
-    ...changes,
-    feedSequence: expense.feedSequence + (movesEvent ? 1 : 0),
-  };
-}
-
-export const updateExpense = (context, expense, changes) =>
-  updateRecord(
-    context,
-    expenses,
-    expense.id,
-    withFeedSequence(expense, changes),
-  );
-
-async function addInstances(context, series, fromDay) {
-  const instances = comingInstances(series, fromDay).filter(
-    ({seriesIndex}) => !series.deletedIndexes.includes(seriesIndex),
-  );
-  if (instances.length === 0) {
-    return;
+/** Fills a series when a person saves it, which is the only way to past instances. */
+async function fillOnSave(context, series, fromDay, {pastPaid}) {
+  const {today} = context;
+  const instances = comingInstances(series, fromDay, today);
+  // The expense that is being saved is one of the past ones too.
+  if (
+    instances.filter(({dueDate}) => dueDate < today).length + 1 >
+    MAX_PAST_INSTANCES
+  ) {
+    throw invalid({dueDate: 'tooManyPast'});
   }
-  const copied = pick(series, [...COPIED_FIELDS, 'workspaceId', 'status']);
-  await context.db
-    .insert(expenses)
-    .values(instances.map(each => ({...copied, ...each, seriesId: series.id})))
-    // A month that was paid ahead keeps the instance that it has.
-    .onConflictDoNothing();
-
-  await updateRecord(context, expenseSeries, series.id, {
-    nextIndex: indexAfter(series, instances.at(-1).seriesIndex),
-  });
+  await addInstances(
+    context,
+    series,
+    instances.map(each => ({
+      ...each,
+      ...(pastPaid && paidIfPast(context, each)),
+    })),
+  );
 }
 
 /** Makes an expense the first of a new series, and gives it back as such. */
-export async function startSeries(context, expense) {
+export async function startSeries(context, expense, {pastPaid}) {
   const series = await insertRecord(context, expenseSeries, {
-    ...pick(expense, COPIED_FIELDS),
+    ...pick(expense, REPEATED_FIELDS),
     ...repeatedStatus(expense),
-    anchorDate: expense.dueDate,
-    anchorIndex: 0,
-    nextIndex: indexAfter(expense, 0),
+    ...seriesFrom(expense),
     startedOn: context.today,
   });
-  await addInstances(context, series, expense.dueDate);
-  return updateExpense(context, expense, {seriesId: series.id, seriesIndex: 0});
+  await fillOnSave(context, series, expense.dueDate, {pastPaid});
+  return updateExpense(context, expense, {
+    seriesId: series.id,
+    seriesIndex: 0,
+    ...(pastPaid && expense.status !== 'paid' && paidIfPast(context, expense)),
+  });
 }
 
-/** The daily job's step that keeps every series filled 12 months ahead. */
-export async function fillSeries(context) {
-  const {db, today} = context;
-  const startedEarlier = lt(expenseSeries.startedOn, today);
-  const all = await db
-    .select()
-    .from(expenseSeries)
-    .where(ours(context, expenseSeries, startedEarlier));
-  for (const series of all) {
-    await addInstances(context, series, today);
+/** Each instance shows the end of its series, and the rhythm that it was made in. */
+async function showSchedule(context, series) {
+  for (const instance of await instancesOf(context, series.id)) {
+    const isFollowed = !isPastEnd(
+      series,
+      dueDateAt(series, indexAfter(series, instance.seriesIndex)),
+    );
+    const isResumed = instance.recurrence === 'none' && isFollowed;
+    const showsOldEnd =
+      instance.recurrence !== 'none' &&
+      instance.recurrenceEnd !== series.recurrenceEnd &&
+      !isPastEnd(series, instance.dueDate);
+    if (isResumed || showsOldEnd) {
+      await updateExpense(
+        context,
+        instance,
+        pick(series, isResumed ? SCHEDULE_FIELDS : ['recurrenceEnd']),
+      );
+    }
   }
 }
 
-/** Stores a changed series, and shows its schedule on its instances. */
-async function saveSeries(context, series) {
-  const isUpToEnd = lte(expenses.dueDate, series.recurrenceEnd ?? LAST_DAY);
-  await context.db
-    .update(expenses)
-    .set(pick(series, SCHEDULE_FIELDS))
-    .where(and(eq(expenses.seriesId, series.id), isUpToEnd));
-  return updateRecord(context, expenseSeries, series.id, {
-    ...series,
-    nextIndex: nextIndexWithinEnd(series),
-  });
+async function saveSeries(context, series, changes) {
+  const saved = await updateRecord(context, expenseSeries, series.id, changes);
+  await showSchedule(context, saved);
+  return saved;
 }
 
-/** Remembers a deleted instance, so that no change to the series brings it back. */
-export async function leaveGapAt(context, expense) {
-  const {id, deletedIndexes} = await seriesOf(context, expense);
-  await updateRecord(context, expenseSeries, id, {
-    deletedIndexes: [...deletedIndexes, expense.seriesIndex],
-  });
+/** An end on the last day of a period's month, unless the series ends sooner. */
+function endingWith(series, seriesIndex) {
+  const {to} = periodOf(dueDateAt(series, seriesIndex), 'month');
+  return {recurrenceEnd: isPastEnd(series, to) ? series.recurrenceEnd : to};
 }
 
-/** Ends the series with the month before this expense's. What is paid stays. */
-export async function endSeriesAt(context, expense) {
-  await context.db.delete(expenses).where(isUnpaidAfter(expense));
+/** Gives the instances that go, having made sure that no change brings them back. */
+export async function cutFromSeries(context, expense, scope) {
   const series = await seriesOf(context, expense);
-  const month = periodOf(dueDateAt(series, expense.seriesIndex), 'month');
-  if (!isPastEnd(series, month.from)) {
-    await saveSeries(context, {
-      ...series,
-      recurrenceEnd: addDays(month.from, -1),
-    });
-  }
+  const stays = scope === 'future' && expense.status === 'paid';
+  const going = [
+    ...(stays ? [] : [expense]),
+    ...(scope === 'future' ? await unpaidAfter(context, expense) : []),
+  ];
+  await saveSeries(context, series, {
+    deletedIndexes: [
+      ...series.deletedIndexes,
+      ...going.map(({seriesIndex}) => seriesIndex),
+    ],
+    ...(scope === 'future' &&
+      endingWith(series, expense.seriesIndex - (stays ? 0 : 1))),
+  });
+  return going;
 }
 
 /** What an edit of one instance says of those after it. */
@@ -167,46 +150,73 @@ function carriedBy(edit, expense) {
   };
 }
 
+/** The series with the dates that an edit of this instance gives it. */
+function rescheduled(series, expense, changes) {
+  const {seriesIndex, recurrenceEnd} = {...expense, ...changes};
+  const moved = {
+    ...series,
+    ...(changes.dueDate && {
+      anchorDate: changes.dueDate,
+      anchorIndex: seriesIndex,
+    }),
+  };
+  if (changes.recurrence === 'none') {
+    return {...moved, ...endingWith(moved, seriesIndex)};
+  }
+  if (changes.recurrence) {
+    return {
+      ...moved,
+      recurrence: changes.recurrence,
+      recurrenceEnd,
+      nextIndex: indexAfter(changes, seriesIndex),
+    };
+  }
+  return {...moved, ...pick(changes, ['recurrenceEnd'])};
+}
+
 /** Carries an edit on to the unpaid instances after it, made or still to come. */
 export async function changeLaterInstances(context, expense, edit) {
   const changes = changesTo(expense, edit);
   const carried = carriedBy(edit, expense);
-  const series = {
-    ...(await seriesOf(context, expense)),
-    ...carried,
-    ...pick(changes, SCHEDULE_FIELDS),
-  };
-  if (changes.dueDate) {
-    series.anchorDate = changes.dueDate;
-    series.anchorIndex = expense.seriesIndex;
-  }
-  if (changes.recurrence) {
-    series.nextIndex = indexAfter(series, expense.seriesIndex);
-  }
+  const stored = await seriesOf(context, expense);
+  const series = {...rescheduled(stored, expense, changes), ...carried};
+  const hasNewRhythm =
+    Boolean(changes.recurrence) && changes.recurrence !== 'none';
 
-  // They are taken out together, and those that stay are put back changed.
-  const later = await context.db
-    .delete(expenses)
-    .where(isUnpaidAfter(expense))
-    .returning();
   const scheduledFor = each => dueDateAt(series, each.seriesIndex);
   const dueDateOf = each =>
     changes.dueDate ? scheduledFor(each) : each.dueDate;
   const isWithinEnd = each =>
+    changes.recurrence !== 'none' &&
     [scheduledFor(each), dueDateOf(each)].some(day => !isPastEnd(series, day));
   const keepsRhythm = each =>
-    !changes.recurrence ||
-    isInRhythm(series, each.seriesIndex, expense.seriesIndex);
-  const staying = later
-    .filter(each => isWithinEnd(each) && keepsRhythm(each))
-    .map(each => ({
-      ...each,
-      ...withFeedSequence(each, {...carried, dueDate: dueDateOf(each)}),
-    }));
-  await insertAll(context.db, expenses, staying);
+    !hasNewRhythm || isInRhythm(series, each.seriesIndex, expense.seriesIndex);
+  const [staying, going] = partition(
+    await unpaidAfter(context, expense),
+    each => isWithinEnd(each) && keepsRhythm(each),
+  );
+  await removeInstances(context, going);
+  for (const instance of staying) {
+    await updateExpense(context, instance, {
+      ...carried,
+      dueDate: dueDateOf(instance),
+    });
+  }
 
-  const saved = await saveSeries(context, series);
+  if (going.length > 0 && !hasNewRhythm) {
+    // If its end is moved out again, the series carries on from here.
+    Object.assign(
+      series,
+      {nextIndex: going[0].seriesIndex},
+      going[0].recurrence !== 'none' && {recurrence: going[0].recurrence},
+    );
+  }
+  // An edit never fills the periods before its own instance.
+  if (series.nextIndex <= expense.seriesIndex) {
+    series.nextIndex = indexAfter(series, expense.seriesIndex);
+  }
+  const saved = await saveSeries(context, stored, series);
   if (touches(changes, ['dueDate', ...SCHEDULE_FIELDS])) {
-    await addInstances(context, saved, context.today);
+    await fillOnSave(context, saved, context.today, edit);
   }
 }

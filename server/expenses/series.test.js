@@ -3,6 +3,7 @@ import {test} from 'node:test';
 import {startBusiness, valuesOf} from '../../dev/testing/business.js';
 import {shareTestServer} from '../../dev/testing/sharedServer.js';
 
+import problems from '@foredue/domain/locales/en';
 const server = await shareTestServer({now: '2025-01-01T09:00:00Z'});
 
 async function withMonthlyRent(fields) {
@@ -51,13 +52,37 @@ test('the daily job keeps a series filled 12 months ahead', async () => {
   ]);
 });
 
-test('a series that began long ago catches up the next day', async () => {
-  const {column} = await withMonthlyRent({dueDate: '2023-06-15'});
-  assert.equal((await column('dueDate')).at(-1), '2024-05-15');
+for (const [recurrence, dueDate, nextDue] of [
+  ['monthly', '2023-06-15', '2025-01-15'],
+  ['monthly', '2024-01-01', '2025-01-01'],
+  ['yearly', '2024-01-05', '2025-01-05'],
+]) {
+  test(`a ${recurrence} series from ${dueDate} is saved with the payment that is due next`, async () => {
+    const {column} = await withMonthlyRent({recurrence, dueDate});
 
-  await server.sweepAt('2025-01-02T06:00:00Z');
+    assert.equal((await column('dueDate')).at(-1), nextDue);
+  });
+}
 
-  assert.equal((await column('dueDate')).at(-1), '2025-12-15');
+test('past instances can be saved as paid, each on its own day', async () => {
+  const {column} = await withMonthlyRent({
+    dueDate: '2024-11-15',
+    pastPaid: true,
+  });
+
+  assert.deepEqual((await column('paidAt')).slice(0, 3), [
+    '2024-11-15',
+    '2024-12-15',
+    null,
+  ]);
+});
+
+test('a series with more than 120 past instances is refused', async () => {
+  await withMonthlyRent({dueDate: '2015-01-15'});
+
+  await assert.rejects(withMonthlyRent({dueDate: '2014-12-15'}), {
+    fields: {dueDate: problems.tooManyPast},
+  });
 });
 
 test('the daily job never brings back a deleted instance', async () => {

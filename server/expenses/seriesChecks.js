@@ -1,11 +1,15 @@
 import {monthOf} from '@foredue/domain/dates';
 import {canSee} from '@foredue/domain/permissions';
-import {dropsLastInstance, dueDateAt} from '@foredue/domain/recurrence';
+import {
+  SCHEDULE_FIELDS,
+  dropsLastInstance,
+  dueDateAt,
+} from '@foredue/domain/recurrence';
 import {groupsOf} from '../collections.js';
 import {requireWritablePlace} from '../filing/checks.js';
 import {Refusal, invalid} from '../http/refusals.js';
-import {countPaidAfter, seriesOf, unpaidAfter} from './series.js';
-import {SCHEDULE_FIELDS} from './tables.js';
+import {paidAfter, unpaidAfter} from './instances.js';
+import {seriesOf} from './series.js';
 
 /** Moving the due day must neither lose a payment nor put two in one month. */
 async function requireSoundMove(context, series, expense, changes) {
@@ -19,7 +23,10 @@ async function requireSoundMove(context, series, expense, changes) {
   const changesMonth =
     monthOf(changes.dueDate) !==
     monthOf(dueDateAt(series, expense.seriesIndex));
-  if (changesMonth && (await countPaidAfter(context, expense)) > 0) {
+  if (changesMonth && expense.status === 'paid') {
+    throw invalid({dueDate: 'thisOnePaid'});
+  }
+  if (changesMonth && (await paidAfter(context, expense)).length > 0) {
     throw invalid({dueDate: 'laterOnePaid'});
   }
 }

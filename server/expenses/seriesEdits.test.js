@@ -1,6 +1,7 @@
-import problems from '@foredue/domain/locales/en';
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import problems from '@foredue/domain/locales/en';
+import {uniq} from 'es-toolkit';
 import {startBusiness} from '../../dev/testing/business.js';
 import {onwards, withFourRents} from '../../dev/testing/fourRents.js';
 import {shareTestServer} from '../../dev/testing/sharedServer.js';
@@ -106,13 +107,64 @@ test('deleting all future ones keeps those that are paid', async () => {
   assert.deepEqual(await days(), ['03-10', '05-10']);
 });
 
-test('a series that was cut short carries on when given a later end', async () => {
+test('a series that was cut short carries on after the ones that were deleted', async () => {
   const {owner, days, march, april} = await withFourRents(server);
   await owner.delete(onwards(april));
 
-  await owner.patch(onwards(march), {recurrenceEnd: '2025-05-31'});
+  await owner.patch(onwards(march), {recurrenceEnd: '2025-07-31'});
 
-  assert.deepEqual(await days(), ['03-10', '04-10', '05-10']);
+  assert.deepEqual(await days(), ['03-10', '07-10']);
+});
+
+test('an end set on a later paid one brings back none that were deleted', async () => {
+  const {owner, days, april, june} = await withFourRents(server);
+  await owner.patch(june, {status: 'paid'});
+  await owner.delete(onwards(april));
+
+  await owner.patch(onwards(june), {recurrenceEnd: '2025-06-20'});
+
+  assert.deepEqual(await days(), ['03-10', '06-10']);
+});
+
+for (const month of ['march', 'april']) {
+  test(`a series stopped in April and resumed through ${month} is one series again`, async () => {
+    const rents = await withFourRents(server);
+    await rents.owner.patch(onwards(rents.april), {recurrence: 'none'});
+
+    await rents.owner.patch(onwards(rents[month]), {
+      recurrence: 'monthly',
+      recurrenceEnd: '2025-05-31',
+    });
+
+    assert.deepEqual(await rents.days(), ['03-10', '04-10', '05-10']);
+    assert.equal(uniq(await rents.column('seriesId')).length, 1);
+  });
+}
+
+test('an edit to all future ones from a paid one leaves that one alone', async () => {
+  const {owner, column, may} = await withFourRents(server);
+  await owner.patch(may, {status: 'paid'});
+
+  await owner.patch(onwards(may), {amount: '120'});
+
+  assert.deepEqual((await column('amount')).slice(2), ['100.00', '120.00']);
+});
+
+test('deleting all future ones from a paid one keeps that one', async () => {
+  const {owner, days, april} = await withFourRents(server);
+  await owner.patch(april, {status: 'paid'});
+
+  await owner.delete(onwards(april));
+
+  assert.deepEqual(await days(), ['03-10', '04-10']);
+});
+
+test('another rhythm does not relabel the months before it', async () => {
+  const {owner, column, april} = await withFourRents(server);
+
+  await owner.patch(onwards(april), {recurrence: 'quarterly'});
+
+  assert.deepEqual(await column('recurrence'), ['monthly', 'quarterly']);
 });
 
 test('an earlier due date does not bring back deleted future ones', async () => {

@@ -9,19 +9,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import {idColumn, money} from '../database/columns.js';
 import {documents} from '../documents/tables.js';
-import {FILING_FIELDS, filingColumns} from '../filing/columns.js';
-
-/** What each new instance copies from its series. */
-export const REPEATED_FIELDS = [
-  ...FILING_FIELDS,
-  'documentId',
-  'title',
-  'amount',
-  'currency',
-];
-
-/** These belong to a series as a whole. */
-export const SCHEDULE_FIELDS = ['recurrence', 'recurrenceEnd'];
+import {filingColumns} from '../filing/columns.js';
 
 const repeatedColumns = () => ({
   id: idColumn(),

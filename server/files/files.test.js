@@ -83,22 +83,22 @@ test('files that two people attach at the same moment both stay', async () => {
 test('a file that is never attached is removed after 30 days', async () => {
   const {key} = await withUpload();
 
-  await server.sweepAt('2025-03-30T09:00:00Z');
+  await server.cleanUpAt('2025-03-30T09:00:00Z');
   assert.equal(await isOnDisk(key), true);
-  await server.sweepAt('2025-03-31T09:00:00Z');
+  await server.cleanUpAt('2025-03-31T09:00:00Z');
   assert.equal(await isOnDisk(key), false);
 });
 
 test('a file’s 30 days start when it is taken off its document', async () => {
   const {owner, addDocument, key} = await withUpload();
   const {id} = await addDocument({fileKeys: [key]});
-  await server.sweepAt('2025-05-31T09:00:00Z');
+  await server.cleanUpAt('2025-05-31T09:00:00Z');
 
   await owner.patch(`/documents/${id}`, {removeFileKeys: [key]});
 
-  await server.sweepAt('2025-06-01T09:00:00Z');
+  await server.cleanUpAt('2025-06-01T09:00:00Z');
   assert.equal(await isOnDisk(key), true);
-  await server.sweepAt('2025-07-01T09:00:00Z');
+  await server.cleanUpAt('2025-07-01T09:00:00Z');
   assert.equal(await isOnDisk(key), false);
 });
 
@@ -114,8 +114,8 @@ test('an old version’s file and a receipt are never cleaned away', async () =>
     status: 'paid',
   });
 
-  await server.sweepAt('2025-03-02T09:00:00Z');
-  await server.sweepAt('2025-06-01T09:00:00Z');
+  await server.cleanUpAt('2025-03-02T09:00:00Z');
+  await server.cleanUpAt('2025-06-01T09:00:00Z');
 
   assert.equal(await canOpen(owner, key), true);
   assert.equal(await canOpen(owner, receiptKey), true);
@@ -126,7 +126,7 @@ test('a deleted workspace’s files go with the next sweep', async () => {
   await addDocument({fileKeys: [key]});
 
   await owner.delete(`/workspaces/${id}?confirmName=Harbor Group`);
-  await server.sweep();
+  await server.cleanUpAt(server.clock.now());
 
   assert.equal(await isOnDisk(key), false);
 });

@@ -49,17 +49,24 @@ async function receive(request, response) {
   return request.file;
 }
 
+// Some billing systems write stray bytes first. Viewers allow 1,024 of them.
+const hasPdfHeader = start =>
+  /^[^]{0,1024}%PDF-/.test(start.toString('latin1'));
+
+// These can hold a PDF just as near their start.
+const ARCHIVES = ['zip', 'tar', 'rar', '7z'];
+
 /** The type is judged by the content, whatever the file is called. */
 async function trueExtensionOf({path, size}) {
   if (size === 0) {
     throw new Refusal(400, 'file_empty');
   }
-  // Some web sites send a blank line before their PDFs, which viewers allow.
   const start = await buffer(createReadStream(path, {end: TELLING_BYTES}));
-  const content = start.subarray(
-    Math.max(0, start.toString('latin1').search(/(?<=^\s*)%PDF-/)),
-  );
-  const extension = (await fileTypeFromBuffer(content))?.ext;
+  const detected = (await fileTypeFromBuffer(start))?.ext;
+  const extension =
+    !FILE_TYPES[detected] && !ARCHIVES.includes(detected) && hasPdfHeader(start)
+      ? 'pdf'
+      : detected;
   if (!FILE_TYPES[extension]) {
     const values = extension && {
       context: 'known',

@@ -4,14 +4,6 @@ import {branches, companies} from '../companies/tables.js';
 import {partOf} from '../database/columns.js';
 import {workspaceIdColumn} from '../workspaces/tables.js';
 
-/** Where a document or expense is filed, and who answers for it. */
-export const FILING_FIELDS = [
-  'companyId',
-  'branchId',
-  'categoryId',
-  'responsibleUid',
-];
-
 // A branch or category in use is refused deletion. These cascade only so that
 // a whole company or workspace can go in one statement.
 export const filingColumns = () => ({

@@ -1,5 +1,5 @@
 import {translatorFor} from '../locales/index.js';
-import {Refusal, notFound} from './refusals.js';
+import {Refusal, idTaken, notFound} from './refusals.js';
 
 const UNIQUE_VIOLATION = '23505';
 
@@ -10,7 +10,7 @@ function asRefusal(error) {
   // Callers may choose a new record's id, and can choose one that is taken.
   const {code, constraint} = error.cause ?? {};
   if (code === UNIQUE_VIOLATION && constraint.endsWith('_pkey')) {
-    return new Refusal(409, 'invalid', {fields: {id: 'idTaken'}});
+    return idTaken();
   }
   // Express and its body parsers put the status on their own errors.
   if (error.status >= 400 && error.status < 500) {

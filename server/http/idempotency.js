@@ -1,6 +1,7 @@
 import {addTime} from '@foredue/domain/dates';
 import {lt} from 'drizzle-orm';
-import {matching} from '../database/queries.js';
+import {holdsText, matching} from '../database/queries.js';
+import {ours} from '../members/access.js';
 import {hashOf} from '../secrets.js';
 import {Refusal} from './refusals.js';
 import {answeredWrites} from './tables.js';
@@ -39,3 +40,10 @@ export const forgetOldWrites = ({db, now}) =>
     .where(
       lt(answeredWrites.createdAt, addTime(now, -DAYS_REMEMBERED, 'days')),
     );
+
+/** Others' kept answers can hold a person's name. A repeat then gets an empty one. */
+export const forgetAnswersAbout = (context, id) =>
+  context.db
+    .update(answeredWrites)
+    .set({answer: null})
+    .where(ours(context, answeredWrites, holdsText(answeredWrites.answer, id)));

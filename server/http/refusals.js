@@ -1,3 +1,5 @@
+import {withTypedAmounts} from '@foredue/domain/schemas/fields';
+
 /** A request turned down. The code is also its key in locales/errors.json. */
 export class Refusal extends Error {
   constructor(status, code, {values, fields} = {}) {
@@ -8,6 +10,12 @@ export class Refusal extends Error {
 
 /** Each field maps to a key of the domain's field problems. */
 export const invalid = fields => new Refusal(400, 'invalid', {fields});
+
+export const idTaken = () =>
+  new Refusal(409, 'invalid', {fields: {id: 'idTaken'}});
+
+export const nameTaken = () =>
+  new Refusal(409, 'invalid', {fields: {name: 'nameTaken'}});
 
 export const notFound = () => new Refusal(404, 'not_found');
 
@@ -34,3 +42,11 @@ export function parse(schema, input = {}) {
   }
   return data;
 }
+
+/** The same, for a body with amounts in its own currency or else in `record`'s. */
+export const parseWithAmounts = (
+  {askedLanguage: language},
+  schema,
+  body,
+  {currency},
+) => parse(withTypedAmounts(schema, {language, currency}), body);

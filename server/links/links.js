@@ -1,7 +1,9 @@
 import {addTime} from '@foredue/domain/dates';
 import {and, desc, eq, gt, lte, sql} from 'drizzle-orm';
+import {intersection} from 'es-toolkit';
 import {findDocument} from '../documents/documents.js';
 import {documents} from '../documents/tables.js';
+import {foundIn} from '../http/refusals.js';
 import {allow} from '../members/access.js';
 import {hashOf, newSecret} from '../secrets.js';
 import {deleteRecord, findRecord, insertRecord} from '../workspaces/records.js';
@@ -30,6 +32,7 @@ export async function createLink(context, documentId, {days}) {
   const token = newSecret();
   const link = await insertRecord(context, shareLinks, {
     documentId,
+    fileKeys: document.fileKeys,
     tokenHash: hashOf(token),
     createdBy: context.uid,
     createdAt: context.now,
@@ -56,8 +59,14 @@ export async function revokeLink(context, id) {
   await deleteRecord(context, shareLinks, id);
 }
 
-export const selectShared = (context, token) =>
-  selectLiveLinks(context, eq(shareLinks.tokenHash, hashOf(token)));
+/** {link, document, workspace}, with the files that were shared and are still attached. */
+export async function findShared(context, token) {
+  const shared = await foundIn(
+    selectLiveLinks(context, eq(shareLinks.tokenHash, hashOf(token))),
+  );
+  const fileKeys = intersection(shared.document.fileKeys, shared.link.fileKeys);
+  return {...shared, document: {...shared.document, fileKeys}};
+}
 
 export const countOpening = ({db}, link) =>
   db

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {createApiClient} from '../../dev/apiClient.js';
+import {A_BROWSER, createApiClient} from '../../dev/apiClient.js';
 import {certificatePdf} from '../../dev/sampleDocuments/certificate.js';
 import {startBusiness, valuesOf} from '../../dev/testing/business.js';
 import {shareTestServer} from '../../dev/testing/sharedServer.js';
@@ -45,17 +45,17 @@ test('a link shows the title, validity and files with no account', async () => {
 });
 
 test('several files can be told apart on the page', async () => {
-  const {owner, path, link} = await withSharedLicence();
-
+  const {owner, path} = await withSharedLicence();
   await owner.patch(path, {addFileKeys: [await owner.upload(pdf, 'b.pdf')]});
+  const {url} = await owner.post(`${path}/links`);
 
-  assert.match(await visitor.get(link.url), /\(1 of 2\).*\(2 of 2\)/s);
+  assert.match(await visitor.get(url), /\(1 of 2\).*\(2 of 2\)/s);
 });
 
 test('the page says so when the document has no file', async () => {
   const {link} = await withSharedLicence({fileKeys: []});
 
-  assert.match(await visitor.get(link.url), /No file is attached/);
+  assert.match(await visitor.get(link.url), /No file was shared/);
 });
 
 test('the page says so when the document has expired', async () => {
@@ -130,7 +130,11 @@ test('a link opens no file but its document’s', async () => {
 test('the document lists a link with its number of openings', async () => {
   const {owner, path, link, fileUrl} = await withSharedLicence();
 
-  await Promise.all([link.url, link.url, fileUrl].map(url => visitor.get(url)));
+  await Promise.all(
+    [link.url, link.url, fileUrl].map(url =>
+      visitor.get(url, undefined, A_BROWSER),
+    ),
+  );
 
   assert.deepEqual(valuesOf(await owner.get(`${path}/links`), 'openings'), [2]);
 });

@@ -1,17 +1,19 @@
 import {sharedFileName} from '@foredue/domain/files';
 import {newLink} from '@foredue/domain/schemas/documents';
 import {Router} from 'express';
+import {isbot} from 'isbot';
 import {filesOf} from '../files/files.js';
-import {sendFile, sendThumbnail} from '../files/sending.js';
+import {sendWithoutMetadata} from '../files/metadata.js';
+import {sendThumbnail} from '../files/sending.js';
 import {answerNotFound} from '../http/errors.js';
 import {answer, idIn, write, writeSecret} from '../http/handlers.js';
 import {foundIn, parse} from '../http/refusals.js';
 import {
   countOpening,
   createLink,
+  findShared,
   listLinks,
   revokeLink,
-  selectShared,
 } from './links.js';
 import {deadLinkPage, openInAppPage, sharedDocumentPage} from './pages.js';
 
@@ -31,11 +33,18 @@ export const linkRoutes = Router()
     write((context, request) => revokeLink(context, idIn(request))),
   );
 
-async function showShared({params}, response) {
+// Chat apps and mail scanners fetch a link before any person has opened it.
+const isPerson = request =>
+  request.method === 'GET' && !isbot(request.get('User-Agent'));
+
+async function showShared(request, response) {
+  const {params} = request;
   const {context} = response.locals;
-  const shared = await foundIn(selectShared(context, params.token));
+  const shared = await findShared(context, params.token);
   const files = await filesOf(context, shared.document);
-  await countOpening(context, shared.link);
+  if (isPerson(request)) {
+    await countOpening(context, shared.link);
+  }
   response.send(sharedDocumentPage(context, params.token, shared, files));
 }
 
@@ -43,7 +52,7 @@ const serveShared =
   send =>
   async ({params}, response) => {
     const {context} = response.locals;
-    const {document} = await foundIn(selectShared(context, params.token));
+    const {document} = await findShared(context, params.token);
     const files = await filesOf(context, document);
     const file = await foundIn(files.filter(({key}) => key === params.key));
     // The name that a file was uploaded under is the team's own business.
@@ -68,7 +77,7 @@ export const sharedPageRoutes = Router()
     next();
   })
   .get('/s/:token', showShared)
-  .get('/s/:token/files/:key', serveShared(sendFile))
+  .get('/s/:token/files/:key', serveShared(sendWithoutMetadata))
   .get('/s/:token/files/:key/thumbnail', serveShared(sendThumbnail))
   .use('/s', answerNotFound, showDeadLink)
   .get(

@@ -10,6 +10,8 @@ export const shareLinks = pgTable(
     workspaceId: workspaceIdColumn(),
     documentId: partOf(() => documents.id),
     tokenHash: text().notNull().unique(),
+    // The files that the document had when it was shared.
+    fileKeys: text().array().notNull().default([]),
     openings: integer().notNull().default(0),
     createdBy: uuid().notNull(),
     createdAt: instant().notNull(),

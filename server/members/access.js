@@ -7,17 +7,20 @@ import {Refusal} from '../http/refusals.js';
 import {workspaces} from '../workspaces/tables.js';
 import {members} from './tables.js';
 
+export const isActiveMember = (uid, workspaceId) =>
+  and(
+    eq(members.workspaceId, workspaceId),
+    eq(members.uid, uid),
+    eq(members.status, 'active'),
+  );
+
 const findMembership = prepared('membership', db =>
   db
     .select({member: members, workspace: workspaces})
     .from(members)
     .innerJoin(workspaces, eq(workspaces.id, members.workspaceId))
     .where(
-      and(
-        eq(members.workspaceId, sql.placeholder('workspaceId')),
-        eq(members.uid, sql.placeholder('uid')),
-        eq(members.status, 'active'),
-      ),
+      isActiveMember(sql.placeholder('uid'), sql.placeholder('workspaceId')),
     ),
 );
 
@@ -27,6 +30,12 @@ export const inWorkspace = (context, workspace) => ({
   today: todayIn(workspace.timeZone, context.now),
 });
 
+export const withMembership = (context, {member, workspace}) => ({
+  ...inWorkspace(context, workspace),
+  member,
+  language: context.askedLanguage ?? member.language,
+});
+
 /** Role and membership are read afresh, never trusted from a token. */
 export async function asMember(context, workspaceId) {
   const {db, uid} = context;
@@ -34,11 +43,7 @@ export async function asMember(context, workspaceId) {
   if (!found) {
     throw new Refusal(403, 'not_a_member');
   }
-  return {
-    ...inWorkspace(context, found.workspace),
-    member: found.member,
-    language: context.askedLanguage ?? found.member.language,
-  };
+  return withMembership(context, found);
 }
 
 export function allow({member}, action) {

@@ -1,10 +1,12 @@
+import {rolesManagedBy} from '@foredue/domain/permissions';
 import {withNumberForOptIn} from '@foredue/domain/schemas/members';
 import {eq} from 'drizzle-orm';
+import {uniq} from 'es-toolkit';
 import {z} from 'zod';
 import {Refusal, parse} from '../http/refusals.js';
 import {markWhatIsOverLimit} from '../plans/limits.js';
 import {allow} from './access.js';
-import {requireAnotherOwner} from './departures.js';
+import {requireAnotherOwner, withdrawInvitationsBeyond} from './departures.js';
 import {findMember, presentMember, updateMember} from './members.js';
 import {members} from './tables.js';
 
@@ -15,6 +17,7 @@ async function changeRole(context, member, role) {
   if (role !== member.role) {
     await requireAnotherOwner(context, member);
     await updateMember(context, member.uid, {role});
+    await withdrawInvitationsBeyond(context, member, rolesManagedBy({role}));
     await markWhatIsOverLimit(context);
   }
 }
@@ -27,6 +30,7 @@ async function changeSettings(context, member, settings) {
   await updateMember(context, member.uid, {
     ...settings,
     channels: {...member.channels, ...settings.channels},
+    formerNames: uniq([...member.formerNames, member.displayName]),
   });
   if (settings.language) {
     // A person reads one language in all their workspaces.

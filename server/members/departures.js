@@ -1,5 +1,6 @@
 import {rolesManagedBy} from '@foredue/domain/permissions';
-import {eq, ne} from 'drizzle-orm';
+import {eq, inArray, isNull, ne, or} from 'drizzle-orm';
+import {difference} from 'es-toolkit';
 import {documents, isCurrent} from '../documents/tables.js';
 import {expenseSeries, expenses} from '../expenses/tables.js';
 import {Refusal} from '../http/refusals.js';
@@ -11,8 +12,10 @@ import {
   findMember,
   ownersOf,
   requireResponsible,
+  teamOf,
   updateMember,
 } from './members.js';
+import {members} from './tables.js';
 
 const assignedTo = (context, uid, table, ...conditions) =>
   ours(context, table, eq(table.responsibleUid, uid), ...conditions);
@@ -37,16 +40,46 @@ export async function responsibilitiesOf(context, uid) {
   };
 }
 
-/** With no successor their items are nobody's, so the leads are reminded. */
-export async function removeMember(context, uid, {successorUid = null}) {
+/** Only what `responsibilitiesOf` counts goes to the successor. */
+async function handOver(context, uid, successorUid) {
   const {db} = context;
-  const member = await findMember(context, uid);
-  const isLeaving = uid === context.uid;
-  if (!isLeaving && !rolesManagedBy(context.member).includes(member.role)) {
-    throw new Refusal(403, 'forbidden');
-  }
-  await requireAnotherOwner(context, member);
+  const assign = (table, responsibleUid, condition) =>
+    db
+      .update(table)
+      .set({responsibleUid})
+      .where(assignedTo(context, uid, table, condition));
+  const current = db
+    .select({id: documents.lastingId})
+    .from(documents)
+    .where(assignedTo(context, uid, documents, isCurrent));
+  await assign(documents, successorUid, inArray(documents.lastingId, current));
+  await assign(documents, null);
+  await assign(expenses, successorUid, ne(expenses.status, 'paid'));
+  await assign(expenseSeries, successorUid);
+}
 
+/** An invitation stands only while the person who made it could make it again. */
+export async function withdrawInvitationsBeyond(context, inviter, roles) {
+  const lostRoles = difference(
+    inviter.status === 'active' ? rolesManagedBy(inviter) : [],
+    roles,
+  );
+  const invited = await teamOf(
+    context,
+    eq(members.status, 'invited'),
+    inArray(members.role, lostRoles),
+    // Release 1.0 did not record who invited.
+    or(eq(members.invitedBy, inviter.uid), isNull(members.invitedBy)),
+  );
+  for (const member of invited) {
+    await endMembership(context, member);
+  }
+}
+
+/** With no successor their items are nobody's, so the leads are reminded. */
+export async function endMembership(context, member, successorUid = null) {
+  const {db} = context;
+  const {uid} = member;
   await updateMember(context, uid, {
     status: 'removed',
     whatsapp: null,
@@ -55,15 +88,10 @@ export async function removeMember(context, uid, {successorUid = null}) {
     feedTokenHash: null,
   });
   if (successorUid) {
-    allow(context, 'manageItems');
     await requireResponsible(context, successorUid, 'successorUid');
   }
-  for (const table of [documents, expenses, expenseSeries]) {
-    await db
-      .update(table)
-      .set({responsibleUid: successorUid})
-      .where(assignedTo(context, uid, table));
-  }
+  await handOver(context, uid, successorUid);
+  await withdrawInvitationsBeyond(context, member, []);
   await db
     .delete(shareLinks)
     .where(ours(context, shareLinks, eq(shareLinks.createdBy, uid)));
@@ -71,4 +99,19 @@ export async function removeMember(context, uid, {successorUid = null}) {
     .delete(notifications)
     .where(ours(context, notifications, eq(notifications.uid, uid)));
   await markWhatIsOverLimit(context);
+}
+
+export async function removeMember(context, uid, {successorUid}) {
+  const member = await findMember(context, uid);
+  if (uid !== context.uid) {
+    allow(context, 'invite');
+    if (!rolesManagedBy(context.member).includes(member.role)) {
+      throw new Refusal(403, 'forbidden');
+    }
+  }
+  if (successorUid) {
+    allow(context, 'manageItems');
+  }
+  await requireAnotherOwner(context, member);
+  await endMembership(context, member, successorUid);
 }

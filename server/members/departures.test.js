@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {clientFor} from '../../dev/apiClient.js';
-import {addToTeam} from '../../dev/people.js';
+import {addToTeam, setPlan} from '../../dev/people.js';
 import {startWithAssignedLicence} from '../../dev/testing/assignedLicence.js';
-import {startBusiness} from '../../dev/testing/business.js';
+import {startBusiness, titlesOf, valuesOf} from '../../dev/testing/business.js';
 import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';
-import {WITH_WHATSAPP} from '../../dev/testing/notices.js';
+import {WITH_WHATSAPP, changeSettings} from '../../dev/testing/notices.js';
 import {clientWith, signIn} from '../../dev/testing/signIn.js';
 import {answeredWrites} from '../http/tables.js';
 import {members} from './tables.js';
@@ -184,3 +184,57 @@ test('a deleted account is no longer named in other people’s inboxes', async (
 
   assert.deepEqual(await owner.list('/notifications'), []);
 });
+
+test('a hand-over leaves paid expenses out, as its preview does', async () => {
+  const {owner, addPerson, addExpense} = await startBusiness(server);
+  const [leaver, successor] = [
+    await addPerson('member'),
+    await addPerson('member'),
+  ];
+  await addExpense({title: 'Paid', status: 'paid', responsibleUid: leaver.uid});
+  await addExpense({title: 'Unpaid', responsibleUid: leaver.uid});
+
+  await owner.delete(`/members/${leaver.uid}?successorUid=${successor.uid}`);
+
+  assert.deepEqual(titlesOf(await successor.get('/expenses')), ['Unpaid']);
+});
+
+test('a deleted account’s names leave the messages that mentioned it', async () => {
+  const {owner, addPerson} = await startBusiness(server);
+  const member = await addPerson('member');
+  await owner.post('/messages', {
+    text: '@Mina Okafor, ask @Olivia Hart',
+    mentions: [member.uid],
+  });
+  await changeSettings(member, {displayName: 'Mina Bell'});
+  await owner.post('/messages', {
+    text: 'Thanks, @Mina Bell',
+    mentions: [member.uid],
+  });
+
+  await member.delete('/account');
+
+  assert.deepEqual(valuesOf(await owner.get('/messages'), 'text'), [
+    'Thanks, @Former member',
+    '@Former member, ask @Olivia Hart',
+  ]);
+});
+
+for (const [what, pathOf] of Object.entries({
+  'delete a document': async ({addDocument}) =>
+    `/documents/${(await addDocument()).id}`,
+  'delete an expense': async ({addExpense}) =>
+    `/expenses/${(await addExpense()).id}`,
+  'remove a person': async ({addPerson}) =>
+    `/members/${(await addPerson('viewer')).uid}`,
+})) {
+  test(`a Manager who is read-only cannot ${what}`, async () => {
+    const business = await startBusiness(server);
+    await business.addPerson('member');
+    const manager = await business.addPerson('manager');
+    const target = await pathOf(business);
+    await setPlan(server, business.id, 'free');
+
+    await assert.rejects(manager.delete(target), {code: 'member_read_only'});
+  });
+}

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {addTime} from '@foredue/domain/dates';
 import {rolesManagedBy} from '@foredue/domain/permissions';
 import {and, eq} from 'drizzle-orm';
+import {uniq} from 'es-toolkit';
 import {personWithEmail} from '../auth/people.js';
 import {countAgainstLimit} from '../auth/rateLimits.js';
 import {inWorkspaceTurn} from '../database/locks.js';
@@ -9,15 +10,18 @@ import {first} from '../database/queries.js';
 import {Refusal, foundIn} from '../http/refusals.js';
 import {openInAppUrl} from '../links/urls.js';
 import {translatorFor} from '../locales/index.js';
-import {failureOf} from '../mail/sendFailure.js';
+import {promptFailureOf} from '../mail/sendFailure.js';
 import {markWhatIsOverLimit, requireRoomFor} from '../plans/limits.js';
 import {workspaces} from '../workspaces/tables.js';
-import {allow, asMember, ours} from './access.js';
+import {allow, asMember, inWorkspace, ours} from './access.js';
+import {endMembership} from './departures.js';
 import {
   hasOpenInvitation,
+  languageOfCaller,
   newMemberRow,
   presentMember,
   teamOf,
+  updateMember,
 } from './members.js';
 import {members} from './tables.js';
 
@@ -57,7 +61,10 @@ async function takeSeat(context, {email, role, displayName}) {
     throw new Refusal(403, 'forbidden');
   }
 
-  await db.delete(members).where(ours(context, members, isThem));
+  const [former] = await db
+    .delete(members)
+    .where(ours(context, members, isThem))
+    .returning();
   await requireRoomFor(context, 'members');
   return first(
     db
@@ -66,6 +73,10 @@ async function takeSeat(context, {email, role, displayName}) {
         ...newMemberRow(context, person, displayName),
         role,
         status: 'invited',
+        formerNames: former
+          ? uniq([...former.formerNames, former.displayName])
+          : [],
+        invitedBy: inviter.uid,
         invitationId: randomUUID(),
         invitationExpiresAt: addTime(now, DAYS_OPEN, 'days'),
       })
@@ -84,7 +95,7 @@ export async function invite(context, input) {
 
   const letter = invitationLetter(context, invited);
   const sending = mailer.send({to: invited.email, letter});
-  const failure = await failureOf(context, sending);
+  const failure = await promptFailureOf(context, sending);
   return {...presentMember(context, invited), emailSent: !failure};
 }
 
@@ -105,23 +116,37 @@ export const invitationsOf = (context, ...conditions) =>
     .where(and(isOpenToCaller(context), ...conditions))
     .orderBy(members.position);
 
-export async function acceptInvitation(context, id) {
+/** Runs the work in the invitation's workspace, with the caller's row there. */
+async function answerInvitation(context, id, work) {
   const isThisOne = eq(members.invitationId, id);
   const {workspaceId} = await foundIn(invitationsOf(context, isThisOne));
+  return inWorkspaceTurn(
+    {...context, workspace: {id: workspaceId}},
+    async turn => {
+      const invited = await foundIn(
+        teamOf(turn, isOpenToCaller(turn), isThisOne),
+      );
+      const [workspace] = await turn.db
+        .select()
+        .from(workspaces)
+        .where(eq(workspaces.id, workspaceId));
+      return work(inWorkspace(turn, workspace), invited);
+    },
+  );
+}
 
-  const invited = {...context, workspace: {id: workspaceId}};
-  return inWorkspaceTurn(invited, async turn => {
-    await turn.db
-      .update(members)
-      .set({
-        status: 'active',
-        language: turn.language,
-        invitationId: null,
-        invitationExpiresAt: null,
-      })
-      .where(and(isOpenToCaller(turn), isThisOne));
-    const joined = await asMember(turn, workspaceId);
-    await markWhatIsOverLimit(joined);
+export const acceptInvitation = (context, id) =>
+  answerInvitation(context, id, async turn => {
+    await updateMember(turn, turn.uid, {
+      status: 'active',
+      language: await languageOfCaller(turn),
+      invitationId: null,
+      invitationExpiresAt: null,
+    });
+    await markWhatIsOverLimit(turn);
+    const joined = await asMember(turn, turn.workspace.id);
     return presentMember(joined, joined.member);
   });
-}
+
+export const declineInvitation = (context, id) =>
+  answerInvitation(context, id, endMembership);

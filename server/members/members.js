@@ -93,3 +93,12 @@ export async function requireResponsible(context, uid, field) {
     throw invalid({[field]: 'cannotBeResponsible'});
   }
 }
+
+/** The language saved in their other workspaces, or for a newcomer their phone's. */
+export async function languageOfCaller({db, uid, language}) {
+  const [elsewhere] = await db
+    .select()
+    .from(members)
+    .where(and(eq(members.uid, uid), eq(members.status, 'active')));
+  return elsewhere?.language ?? language;
+}

@@ -189,3 +189,13 @@ test("a member learns only the others' ids and names", async () => {
     displayName: 'Olivia Hart',
   });
 });
+
+test('a Mexican number is taken as WhatsApp shows it', async () => {
+  const {owner} = await startBusiness(server);
+
+  const {whatsapp} = await changeSettings(owner, {
+    whatsapp: '\u202a+52 1 55 8765 4321\u202c',
+  });
+
+  assert.equal(whatsapp, '+525587654321');
+});

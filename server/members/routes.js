@@ -9,7 +9,12 @@ import {parse} from '../http/refusals.js';
 import {presentWorkspace} from '../workspaces/workspaces.js';
 import {changeMember} from './changes.js';
 import {removeMember, responsibilitiesOf} from './departures.js';
-import {acceptInvitation, invitationsOf, invite} from './invitations.js';
+import {
+  acceptInvitation,
+  declineInvitation,
+  invitationsOf,
+  invite,
+} from './invitations.js';
 import {findMember, listMembers, presentMember} from './members.js';
 
 export const invitationRoutes = Router()
@@ -23,6 +28,10 @@ export const invitationRoutes = Router()
   .post(
     '/invitations/:id/accept',
     answer((context, request) => acceptInvitation(context, idIn(request))),
+  )
+  .post(
+    '/invitations/:id/decline',
+    answer((context, request) => declineInvitation(context, idIn(request))),
   );
 
 export const memberRoutes = Router()

@@ -19,6 +19,8 @@ export const members = pgTable(
     position: positionColumn(),
     email: text().notNull(),
     displayName: text().notNull(),
+    // Others' messages may mention them by these, until their account is deleted.
+    formerNames: text().array().notNull().default([]),
     role: text().notNull(),
     status: text().notNull(),
     readOnly: boolean().notNull().default(false),
@@ -29,6 +31,7 @@ export const members = pgTable(
     pushToken: text(),
     feedTokenHash: text(),
     invitationId: uuid(),
+    invitedBy: uuid(),
     invitationExpiresAt: instant(),
   },
   table => [

@@ -88,7 +88,7 @@ for (const [what, purchase] of Object.entries({
 
 test('a plan that the store has renewed goes on past its end date', async () => {
   const {owner} = await startWithPurchase();
-  await server.sweepAt(AFTER_ITS_END);
+  await server.cleanUpAt(AFTER_ITS_END);
   const {planId, endsAt} = await owner.get('/plan');
   assert.deepEqual([planId, endsAt], ['pro', '2025-05-01T09:00:00.000Z']);
 });
@@ -96,20 +96,20 @@ test('a plan that the store has renewed goes on past its end date', async () => 
 test('a plan that was not renewed lasts to its end date and then ends', async () => {
   const {planId} = await startWithPurchase();
   store.isRenewing = false;
-  await server.sweepAt('2025-03-31T08:59Z');
+  await server.cleanUpAt('2025-03-31T08:59Z');
   assert.equal(await planId(), 'pro');
-  await server.sweepAt(AFTER_ITS_END);
+  await server.cleanUpAt(AFTER_ITS_END);
   assert.equal(await planId(), 'free');
 });
 
 test('a store that cannot be reached downgrades nobody, and is asked again the next day', async () => {
   const {planId} = await startWithPurchase();
   Object.assign(store, {isDown: true, isRenewing: false});
-  await server.sweepAt(AFTER_ITS_END);
+  await server.cleanUpAt(AFTER_ITS_END);
   assert.equal(await planId(), 'pro');
 
   store.isDown = false;
-  await server.sweepAt('2025-04-02T09:00Z');
+  await server.cleanUpAt('2025-04-02T09:00Z');
   assert.equal(await planId(), 'free');
 });
 
@@ -117,6 +117,6 @@ test("the end of a purchase leaves an operator's grant standing", async () => {
   const {id, planId} = await startWithPurchase();
   await setPlan(server, id, 'business');
   store.isRenewing = false;
-  await server.sweepAt(AFTER_ITS_END);
+  await server.cleanUpAt(AFTER_ITS_END);
   assert.equal(await planId(), 'business');
 });

@@ -1,4 +1,4 @@
-import {FILING_FIELDS} from '../filing/columns.js';
+import {FILING_FIELDS} from '@foredue/domain/filing';
 import {allRows} from './rows.js';
 import {amountCell, csvText, dialectFor, textCell} from './spreadsheet.js';
 import {FIELD_TYPES} from './wording.js';

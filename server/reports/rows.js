@@ -1,4 +1,5 @@
 import {pick} from '@foredue/domain/changes';
+import {FILING_FIELDS} from '@foredue/domain/filing';
 import {documentStatus, expenseStatus} from '@foredue/domain/status';
 import {asc, desc, sql} from 'drizzle-orm';
 import {pMapIterable} from 'p-map';
@@ -6,7 +7,6 @@ import {pageByDay} from '../database/paging.js';
 import {isAnyOf} from '../database/queries.js';
 import {documents} from '../documents/tables.js';
 import {expenses} from '../expenses/tables.js';
-import {FILING_FIELDS} from '../filing/columns.js';
 
 export const ROWS_A_BATCH = 250;
 

@@ -1,5 +1,6 @@
 import {formatDay, formatMoney} from '@foredue/domain/format';
 import {formatPeriod} from '@foredue/domain/reports';
+import {presentCategory} from '../categories/names.js';
 import {categories} from '../categories/tables.js';
 import {branches, companies} from '../companies/tables.js';
 import {documents} from '../documents/tables.js';
@@ -41,7 +42,11 @@ async function loadNames(context, {documentId}) {
   const found = await Promise.all([
     namesIn(companies),
     namesIn(branches),
-    namesIn(categories),
+    context.db
+      .select()
+      .from(categories)
+      .where(ours(context, categories))
+      .then(rows => rows.map(row => presentCategory(context, row))),
     namesIn(members, members.uid, members.displayName),
     documentId ? selectVisible(context, documents, documentId) : [],
   ]);

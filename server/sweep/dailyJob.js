@@ -3,7 +3,7 @@ import {latestMorningIn, mondayOf} from '@foredue/domain/dates';
 import {and, eq} from 'drizzle-orm';
 import {inWorkspaceTurn} from '../database/locks.js';
 import {refreshStatuses} from '../documents/listing.js';
-import {fillSeries} from '../expenses/series.js';
+import {fillSeries} from '../expenses/instances.js';
 import {markUnusedFiles} from '../files/cleanup.js';
 import {dispatchSummaries} from '../reminders/summary.js';
 import {workspaces} from '../workspaces/tables.js';

@@ -2,7 +2,7 @@
 import {eq} from 'drizzle-orm';
 import {pageByPosition} from '../database/paging.js';
 import {first, matching} from '../database/queries.js';
-import {foundIn} from '../http/refusals.js';
+import {foundIn, idTaken} from '../http/refusals.js';
 import {ours, visible} from '../members/access.js';
 
 const withId = (context, table, id) => ours(context, table, eq(table.id, id));
@@ -57,4 +57,11 @@ export const updateRecord = (context, table, id, values) =>
 
 export async function deleteRecord(context, table, id) {
   await context.db.delete(table).where(withId(context, table, id));
+}
+
+/** A repeat of a create hears this, and not that the first one filled the plan. */
+export async function requireNewId(context, table, id) {
+  if (id && (await selectRecord(context, table, id)).length > 0) {
+    throw idTaken();
+  }
 }

@@ -2,6 +2,7 @@ import {
   newWorkspace,
   typedConfirmation,
   workspaceChanges,
+  workspaceFilters,
 } from '@foredue/domain/schemas/workspaces';
 import {Router} from 'express';
 import {inWorkspaceTurn} from '../database/locks.js';
@@ -11,15 +12,15 @@ import {
   changeWorkspace,
   createWorkspace,
   deleteWorkspace,
+  listWorkspaces,
   presentWorkspace,
-  workspacesOf,
 } from './workspaces.js';
 
 export const ownWorkspaceRoutes = Router()
   .get(
     '/workspaces',
-    answer(async context => ({
-      items: await workspacesOf(context, context.uid),
+    answer(async (context, {query}) => ({
+      items: await listWorkspaces(context, parse(workspaceFilters, query)),
       nextCursor: null,
     })),
   )

@@ -1,15 +1,18 @@
 import {randomUUID} from 'node:crypto';
 import {pick} from '@foredue/domain/changes';
 import {latestMorningIn} from '@foredue/domain/dates';
+import {ROLES, roleAllows} from '@foredue/domain/permissions';
 import {DEFAULT_REMINDER_DAYS} from '@foredue/domain/reminders';
-import {isNameConfirmed} from '@foredue/domain/schemas/workspaces';
-import {and, eq} from 'drizzle-orm';
+import {isSameName} from '@foredue/domain/schemas/workspaces';
+import {and, eq, exists, inArray, or} from 'drizzle-orm';
 import {signedInPerson} from '../auth/people.js';
 import {addDefaultCategories} from '../categories/categories.js';
 import {inWorkspaceTurn} from '../database/locks.js';
+import {documents} from '../documents/tables.js';
+import {expenses} from '../expenses/tables.js';
 import {invalid} from '../http/refusals.js';
 import {allow} from '../members/access.js';
-import {newMemberRow} from '../members/members.js';
+import {languageOfCaller, newMemberRow} from '../members/members.js';
 import {members} from '../members/tables.js';
 import {workspaces} from './tables.js';
 
@@ -24,17 +27,45 @@ export const presentWorkspace = workspace =>
     'createdAt',
   ]);
 
-export async function workspacesOf({db}, uid) {
+export async function workspacesOf({db}, uid, condition) {
   const rows = await db
     .select({workspace: workspaces, role: members.role})
     .from(members)
     .innerJoin(workspaces, eq(workspaces.id, members.workspaceId))
-    .where(and(eq(members.uid, uid), eq(members.status, 'active')))
+    .where(and(eq(members.uid, uid), eq(members.status, 'active'), condition))
     .orderBy(members.position);
   return rows.map(({workspace, role}) => ({
     ...presentWorkspace(workspace),
     role,
   }));
+}
+
+/** The caller's workspaces, or with `holding` the one in which they see that item. */
+export function listWorkspaces(context, {holding}) {
+  const seesItIn = table =>
+    exists(
+      context.db
+        .select({id: table.id})
+        .from(table)
+        .where(
+          and(
+            eq(table.id, holding),
+            eq(table.workspaceId, workspaces.id),
+            or(
+              inArray(
+                members.role,
+                ROLES.filter(role => roleAllows(role, 'seeAllItems')),
+              ),
+              eq(table.responsibleUid, members.uid),
+            ),
+          ),
+        ),
+    );
+  return workspacesOf(
+    context,
+    context.uid,
+    holding && or(seesItIn(documents), seesItIn(expenses)),
+  );
 }
 
 export async function createWorkspace(context, input) {
@@ -54,6 +85,7 @@ export async function createWorkspace(context, input) {
       .returning();
     await turn.db.insert(members).values({
       ...newMemberRow(turn, person, displayName),
+      language: await languageOfCaller(turn),
       role: 'owner',
       status: 'active',
     });
@@ -79,7 +111,7 @@ export async function changeWorkspace(context, changes) {
 export async function deleteWorkspace(context, {confirmName}) {
   const {db, workspace} = context;
   allow(context, 'manageWorkspace');
-  if (!isNameConfirmed(workspace.name, confirmName)) {
+  if (!isSameName(workspace.name, confirmName)) {
     throw invalid({confirmName: 'nameNotConfirmed'});
   }
   await db.delete(workspaces).where(eq(workspaces.id, workspace.id));

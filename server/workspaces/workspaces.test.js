@@ -6,7 +6,7 @@ import {
   REMINDER_MORNING,
   startWithAssignedLicence,
 } from '../../dev/testing/assignedLicence.js';
-import {startBusiness} from '../../dev/testing/business.js';
+import {startBusiness, valuesOf} from '../../dev/testing/business.js';
 import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';
 import {clientWith, signIn} from '../../dev/testing/signIn.js';
 
@@ -107,4 +107,16 @@ test("a deleted workspace's files leave the disk, and another's stay", async () 
   });
   const isOnDisk = key => paths.some(path => path.includes(key));
   assert.deepEqual([goneKey, keptKey].map(isOnDisk), [false, true]);
+});
+
+test('only someone who may see an item learns which workspace holds it', async () => {
+  const {id, owner, addDocument, addPerson} = await startBusiness(server);
+  await startBusiness(server, {email: owner.email});
+  const query = `/workspaces?holding=${(await addDocument()).id}`;
+
+  assert.deepEqual(valuesOf(await owner.get(query), 'id'), [id]);
+  assert.deepEqual(
+    valuesOf(await (await addPerson('member')).get(query), 'id'),
+    [],
+  );
 });

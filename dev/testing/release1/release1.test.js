@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {readFile} from 'node:fs/promises';
 import {test} from 'node:test';
 import {pick} from '@foredue/domain/changes';
+import {monthOf} from '@foredue/domain/dates';
 import {clientFor, createApiClient} from '../../apiClient.js';
 import {valuesOf} from '../business.js';
 import {reminderSubjectsTo} from '../notices.js';
@@ -24,6 +25,20 @@ const releasedDocument = wanted =>
 const licence = releasedDocument('Trade licence');
 const [fileKey] = licence.fileKeys;
 
+/** The faults in the release's data that migrations mend. */
+function mended(item) {
+  const lease = releasedDocument('Warehouse lease');
+  const firstParking = answers['/expenses?limit=200'].find(
+    ({title}) => title === 'Parking',
+  );
+  return {
+    ...item,
+    ...(item.documentId === lease.previousVersionId && {documentId: lease.id}),
+    ...(item.title === 'Parking' &&
+      !item.seriesId && {seriesId: firstParking.seriesId, seriesIndex: 2}),
+  };
+}
+
 for (const [path, released] of Object.entries(answers)) {
   test(`GET ${path} still gives every value that the release gave`, async () => {
     const fields = Object.keys(released[0]);
@@ -31,7 +46,7 @@ for (const [path, released] of Object.entries(answers)) {
 
     assert.deepEqual(
       items.map(item => pick(item, fields)),
-      released.map(item => pick(item, fields)),
+      released.map(item => pick(mended(item), fields)),
     );
   });
 }
@@ -100,4 +115,27 @@ test('a reminder that was planned goes on its day', async () => {
   assert.deepEqual(reminderSubjectsTo(server, await signedIn('member')), [
     'Trade licence expires today',
   ]);
+});
+
+test('a stored Arabic title and number are found as people type them', async () => {
+  const found = await owner.list('/documents', {q: 'رخصه البلديه 1755'});
+
+  assert.deepEqual(
+    found.map(({title}) => title),
+    ['رخصة البلدية'],
+  );
+});
+
+test('a series that the release had stopped resumes with each month once', async () => {
+  const parking = async () =>
+    (await owner.list('/expenses')).filter(({title}) => title === 'Parking');
+  const [{id}] = await parking();
+  await owner.patch(`/expenses/${id}?scope=future`, {
+    recurrenceEnd: '2025-05-31',
+  });
+
+  assert.deepEqual(
+    (await parking()).map(({dueDate}) => monthOf(dueDate)),
+    ['2025-02', '2025-03', '2025-04', '2025-05'],
+  );
 });

@@ -156,7 +156,9 @@ export const message = ({document, owner}) => ({
 });
 
 export const companyFields = body({name: 'Alder', taxId: 'B-1', notes: 'Mill'});
-export const branchFields = body({name: 'Depot', city: 'Port Alder'});
+export const branchFields = () => ({
+  body: {name: `Depot ${randomUUID()}`, city: 'Port Alder'},
+});
 export const inCompany = ({company}) => ({body: {companyId: company.id}});
 export const ofCompany = ({company}) => ({query: {companyId: company.id}});
 export const categoryName = () => ({body: {name: `Fuel ${randomUUID()}`}});
@@ -164,6 +166,9 @@ export const categoryKind = body({kind: 'expense'});
 export const ofKind = query({kind: 'expense'});
 export const confirming = confirmName => query({confirmName});
 
+export const holdingDocument = ({document}) => ({
+  query: {holding: document.id},
+});
 export const theWorkspace = ({id}) => ({params: {id}});
 export const workspaceFields = body({
   name: 'Harbor Group',

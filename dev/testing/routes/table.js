@@ -144,15 +144,17 @@ const ROWS = [
   ['DELETE /members/:id', TEAM_LEADS, a('colleague'), good.successor],
   ['GET /invitations', ANY_ROLE],
   ['POST /invitations/:id/accept', ADDRESSEE, a('invitation')],
+  ['POST /invitations/:id/decline', ADDRESSEE, a('invitation')],
 
   ['GET /plan', ANY_ROLE],
   ['POST /plan/purchases', ANY_OWNER, good.purchase],
-  ['GET /workspaces', ANY_ROLE],
+  ['GET /workspaces', ANY_ROLE, good.holdingDocument],
   ['POST /workspaces', ANY_ROLE, good.ownId, good.workspaceFields, good.displayName],
   ['GET /workspaces/:id', TEAM, good.theWorkspace],
   ['PATCH /workspaces/:id', TEAM_OWNER, good.theWorkspace, good.workspaceFields],
   ['PATCH /workspaces/:id', TEAM_LEADS, good.theWorkspace, good.defaultDays],
   ['DELETE /workspaces/:id', TEAM_OWNER, good.theWorkspace, good.confirming('Harbor Group')],
+  ['POST /auth/sign-out-everywhere', ANY_ROLE],
   // A last Owner has to hand the workspace over first.
   ['DELETE /account', [409, OK, OK, OK, OK, 409, 401]],
 ];
@@ -171,5 +173,9 @@ export const ROUTE_TABLE = ROWS.map(([route, answers, ...parts]) => ({
   route,
   answers: Object.fromEntries(CALLERS.map((caller, n) => [caller, answers[n]])),
   requestFor: team => requestOf(parts, team),
-  endsTheTeam: ['DELETE /workspaces/:id', 'DELETE /account'].includes(route),
+  endsTheTeam: [
+    'DELETE /workspaces/:id',
+    'DELETE /account',
+    'POST /auth/sign-out-everywhere',
+  ].includes(route),
 }));

@@ -46,7 +46,7 @@ export async function startTeam(server) {
       owner.post(`/documents/${(await fresh.document()).id}/links`),
     company: () => owner.post('/companies', {name: 'Northline'}),
     branch: () =>
-      owner.post('/branches', {companyId: company.id, name: 'Dock'}),
+      owner.post('/branches', {companyId: company.id, name: randomUUID()}),
     category: () =>
       owner.post('/categories', {name: randomUUID(), kind: 'expense'}),
     colleague: () =>

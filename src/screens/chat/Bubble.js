@@ -1,3 +1,4 @@
+import {splitAtMentions} from '@foredue/domain/mentions';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -6,7 +7,6 @@ import Text from '../../components/Text';
 import {useFormat} from '../../hooks/useFormat';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {space, themed} from '../../styles/theme';
-import {splitAtMentions} from './mentions';
 import {useAuthorName} from './useAuthorName';
 
 const INKS = {
@@ -33,7 +33,7 @@ function Words({message: {text, mentions}, ink}) {
 }
 
 /** Of several messages in a row by one person, only the first names them. */
-export default function Bubble({message, isFirstInRow}) {
+export default function Bubble({message, isFirstInRow, isMarked}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -44,7 +44,9 @@ export default function Bubble({message, isFirstInRow}) {
 
   return (
     <View style={isFirstInRow ? styles.first : styles.following}>
-      <View accessible style={[styles.bubble, styles[side]]}>
+      <View
+        accessible
+        style={[styles.bubble, styles[side], isMarked && styles.marked]}>
         {isFirstInRow && side === 'theirs' && (
           <Text variant="tag" color="primary" numberOfLines={1}>
             {authorOf(message)}
@@ -96,6 +98,7 @@ const useStyles = themed(colors =>
       borderColor: colors.hairline,
       backgroundColor: colors.card,
     },
+    marked: {borderWidth: 2, borderColor: colors.warningMark},
     atEnd: {alignSelf: 'flex-end'},
   }),
 );

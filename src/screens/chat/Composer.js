@@ -1,3 +1,8 @@
+import {
+  completeMention,
+  suggestMentions,
+  uidsMentionedIn,
+} from '@foredue/domain/mentions';
 import {messageText} from '@foredue/domain/schemas/messages';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -14,7 +19,6 @@ import {
   type,
   useColors,
 } from '../../styles/theme';
-import {completeMention, suggestMentions, uidsMentionedIn} from './mentions';
 import {useDraft} from './useDraft';
 
 /** On one line, since the keyboard leaves a small phone no room for a list. */

@@ -14,12 +14,13 @@ const AS_CHAT = {
   autoscrollToBottomThreshold: 0.2,
 };
 
-function rowsOf(messages, timeZone) {
+function rowsOf(messages, timeZone, landsOn) {
   const days = messages.map(({createdAt}) => todayIn(timeZone, createdAt));
   return messages.map((message, index) => {
     const startsDay = days[index] !== days[index - 1];
     return {
       message,
+      isMarked: Boolean(landsOn) && message.position === landsOn,
       newDay: startsDay ? days[index] : null,
       isFirstInRow:
         startsDay || message.authorUid !== messages[index - 1].authorUid,
@@ -47,17 +48,31 @@ const renderRow = ({item: {newDay, ...bubble}}) => (
   </>
 );
 
-/** `messages` come oldest first. */
-export default function MessageList({ref, messages, onLoadEarlier}) {
+/** `messages` come oldest first. It opens at its foot, or on the position `landsOn`. */
+export default function MessageList({
+  ref,
+  messages,
+  landsOn,
+  onSeen,
+  onLoadEarlier,
+}) {
   const {timeZone} = useWorkspace().workspace;
-  const rows = useMemo(() => rowsOf(messages, timeZone), [messages, timeZone]);
+  const rows = useMemo(
+    () => rowsOf(messages, timeZone, landsOn),
+    [messages, timeZone, landsOn],
+  );
+  const markedIndex = rows.findIndex(row => row.isMarked);
   return (
     <FlashList
       ref={ref}
       data={rows}
       keyExtractor={keyOf}
       renderItem={renderRow}
-      maintainVisibleContentPosition={AS_CHAT}
+      maintainVisibleContentPosition={markedIndex < 0 ? AS_CHAT : undefined}
+      initialScrollIndex={markedIndex < 0 ? undefined : markedIndex}
+      onViewableItemsChanged={({viewableItems}) =>
+        viewableItems.forEach(({item}) => onSeen(item.message.position ?? 0))
+      }
       onStartReached={onLoadEarlier}
       onStartReachedThreshold={1}
       contentContainerStyle={styles.content}

@@ -55,12 +55,12 @@ function headingsOf(t, threadId, title) {
 }
 
 export default function ThreadScreen({navigation, route}) {
-  const {threadId} = route.params;
+  const {threadId, landsOn} = route.params;
   const {t} = useTranslation();
   const {me, can} = useWorkspace();
   const list = useRef(null);
   const thread = useThread(threadId);
-  const history = useMessages(threadId, thread);
+  const history = useMessages(threadId, thread, landsOn);
   const fetched = history.data ?? NOTHING;
   const {outgoing, send} = useOutgoing(threadId, fetched);
   const messages = useMemo(
@@ -107,6 +107,8 @@ export default function ThreadScreen({navigation, route}) {
         <MessageList
           ref={list}
           messages={messages}
+          landsOn={landsOn}
+          onSeen={history.onSeen}
           onLoadEarlier={history.loadMore}
         />
       ) : (

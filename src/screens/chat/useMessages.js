@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {fetchMessages, markThreadRead} from '../../api/messages';
 import {useServerList} from '../../hooks/useServerQuery';
@@ -30,9 +30,10 @@ function useMarkRead(threadId) {
 /**
  * {data, error, loadMore} for a thread's messages, newest first. Only `thread`,
  * from useThread, is polled: they are fetched again when it tells of a new one,
- * and marked read once they are on show.
+ * and marked read once they are on show. With `landsOn`, a message's position,
+ * they reach back to it, and only those given to `onSeen` count as on show.
  */
-export function useMessages(threadId, thread) {
+export function useMessages(threadId, thread, landsOn) {
   const {queries} = useServices();
   const isFocused = useIsFocused();
   const markRead = useMarkRead(threadId);
@@ -40,6 +41,9 @@ export function useMessages(threadId, thread) {
     fetchMessages(client, {threadId, ...page}),
   );
   const newest = list.data?.[0]?.position ?? 0;
+  const [lastSeen, setLastSeen] = useState(landsOn || Infinity);
+  const readUpTo = Math.min(newest, lastSeen);
+  const isShort = list.data?.at(-1)?.position > landsOn;
   const isBehind = thread.data?.lastMessage?.position > newest;
   const hasUnread = thread.data?.unread > 0;
   // What fails below is tried again after the next poll.
@@ -49,15 +53,20 @@ export function useMessages(threadId, thread) {
     if (isBehind) {
       const queryKey = messagesKey(threadId);
       queries.invalidateQueries({queryKey}, {cancelRefetch: false});
-    } else if (hasUnread && isFocused && AppState.currentState === 'active') {
-      markRead(newest);
+    } else if (
+      hasUnread &&
+      readUpTo > 0 &&
+      isFocused &&
+      AppState.currentState === 'active'
+    ) {
+      markRead(readUpTo);
     }
   }, [
     hasUnread,
     isBehind,
     isFocused,
     markRead,
-    newest,
+    readUpTo,
     polledAt,
     queries,
     threadId,
@@ -68,5 +77,17 @@ export function useMessages(threadId, thread) {
     () => () => queries.setQueryData(messagesKey(threadId), newestPageOf),
     [queries, threadId],
   );
-  return list;
+  const {loadMore, error} = list;
+  useEffect(() => {
+    if (isShort && !error) {
+      loadMore();
+    }
+  }, [isShort, error, loadMore]);
+
+  const isStillLooking = (isShort || newest < landsOn) && !error;
+  return {
+    ...list,
+    data: isStillLooking ? undefined : list.data,
+    onSeen: position => setLastSeen(seen => Math.max(seen, position)),
+  };
 }

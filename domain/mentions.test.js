@@ -1,9 +1,11 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
 import {
   completeMention,
   splitAtMentions,
   suggestMentions,
   uidsMentionedIn,
-} from './mentions';
+} from './mentions.js';
 
 const TEAM = [
   {uid: 'ana', displayName: 'Ana'},
@@ -15,41 +17,40 @@ const suggestedAfter = text =>
   suggestMentions(text, text.length, TEAM).map(member => member.uid);
 
 test('"@" alone offers everyone', () => {
-  expect(suggestedAfter('Ask @')).toEqual(['ana', 'anaMaria', 'jo']);
+  assert.deepEqual(suggestedAfter('Ask @'), ['ana', 'anaMaria', 'jo']);
 });
 
 test('typing narrows the offer, whatever the case or accents', () => {
-  expect(suggestedAfter('Ask @ana MARI')).toEqual(['anaMaria']);
+  assert.deepEqual(suggestedAfter('Ask @ana MARI'), ['anaMaria']);
 });
 
-test.each(['Ana', 'mail office@', '3 boxes @ ', '@Ana María, a'])(
-  'nobody is offered after "%s"',
-  text => {
-    expect(suggestedAfter(text)).toEqual([]);
-  },
-);
+for (const text of ['Ana', 'mail office@', '3 boxes @ ', '@Ana María, a']) {
+  test(`nobody is offered after "${text}"`, () => {
+    assert.deepEqual(suggestedAfter(text), []);
+  });
+}
 
 test('choosing a name keeps the text on both sides of it', () => {
-  expect(completeMention('Ask @an about it', 7, 'Ana María')).toEqual({
+  assert.deepEqual(completeMention('Ask @an about it', 7, 'Ana María'), {
     text: 'Ask @Ana María about it',
     caret: 15,
   });
 });
 
 test('of two names that start alike, the longer is meant', () => {
-  expect(uidsMentionedIn('@Ana María?', TEAM)).toEqual(['anaMaria']);
+  assert.deepEqual(uidsMentionedIn('@Ana María?', TEAM), ['anaMaria']);
 });
 
 test('a longer word or an email address mentions nobody', () => {
-  expect(uidsMentionedIn('@Anabel, office@Ana.example', TEAM)).toEqual([]);
+  assert.deepEqual(uidsMentionedIn('@Anabel, office@Ana.example', TEAM), []);
 });
 
 test('a name may hold punctuation', () => {
-  expect(uidsMentionedIn('Thanks, @J. (HR)!', TEAM)).toEqual(['jo']);
+  assert.deepEqual(uidsMentionedIn('Thanks, @J. (HR)!', TEAM), ['jo']);
 });
 
 test('splitting at mentions loses none of the text', () => {
   const text = '@Ana, @@Ana\n@ and @Nobody';
   const parts = splitAtMentions(text, ['Ana']);
-  expect(parts.map(part => part.text).join('')).toBe(text);
+  assert.deepEqual(parts.map(part => part.text).join(''), text);
 });

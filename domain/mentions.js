@@ -1,5 +1,5 @@
 // A mention is "@" and a member's name, so the text alone says who is meant.
-import {matchesSearch} from '@foredue/domain/search';
+import {matchesSearch} from './search.js';
 
 const LETTER = /[\p{L}\p{N}]/u;
 

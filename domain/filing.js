@@ -1,0 +1,7 @@
+/** Where a document or expense is filed, and who answers for it. */
+export const FILING_FIELDS = [
+  'companyId',
+  'branchId',
+  'categoryId',
+  'responsibleUid',
+];

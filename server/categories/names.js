@@ -1,0 +1,9 @@
+import {translatorFor} from '../locales/index.js';
+
+export const categoryName = (language, {name, preset}) =>
+  name ?? translatorFor(language)(`categories.${preset}`);
+
+export const presentCategory = ({language}, row) => ({
+  ...row,
+  name: categoryName(language, row),
+});

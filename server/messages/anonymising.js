@@ -1,0 +1,47 @@
+import {splitAtMentions} from '@foredue/domain/mentions';
+import {ne, or} from 'drizzle-orm';
+import {holdsText} from '../database/queries.js';
+import {translatorFor} from '../locales/index.js';
+import {ours} from '../members/access.js';
+import {members} from '../members/tables.js';
+import {updateRecord} from '../workspaces/records.js';
+import {messages} from './tables.js';
+
+/** Takes a person's name, as it is and as it was, out of the workspace's messages. */
+export async function eraseMentionsOf(context, person) {
+  const {db} = context;
+  const theirNames = [person.displayName, ...person.formerNames];
+  const others = await db
+    .select()
+    .from(members)
+    .where(ours(context, members, ne(members.uid, person.uid)));
+  const otherNames = others.map(({displayName}) => displayName).filter(Boolean);
+  const mentioning = await db
+    .select()
+    .from(messages)
+    .where(
+      ours(
+        context,
+        messages,
+        or(...theirNames.map(name => holdsText(messages.text, `@${name}`))),
+      ),
+    );
+
+  for (const message of mentioning) {
+    const {language} =
+      others.find(({uid}) => uid === message.authorUid) ?? person;
+    // A namesake's mention stays.
+    const isThem = ({name}) =>
+      theirNames.includes(name) &&
+      (message.mentions.includes(person.uid) || !otherNames.includes(name));
+    await updateRecord(context, messages, message.id, {
+      text: splitAtMentions(message.text, [...theirNames, ...otherNames])
+        .map(part =>
+          isThem(part)
+            ? translatorFor(language)('messages.formerMember')
+            : part.text,
+        )
+        .join(''),
+    });
+  }
+}
