@@ -6,6 +6,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
+import ScreenBoundary from './components/ScreenBoundary';
 import {Toasts} from './components/toasts';
 import {useOnReturn} from './hooks/useOnReturn';
 import {ServicesContext} from './hooks/useServices';
@@ -27,9 +28,14 @@ function Session({store, navigationProps}) {
       <QueryClientProvider client={services.queries}>
         <NavigationContainer
           theme={theme}
+          initialState={
+            services.opensOn && {routes: [{name: 'Tabs'}, services.opensOn]}
+          }
           linking={services.person?.workspaceId ? linking : undefined}
           {...navigationProps?.container}>
-          <Routes stackProps={navigationProps?.stack} />
+          <ScreenBoundary>
+            <Routes stackProps={navigationProps?.stack} />
+          </ScreenBoundary>
         </NavigationContainer>
       </QueryClientProvider>
     </ServicesContext>

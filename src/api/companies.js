@@ -1,11 +1,13 @@
 import {fetchWholeList} from './client';
 
-const saveIn = url => (client, id, values) =>
-  id ? client.patch(`${url}/${id}`, values) : client.post(url, values);
+const writesTo = url => ({
+  create: (client, values) => client.post(url, values),
+  change: (client, id, changes) => client.patch(`${url}/${id}`, changes),
+});
 
-export const saveCompany = saveIn('/companies');
-export const saveBranch = saveIn('/branches');
-export const saveCategory = saveIn('/categories');
+export const companyWrites = writesTo('/companies');
+export const branchWrites = writesTo('/branches');
+export const categoryWrites = writesTo('/categories');
 
 export const deleteCompany = (client, id, confirmName) =>
   client.delete(`/companies/${id}`, {confirmName});

@@ -18,3 +18,9 @@ export const acceptInvitation = (client, id) =>
   client.post(`/invitations/${id}/accept`);
 
 export const deleteAccount = client => client.delete('/account');
+
+export const declineInvitation = (client, id) =>
+  client.post(`/invitations/${id}/decline`);
+
+export const signOutEverywhere = client =>
+  client.post('/auth/sign-out-everywhere');

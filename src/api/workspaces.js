@@ -27,3 +27,6 @@ export const fetchPlan = client => client.get('/plan');
 
 export const sendPurchase = (client, entitlement) =>
   client.post('/plan/purchases', entitlement);
+
+export const fetchWorkspaceHolding = async (client, recordId) =>
+  (await client.get('/workspaces', {holding: recordId})).items[0];

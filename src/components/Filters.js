@@ -15,6 +15,11 @@ import SideBySide from './SideBySide';
 
 const DAY_FILTERS = ['expiresFrom', 'expiresTo', 'from', 'to'];
 
+const RANGE_STARTS = {expiresTo: 'expiresFrom', to: 'from'};
+
+const endsBeforeItStarts = (filters, name) =>
+  filters[name] < filters[RANGE_STARTS[name]];
+
 function useFilterOptions(kind, filters) {
   const {t} = useTranslation();
   const {me} = useWorkspace();
@@ -57,6 +62,9 @@ export function FilterSheet({names, kind, filters: applied, onClose}) {
         const field = {
           label: t(`common.fields.${name}`),
           value: filters[name],
+          error: endsBeforeItStarts(filters, name)
+            ? {message: 'endBeforeStart'}
+            : undefined,
           onChange: value => set(name, value),
         };
         return DAY_FILTERS.includes(name) ? (
@@ -76,7 +84,11 @@ export function FilterSheet({names, kind, filters: applied, onClose}) {
           title={t('common.clear')}
           onPress={() => onClose(without(filters, names))}
         />
-        <Button title={t('common.apply')} onPress={() => onClose(filters)} />
+        <Button
+          title={t('common.apply')}
+          disabled={names.some(name => endsBeforeItStarts(filters, name))}
+          onPress={() => onClose(filters)}
+        />
       </SideBySide>
     </Sheet>
   );

@@ -1,17 +1,41 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useIsFocused, useRoute} from '@react-navigation/native';
+import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {fetchWorkspaceHolding} from '../api/workspaces';
 import {useRecord} from '../hooks/useRecords';
+import {useServices} from '../hooks/useServices';
 import Loaded from './Loaded';
 import Screen from './Screen';
 import Scroll from './Scroll';
 
+/** A link can name a record of another of the person's workspaces. Gives whether it may. */
+function useFollowToItsWorkspace(isMissing) {
+  const {client, session, person} = useServices();
+  const {name, params} = useRoute();
+  const {isLoading, data: hasMoved} = useQuery({
+    queryKey: ['workspaceHolding', params.id],
+    enabled: isMissing,
+    gcTime: 0,
+    async queryFn() {
+      const {id = person.workspaceId} =
+        (await fetchWorkspaceHolding(client, params.id)) ?? {};
+      if (id !== person.workspaceId) {
+        await session.switchWorkspace(id, {name, params});
+      }
+      return id !== person.workspaceId;
+    },
+  });
+  return isLoading || hasMoved;
+}
+
 function Pending({kind, error}) {
   const {t} = useTranslation();
+  const mayBeElsewhere = useFollowToItsWorkspace(error?.code === 'not_found');
   return (
     <Screen title={t(`${kind}s.one`)}>
       <Scroll>
-        <Loaded query={{error}} />
+        <Loaded query={{error: !mayBeElsewhere && error}} />
       </Scroll>
     </Screen>
   );

@@ -1,4 +1,11 @@
-import {copyFile, exists, moveFile, stat} from '@dr.pogodin/react-native-fs';
+import {
+  copyFile,
+  exists,
+  moveFile,
+  readDir,
+  stat,
+  TemporaryDirectoryPath,
+} from '@dr.pogodin/react-native-fs';
 import {v4 as uuid} from 'uuid';
 import {fromUri, locate, makeRoomAt, removeIfThere, toFileUri} from './disk';
 import {fetchToFile} from './fetchToFile';
@@ -48,4 +55,10 @@ async function formPart({path, name, type}) {
 
 const remove = path => removeIfThere(locate(path));
 
-export const files = {keep, download, uriOf, formPart, remove};
+/** Exports are here, and so is all that the camera and the pickers have written. */
+async function clearTemporary() {
+  const entries = await readDir(TemporaryDirectoryPath);
+  await Promise.allSettled(entries.map(entry => removeIfThere(entry.path)));
+}
+
+export const files = {keep, download, uriOf, formPart, remove, clearTemporary};

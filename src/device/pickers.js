@@ -30,6 +30,8 @@ const fromChosenFile = ({uri, name, type}) => ({
   type: type ?? 'application/octet-stream',
 });
 
+// File pickers and older Android galleries ignore the limit. All that was picked
+// is given, so that the app can say what it leaves out.
 export const pickers = {
   async pickImages({limit}) {
     const {
@@ -46,8 +48,7 @@ export const pickers = {
         code: errorCode === 'permission' ? 'access_denied' : errorCode,
       });
     }
-    // Older Android galleries ignore the limit.
-    return assets.slice(0, limit).map(fromGalleryAsset);
+    return assets.map(fromGalleryAsset);
   },
 
   async pickFiles({limit}) {
@@ -56,7 +57,7 @@ export const pickers = {
         type: FILE_TYPES,
         allowMultiSelection: limit > 1,
       });
-      return chosen.slice(0, limit).map(fromChosenFile);
+      return chosen.map(fromChosenFile);
     } catch (error) {
       if (error.code === errorCodes.OPERATION_CANCELED) {
         return [];

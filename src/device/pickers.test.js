@@ -54,10 +54,10 @@ test('closing the file picker picks nothing', async () => {
   expect(await pickers.pickFiles({limit: 1})).toEqual([]);
 });
 
-test('files past the limit are left out', async () => {
+test('files past the limit are handed on, for the app to name', async () => {
   pick.mockResolvedValue([{name: 'a.pdf'}, {name: 'b.pdf'}, {name: 'c.pdf'}]);
 
   const picked = await pickers.pickFiles({limit: 2});
 
-  expect(picked.map(file => file.name)).toEqual(['a.pdf', 'b.pdf']);
+  expect(picked.map(file => file.name)).toEqual(['a.pdf', 'b.pdf', 'c.pdf']);
 });

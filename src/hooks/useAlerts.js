@@ -1,3 +1,4 @@
+import {pick} from '@foredue/domain/changes';
 import {morningOf} from '@foredue/domain/dates';
 import {useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
@@ -84,12 +85,12 @@ function useInboxAlerts() {
     const fresh = page.items.filter(
       ({position, read}) => !read && position > seen,
     );
-    for (const {id, kind, text, targetId} of fresh) {
+    for (const {id, text, ...entry} of fresh) {
       device.alerts.show({
         id,
         title: name,
         body: text,
-        data: {kind, targetId: targetId ?? ''},
+        data: pick(entry, ['kind', 'targetId', 'messagePosition']),
       });
     }
     if (fresh.length > 0) {

@@ -1,3 +1,4 @@
+import {withTypedAmounts} from '@foredue/domain/schemas/fields';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
@@ -9,12 +10,23 @@ import {messageOf} from '../components/toasts';
 /**
  * A form for FormScreen. `onSubmit` saves the schema's clean values; if it
  * throws, all that was typed stays, with the reason. `onSaved` gets its result
- * and leaves the screen.
+ * and leaves the screen. Amounts are in the form's own currency field, or `currency`.
  */
-export function useScreenForm({schema, defaultValues, onSubmit, onSaved}) {
-  const {t} = useTranslation();
+export function useScreenForm({
+  schema,
+  currency,
+  defaultValues,
+  onSubmit,
+  onSaved,
+}) {
+  const {t, i18n} = useTranslation();
   const navigation = useNavigation();
-  const form = useForm({resolver: zodResolver(schema), defaultValues});
+  const form = useForm({
+    resolver: zodResolver(
+      withTypedAmounts(schema, {language: i18n.language, currency}),
+    ),
+    defaultValues,
+  });
   // 'editing', 'saving' or 'leaving'.
   const stage = useRef('editing');
   const announceFailure = () =>

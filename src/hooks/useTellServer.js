@@ -1,7 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
-import {useTranslation} from 'react-i18next';
 import {changeMember} from '../api/members';
-import {sendPurchase} from '../api/workspaces';
+import {confirmPurchase, unconfirmedPurchaseFor} from '../stores/purchases';
 import {useIsOnline, useServices} from './useServices';
 import {useWorkspace} from './useWorkspace';
 
@@ -17,21 +16,20 @@ function useOnce(key, isNeeded, tell) {
   });
 }
 
-/** Passes on what only the phone knows: its push token, language and purchases. */
+/** Passes on what only the phone knows: its push token, and an unconfirmed purchase. */
 export function useTellServer() {
-  const {language} = useTranslation().i18n;
   const {device, client, sync} = useServices();
-  const {me, can} = useWorkspace();
+  const {me, can, workspace} = useWorkspace();
 
   useOnce(['pushToken'], true, async () => {
     const pushToken = await device.push.getToken();
     return pushToken && changeMember(client, me.uid, {pushToken});
   });
-  useOnce(['language', language], me.language !== language, () =>
-    changeMember(client, me.uid, {language}).then(sync),
-  );
+
   useOnce(['entitlement'], can('manageWorkspace'), async () => {
-    const entitlement = await device.billing.currentEntitlement();
-    return entitlement && sendPurchase(client, entitlement).then(sync);
+    const entitlement = await unconfirmedPurchaseFor(device, workspace.id);
+    return (
+      entitlement && confirmPurchase(client, device, entitlement).then(sync)
+    );
   });
 }

@@ -8,7 +8,7 @@ import es from './es';
 
 export const LANGUAGE_NAMES = {en: 'English', es: 'Español'};
 
-/** Starts in the language chosen in Settings, or else in the phone's. */
+/** Starts in the language that was last used here, or else in the phone's. */
 export async function startLanguage({storage, locale}) {
   // A preference that cannot be read must not keep the app from starting.
   const chosen = await storage.preferences
@@ -25,6 +25,6 @@ export async function startLanguage({storage, locale}) {
 }
 
 export async function chooseLanguage({storage}, language) {
-  await storage.preferences.setItem('language', language);
+  await storage.preferences.setItem('language', language).catch(() => {});
   await i18next.changeLanguage(language);
 }

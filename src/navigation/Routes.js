@@ -1,6 +1,9 @@
 import {createStackNavigator} from '@react-navigation/stack';
+import {useState} from 'react';
+import {inBoundary} from '../components/ScreenBoundary';
 import Layers from '../components/sheets/Layers';
 import {useServices} from '../hooks/useServices';
+import Farewell from '../screens/account/Farewell';
 import {
   NEWCOMER_SCREENS,
   SIGNED_OUT_SCREENS,
@@ -13,7 +16,7 @@ const Stack = createStackNavigator();
 function Screens({screens, stackProps}) {
   return (
     <Layers>
-      <Stack.Navigator {...stackProps}>
+      <Stack.Navigator screenLayout={inBoundary} {...stackProps}>
         <Stack.Group screenOptions={{headerShown: false}}>
           {Object.entries(screens).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
@@ -25,7 +28,11 @@ function Screens({screens, stackProps}) {
 }
 
 export default function Routes({stackProps}) {
-  const {person} = useServices();
+  const {person, farewell} = useServices();
+  const [wasTold, setWasTold] = useState(false);
+  if (farewell && !wasTold) {
+    return <Farewell {...farewell} onClose={() => setWasTold(true)} />;
+  }
   if (!person?.workspaceId) {
     return (
       <Screens

@@ -3,8 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
+import {inBoundary} from '../components/ScreenBoundary';
 import Text from '../components/Text';
 import {useAlerts} from '../hooks/useAlerts';
+import {useSavedLanguage} from '../hooks/useSavedLanguage';
 import {useTellServer} from '../hooks/useTellServer';
 import CalendarScreen from '../screens/calendar/CalendarScreen';
 import DashboardScreen from '../screens/dashboard/DashboardScreen';
@@ -49,6 +51,7 @@ const optionsFor = (title, icon) => ({
 function Background() {
   useAlerts();
   useTellServer();
+  useSavedLanguage();
   return null;
 }
 
@@ -59,6 +62,7 @@ export default function Tabs() {
     <>
       <Background />
       <Tab.Navigator
+        screenLayout={inBoundary}
         screenOptions={{
           headerShown: false,
           tabBarStyle: {height: BAR_HEIGHT + bottom},

@@ -2,6 +2,7 @@ import {jwtDecode} from 'jwt-decode';
 import {createStore} from 'zustand';
 import {ApiError, clientOver} from '../api/client';
 import {downloadFile} from '../api/files';
+import {createSignOuts} from './signOuts';
 import {takingTurns} from './turns';
 
 const RENEW_EARLY_MS = 30_000;
@@ -26,25 +27,26 @@ export async function openSession(device, connection) {
   let tokens = await device.tokens.load().catch(() => null);
   const store = createStore(() => ({person: tokens && personIn(tokens)}));
   const anyone = clientOver(connection.attempt);
+  const signOuts = createSignOuts(device, connection);
   // Apart, so that signing out never waits for the network.
   const inKeychainTurn = takingTurns();
   const inRefreshTurn = takingTurns();
 
-  async function hold(pair) {
+  async function hold(pair, circumstances) {
     const next = {...pair, receivedAt: Date.now()};
     // If it cannot be saved, the session still lasts until the app closes.
     await device.tokens.save(next).catch(() => {});
     tokens = next;
-    store.setState({person: personIn(next)});
+    store.setState({person: personIn(next), ...circumstances}, true);
   }
 
-  async function forget() {
+  async function forget(endedBecause) {
     await device.tokens.clear();
     tokens = null;
-    store.setState({person: null});
+    store.setState({person: null, endedBecause}, true);
   }
 
-  async function rotate(workspaceId) {
+  async function rotate(workspaceId, circumstances) {
     const sent = tokens;
     if (!sent) {
       throw new ApiError('signed_out');
@@ -56,11 +58,11 @@ export async function openSession(device, connection) {
         refreshToken: sent.refreshToken,
         workspaceId,
       });
-      await unlessSignedOutSince(() => hold(pair));
+      await unlessSignedOutSince(() => hold(pair, circumstances));
     } catch (error) {
       // Only the server's own refusal signs a person out, never the network.
       if (error.code === 'signed_out') {
-        await unlessSignedOutSince(forget);
+        await unlessSignedOutSince(() => forget('signedOut'));
       }
       throw error;
     }
@@ -79,7 +81,9 @@ export async function openSession(device, connection) {
         requireOnline();
         // A person who is no longer in that workspace is given another, or none.
         await rotate(personIn(old).workspaceId).catch(error =>
-          error.code === 'not_found' ? rotate() : Promise.reject(error),
+          error.code === 'not_found'
+            ? rotate(null, {endedBecause: 'removed'})
+            : Promise.reject(error),
         );
       }
     });
@@ -126,14 +130,16 @@ export async function openSession(device, connection) {
       const pair = await anyone.post('/auth/verify', answer);
       await inKeychainTurn(() => hold(pair));
     },
-    switchWorkspace: workspaceId => inRefreshTurn(() => rotate(workspaceId)),
+    requireCurrent(person) {
+      tokensOf(person);
+    },
+    /** `opensOn` is a route to show there, over the Dashboard. */
+    switchWorkspace: (workspaceId, opensOn) =>
+      inRefreshTurn(() => rotate(workspaceId, {opensOn})),
     async signOut() {
-      const refreshToken = tokens?.refreshToken;
+      const sessionId = tokens && jwtDecode(tokens.accessToken).sid;
       await inKeychainTurn(forget);
-      if (refreshToken) {
-        // With no signal the session stays on the server, but its token is gone.
-        anyone.post('/auth/sign-out', {refreshToken}).catch(() => {});
-      }
+      signOuts.end(sessionId);
     },
   };
 }

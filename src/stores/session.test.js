@@ -162,6 +162,20 @@ describe('with a fresh access token', () => {
     expect(await phone.device.tokens.load()).toBeNull();
   });
 
+  test('a sign-out with no signal ends the session on the server later', async () => {
+    const {refreshToken} = await phone.device.tokens.load();
+    phone.goOffline();
+    await phone.signOut();
+    await phone.restart();
+    const answered = phone.network.holdReply('/auth/sign-out');
+    phone.goOnline();
+    await answered;
+
+    await expect(owner.post('/auth/refresh', {refreshToken})).rejects.toThrow(
+      '401',
+    );
+  });
+
   test('signing out a second time does no harm', async () => {
     await phone.signOut();
 

@@ -14,13 +14,14 @@ const INSTRUCTIONS = [
   'addFileKeys',
   'removeFileKeys',
   'renewalStarted',
+  'pastPaid',
 ];
 
 // The server works out the later dates and statuses of a series.
 const OWN_TO_AN_INSTANCE = ['dueDate', 'status', 'paidAt', 'receiptKey'];
 
 const laterInSeries = (byId, record, {scope}) =>
-  scope === 'future'
+  scope === 'future' && record.seriesId
     ? [...byId.values()].filter(
         other =>
           other.seriesId === record.seriesId &&
@@ -61,9 +62,13 @@ function effectOf(edit, byId) {
     return {};
   }
   const later = laterInSeries(byId, record, edit);
+  const staysPaid =
+    edit.scope === 'future' && record.status === 'paid' && !body?.status;
   if (action === 'delete') {
     const going =
-      kind === 'document' ? versionsOf(byId, record) : [record, ...later];
+      kind === 'document'
+        ? versionsOf(byId, record)
+        : [...(staysPaid ? [] : [record]), ...later];
     return {gone: going.map(each => each.id)};
   }
   if (action === 'renew') {
@@ -77,7 +82,7 @@ function effectOf(edit, byId) {
   const repeated = without(body, [...INSTRUCTIONS, ...OWN_TO_AN_INSTANCE]);
   return {
     seen: [
-      changed(record, edit),
+      staysPaid ? record : changed(record, edit),
       ...later.map(each => ({...each, ...repeated})),
     ],
   };

@@ -9,25 +9,28 @@ export const eraseCaches = ({storage, files, alerts}) =>
   Promise.allSettled([
     eraseAll(storage.cache),
     files.remove('downloads'),
-    files.remove('exports'),
+    files.clearTemporary(),
     alerts.clear(),
   ]);
 
-/** Erases all that the phone holds of workspaces that the person has left. */
-export async function eraseFormerWorkspaces({device, person, client}) {
+/** Erases all that the phone holds of the person's workspaces, but for those that `listKept` gives. */
+export async function eraseWorkspaces({device, person}, listKept = () => []) {
   const {cache, outbox} = device.storage;
   const theirs = [
     ...new Set([...(await scopesIn(cache)), ...(await scopesIn(outbox))]),
   ].filter(scope => scope.startsWith(person.uid));
-  const workspaces = await fetchWorkspaces(client);
+  const workspaces = await listKept();
   const former = theirs.filter(
     scope => !workspaces.some(({id}) => scope.endsWith(id)),
   );
   for (const scope of former) {
     await device.files.remove(`downloads/${scope}`);
     await device.files.remove(`outbox/${scope}`);
-    await device.files.remove('exports');
+    await device.files.clearTemporary();
     await eraseScope(outbox, scope);
     await eraseScope(cache, scope);
   }
 }
+
+export const eraseFormerWorkspaces = services =>
+  eraseWorkspaces(services, () => fetchWorkspaces(services.client));

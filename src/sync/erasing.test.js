@@ -51,6 +51,10 @@ describe('after a sign-out', () => {
     expect(cached()).toEqual([]);
   });
 
+  test('no original from the camera or a picker is left', () => {
+    expect(phone.disk.has('picked')).toBe(false);
+  });
+
   test('no alert is left', () => {
     expect(phone.tray.scheduled).toEqual([]);
   });
@@ -149,4 +153,13 @@ test('a removed person’s phone erases all that it holds of the workspace', asy
 
   expect(phone.app.person).toMatchObject({uid: manager.uid, workspaceId: null});
   expect([...cached(), ...phone.tray.scheduled]).toEqual([]);
+});
+
+test('a removed person’s save is not called saved', async () => {
+  await phone.reconnect();
+  await business.owner.delete(`/members/${manager.uid}`);
+
+  await expect(
+    phone.save(changing(licence, {number: 'TL-2'})),
+  ).rejects.toMatchObject({code: 'signed_out'});
 });

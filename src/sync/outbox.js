@@ -21,7 +21,7 @@ const waitAtMost = (ms, work) =>
 
 /** `onSettled` is called when the server has answered a run of edits. */
 export async function openOutbox(services, onSettled) {
-  const {connection, queries, records, uploads} = services;
+  const {connection, session, person, queries, records, uploads} = services;
   const queue = await openEditQueue(services);
   const flush = createCourier(services, queue, {onAccepted, onSettled});
   const queuedFiles = () => queue.all().flatMap(edit => edit.file ?? []);
@@ -64,6 +64,7 @@ export async function openOutbox(services, onSettled) {
     if (connection.isOnline()) {
       await waitAtMost(PATIENCE_MS, flush());
     }
+    session.requireCurrent(person);
     const {state, refusal} = queue.find(batch[0]) ?? {};
     if (state === 'refused') {
       // The form still holds what was typed, files and all.
@@ -95,5 +96,7 @@ export async function openOutbox(services, onSettled) {
     flush();
   }
 
-  return {store: queue.store, flush, save, retry, discard};
+  const unsent = () => queue.all().filter(({state}) => state !== 'overwrote');
+
+  return {store: queue.store, unsent, flush, save, retry, discard};
 }

@@ -29,6 +29,19 @@ async function openServices(base) {
   return servicesOutsideWorkspaces(base);
 }
 
+/** What to tell a person who did not choose to leave these services. */
+function farewellTo({session, queries, outbox}) {
+  const {endedBecause: reason} = session.store.getState();
+  return (
+    reason && {
+      reason,
+      workspaceName: queries.getQueryData(['server', 'directory'])?.workspace
+        .name,
+      unsent: outbox?.unsent() ?? [],
+    }
+  );
+}
+
 /**
  * Starts the app's workings. The store holds the services for whoever is signed
  * in, and gets a whole new set when the person or their workspace changes.
@@ -37,10 +50,18 @@ export async function startServices(device) {
   const connection = createConnection(device);
   const session = await openSession(device, connection);
 
-  function openForCurrentPerson() {
-    const {person} = session.store.getState();
+  function openForCurrentPerson(farewell) {
+    const {person, opensOn} = session.store.getState();
     const client = person && session.clientFor(person);
-    return openServices({device, connection, session, person, client});
+    return openServices({
+      device,
+      connection,
+      session,
+      person,
+      client,
+      opensOn,
+      farewell,
+    });
   }
 
   const first = await openForCurrentPerson();
@@ -52,7 +73,7 @@ export async function startServices(device) {
       await current.close();
       // The last workspace's alerts name its documents, and lead nowhere now.
       device.alerts.clear().catch(() => {});
-      store.setState(await openForCurrentPerson(), true);
+      store.setState(await openForCurrentPerson(farewellTo(current)), true);
     }
   }
   const inTurn = takingTurns();

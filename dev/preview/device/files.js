@@ -56,6 +56,8 @@ export const files = {
     return new File([blob], name, {type});
   },
 
+  clearTemporary: () => files.remove('exports'),
+
   async remove(path) {
     const disk = await openDisk();
     const target = addressOf(path).replace(/\/$/, '');

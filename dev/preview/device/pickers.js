@@ -22,7 +22,7 @@ async function chooseFiles(accept, limit) {
     input.click();
   });
   input.remove();
-  return [...input.files].slice(0, limit).map(toPickedFile);
+  return [...input.files].map(toPickedFile);
 }
 
 export function createPickers(hasPhotoAccess) {

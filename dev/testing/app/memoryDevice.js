@@ -33,6 +33,11 @@ function createFiles(disk) {
     disk.set(path, text);
     return {size: text.length};
   }
+  async function remove(path) {
+    [...disk.keys()]
+      .filter(each => each === path || each.startsWith(`${path}/`))
+      .forEach(each => disk.delete(each));
+  }
   return {
     keep: async ({uri}, path) =>
       write(path, disk.get(uri.replace('file:///', ''))),
@@ -47,11 +52,8 @@ function createFiles(disk) {
     uriOf: async path => (disk.has(path) ? `file:///${path}` : null),
     formPart: async ({path, name, type}) =>
       new File([disk.get(path)], name, {type}),
-    async remove(path) {
-      [...disk.keys()]
-        .filter(each => each === path || each.startsWith(`${path}/`))
-        .forEach(each => disk.delete(each));
-    },
+    remove,
+    clearTemporary: () => Promise.all(['exports', 'picked'].map(remove)),
   };
 }
 

@@ -77,7 +77,11 @@ function deviceDuring(run, device) {
     ...device,
     tokens: whileAlive(device.tokens),
     files: whileAlive(device.files),
-    storage: {cache: whileAlive(cache), outbox: whileAlive(outbox)},
+    storage: {
+      ...device.storage,
+      cache: whileAlive(cache),
+      outbox: whileAlive(outbox),
+    },
   };
 }
 

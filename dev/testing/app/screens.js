@@ -2,11 +2,12 @@
 import './libraries';
 import {beforeEach, expect, jest} from '@jest/globals';
 import {createNavigationContainerRef} from '@react-navigation/native';
-import {act, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {AppState, BackHandler} from 'react-native';
 import App from '../../../src/App';
+import {WORKSPACE_SCREENS} from '../../../src/navigation/screens';
 import {until} from '../until';
-import {afterTheTest} from './phone';
+import {afterTheTest, preparePhone} from './phone';
 
 const WITHIN = {seconds: 10};
 
@@ -34,6 +35,25 @@ export const see = text =>
     screen.getByText(text),
   );
 
+/** Presses the control that shows or is labelled with these words, once it is there. */
+export async function tap(words) {
+  const find = () =>
+    screen.queryAllByLabelText(words).at(-1) ??
+    screen.queryAllByText(words).at(-1);
+  fireEvent.press(
+    await until(find, WITHIN).catch(() => screen.getByText(words)),
+  );
+}
+
+/** Opens the picker with this label, and taps an option. */
+export async function choose(label, option) {
+  await tap(new RegExp(`^${label}: `));
+  await tap(option);
+}
+
+export const typeInto = (label, text) =>
+  fireEvent.changeText(screen.getByLabelText(label), text);
+
 export const seeNo = text =>
   until(() => screen.queryAllByText(text).length === 0, WITHIN);
 
@@ -52,7 +72,7 @@ beforeEach(() => {
 /** Resolves when the first screen has loaded. `routes` can start it elsewhere. */
 export async function openApp({device}, routes) {
   const navigation = createNavigationContainerRef();
-  const container = {ref: navigation, initialState: routes && {routes}};
+  const container = {ref: navigation, ...(routes && {initialState: {routes}})};
   const {unmount} = render(
     <App device={device} navigationProps={{container}} />,
   );
@@ -81,4 +101,17 @@ export async function openApp({device}, routes) {
       return settle();
     },
   };
+}
+
+/** The app on a new phone of the person's, showing one screen. */
+export async function openScreen(person, name, params) {
+  const phone = await preparePhone(person);
+  const isTab = !(name in WORKSPACE_SCREENS);
+  const routes = isTab
+    ? [{name: 'Tabs', state: {routes: [{name, params}]}}]
+    : [
+        {name: 'Tabs', state: {routes: [{name: 'More'}]}},
+        {name, params},
+      ];
+  return {...phone, ...(await openApp(phone, routes))};
 }

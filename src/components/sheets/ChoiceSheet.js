@@ -38,7 +38,7 @@ export default function ChoiceSheet({options, chosen, onClose, ...sheet}) {
       <Card>
         {ordered.slice(0, MOST_SHOWN).map(({value, ...row}) => (
           <Row
-            key={String(value)}
+            key={JSON.stringify(value)}
             aria-selected={value === chosen}
             end={value === chosen && <Icon name="check" />}
             {...row}

@@ -11,6 +11,7 @@ import {
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {v4 as uuid} from 'uuid';
 import {useBackButton} from '../../hooks/useBackButton';
+import ScreenBoundary from '../ScreenBoundary';
 
 export const OpenLayerContext = createContext(null);
 const LayerBackContext = createContext(null);
@@ -85,7 +86,9 @@ export default function Layers({children}) {
           isCovered={layer !== top}
           onAccessibilityEscape={layer.goBack}>
           <LayerBackContext value={layer.ownBack}>
-            {layer.content}
+            <ScreenBoundary onBack={() => layer.close()}>
+              {layer.content}
+            </ScreenBoundary>
           </LayerBackContext>
         </Layer>
       ))}

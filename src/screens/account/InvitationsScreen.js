@@ -1,16 +1,30 @@
 import {useTranslation} from 'react-i18next';
-import {acceptInvitation} from '../../api/members';
+import {StyleSheet} from 'react-native';
+import {acceptInvitation, declineInvitation} from '../../api/members';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import List from '../../components/List';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import {useAction} from '../../hooks/useAction';
 import {useServices} from '../../hooks/useServices';
+import {useSheets} from '../../hooks/useSheets';
+import {useWrite} from '../../hooks/useWrite';
+import {space} from '../../styles/theme';
 import {useInvitations} from './useInvitations';
 
 export default function InvitationsScreen() {
   const {t} = useTranslation();
   const {client, session, person, sync} = useServices();
+  const sheets = useSheets();
+  const write = useWrite();
+  const decline = useAction(async ({id, workspaceName: name}) => {
+    const isSure = await sheets.confirm({
+      title: t('account.declineNamed', {name}),
+      confirm: t('account.decline'),
+    });
+    return isSure && write(declineInvitation, id);
+  });
   const join = useAction(async ({id, workspaceId}) => {
     await acceptInvitation(client, id);
     await session.switchWorkspace(workspaceId);
@@ -27,6 +41,15 @@ export default function InvitationsScreen() {
               title={t('account.joinNamed', {name: item.workspaceName})}
               detail={t(`team.roles.${item.role}`)}
               disabled={join.isRunning}
+              action={
+                <Button
+                  look="text"
+                  color="muted"
+                  title={t('account.decline')}
+                  style={styles.decline}
+                  onPress={() => decline.run(item)}
+                />
+              }
               onPress={() => join.run(item)}
             />
           </Card>
@@ -41,3 +64,5 @@ export default function InvitationsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({decline: {paddingHorizontal: space.s}});

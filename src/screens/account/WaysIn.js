@@ -17,7 +17,7 @@ export default function WaysIn() {
   const {session, person} = useServices();
   const workspaces = useServerQuery(['workspaces'], fetchWorkspaces);
   const {data: invitations = []} = useInvitations();
-  const enter = useAction(session.switchWorkspace);
+  const enter = useAction(id => session.switchWorkspace(id));
 
   return (
     <>

@@ -1,9 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {changeMember, deleteAccount} from '../../api/members';
+import {
+  changeMember,
+  deleteAccount,
+  signOutEverywhere,
+} from '../../api/members';
 import {useAction} from '../../hooks/useAction';
 import {useServices} from '../../hooks/useServices';
 import {useSheets} from '../../hooks/useSheets';
-import {eraseFormerWorkspaces} from '../../sync/erasing';
+import {eraseWorkspaces} from '../../sync/erasing';
 
 export function useSignOut() {
   const {t} = useTranslation();
@@ -11,8 +15,7 @@ export function useSignOut() {
   const sheets = useSheets();
 
   return useAction(async () => {
-    const edits = outbox?.store.getState().edits ?? [];
-    const count = edits.filter(({state}) => state !== 'overwrote').length;
+    const count = outbox?.unsent().length ?? 0;
     const isSure =
       count === 0 ||
       (await sheets.confirm({
@@ -31,6 +34,29 @@ export function useSignOut() {
   });
 }
 
+export function useSignOutEverywhere() {
+  const {t} = useTranslation();
+  const {session, client, outbox} = useServices();
+  const sheets = useSheets();
+
+  return useAction(async () => {
+    const isSure = await sheets.confirm({
+      title: t('account.signOutEverywhereTitle'),
+      text: [
+        t('account.signOutEverywhereText'),
+        outbox.unsent().length > 0 && t('account.unsentText'),
+      ]
+        .filter(Boolean)
+        .join(' '),
+      confirm: t('account.signOutEverywhere'),
+    });
+    if (isSure) {
+      await signOutEverywhere(client);
+      await session.signOut();
+    }
+  });
+}
+
 export function useDeleteAccount() {
   const {t} = useTranslation();
   const services = useServices();
@@ -44,7 +70,7 @@ export function useDeleteAccount() {
     });
     if (isSure) {
       await deleteAccount(services.client);
-      await eraseFormerWorkspaces(services).finally(services.session.signOut);
+      await eraseWorkspaces(services).finally(services.session.signOut);
     }
   });
 }

@@ -1,20 +1,22 @@
 import {branchFields} from '@foredue/domain/schemas/workspaces';
 import {useTranslation} from 'react-i18next';
-import {deleteBranch, saveBranch} from '../../api/companies';
+import {branchWrites, deleteBranch} from '../../api/companies';
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import {ReadOnlyNotice} from '../../components/RecordNotices';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {useWriteForm} from '../../hooks/useWriteForm';
 import {useDeleteAction} from './useDeleteAction';
+import {useEntryForm} from './useEntryForm';
 
 export default function BranchFormScreen({route}) {
   const {t} = useTranslation();
   const {nameOf} = useWorkspace();
   const {id, companyId, readOnly, name = '', city = ''} = route.params.branch;
-  const form = useWriteForm(branchFields, {name, city}, (client, values) =>
-    saveBranch(client, id, id ? values : {...values, companyId}),
-  );
+  const form = useEntryForm(branchWrites, branchFields, {
+    id,
+    shown: {name, city},
+    fixed: {companyId},
+  });
   return (
     <FormScreen
       form={form}

@@ -1,17 +1,19 @@
 import {categoryFields} from '@foredue/domain/schemas/workspaces';
 import {useTranslation} from 'react-i18next';
-import {deleteCategory, saveCategory} from '../../api/companies';
+import {categoryWrites, deleteCategory} from '../../api/companies';
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
-import {useWriteForm} from '../../hooks/useWriteForm';
 import {useDeleteAction} from './useDeleteAction';
+import {useEntryForm} from './useEntryForm';
 
 export default function CategoryFormScreen({route}) {
   const {t} = useTranslation();
   const {id, kind, name = ''} = route.params.category;
-  const form = useWriteForm(categoryFields, {name}, (client, values) =>
-    saveCategory(client, id, id ? values : {...values, kind}),
-  );
+  const form = useEntryForm(categoryWrites, categoryFields, {
+    id,
+    shown: {name},
+    fixed: {kind},
+  });
   return (
     <FormScreen
       form={form}

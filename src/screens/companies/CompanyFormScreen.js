@@ -1,18 +1,17 @@
 import {companyFields} from '@foredue/domain/schemas/workspaces';
 import {useTranslation} from 'react-i18next';
-import {saveCompany} from '../../api/companies';
+import {companyWrites} from '../../api/companies';
 import FormScreen from '../../components/form/FormScreen';
 import TextField, {AS_CODE} from '../../components/form/TextField';
-import {useWriteForm} from '../../hooks/useWriteForm';
+import {useEntryForm} from './useEntryForm';
 
 export default function CompanyFormScreen({route}) {
   const {t} = useTranslation();
-  const {id, name = '', taxId = '', notes = ''} = route.params.company ?? {};
-  const form = useWriteForm(
-    companyFields,
-    {name, taxId, notes},
-    (client, values) => saveCompany(client, id, values),
-  );
+  const {id, name = '', taxId = null, notes = ''} = route.params.company ?? {};
+  const form = useEntryForm(companyWrites, companyFields, {
+    id,
+    shown: {name, taxId, notes},
+  });
   return (
     <FormScreen form={form} title={t(id ? 'companies.edit' : 'companies.add')}>
       <TextField name="name" />

@@ -18,6 +18,7 @@ import {useServerQuery} from '../../hooks/useServerQuery';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useNoCompanies} from '../companies/useNoCompanies';
 import AlertsOffBanner from './AlertsOffBanner';
+import InvitationBanner from './InvitationBanner';
 import StatusCounts from './StatusCounts';
 import {next90Days, useDashboard} from './useDashboard';
 
@@ -87,7 +88,7 @@ export default function DashboardScreen({navigation}) {
                   onPress={() =>
                     navigation.navigate('Expenses', {
                       day: today,
-                      filters: {owed: true},
+                      filters: {status: 'unpaid'},
                     })
                   }
                 />
@@ -97,6 +98,7 @@ export default function DashboardScreen({navigation}) {
                   onPress={() => showDocuments(next90Days(today))}
                 />
               </SideBySide>
+              <InvitationBanner />
               <AlertsOffBanner />
               <ReadOnlyNotice />
               {can('seeTeam') && (

@@ -3,6 +3,7 @@ import {
   documentFields,
   withExpiryAfterIssue,
 } from '@foredue/domain/schemas/documents';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import Card from '../../components/Card';
@@ -27,6 +28,7 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {changing, creating} from '../../sync/edits';
 import ScanButton from '../scan/ScanButton';
 import FilesField from './FilesField';
+import {useConfirmPastExpiry} from './usePastExpiry';
 
 // null means "Does not expire", so a blank expiry is never an oversight.
 const NOT_CHOSEN = '';
@@ -55,6 +57,13 @@ function ExpiryFields() {
   const {t} = useTranslation();
   const expiry = useField('expiryDate');
   const expires = expiry.value !== null;
+  const [dayBeforeToggle, setDayBeforeToggle] = useState(NOT_CHOSEN);
+
+  function toggle(never) {
+    setDayBeforeToggle(expiry.value);
+    expiry.onChange(never ? null : dayBeforeToggle);
+  }
+
   return (
     <>
       {expires && (
@@ -68,7 +77,7 @@ function ExpiryFields() {
         <SwitchRow
           title={t('documents.doesNotExpire')}
           value={!expires}
-          onChange={never => expiry.onChange(never ? null : NOT_CHOSEN)}
+          onChange={toggle}
         />
       </Card>
       {expires && <ReminderDaysField name="reminderDays" />}
@@ -80,6 +89,7 @@ function DocumentForm({document, initialValues, navigation}) {
   const {t} = useTranslation();
   const {workspace} = useWorkspace();
   const save = useSave();
+  const confirmPast = useConfirmPastExpiry();
   const blank = {
     ...useNewFiling(),
     title: '',
@@ -98,12 +108,15 @@ function DocumentForm({document, initialValues, navigation}) {
       {...blank, ...initialValues, ...document},
       Object.keys(blank),
     ),
-    onSubmit: values =>
+    onSubmit: async values =>
+      (values.expiryDate === document?.expiryDate ||
+        (await confirmPast(values.expiryDate))) &&
       save(
         document ? changing(document, values) : creating('document', values),
       ),
     onSaved: id =>
-      document ? navigation.goBack() : navigation.replace('Document', {id}),
+      id &&
+      (document ? navigation.goBack() : navigation.replace('Document', {id})),
   });
 
   return (

@@ -65,13 +65,19 @@ function Delivery({reminder}) {
 function ReminderLists({reminders}) {
   const {t} = useTranslation();
   const coming = reminders.filter(isComing);
-  const past = reminders.filter(each => !isComing(each)).reverse();
-  if (reminders.length === 0) {
+  const past = reminders
+    .filter(each => !isComing(each) && each.state !== 'cancelled')
+    .reverse();
+  if (coming.length + past.length === 0) {
     return (
       <EmptyState
         icon="bell-off-outline"
         title={t('reminders.none')}
-        text={t('reminders.noneText')}
+        text={t(
+          reminders.length > 0
+            ? 'reminders.cancelledText'
+            : 'reminders.noneText',
+        )}
       />
     );
   }

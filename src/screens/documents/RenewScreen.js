@@ -17,9 +17,11 @@ import {recordForm} from '../../components/RecordScreen';
 import {useFormat} from '../../hooks/useFormat';
 import {useSave} from '../../hooks/useSave';
 import {useScreenForm} from '../../hooks/useScreenForm';
+import {useWorkspace} from '../../hooks/useWorkspace';
 import {renewing} from '../../sync/edits';
 import ScanButton from '../scan/ScanButton';
 import FilesField from './FilesField';
+import {useConfirmPastExpiry} from './usePastExpiry';
 
 const USUAL_TERMS_IN_MONTHS = [6, 12, 24];
 
@@ -85,8 +87,11 @@ function KeepFilesButton({fileKeys}) {
 function Renew({document, navigation}) {
   const {t} = useTranslation();
   const save = useSave();
+  const {today} = useWorkspace();
+  const confirmPast = useConfirmPastExpiry();
   const form = useScreenForm({
     schema: withLaterExpiryThan(document, fields),
+    currency: document.currency,
     defaultValues: {
       expiryDate: null,
       cost: document.renewalCost,
@@ -94,9 +99,17 @@ function Renew({document, navigation}) {
       issueDate: null,
       fileKeys: [],
     },
-    onSubmit: values =>
-      save(renewing(document, values), t('documents.renewed')),
-    onSaved: id => navigation.popTo('Document', {id}),
+    onSubmit: async values =>
+      (await confirmPast(values.expiryDate)) &&
+      save(
+        renewing(document, values),
+        t(
+          values.expiryDate < today
+            ? 'documents.past.renewed'
+            : 'documents.renewed',
+        ),
+      ),
+    onSaved: id => id && navigation.popTo('Document', {id}),
   });
 
   return (

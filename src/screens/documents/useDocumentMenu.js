@@ -41,7 +41,7 @@ export function useDocumentMenu(document) {
         ),
         onPress: () => save(changing(document, {notRenewing: !notRenewing})),
       },
-    can('deleteItems') &&
+    can('manageItems') &&
       !document.nextVersionId && {
         icon: 'trash-can-outline',
         color: 'danger',

@@ -21,6 +21,8 @@ export function useShareMenu(document) {
     await share.link({title: document.title, url});
   });
   const count = document.fileKeys.length;
+  // A link serves the files that the server has when it is made.
+  const isUnsent = Boolean(document.isWaiting);
 
   const asFiles = {
     icon: 'file-send-outline',
@@ -32,10 +34,12 @@ export function useShareMenu(document) {
   const asLinks = LINK_DAYS.map(days => ({
     icon: 'link-variant',
     title: t('files.shareLink', {count: days}),
-    disabled: !isOnline,
+    disabled: !isOnline || isUnsent,
     onPress: () => shareLink.run(days),
   }));
-  const linkText = can('editItems') ? t('files.linkText') : null;
+  const linkText = can('editItems')
+    ? t(isUnsent ? 'files.linkWaits' : 'files.linkText')
+    : null;
 
   return {
     isRunning: shareFiles.isRunning || shareLink.isRunning,

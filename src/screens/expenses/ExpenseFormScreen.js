@@ -1,5 +1,9 @@
 import {changesTo, pick, touches} from '@foredue/domain/changes';
-import {RECURRENCES} from '@foredue/domain/recurrence';
+import {
+  RECURRENCES,
+  REPEATED_FIELDS,
+  SCHEDULE_FIELDS,
+} from '@foredue/domain/recurrence';
 import {expenseFields, withEndAfterDue} from '@foredue/domain/schemas/expenses';
 import {
   CHOSEN_EXPENSE_STATUSES,
@@ -14,7 +18,7 @@ import {
   useNewFiling,
 } from '../../components/form/FilingFields';
 import FormScreen from '../../components/form/FormScreen';
-import {DayField, Select, SelectField} from '../../components/form/Pickers';
+import {DayField, DayPicker, Select} from '../../components/form/Pickers';
 import TextField, {AS_AMOUNT} from '../../components/form/TextField';
 import {useField} from '../../components/form/useField';
 import {recordForm} from '../../components/RecordScreen';
@@ -25,7 +29,7 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {changing, creating} from '../../sync/edits';
 import FileList from '../files/FileList';
 import LinkedDocumentField from './LinkedDocumentField';
-import {useSeriesScope} from './useSeriesScope';
+import {useSeriesQuestions} from './useSeriesQuestions';
 
 const schema = withEndAfterDue(
   expenseFields.extend({receiptKey: z.string().nullable()}),
@@ -65,6 +69,32 @@ function RecurrenceFields({isInSeries}) {
   );
 }
 
+function StatusFields() {
+  const {t} = useTranslation();
+  const {today} = useWorkspace();
+  const status = useField('status');
+  const paidAt = useField('paidAt');
+
+  function change(value) {
+    status.onChange(value);
+    paidAt.onChange(value === 'paid' ? (paidAt.value ?? today) : null);
+  }
+
+  return (
+    <>
+      <Select
+        {...status}
+        options={CHOSEN_EXPENSE_STATUSES.map(value => ({
+          value,
+          title: t(`common.status.${value}`),
+        }))}
+        onChange={change}
+      />
+      {status.value === 'paid' && <DayPicker {...paidAt} />}
+    </>
+  );
+}
+
 function ReceiptField() {
   const {t} = useTranslation();
   const {value, onChange, ...field} = useField('receiptKey');
@@ -83,7 +113,7 @@ function ExpenseForm({expense, initialValues, navigation}) {
   const {t} = useTranslation();
   const {today} = useWorkspace();
   const save = useSave();
-  const askScope = useSeriesScope();
+  const {askScope, askAboutPast} = useSeriesQuestions();
   const before = expense && withChosenStatus(expense);
   const isInSeries = Boolean(expense) && expense.recurrence !== 'none';
   const blank = {
@@ -94,37 +124,49 @@ function ExpenseForm({expense, initialValues, navigation}) {
     recurrence: 'none',
     recurrenceEnd: null,
     status: 'unpaid',
+    paidAt: null,
     documentId: null,
     receiptKey: null,
   };
 
   function scopeFor(changes) {
-    if (!isInSeries || Object.keys(changes).length === 0) {
-      return 'one';
+    if (isInSeries && touches(changes, SCHEDULE_FIELDS)) {
+      return 'future';
     }
-    return touches(changes, ['recurrence', 'recurrenceEnd'])
-      ? 'future'
-      : askScope(t('expenses.changeWhich'));
+    const couldCarry =
+      touches(changes, [...REPEATED_FIELDS, 'dueDate']) ||
+      (changes.status && changes.status !== 'paid');
+    return isInSeries && couldCarry
+      ? askScope(t('expenses.changeWhich'), before)
+      : 'one';
   }
 
-  const adding = {
-    onSubmit: values => save(creating('expense', values)),
-    onSaved: id => navigation.replace('Expense', {id}),
-  };
-  const editing = {
-    async onSubmit(values) {
-      const scope = await scopeFor(changesTo(before, values));
-      return scope && save(changing(before, values, scope));
-    },
-    onSaved: id => id && navigation.goBack(),
-  };
+  async function editOf(values) {
+    const changes = changesTo(before, values);
+    const scope = await scopeFor(changes);
+    const edit = changing(before, values, scope);
+    // Left unsaid, the server would have the responsible member follow the link.
+    const said =
+      touches(changes, ['documentId']) && pick(values, ['responsibleUid']);
+    return scope && {...edit, body: {...edit.body, ...said}};
+  }
+
+  async function onSubmit(values) {
+    const edit = expense ? await editOf(values) : creating('expense', values);
+    const past = edit && (await askAboutPast(before, values));
+    return past && save({...edit, body: {...edit.body, ...past}});
+  }
+
   const form = useScreenForm({
     schema,
     defaultValues: pick(
       {...blank, ...initialValues, ...before},
       Object.keys(blank),
     ),
-    ...(expense ? editing : adding),
+    onSubmit,
+    onSaved: id =>
+      id &&
+      (expense ? navigation.goBack() : navigation.replace('Expense', {id})),
   });
 
   return (
@@ -139,13 +181,7 @@ function ExpenseForm({expense, initialValues, navigation}) {
       <FilingFields kind="expense" />
       <DayField name="dueDate" />
       <RecurrenceFields isInSeries={isInSeries} />
-      <SelectField
-        name="status"
-        options={CHOSEN_EXPENSE_STATUSES.map(value => ({
-          value,
-          title: t(`common.status.${value}`),
-        }))}
-      />
+      <StatusFields />
       <LinkedDocumentField />
       <ResponsibleField />
       <ReceiptField />

@@ -19,13 +19,14 @@ import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {deleting} from '../../sync/edits';
 import RecordFiles from '../files/RecordFiles';
+import CarryForwardButton from './CarryForwardButton';
 import {useMarkPaid} from './useMarkPaid';
-import {useSeriesScope} from './useSeriesScope';
+import {useSeriesQuestions} from './useSeriesQuestions';
 
 function useDelete(expense, navigation) {
   const {t} = useTranslation();
   const sheets = useSheets();
-  const askScope = useSeriesScope();
+  const {askScope} = useSeriesQuestions();
   const save = useSave();
   const title = t('common.deleteNamed', {name: expense.title});
 
@@ -33,7 +34,7 @@ function useDelete(expense, navigation) {
     const scope =
       expense.recurrence === 'none'
         ? (await sheets.confirm({title, confirm: t('common.delete')})) && 'one'
-        : await askScope(title);
+        : await askScope(title, expense);
     if (scope) {
       navigation.goBack();
       await save(deleting(expense, scope), t('common.deleted'));
@@ -59,7 +60,7 @@ function Expense({expense, navigation}) {
           label: t('common.edit'),
           onPress: () => navigation.navigate('ExpenseForm', {id}),
         },
-        can('deleteItems') && {
+        can('manageItems') && {
           icon: 'trash-can-outline',
           label: t('common.delete'),
           onPress: remove.run,
@@ -89,6 +90,7 @@ function Expense({expense, navigation}) {
             responsibleUid: format.person(expense.responsibleUid),
           }}
         />
+        <CarryForwardButton expense={expense} />
         {document && (
           <Section title={t('common.fields.documentId')}>
             <Card>

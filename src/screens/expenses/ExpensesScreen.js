@@ -1,6 +1,7 @@
 import {without} from '@foredue/domain/changes';
 import {monthOf, periodOf} from '@foredue/domain/dates';
-import {isOwed} from '@foredue/domain/status';
+import {isZero} from '@foredue/domain/money';
+import {withChosenStatus, withUnpaidAsOwed} from '@foredue/domain/status';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -27,33 +28,33 @@ const FILTERS = ['status', 'companyId', 'branchId', 'categoryId'];
 
 function Totals({day, filters, onChange}) {
   const {t} = useTranslation();
-  const anyStatus = without(filters, ['status', 'owed']);
+  const anyStatus = without(filters, ['status']);
   const summed = {...anyStatus, ...periodOf(day, 'month')};
   const {data, shifts} = useTally(
     ['expenseTotals', summed],
     client => fetchExpenseTotals(client, summed),
     expenseList(summed),
   );
+  const totalOf = status =>
+    data &&
+    shiftTotal(
+      data[status],
+      where(shifts, each => withChosenStatus(each).status === status),
+    );
+  const figureFor = status => (
+    <Figure
+      label={t(`common.status.${status}`)}
+      total={totalOf(status)}
+      onPress={() => onChange({...anyStatus, status})}
+    />
+  );
   return (
     <View style={styles.totals}>
       <SideBySide>
-        <Figure
-          label={t('common.status.unpaid')}
-          total={data && shiftTotal(data.unpaid, where(shifts, isOwed))}
-          onPress={() => onChange({...anyStatus, owed: true})}
-        />
-        <Figure
-          label={t('common.status.paid')}
-          total={
-            data &&
-            shiftTotal(
-              data.paid,
-              where(shifts, ({status}) => status === 'paid'),
-            )
-          }
-          onPress={() => onChange({...anyStatus, status: 'paid'})}
-        />
+        {figureFor('unpaid')}
+        {figureFor('paid')}
       </SideBySide>
+      {data && !isZero(totalOf('planned')) && figureFor('planned')}
     </View>
   );
 }
@@ -66,14 +67,20 @@ export default function ExpensesScreen({navigation, route}) {
   const setFilters = next => navigation.setParams({filters: next});
   const list = useRecordList(
     useMemo(
-      () => expenseList({...filters, ...periodOf(day, 'month')}),
+      () =>
+        expenseList({...withUnpaidAsOwed(filters), ...periodOf(day, 'month')}),
       [filters, day],
     ),
   );
   const add = useAdding('expense', {
     dueDate: monthOf(day) === monthOf(today) ? today : day,
   });
-  const filtering = {names: FILTERS, kind: 'expense', filters};
+  const filtering = {
+    names: FILTERS,
+    kind: 'expense',
+    filters,
+    onChange: setFilters,
+  };
 
   return (
     <Screen
@@ -83,11 +90,7 @@ export default function ExpensesScreen({navigation, route}) {
           title: t('common.screens.Compare'),
           onPress: () => navigation.navigate('Compare'),
         },
-        useFilterAction({
-          ...filtering,
-          filters: without(filters, ['owed']),
-          onChange: setFilters,
-        }),
+        useFilterAction(filtering),
       ]}
       overlap={
         <Card>
@@ -97,11 +100,7 @@ export default function ExpensesScreen({navigation, route}) {
           />
         </Card>
       }>
-      <ActiveFilters
-        {...filtering}
-        names={['owed', ...FILTERS]}
-        onChange={setFilters}
-      />
+      <ActiveFilters {...filtering} />
       <List
         startsOverWith={JSON.stringify([day, filters])}
         list={list}
@@ -124,4 +123,6 @@ export default function ExpensesScreen({navigation, route}) {
   );
 }
 
-const styles = StyleSheet.create({totals: {marginBottom: space.gap}});
+const styles = StyleSheet.create({
+  totals: {gap: space.gap, marginBottom: space.gap},
+});

@@ -11,6 +11,7 @@ import SearchField from '../../components/SearchField';
 import Sheet from '../../components/sheets/Sheet';
 import {useRecord, useRecordList} from '../../hooks/useRecords';
 import {useSheets} from '../../hooks/useSheets';
+import {useWorkspace} from '../../hooks/useWorkspace';
 import {documentList} from '../../sync/lists';
 
 const MOST_SHOWN = 30;
@@ -55,13 +56,20 @@ function DocumentSheet({title, onClose}) {
 export default function LinkedDocumentField() {
   const {t} = useTranslation();
   const sheets = useSheets();
+  const {can} = useWorkspace();
   const field = useField('documentId');
   const responsible = useField('responsibleUid');
   const {data: linked} = useRecord('document', field.value);
 
   function link(document) {
     field.onChange(document?.id ?? null);
-    responsible.onChange(responsible.value ?? document?.responsibleUid ?? null);
+    // Whoever was given the expense by a document goes with that document.
+    if (
+      can('manageItems') &&
+      [null, linked?.responsibleUid].includes(responsible.value)
+    ) {
+      responsible.onChange(document?.responsibleUid ?? null);
+    }
   }
 
   return (

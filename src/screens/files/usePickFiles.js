@@ -68,7 +68,11 @@ export function usePickFiles() {
   return async ({title, limit}) => {
     const picked = (await pick({title, limit})) ?? [];
     const localKeys = [];
-    const problems = picked.length > limit ? [t('problems.tooManyFiles')] : [];
+    const leftOut = picked.slice(limit).map(({name}) => name);
+    const problems =
+      leftOut.length > 0
+        ? [t('files.leftOut', {names: leftOut.join(', ')})]
+        : [];
     for (const file of picked.slice(0, limit)) {
       try {
         localKeys.push(await uploads.keep(file));

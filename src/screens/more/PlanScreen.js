@@ -1,8 +1,14 @@
-import {LIMITED_THINGS, PLAN_IDS, limitOf} from '@foredue/domain/plans';
+import {
+  LIMITED_THINGS,
+  PLAN_IDS,
+  largerPlan,
+  limitOf,
+} from '@foredue/domain/plans';
 import {useQuery} from '@tanstack/react-query';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {fetchPlan, sendPurchase} from '../../api/workspaces';
+import {fetchPlan} from '../../api/workspaces';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -20,6 +26,7 @@ import {useServerQuery} from '../../hooks/useServerQuery';
 import {useDevice} from '../../hooks/useServices';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWrite} from '../../hooks/useWrite';
+import {confirmPurchase, purchaseFor} from '../../stores/purchases';
 import {space} from '../../styles/theme';
 
 function Usage({plan: {planId, usage}}) {
@@ -74,7 +81,7 @@ function Offer({planId, price, isCurrent, buy}) {
       <Text variant="small" color="muted">
         {joined(...limits)}
       </Text>
-      {buy && price && !isCurrent && (
+      {buy && price && (
         <Button
           title={t('plan.buy', {name})}
           disabled={buy.isRunning}
@@ -87,8 +94,10 @@ function Offer({planId, price, isCurrent, buy}) {
 
 function Offers({plan}) {
   const {t} = useTranslation();
-  const {billing} = useDevice();
-  const isOwner = useWorkspace().can('manageWorkspace');
+  const device = useDevice();
+  const {billing} = device;
+  const {workspace, can} = useWorkspace();
+  const isOwner = can('manageWorkspace');
   const write = useWrite();
   const {data: products} = useQuery({
     queryKey: ['products'],
@@ -96,11 +105,15 @@ function Offers({plan}) {
   });
 
   async function record(entitlement) {
-    const {planId} = await write(sendPurchase, entitlement);
+    const {planId} = await write(confirmPurchase, device, entitlement);
     showToast(t('plan.nowOn', {name: t(`plan.names.${planId}`)}));
   }
   const buy = useAction(async planId => {
-    const {outcome, entitlement} = await billing.purchase(planId);
+    const {outcome, entitlement} = await purchaseFor(
+      device,
+      workspace.id,
+      planId,
+    );
     return outcome === 'granted'
       ? record(entitlement)
       : showToast(t(`plan.${outcome}`));
@@ -129,7 +142,9 @@ function Offers({plan}) {
           planId={planId}
           price={products?.find(product => product.planId === planId)?.price}
           isCurrent={planId === plan.planId}
-          buy={isOwner && buy}
+          buy={
+            isOwner && largerPlan(plan.planId, planId) !== plan.planId && buy
+          }
         />
       ))}
       {isOwner && products?.length > 0 && (
@@ -151,6 +166,7 @@ export default function PlanScreen({route}) {
   const {workspace} = useWorkspace();
   const query = useServerQuery(['plan'], fetchPlan);
   const {planId = workspace.planId, endsAt} = query.data ?? {};
+  const [planOnArrival] = useState(workspace.planId);
   return (
     <Screen
       title={t('common.screens.Plan')}
@@ -159,7 +175,9 @@ export default function PlanScreen({route}) {
         endsAt && t('plan.paidUntil', {date: format.dayOf(endsAt)}),
       )}>
       <Scroll>
-        {route.params?.reason && <Banner text={route.params.reason} />}
+        {route.params?.reason && workspace.planId === planOnArrival && (
+          <Banner text={route.params.reason} />
+        )}
         <Loaded query={query}>
           {plan => (
             <>

@@ -109,7 +109,15 @@ export default function ReportsScreen({navigation}) {
         filterAction,
       ]}
       overlap={<TypeChooser type={type} onChange={setType} />}
-      footer={hasRows && <ExportButtons type={type} params={params} />}>
+      footer={
+        hasRows && (
+          <ExportButtons
+            type={type}
+            params={params}
+            count={report.summary.count}
+          />
+        )
+      }>
       <ActiveFilters {...filtering} />
       <List
         key={type}

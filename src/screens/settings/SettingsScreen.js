@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {changeMember} from '../../api/members';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
@@ -6,18 +7,23 @@ import Scroll from '../../components/Scroll';
 import Section from '../../components/Section';
 import {useAction} from '../../hooks/useAction';
 import {joined} from '../../hooks/useFormat';
-import {useDevice} from '../../hooks/useServices';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {LANGUAGE_NAMES, chooseLanguage} from '../../locales';
-import {useDeleteAccount, useSignOut} from '../account/useLeaving';
+import {useWrite} from '../../hooks/useWrite';
+import {LANGUAGE_NAMES} from '../../locales';
+import {
+  useDeleteAccount,
+  useSignOut,
+  useSignOutEverywhere,
+} from '../account/useLeaving';
 import {timeZoneOption} from '../account/WorkspaceFields';
 import {useRemoval} from '../team/useRemoval';
 import ChannelSettings from './ChannelSettings';
 
 function LanguageRow() {
   const {t, i18n} = useTranslation();
-  const device = useDevice();
+  const {me} = useWorkspace();
+  const write = useWrite();
   const sheets = useSheets();
   const choose = useAction(async () => {
     const language = await sheets.choose({
@@ -28,7 +34,7 @@ function LanguageRow() {
       })),
       chosen: i18n.language,
     });
-    return language && chooseLanguage(device, language);
+    return language && write(changeMember, me.uid, {language});
   });
   return (
     <Row
@@ -65,6 +71,7 @@ export default function SettingsScreen({navigation}) {
   const {t} = useTranslation();
   const {me, workspace, can} = useWorkspace();
   const signOut = useSignOut();
+  const signOutEverywhere = useSignOutEverywhere();
   const deleteAccount = useDeleteAccount();
   const opens = (screen, isAllowed = true) =>
     isAllowed && {onPress: () => navigation.navigate(screen)};
@@ -110,6 +117,11 @@ export default function SettingsScreen({navigation}) {
               icon="logout"
               title={t('account.signOut')}
               onPress={signOut.run}
+            />
+            <Row
+              icon="cellphone-remove"
+              title={t('account.signOutEverywhere')}
+              onPress={signOutEverywhere.run}
             />
             <LeaveRow />
             {can('manageWorkspace') && (

@@ -32,10 +32,10 @@ export default function WhatsAppScreen() {
   const form = useWriteForm(
     schema,
     {whatsapp, whatsappOptIn},
-    (client, values) =>
+    (client, changes) =>
       changeMember(client, uid, {
-        ...values,
-        channels: {whatsapp: values.whatsappOptIn},
+        ...changes,
+        channels: {whatsapp: changes.whatsappOptIn},
       }),
   );
   return (

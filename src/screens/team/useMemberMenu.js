@@ -17,7 +17,7 @@ import {useRemoval} from './useRemoval';
 
 function useRoleChange() {
   const {t} = useTranslation();
-  const {client} = useServices();
+  const {client, person} = useServices();
   const sheets = useSheets();
   const write = useWrite();
 
@@ -34,6 +34,22 @@ function useRoleChange() {
     );
   }
 
+  /** The changes that their author cannot take back alone. */
+  function confirmHandingOverControl(member, role) {
+    const values = {name: member.displayName, role: t(`team.roles.${role}`)};
+    const question =
+      (member.uid === person.uid && 'stepDown') ||
+      (role === 'owner' && 'makeOwner');
+    return (
+      !question ||
+      sheets.confirm({
+        title: t(`team.${question}.title`, values),
+        text: t(`team.${question}.text`, values),
+        confirm: t('team.changeRole'),
+      })
+    );
+  }
+
   return async member => {
     const role = await sheets.choose({
       title: t('team.changeRole'),
@@ -42,6 +58,8 @@ function useRoleChange() {
     });
     if (
       role &&
+      role !== member.role &&
+      (await confirmHandingOverControl(member, role)) &&
       (canBeResponsible({...member, role}) ||
         (await confirmGivingUpItems(member)))
     ) {
@@ -62,7 +80,9 @@ export function useMemberMenu() {
   function actionsFor(member) {
     const {email, role, displayName} = member;
     const isManaged =
-      rolesManagedBy(me).includes(role) && member.uid !== me.uid;
+      can('invite') &&
+      rolesManagedBy(me).includes(role) &&
+      member.uid !== me.uid;
     const isInvited = member.status === 'invited';
     const removal = {
       title: t('team.removeNamed', {name: displayName}),
@@ -76,8 +96,7 @@ export function useMemberMenu() {
         onPress: () => changeRole(member),
       },
       isManaged &&
-        isInvited &&
-        can('invite') && {
+        isInvited && {
           icon: 'email-sync-outline',
           title: t('team.inviteAgain'),
           onPress: () => invite({email, role, displayName}),
