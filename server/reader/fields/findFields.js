@@ -16,7 +16,10 @@ const PRICED_PAGES = 12;
  * The hints are whether the user's region writes the month first, and the names
  * of the user's own companies.
  */
-export function findFields(pages, {monthFirst = false, holders = []} = {}) {
+export function findFields(
+  pages,
+  {monthFirst = false, companyNames = []} = {},
+) {
   const front = pages.slice(0, FRONT_PAGES);
   const sums = pages.slice(0, PRICED_PAGES).flatMap(findSums);
   const titles = ranked(titleCandidates(front));
@@ -46,7 +49,7 @@ export function findFields(pages, {monthFirst = false, holders = []} = {}) {
     titles.push(...prominent);
   }
   const issuer = choose(
-    issuerCandidates(front, {kind, title: titles[0], holders}),
+    issuerCandidates(front, {kind, title: titles[0], companyNames}),
   );
   return {kind, fields: {title: choose(titles), issuer, ...facts}};
 }

@@ -12,8 +12,8 @@ const CONFIRMING_WITH_DOMAIN = 68;
 const BEST_CONFIDENCE = 0.92;
 
 /** The candidates for who issued the document, as opposed to who holds it. */
-export function issuerCandidates(pages, {kind, title, holders}) {
-  const ownNames = holders.map(bareNameOf);
+export function issuerCandidates(pages, {kind, title, companyNames}) {
+  const ownNames = companyNames.map(bareNameOf);
   const parties = findParties(pages).filter(
     party =>
       !title?.lines.includes(party.line) &&

@@ -88,7 +88,7 @@ test('an issuer that was misread by its label is taken from where it is clear', 
 test("the user's own company is not the issuer, whatever its legal form", async () => {
   const {issuer} = await fieldsOf(
     '# Supply Agreement\nThis agreement is between Moss Design Limited and Norvale Ltd.',
-    {holders: ['Moss Design Ltd.']},
+    {companyNames: ['Moss Design Ltd.']},
   );
   assert.equal(issuer.value, 'Norvale Ltd.');
 });
