@@ -13,6 +13,61 @@ const forbidImports = (files, folders) => ({
   },
 });
 
+// The server's folders, from the ground up. Each may call those before it.
+const SERVER_LAYERS = [
+  'core',
+  'reader',
+  'members',
+  'plans',
+  'filing',
+  'files',
+  'categories',
+  'documents',
+  'expenses',
+  'companies',
+  'links',
+  'messages',
+  'reminders',
+  'notifications',
+  'whatsapp',
+  'scans',
+  'calendar',
+  'dashboard',
+  'reports',
+  'workspaces',
+  'team',
+  'auth',
+  'history',
+  'exports',
+  'sweep',
+];
+
+const forbidAllBut = (names, folders) =>
+  folders.map(folder => `${folder}(?!/(${names})\\.js$)`);
+
+const serverBorders = [
+  ...SERVER_LAYERS.map((folder, level) =>
+    forbidImports(
+      [`server/${folder}/**`],
+      [
+        'src',
+        'dev',
+        ...forbidAllBut(
+          folder === 'core' ? 'tables' : 'tables|writes',
+          SERVER_LAYERS.slice(level + 1),
+        ),
+      ],
+    ),
+  ),
+  // The reader has folders of its own that are named like subjects.
+  forbidImports(['server/reader/**'], ['src', 'dev', 'core']),
+  // Any subject may import these two, so they call no subject's logic.
+  forbidImports(
+    ['server/*/{tables,writes}.js'],
+    ['src', 'dev', ...forbidAllBut('tables', SERVER_LAYERS.slice(1))],
+  ),
+];
+
 module.exports = [
   {ignores: ['android/', 'ios/', '.local/']},
   js.configs.recommended,
@@ -37,5 +92,6 @@ module.exports = [
     ignores: ['src/device/**', '**/*.test.js'],
   },
   forbidImports(['server/**'], ['src', 'dev']),
+  ...serverBorders,
   forbidImports(['domain/**'], ['src', 'server', 'dev']),
 ];

@@ -1,6 +1,6 @@
 import {LAST_DAY} from '@foredue/domain/dates';
-import {personWithEmail} from '../server/auth/people.js';
 import {sessions} from '../server/auth/tables.js';
+import {personWithEmail} from '../server/core/access/accounts.js';
 
 async function bodyOf(response) {
   const bytes = Buffer.from(await response.arrayBuffer());

@@ -1,6 +1,6 @@
 export default {
   dialect: 'postgresql',
   casing: 'snake_case',
-  schema: './*/tables.js',
+  schema: ['./*/tables.js', './core/*/tables.js'],
   out: './migrations',
 };

@@ -1,7 +1,7 @@
-import {closeDatabase, connectDatabase} from './database/connect.js';
-import {createAccessTokens} from './auth/accessTokens.js';
+import {createAccessTokens} from './core/access/accessTokens.js';
+import {closeDatabase, connectDatabase} from './core/database/connect.js';
+import {createMailer} from './core/mail/mailer.js';
 import {createFolderStore} from './files/folderStore.js';
-import {createMailer} from './mail/mailer.js';
 import {createReader} from './reader/reader.js';
 import {createWhatsApp} from './whatsapp/client.js';
 

@@ -1,7 +1,7 @@
 import {PLAN_IDS} from '@foredue/domain/plans';
 import {id} from '@foredue/domain/schemas/fields';
 import pino from 'pino';
-import {closeDatabase, connectDatabase} from './database/connect.js';
+import {closeDatabase, connectDatabase} from './core/database/connect.js';
 import {grantPlan} from './plans/entitlements.js';
 
 function stop(message) {

@@ -1,9 +1,9 @@
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import {createApp} from './app.js';
-import {migrateDatabase} from './database/migrate.js';
+import {migrateDatabase} from './core/database/migrate.js';
+import {queueJob} from './core/jobs/queue.js';
 import {closeServices} from './services.js';
-import {queueJob} from './sweep/queue.js';
 import {ALL_TASKS, startWorkers} from './sweep/workers.js';
 
 const SWEEP_EVERY_MS = 60_000;

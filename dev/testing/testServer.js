@@ -2,7 +2,7 @@ import {addTime} from '@foredue/domain/dates';
 import express from 'express';
 import pino from 'pino';
 import {createApp} from '../../server/app.js';
-import {migrateDatabase} from '../../server/database/migrate.js';
+import {migrateDatabase} from '../../server/core/database/migrate.js';
 import {closeServices} from '../../server/services.js';
 import {listen} from '../../server/start.js';
 import {sweep} from '../../server/sweep/sweep.js';

@@ -1,12 +1,12 @@
 import {and, eq, ne} from 'drizzle-orm';
-import {inWorkspaceTurn} from '../database/locks.js';
-import {forgetAnswersAbout} from '../http/idempotency.js';
-import {answeredWrites} from '../http/tables.js';
-import {inWorkspace} from '../members/access.js';
-import {removeMember, requireAnotherOwner} from '../members/departures.js';
+import {inWorkspace} from '../core/access/membership.js';
+import {inWorkspaceTurn} from '../core/database/locks.js';
+import {forgetAnswersAbout} from '../core/http/idempotency.js';
+import {answeredWrites} from '../core/http/tables.js';
 import {members} from '../members/tables.js';
 import {eraseMentionsOf} from '../messages/anonymising.js';
 import {notifications} from '../notifications/tables.js';
+import {removeMember, requireAnotherOwner} from '../team/departures.js';
 import {workspaces} from '../workspaces/tables.js';
 import {people} from './tables.js';
 

@@ -2,17 +2,21 @@ import {randomInt} from 'node:crypto';
 import {addTime} from '@foredue/domain/dates';
 import {CODE_DIGITS, LONG_CODE_DIGITS} from '@foredue/domain/schemas/auth';
 import {and, eq, gt, lt, sql} from 'drizzle-orm';
-import {Refusal, invalid} from '../http/refusals.js';
-import {translatorFor} from '../locales/index.js';
-import {promptFailureOf} from '../mail/sendFailure.js';
-import {signatureOf} from '../secrets.js';
+import {
+  countAgainstLimit,
+  countUse,
+  rateLimited,
+} from '../core/access/rateLimits.js';
+import {Refusal, invalid} from '../core/http/refusals.js';
+import {translatorFor} from '../core/locales/index.js';
+import {promptFailureOf} from '../core/mail/sendFailure.js';
+import {signatureOf} from '../core/secrets.js';
 import {
   callerKey,
   countGuesses,
   hasGuessesLeft,
   uncountGuesses,
 } from './guesses.js';
-import {countAgainstLimit, countUse, rateLimited} from './rateLimits.js';
 import {signInCodes} from './tables.js';
 
 const MINUTES_VALID = 10;

@@ -5,8 +5,8 @@ import {uniq} from 'es-toolkit';
 import {createApiClient} from '../../dev/apiClient.js';
 import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';
 import {clientWith, signIn} from '../../dev/testing/signIn.js';
+import {countUse} from '../core/access/rateLimits.js';
 import {sendCode, spendCode} from './codes.js';
-import {countUse} from './rateLimits.js';
 import {signInCodes} from './tables.js';
 
 const server = await startEmptiedServer({now: '2025-03-01T09:00Z'});

@@ -1,6 +1,6 @@
 // Six digits are safe only while wrong guesses are few. Once an address has had
 // its share, it is sent long codes, so guessing locks nobody out.
-import {countUse, uncountUse, usesLeft} from './rateLimits.js';
+import {countUse, uncountUse, usesLeft} from '../core/access/rateLimits.js';
 
 export const callerKey = (email, source) => `${email} ${source}`;
 

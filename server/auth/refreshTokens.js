@@ -4,7 +4,7 @@
 // copied token soon leaves one of its holders with a stale one.
 
 import {id as idSchema} from '@foredue/domain/schemas/fields';
-import {hashOf, isSameSecret, newSecret, signatureOf} from '../secrets.js';
+import {hashOf, isSameSecret, newSecret, signatureOf} from '../core/secrets.js';
 
 function tokenWith({settings}, sessionId, previousTokenHash, nonce) {
   const signature = signatureOf(

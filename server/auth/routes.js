@@ -5,8 +5,8 @@ import {
   signOutRequest,
 } from '@foredue/domain/schemas/auth';
 import {Router} from 'express';
-import {answer} from '../http/handlers.js';
-import {parse} from '../http/refusals.js';
+import {answer} from '../core/http/handlers.js';
+import {parse} from '../core/http/refusals.js';
 import {deleteAccount} from './account.js';
 import {sendCode, spendCode} from './codes.js';
 import {

@@ -1,11 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {addTime} from '@foredue/domain/dates';
 import {and, eq, gt, lt, or} from 'drizzle-orm';
-import {Refusal, notFound} from '../http/refusals.js';
+import {personWithEmail} from '../core/access/accounts.js';
+import {Refusal, notFound} from '../core/http/refusals.js';
+import {hashOf} from '../core/secrets.js';
 import {members} from '../members/tables.js';
-import {hashOf} from '../secrets.js';
 import {workspacesOf} from '../workspaces/workspaces.js';
-import {personWithEmail} from './people.js';
 import {isCurrentToken, newRefreshToken, sessionIdIn} from './refreshTokens.js';
 import {people, sessions} from './tables.js';
 

@@ -4,7 +4,7 @@ import {createApiClient} from '../../dev/apiClient.js';
 import {startBusiness} from '../../dev/testing/business.js';
 import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';
 import {clientWith, signIn} from '../../dev/testing/signIn.js';
-import {createAccessTokens} from './accessTokens.js';
+import {createAccessTokens} from '../core/access/accessTokens.js';
 
 const server = await startEmptiedServer({now: '2025-03-01T09:00Z'});
 const phone = createApiClient(server.url);

@@ -1,5 +1,5 @@
-import {bigint, index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
-import {idColumn, instant, partOf} from '../database/columns.js';
+import {index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {idColumn, instant, partOf} from '../core/database/columns.js';
 
 export const people = pgTable('people', {
   uid: idColumn(),
@@ -37,10 +37,3 @@ export const sessions = pgTable(
     index().on(table.previousTokenHash),
   ],
 );
-
-// rate-limiter-flexible reads and writes this table, and expects these columns.
-export const rateLimits = pgTable('rate_limits', {
-  key: text().primaryKey(),
-  points: integer().notNull().default(0),
-  expire: bigint({mode: 'number'}),
-});

@@ -1,17 +1,17 @@
 import {addDays} from '@foredue/domain/dates';
 import {formatMoney} from '@foredue/domain/format';
 import {and, asc, desc, eq} from 'drizzle-orm';
+import {asMember} from '../core/access/membership.js';
+import {foundIn} from '../core/http/refusals.js';
+import {openInAppUrl} from '../core/http/urls.js';
+import {translatorFor} from '../core/locales/index.js';
+import {hashOf, newSecret} from '../core/secrets.js';
 import {documentsMatching} from '../documents/listing.js';
 import {documents} from '../documents/tables.js';
 import {expensesMatching} from '../expenses/listing.js';
 import {expenses} from '../expenses/tables.js';
-import {foundIn} from '../http/refusals.js';
-import {openInAppUrl} from '../links/urls.js';
-import {translatorFor} from '../locales/index.js';
-import {asMember} from '../members/access.js';
 import {updateMember} from '../members/members.js';
 import {members} from '../members/tables.js';
-import {hashOf, newSecret} from '../secrets.js';
 import {writeCalendar} from './iCalendar.js';
 import {asDocumentFilters} from './items.js';
 

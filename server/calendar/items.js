@@ -1,10 +1,10 @@
 import {pick} from '@foredue/domain/changes';
 import {FIRST_DAY} from '@foredue/domain/dates';
 import {FILING_FIELDS} from '@foredue/domain/filing';
-import {dayPage, toPage} from '../database/paging.js';
+import {dayPage, toPage} from '../core/database/paging.js';
+import {parse} from '../core/http/refusals.js';
 import {listDocuments} from '../documents/listing.js';
 import {listExpenses} from '../expenses/listing.js';
-import {parse} from '../http/refusals.js';
 
 const NOTHING = {items: [], nextCursor: null};
 

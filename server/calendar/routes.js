@@ -1,7 +1,7 @@
 import {calendarFilters, calendarRange} from '@foredue/domain/schemas/calendar';
 import {Router} from 'express';
-import {answer, writeSecret} from '../http/handlers.js';
-import {parse} from '../http/refusals.js';
+import {answer, writeSecret} from '../core/http/handlers.js';
+import {parse} from '../core/http/refusals.js';
 import {countCalendar, countOverdue} from './counts.js';
 import {renderFeed, resetFeed} from './feed.js';
 import {listCalendarItems} from './items.js';

@@ -1,15 +1,15 @@
 import {isSameName} from '@foredue/domain/schemas/workspaces';
 import {eq, ne} from 'drizzle-orm';
-import {first} from '../database/queries.js';
-import {requireUnused} from '../filing/usage.js';
-import {Refusal, nameTaken} from '../http/refusals.js';
-import {allow, ours} from '../members/access.js';
+import {allow, ours} from '../core/access/membership.js';
+import {first} from '../core/database/queries.js';
 import {
   deleteRecord,
   findRecord,
   insertRecord,
   updateRecord,
-} from '../workspaces/records.js';
+} from '../core/database/records.js';
+import {Refusal, nameTaken} from '../core/http/refusals.js';
+import {requireUnused} from '../filing/usage.js';
 import {categoryName, presentCategory} from './names.js';
 import {categories} from './tables.js';
 

@@ -1,4 +1,4 @@
-import {translatorFor} from '../locales/index.js';
+import {translatorFor} from '../core/locales/index.js';
 
 export const categoryName = (language, {name, preset}) =>
   name ?? translatorFor(language)(`categories.${preset}`);

@@ -4,9 +4,9 @@ import {
   newCategory,
 } from '@foredue/domain/schemas/workspaces';
 import {Router} from 'express';
-import {CREATED, answer, idIn, write} from '../http/handlers.js';
-import {parse} from '../http/refusals.js';
-import {listRecords} from '../workspaces/records.js';
+import {listRecords} from '../core/database/records.js';
+import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
+import {parse} from '../core/http/refusals.js';
 import {
   createCategory,
   deleteCategory,

@@ -1,5 +1,5 @@
 import {index, pgTable, text} from 'drizzle-orm/pg-core';
-import {idColumn, positionColumn} from '../database/columns.js';
+import {idColumn, positionColumn} from '../core/database/columns.js';
 import {workspaceIdColumn} from '../workspaces/tables.js';
 
 export const categories = pgTable(

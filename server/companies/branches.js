@@ -1,17 +1,17 @@
 import {isSameName} from '@foredue/domain/schemas/workspaces';
 import {eq, ne} from 'drizzle-orm';
-import {requireWritablePlace} from '../filing/checks.js';
-import {requireUnused} from '../filing/usage.js';
-import {nameTaken} from '../http/refusals.js';
-import {allow, ours} from '../members/access.js';
-import {markWhatIsOverLimit, requireRoomFor} from '../plans/limits.js';
+import {allow, ours} from '../core/access/membership.js';
 import {
   deleteRecord,
   findRecord,
   insertRecord,
   requireNewId,
   updateRecord,
-} from '../workspaces/records.js';
+} from '../core/database/records.js';
+import {nameTaken} from '../core/http/refusals.js';
+import {requireWritablePlace} from '../filing/checks.js';
+import {requireUnused} from '../filing/usage.js';
+import {markWhatIsOverLimit, requireRoomFor} from '../plans/limits.js';
 import {findWritablePlace} from './companies.js';
 import {branches} from './tables.js';
 

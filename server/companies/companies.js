@@ -1,20 +1,20 @@
 import {isSameName} from '@foredue/domain/schemas/workspaces';
 import {count, eq, ne} from 'drizzle-orm';
-import {documents, isCurrent} from '../documents/tables.js';
-import {expenses} from '../expenses/tables.js';
-import {requireWritable} from '../filing/checks.js';
-import {requireUnused} from '../filing/usage.js';
-import {invalid} from '../http/refusals.js';
-import {allow, visible} from '../members/access.js';
-import {teamOf} from '../members/members.js';
-import {markWhatIsOverLimit, requireRoomFor} from '../plans/limits.js';
+import {allow, visible} from '../core/access/membership.js';
 import {
   deleteRecord,
   findRecord,
   insertRecord,
   requireNewId,
   updateRecord,
-} from '../workspaces/records.js';
+} from '../core/database/records.js';
+import {invalid} from '../core/http/refusals.js';
+import {documents, isCurrent} from '../documents/tables.js';
+import {expenses} from '../expenses/tables.js';
+import {requireWritable} from '../filing/checks.js';
+import {requireUnused} from '../filing/usage.js';
+import {teamOf} from '../members/members.js';
+import {markWhatIsOverLimit, requireRoomFor} from '../plans/limits.js';
 import {companies} from './tables.js';
 
 export async function createCompany(context, input) {

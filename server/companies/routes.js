@@ -7,9 +7,9 @@ import {
   typedConfirmation,
 } from '@foredue/domain/schemas/workspaces';
 import {Router} from 'express';
-import {CREATED, answer, idIn, write} from '../http/handlers.js';
-import {parse} from '../http/refusals.js';
-import {findRecord, listRecords} from '../workspaces/records.js';
+import {findRecord, listRecords} from '../core/database/records.js';
+import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
+import {parse} from '../core/http/refusals.js';
 import {changeBranch, createBranch, deleteBranch} from './branches.js';
 import {
   changeCompany,

@@ -1,5 +1,5 @@
 import {boolean, index, pgTable, text} from 'drizzle-orm/pg-core';
-import {idColumn, partOf, positionColumn} from '../database/columns.js';
+import {idColumn, partOf, positionColumn} from '../core/database/columns.js';
 import {workspaceIdColumn} from '../workspaces/tables.js';
 
 const placeColumns = () => ({

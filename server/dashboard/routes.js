@@ -4,6 +4,7 @@ import {NEXT_DUE_COUNT, nextDueOf} from '@foredue/domain/nextDue';
 import {sum} from 'drizzle-orm';
 import {Router} from 'express';
 import {asExpiry, asPayment, listCalendarItems} from '../calendar/items.js';
+import {answer} from '../core/http/handlers.js';
 import {
   countByStatus,
   documentsMatching,
@@ -11,7 +12,6 @@ import {
 } from '../documents/listing.js';
 import {documents} from '../documents/tables.js';
 import {listExpenses, totalExpenses} from '../expenses/listing.js';
-import {answer} from '../http/handlers.js';
 
 async function comingRenewalCost(context) {
   const {db, today, workspace} = context;

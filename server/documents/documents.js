@@ -6,18 +6,18 @@ import {FILING_FIELDS} from '@foredue/domain/filing';
 import {canSee} from '@foredue/domain/permissions';
 import {wholeDocument} from '@foredue/domain/schemas/documents';
 import {and, desc, eq, sql} from 'drizzle-orm';
-import {prepared} from '../database/prepared.js';
+import {allow, ours} from '../core/access/membership.js';
+import {prepared} from '../core/database/prepared.js';
+import {insertRecord, updateRecord} from '../core/database/records.js';
+import {Refusal, foundIn, parse} from '../core/http/refusals.js';
 import {attachFiles} from '../files/files.js';
 import {allowItemChanges, allowNewItem} from '../filing/checks.js';
-import {Refusal, foundIn, parse} from '../http/refusals.js';
-import {allow, ours} from '../members/access.js';
-import {withdrawFalseAlarms} from '../reminders/inbox.js';
+import {withdrawFalseAlarms} from '../notifications/writes.js';
 import {
   hasSamePlan,
   planReminders,
   scheduleReminders,
-} from '../reminders/planning.js';
-import {insertRecord, updateRecord} from '../workspaces/records.js';
+} from '../reminders/writes.js';
 import {presentDocument, withDerivedColumns} from './rows.js';
 import {documents} from './tables.js';
 

@@ -17,9 +17,9 @@ import {
   or,
   sql,
 } from 'drizzle-orm';
-import {jsonPageByDay, pageByDay} from '../database/paging.js';
-import {countWhere, matching, within} from '../database/queries.js';
-import {ours, visible} from '../members/access.js';
+import {ours, visible} from '../core/access/membership.js';
+import {jsonPageByDay, pageByDay} from '../core/database/paging.js';
+import {countWhere, matching, within} from '../core/database/queries.js';
 import {documentJson, presentDocument} from './rows.js';
 import {documents, isCurrent} from './tables.js';
 

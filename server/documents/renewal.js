@@ -4,13 +4,13 @@ import {withLaterExpiryThan} from '@foredue/domain/schemas/documents';
 import {eq} from 'drizzle-orm';
 import {z} from 'zod';
 import {renewalCategory} from '../categories/categories.js';
+import {allow} from '../core/access/membership.js';
+import {insertRecord} from '../core/database/records.js';
+import {parse} from '../core/http/refusals.js';
 import {expenseSeries, expenses} from '../expenses/tables.js';
 import {attachFiles} from '../files/files.js';
 import {allowItemChanges} from '../filing/checks.js';
-import {parse} from '../http/refusals.js';
-import {allow} from '../members/access.js';
 import {ifResponsible} from '../members/members.js';
-import {insertRecord} from '../workspaces/records.js';
 import {
   insertVersion,
   requireLatestVersion,

@@ -5,8 +5,9 @@ import {
   renewalFields,
 } from '@foredue/domain/schemas/documents';
 import {Router} from 'express';
-import {CREATED, answer, idIn, write} from '../http/handlers.js';
-import {parse, parseWithAmounts} from '../http/refusals.js';
+import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
+import {parse, parseWithAmounts} from '../core/http/refusals.js';
+import {filesOf} from '../files/files.js';
 import {
   changeDocument,
   createDocument,
@@ -61,6 +62,7 @@ export const documentRoutes = Router()
     '/documents/:id/versions',
     answer((context, request) => listVersions(context, idIn(request))),
   )
+  .get('/documents/:id/files', answer(listFiles))
   .patch('/documents/:id', write(onDocument(changeDocument, documentChanges)))
   .post(
     '/documents/:id/renew',
@@ -70,3 +72,13 @@ export const documentRoutes = Router()
     '/documents/:id',
     write((context, request) => deleteDocument(context, idIn(request))),
   );
+
+async function listFiles(context, request) {
+  const document = await findDocument(context, idIn(request));
+  const items = (await filesOf(context, document)).map(({key, name, size}) => ({
+    fileKey: key,
+    name,
+    size,
+  }));
+  return {items, nextCursor: null};
+}

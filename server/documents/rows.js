@@ -3,7 +3,7 @@ import {pick} from '@foredue/domain/changes';
 import {searchTextOf} from '@foredue/domain/search';
 import {documentStatus, expiringFrom} from '@foredue/domain/status';
 import {getTableColumns, sql} from 'drizzle-orm';
-import {asJsonText, jsonFieldsOf} from '../database/json.js';
+import {asJsonText, jsonFieldsOf} from '../core/database/json.js';
 import {documents} from './tables.js';
 
 const DERIVED_FIELDS = [

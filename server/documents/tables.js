@@ -1,4 +1,4 @@
-import {sql} from 'drizzle-orm';
+import {and, eq, isNull, sql} from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -9,7 +9,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import {idColumn, instant, money} from '../database/columns.js';
+import {idColumn, instant, money} from '../core/database/columns.js';
 import {filingColumns} from '../filing/columns.js';
 
 // A GIN index keeps new entries on a list that each look-up scans, and that one
@@ -101,3 +101,6 @@ export const documents = pgTable(
 
 // Written out, so that the planner can match it to the index's condition.
 export const isCurrent = sql`${documents.status} <> 'archived'`;
+
+export const isLatestVersionOf = lastingId =>
+  and(eq(documents.lastingId, lastingId), isNull(documents.nextVersionId));

@@ -5,17 +5,17 @@ import {withEndAfterDue} from '@foredue/domain/schemas/expenses';
 import {withChosenStatus} from '@foredue/domain/status';
 import {omit} from 'es-toolkit';
 import {z} from 'zod';
-import {documents} from '../documents/tables.js';
-import {attachFiles} from '../files/files.js';
-import {allowItemChanges, allowNewItem} from '../filing/checks.js';
-import {foundIn, invalid, parse} from '../http/refusals.js';
-import {allow} from '../members/access.js';
-import {ifResponsible} from '../members/members.js';
+import {allow} from '../core/access/membership.js';
 import {
   insertRecord,
   selectRecord,
   selectVisible,
-} from '../workspaces/records.js';
+} from '../core/database/records.js';
+import {foundIn, invalid, parse} from '../core/http/refusals.js';
+import {documents} from '../documents/tables.js';
+import {attachFiles} from '../files/files.js';
+import {allowItemChanges, allowNewItem} from '../filing/checks.js';
+import {ifResponsible} from '../members/members.js';
 import {removeInstances, updateExpense} from './instances.js';
 import {latestIdOf, presentExpense} from './listing.js';
 import {changeLaterInstances, cutFromSeries, startSeries} from './series.js';

@@ -7,9 +7,9 @@ import {
   indexAfter,
 } from '@foredue/domain/recurrence';
 import {and, eq, gt, ne} from 'drizzle-orm';
-import {isAnyOf} from '../database/queries.js';
-import {ours} from '../members/access.js';
-import {updateRecord} from '../workspaces/records.js';
+import {ours} from '../core/access/membership.js';
+import {isAnyOf} from '../core/database/queries.js';
+import {updateRecord} from '../core/database/records.js';
 import {expenseSeries, expenses} from './tables.js';
 
 const SHOWN_IN_FEED = ['title', 'dueDate', 'amount', 'currency', 'status'];

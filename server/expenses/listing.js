@@ -2,11 +2,10 @@ import {FILING_FIELDS} from '@foredue/domain/filing';
 import {totalIn} from '@foredue/domain/money';
 import {CHOSEN_EXPENSE_STATUSES, expenseStatus} from '@foredue/domain/status';
 import {and, eq, gte, inArray, lt, sum} from 'drizzle-orm';
-import {pageByDay} from '../database/paging.js';
-import {matching, within} from '../database/queries.js';
-import {documents} from '../documents/tables.js';
-import {visible} from '../members/access.js';
-import {isLatestVersionOf} from '../messages/access.js';
+import {visible} from '../core/access/membership.js';
+import {pageByDay} from '../core/database/paging.js';
+import {matching, within} from '../core/database/queries.js';
+import {documents, isLatestVersionOf} from '../documents/tables.js';
 import {expenses} from './tables.js';
 
 export const presentExpense = ({today}, row) => ({

@@ -5,8 +5,8 @@ import {
   seriesScope,
 } from '@foredue/domain/schemas/expenses';
 import {Router} from 'express';
-import {CREATED, answer, idIn, write} from '../http/handlers.js';
-import {parse, parseWithAmounts} from '../http/refusals.js';
+import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
+import {parse, parseWithAmounts} from '../core/http/refusals.js';
 import {
   changeExpense,
   createExpense,

@@ -11,10 +11,13 @@ import {
   isPastEnd,
   seriesFrom,
 } from '@foredue/domain/recurrence';
-import {and, eq, exists, gt, isNull, or} from 'drizzle-orm';
 import {partition} from 'es-toolkit';
-import {invalid} from '../http/refusals.js';
-import {findRecord, insertRecord, updateRecord} from '../workspaces/records.js';
+import {
+  findRecord,
+  insertRecord,
+  updateRecord,
+} from '../core/database/records.js';
+import {invalid} from '../core/http/refusals.js';
 import {
   addInstances,
   instancesOf,
@@ -22,25 +25,10 @@ import {
   unpaidAfter,
   updateExpense,
 } from './instances.js';
-import {expenseSeries, expenses} from './tables.js';
+import {expenseSeries} from './tables.js';
 
 export const seriesOf = (context, expense) =>
   findRecord(context, expenseSeries, expense.seriesId);
-
-/** The series that have not ended, and have an instance to be edited through. */
-export const isRunning = ({db, today}) =>
-  and(
-    or(
-      isNull(expenseSeries.recurrenceEnd),
-      gt(expenseSeries.recurrenceEnd, today),
-    ),
-    exists(
-      db
-        .select({id: expenses.id})
-        .from(expenses)
-        .where(eq(expenses.seriesId, expenseSeries.id)),
-    ),
-  );
 
 /** Paying one instance says nothing of the others. */
 const repeatedStatus = ({status}) =>

@@ -6,8 +6,8 @@ import {
   dueDateAt,
 } from '@foredue/domain/recurrence';
 import {groupsOf} from '../collections.js';
+import {Refusal, invalid} from '../core/http/refusals.js';
 import {requireWritablePlace} from '../filing/checks.js';
-import {Refusal, invalid} from '../http/refusals.js';
 import {paidAfter, unpaidAfter} from './instances.js';
 import {seriesOf} from './series.js';
 

@@ -1,3 +1,4 @@
+import {and, eq, exists, gt, isNull, or} from 'drizzle-orm';
 import {
   date,
   index,
@@ -7,7 +8,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import {idColumn, money} from '../database/columns.js';
+import {idColumn, money} from '../core/database/columns.js';
 import {documents} from '../documents/tables.js';
 import {filingColumns} from '../filing/columns.js';
 
@@ -90,3 +91,18 @@ export const expenses = pgTable(
     index().on(table.receiptKey),
   ],
 );
+
+/** The series that have not ended, and have an instance to be edited through. */
+export const isRunning = ({db, today}) =>
+  and(
+    or(
+      isNull(expenseSeries.recurrenceEnd),
+      gt(expenseSeries.recurrenceEnd, today),
+    ),
+    exists(
+      db
+        .select({id: expenses.id})
+        .from(expenses)
+        .where(eq(expenses.seriesId, expenseSeries.id)),
+    ),
+  );

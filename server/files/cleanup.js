@@ -1,8 +1,8 @@
 import {addTime} from '@foredue/domain/dates';
 import {eq, isNull, lte, or, sql} from 'drizzle-orm';
+import {ours} from '../core/access/membership.js';
 import {documents} from '../documents/tables.js';
 import {expenses} from '../expenses/tables.js';
-import {ours} from '../members/access.js';
 import {removeAbandonedUploads} from './incoming.js';
 import {files} from './tables.js';
 

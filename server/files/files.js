@@ -1,11 +1,11 @@
 import {buffer} from 'node:stream/consumers';
 import {typeOf} from '@foredue/domain/files';
 import {arrayContains, eq, exists, or} from 'drizzle-orm';
-import {isAnyOf} from '../database/queries.js';
+import {ours, visible} from '../core/access/membership.js';
+import {isAnyOf} from '../core/database/queries.js';
+import {foundIn, invalid} from '../core/http/refusals.js';
 import {documents} from '../documents/tables.js';
 import {expenses} from '../expenses/tables.js';
-import {foundIn, invalid} from '../http/refusals.js';
-import {ours, visible} from '../members/access.js';
 import {files} from './tables.js';
 
 /** A key works for those who see what it is attached to, or for its uploader. */

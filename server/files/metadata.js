@@ -1,7 +1,7 @@
 import {FILE_TYPES, typeOf} from '@foredue/domain/files';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
-import {notFound} from '../http/refusals.js';
+import {notFound} from '../core/http/refusals.js';
 import {contentOf} from './files.js';
 import {sendFile} from './sending.js';
 

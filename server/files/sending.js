@@ -1,6 +1,6 @@
 import {pipeline} from 'node:stream/promises';
 import {typeOf} from '@foredue/domain/files';
-import {notFound} from '../http/refusals.js';
+import {notFound} from '../core/http/refusals.js';
 
 export async function stream(content, response) {
   try {

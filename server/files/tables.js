@@ -1,6 +1,6 @@
 import {sql} from 'drizzle-orm';
 import {index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
-import {instant} from '../database/columns.js';
+import {instant} from '../core/database/columns.js';
 import {workspaces} from '../workspaces/tables.js';
 
 export const files = pgTable(

@@ -1,6 +1,6 @@
 import {addTime} from '@foredue/domain/dates';
 import {and, eq, lt} from 'drizzle-orm';
-import {queueJob} from '../sweep/queue.js';
+import {queueJob} from '../core/jobs/queue.js';
 import {contentOf} from './files.js';
 import {files} from './tables.js';
 

@@ -1,10 +1,10 @@
 import {touches} from '@foredue/domain/changes';
 import {categories} from '../categories/tables.js';
 import {branches, companies} from '../companies/tables.js';
-import {Refusal, invalid} from '../http/refusals.js';
-import {allow} from '../members/access.js';
+import {allow} from '../core/access/membership.js';
+import {selectRecord} from '../core/database/records.js';
+import {Refusal, invalid} from '../core/http/refusals.js';
 import {requireResponsible} from '../members/members.js';
-import {selectRecord} from '../workspaces/records.js';
 
 async function referenced(context, table, item, field) {
   const [row] = await selectRecord(context, table, item[field]);

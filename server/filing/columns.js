@@ -1,7 +1,7 @@
 import {uuid} from 'drizzle-orm/pg-core';
 import {categories} from '../categories/tables.js';
 import {branches, companies} from '../companies/tables.js';
-import {partOf} from '../database/columns.js';
+import {partOf} from '../core/database/columns.js';
 import {workspaceIdColumn} from '../workspaces/tables.js';
 
 // A branch or category in use is refused deletion. These cascade only so that

@@ -1,10 +1,9 @@
 import {eq, isNull} from 'drizzle-orm';
+import {ours} from '../core/access/membership.js';
+import {Refusal} from '../core/http/refusals.js';
+import {translatorFor} from '../core/locales/index.js';
 import {documents} from '../documents/tables.js';
-import {isRunning} from '../expenses/series.js';
-import {expenseSeries, expenses} from '../expenses/tables.js';
-import {Refusal} from '../http/refusals.js';
-import {translatorFor} from '../locales/index.js';
-import {ours} from '../members/access.js';
+import {expenseSeries, expenses, isRunning} from '../expenses/tables.js';
 
 /** Refuses, saying what uses it, when anything is filed under the record. */
 export async function requireUnused(context, field, record, code = 'in_use') {

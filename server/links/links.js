@@ -1,15 +1,19 @@
 import {addTime} from '@foredue/domain/dates';
 import {and, desc, eq, gt, lte, sql} from 'drizzle-orm';
 import {intersection} from 'es-toolkit';
+import {allow} from '../core/access/membership.js';
+import {
+  deleteRecord,
+  findRecord,
+  insertRecord,
+} from '../core/database/records.js';
+import {foundIn} from '../core/http/refusals.js';
+import {sharedUrl} from '../core/http/urls.js';
+import {hashOf, newSecret} from '../core/secrets.js';
 import {findDocument} from '../documents/documents.js';
 import {documents} from '../documents/tables.js';
-import {foundIn} from '../http/refusals.js';
-import {allow} from '../members/access.js';
-import {hashOf, newSecret} from '../secrets.js';
-import {deleteRecord, findRecord, insertRecord} from '../workspaces/records.js';
 import {workspaces} from '../workspaces/tables.js';
 import {shareLinks} from './tables.js';
-import {sharedUrl} from './urls.js';
 
 const presentLink = (link, {version}) => ({
   ...link,

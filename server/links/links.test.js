@@ -4,7 +4,7 @@ import {A_BROWSER, createApiClient} from '../../dev/apiClient.js';
 import {certificatePdf} from '../../dev/sampleDocuments/certificate.js';
 import {startBusiness, valuesOf} from '../../dev/testing/business.js';
 import {shareTestServer} from '../../dev/testing/sharedServer.js';
-import {answeredWrites} from '../http/tables.js';
+import {answeredWrites} from '../core/http/tables.js';
 import {shareLinks} from './tables.js';
 
 const server = await shareTestServer();

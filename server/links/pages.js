@@ -2,9 +2,9 @@
 import {todayIn} from '@foredue/domain/dates';
 import {extensionOf} from '@foredue/domain/files';
 import {formatDay} from '@foredue/domain/format';
-import {translatorFor} from '../locales/index.js';
-import {renderHtml} from '../templates/index.js';
-import {sharedUrl} from './urls.js';
+import {sharedUrl} from '../core/http/urls.js';
+import {translatorFor} from '../core/locales/index.js';
+import {renderHtml} from '../core/templates/index.js';
 
 function validityOf(t, {expiryDate}, today) {
   if (!expiryDate) {

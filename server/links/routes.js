@@ -2,12 +2,12 @@ import {sharedFileName} from '@foredue/domain/files';
 import {newLink} from '@foredue/domain/schemas/documents';
 import {Router} from 'express';
 import {isbot} from 'isbot';
+import {answerNotFound} from '../core/http/errors.js';
+import {answer, idIn, write, writeSecret} from '../core/http/handlers.js';
+import {foundIn, parse} from '../core/http/refusals.js';
 import {filesOf} from '../files/files.js';
 import {sendWithoutMetadata} from '../files/metadata.js';
 import {sendThumbnail} from '../files/sending.js';
-import {answerNotFound} from '../http/errors.js';
-import {answer, idIn, write, writeSecret} from '../http/handlers.js';
-import {foundIn, parse} from '../http/refusals.js';
 import {
   countOpening,
   createLink,

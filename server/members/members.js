@@ -1,10 +1,10 @@
 import {pick} from '@foredue/domain/changes';
 import {can, canBeResponsible} from '@foredue/domain/permissions';
-import {eq, gt, ne, or, and} from 'drizzle-orm';
-import {pageByPosition} from '../database/paging.js';
-import {first} from '../database/queries.js';
-import {foundIn, invalid} from '../http/refusals.js';
-import {ours} from './access.js';
+import {and, eq, gt, ne, or} from 'drizzle-orm';
+import {ours} from '../core/access/membership.js';
+import {pageByPosition} from '../core/database/paging.js';
+import {first} from '../core/database/queries.js';
+import {foundIn, invalid} from '../core/http/refusals.js';
 import {members} from './tables.js';
 
 const KNOWN_TO_ALL = ['uid', 'displayName'];

@@ -7,7 +7,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import {instant, positionColumn} from '../database/columns.js';
+import {instant, positionColumn} from '../core/database/columns.js';
 import {workspaceIdColumn} from '../workspaces/tables.js';
 
 // A row outlives its person's removal, so that history can still name them.

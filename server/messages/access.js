@@ -1,16 +1,13 @@
 // A thread is seen by those who may see its document, and the channel by all.
 import {can, canSee} from '@foredue/domain/permissions';
 import {GENERAL} from '@foredue/domain/schemas/messages';
-import {and, eq, inArray, isNotNull, isNull} from 'drizzle-orm';
+import {eq, inArray, isNotNull} from 'drizzle-orm';
+import {ours, visible} from '../core/access/membership.js';
+import {foundIn} from '../core/http/refusals.js';
 import {findDocument} from '../documents/documents.js';
-import {documents} from '../documents/tables.js';
-import {foundIn} from '../http/refusals.js';
-import {ours, visible} from '../members/access.js';
+import {documents, isLatestVersionOf} from '../documents/tables.js';
 import {teamOf} from '../members/members.js';
 import {members} from '../members/tables.js';
-
-export const isLatestVersionOf = lastingId =>
-  and(eq(documents.lastingId, lastingId), isNull(documents.nextVersionId));
 
 /** Gives {id, document}. The id of any of a document's versions finds it. */
 export async function findThread(context, threadId) {

@@ -1,10 +1,10 @@
 import {splitAtMentions} from '@foredue/domain/mentions';
 import {ne, or} from 'drizzle-orm';
-import {holdsText} from '../database/queries.js';
-import {translatorFor} from '../locales/index.js';
-import {ours} from '../members/access.js';
+import {ours} from '../core/access/membership.js';
+import {holdsText} from '../core/database/queries.js';
+import {updateRecord} from '../core/database/records.js';
+import {translatorFor} from '../core/locales/index.js';
 import {members} from '../members/tables.js';
-import {updateRecord} from '../workspaces/records.js';
 import {messages} from './tables.js';
 
 /** Takes a person's name, as it is and as it was, out of the workspace's messages. */

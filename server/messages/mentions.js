@@ -1,7 +1,7 @@
 import {eq, lte, not} from 'drizzle-orm';
-import {ours} from '../members/access.js';
-import {notify} from '../notifications/notifications.js';
+import {ours} from '../core/access/membership.js';
 import {notifications} from '../notifications/tables.js';
+import {notify} from '../notifications/writes.js';
 import {readersOf} from './access.js';
 
 /**

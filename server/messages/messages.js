@@ -1,8 +1,8 @@
 import {eq, getTableColumns, sql} from 'drizzle-orm';
-import {pageByPosition} from '../database/paging.js';
-import {allow, ours} from '../members/access.js';
+import {allow, ours} from '../core/access/membership.js';
+import {pageByPosition} from '../core/database/paging.js';
+import {insertRecord} from '../core/database/records.js';
 import {members} from '../members/tables.js';
-import {insertRecord} from '../workspaces/records.js';
 import {findThread, inThread} from './access.js';
 import {mentionedIn, notifyMentioned} from './mentions.js';
 import {messages, threads} from './tables.js';

@@ -5,8 +5,8 @@ import {
   readMark,
 } from '@foredue/domain/schemas/messages';
 import {Router} from 'express';
-import {CREATED, answer, idIn, write} from '../http/handlers.js';
-import {parse} from '../http/refusals.js';
+import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
+import {parse} from '../core/http/refusals.js';
 import {findThread} from './access.js';
 import {createMessage, listMessages} from './messages.js';
 import {describeThread, listThreads} from './threads.js';

@@ -9,7 +9,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import {idColumn, instant, positionColumn} from '../database/columns.js';
+import {idColumn, instant, positionColumn} from '../core/database/columns.js';
 import {documents} from '../documents/tables.js';
 import {workspaceIdColumn} from '../workspaces/tables.js';
 

@@ -1,10 +1,10 @@
 import {pick} from '@foredue/domain/changes';
 import {and, desc, eq, sql} from 'drizzle-orm';
-import {pageByPosition} from '../database/paging.js';
-import {isAnyOf} from '../database/queries.js';
-import {documents} from '../documents/tables.js';
-import {ours} from '../members/access.js';
-import {isLatestVersionOf, onVisibleDocuments, readersOf} from './access.js';
+import {ours} from '../core/access/membership.js';
+import {pageByPosition} from '../core/database/paging.js';
+import {isAnyOf} from '../core/database/queries.js';
+import {documents, isLatestVersionOf} from '../documents/tables.js';
+import {onVisibleDocuments, readersOf} from './access.js';
 import {listMessages, messageFields} from './messages.js';
 import {messages, readMarks, threads} from './tables.js';
 import {countUnread} from './unread.js';

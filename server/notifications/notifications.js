@@ -1,27 +1,14 @@
-import {desc, eq, exists, gt, isNull, not, or} from 'drizzle-orm';
+import {desc, eq, exists, isNull, not, or} from 'drizzle-orm';
 import {omit} from 'es-toolkit';
-import {pageByPosition} from '../database/paging.js';
-import {insertAll, isAnyOf} from '../database/queries.js';
-import {documents} from '../documents/tables.js';
-import {foundIn} from '../http/refusals.js';
-import {ours, visible} from '../members/access.js';
+import {ours, visible} from '../core/access/membership.js';
+import {pageByPosition} from '../core/database/paging.js';
+import {isAnyOf} from '../core/database/queries.js';
+import {foundIn} from '../core/http/refusals.js';
+import {documents, isLatestVersionOf} from '../documents/tables.js';
 import {members} from '../members/tables.js';
-import {isLatestVersionOf} from '../messages/access.js';
 import {messages} from '../messages/tables.js';
 import {notifications} from './tables.js';
 import {inboxText} from './wording.js';
-
-/** Each entry is {uid, kind, details?, targetId?, documentId?, authorUid?}. */
-export const notify = ({db, workspace, now}, entries) =>
-  insertAll(
-    db,
-    notifications,
-    entries.map(entry => ({
-      ...entry,
-      workspaceId: workspace.id,
-      createdAt: now,
-    })),
-  );
 
 function inInbox(context, ...conditions) {
   const itsDocument = context.db
@@ -113,8 +100,3 @@ export async function deleteNotification(context, id) {
       .returning(),
   );
 }
-
-export const forgetNotificationsAfter = (context, time) =>
-  context.db
-    .delete(notifications)
-    .where(ours(context, notifications, gt(notifications.createdAt, time)));

@@ -1,7 +1,7 @@
 import {Router} from 'express';
 import {z} from 'zod';
-import {answer, idIn, write} from '../http/handlers.js';
-import {parse} from '../http/refusals.js';
+import {answer, idIn, write} from '../core/http/handlers.js';
+import {parse} from '../core/http/refusals.js';
 import {
   deleteNotification,
   findNotification,

@@ -8,7 +8,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import {idColumn, instant, positionColumn} from '../database/columns.js';
+import {idColumn, instant, positionColumn} from '../core/database/columns.js';
 import {documents} from '../documents/tables.js';
 import {workspaceIdColumn} from '../workspaces/tables.js';
 

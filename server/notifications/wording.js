@@ -1,7 +1,7 @@
 // An entry is put into words when it is read, so that it is in the reader's
 // language and true of the document as it is now.
 import {isEscalation} from '@foredue/domain/reminders';
-import {translatorFor} from '../locales/index.js';
+import {translatorFor} from '../core/locales/index.js';
 import {headlineOf, summaryCounts} from '../reminders/wording.js';
 
 const MAX_QUOTED = 120;

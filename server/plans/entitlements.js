@@ -4,9 +4,9 @@
 import {addTime} from '@foredue/domain/dates';
 import {PLANS, largerPlan} from '@foredue/domain/plans';
 import {and, desc, eq, lte} from 'drizzle-orm';
-import {inWorkspaceTurn} from '../database/locks.js';
-import {Refusal} from '../http/refusals.js';
-import {allow, ours} from '../members/access.js';
+import {allow, ours} from '../core/access/membership.js';
+import {inWorkspaceTurn} from '../core/database/locks.js';
+import {Refusal} from '../core/http/refusals.js';
 import {ownersOf} from '../members/members.js';
 import {workspaces} from '../workspaces/tables.js';
 import {markWhatIsOverLimit, usageOf} from './limits.js';

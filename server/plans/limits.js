@@ -1,10 +1,10 @@
 import {monthOf} from '@foredue/domain/dates';
 import {LIMITED_THINGS, limitOf} from '@foredue/domain/plans';
-import {desc, eq, ne, not, and} from 'drizzle-orm';
+import {and, desc, eq, ne, not} from 'drizzle-orm';
 import {branches, companies} from '../companies/tables.js';
-import {isAnyOf} from '../database/queries.js';
-import {Refusal} from '../http/refusals.js';
-import {ours} from '../members/access.js';
+import {ours} from '../core/access/membership.js';
+import {isAnyOf} from '../core/database/queries.js';
+import {Refusal} from '../core/http/refusals.js';
 import {holdsSeat} from '../members/members.js';
 import {members} from '../members/tables.js';
 import {scans} from '../scans/tables.js';

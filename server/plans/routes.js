@@ -1,7 +1,7 @@
 import {purchase} from '@foredue/domain/schemas/workspaces';
 import {Router} from 'express';
-import {answer} from '../http/handlers.js';
-import {parse} from '../http/refusals.js';
+import {answer} from '../core/http/handlers.js';
+import {parse} from '../core/http/refusals.js';
 import {describePlan, recordPurchase} from './entitlements.js';
 
 export const planRoutes = Router()

@@ -1,5 +1,5 @@
 import {index, pgTable, text} from 'drizzle-orm/pg-core';
-import {instant} from '../database/columns.js';
+import {instant} from '../core/database/columns.js';
 import {workspaceIdColumn} from '../workspaces/tables.js';
 
 export const entitlements = pgTable(

@@ -2,11 +2,11 @@
 import {canAct, isLead} from '@foredue/domain/permissions';
 import {outsideChannelsOf} from '@foredue/domain/reminders';
 import {eq, isNotNull, isNull, ne, or} from 'drizzle-orm';
-import {pageByDay} from '../database/paging.js';
-import {isAnyOf} from '../database/queries.js';
+import {allow, ours} from '../core/access/membership.js';
+import {pageByDay} from '../core/database/paging.js';
+import {isAnyOf} from '../core/database/queries.js';
 import {presentDocument} from '../documents/rows.js';
 import {documents, isCurrent} from '../documents/tables.js';
-import {allow, ours} from '../members/access.js';
 import {teamOf} from '../members/members.js';
 import {isLastReminder, selectNotices, serverChannels} from './deliveries.js';
 import {isStillTheirs} from './readdressing.js';

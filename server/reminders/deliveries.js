@@ -3,9 +3,9 @@ import {channelsOf} from '@foredue/domain/reminders';
 import {and, eq, gt, notExists, sql} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 import {branches, companies} from '../companies/tables.js';
-import {isAnyOf} from '../database/queries.js';
+import {ours} from '../core/access/membership.js';
+import {isAnyOf} from '../core/database/queries.js';
 import {documents} from '../documents/tables.js';
-import {ours} from '../members/access.js';
 import {deliveries, reminderSteps} from './tables.js';
 
 // A week on, the Monday summary says the same thing.

@@ -2,12 +2,12 @@
 import {latestMorningIn} from '@foredue/domain/dates';
 import {recipientsOf} from '@foredue/domain/reminders';
 import {and, eq, getTableColumns, lte, min, ne, sql} from 'drizzle-orm';
-import {inWorkspaceTurn} from '../database/locks.js';
-import {isAnyOf} from '../database/queries.js';
+import {ours} from '../core/access/membership.js';
+import {inWorkspaceTurn} from '../core/database/locks.js';
+import {isAnyOf} from '../core/database/queries.js';
+import {forEachWorkspace} from '../core/jobs/eachWorkspace.js';
 import {documents} from '../documents/tables.js';
-import {ours} from '../members/access.js';
 import {teamOf} from '../members/members.js';
-import {forEachWorkspace} from '../sweep/eachWorkspace.js';
 import {workspaces} from '../workspaces/tables.js';
 import {
   channelsFor,

@@ -1,6 +1,6 @@
 import {addTime} from '@foredue/domain/dates';
 import {eq, gte, sql} from 'drizzle-orm';
-import {ours} from '../members/access.js';
+import {ours} from '../core/access/membership.js';
 import {updateDeliveries} from './deliveries.js';
 import {deliverOnce} from './dispatch.js';
 import {deliverSummary} from './summary.js';

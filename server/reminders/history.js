@@ -1,7 +1,7 @@
 import {CHANNELS, isEscalation} from '@foredue/domain/reminders';
 import {eq, ne} from 'drizzle-orm';
+import {ours} from '../core/access/membership.js';
 import {findDocument} from '../documents/documents.js';
-import {ours} from '../members/access.js';
 import {members} from '../members/tables.js';
 import {selectNotices} from './deliveries.js';
 import {addressed, selectSteps} from './dispatch.js';

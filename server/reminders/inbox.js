@@ -1,10 +1,8 @@
-import {STEP_KINDS} from '@foredue/domain/reminders';
-import {and, eq, inArray, or} from 'drizzle-orm';
+import {and, eq, or} from 'drizzle-orm';
 import {groupsOf} from '../collections.js';
-import {isAnyOf} from '../database/queries.js';
-import {ours} from '../members/access.js';
-import {notify} from '../notifications/notifications.js';
+import {isAnyOf} from '../core/database/queries.js';
 import {notifications} from '../notifications/tables.js';
+import {notify, removeReminderEntries} from '../notifications/writes.js';
 import {onePerDocument} from './wording.js';
 
 const entryFor = ({member, step, document}) => ({
@@ -23,31 +21,12 @@ const isAboutTheSame = theirs =>
     ),
   );
 
-const removeEntries = (context, condition) =>
-  context.db
-    .delete(notifications)
-    .where(
-      ours(
-        context,
-        notifications,
-        inArray(notifications.kind, STEP_KINDS),
-        condition,
-      ),
-    );
-
-/** Once a document is renewed, archived or no longer near its expiry. */
-export async function withdrawFalseAlarms(context, {status, lastingId}) {
-  if (status === 'active' || status === 'archived') {
-    await removeEntries(context, eq(notifications.documentId, lastingId));
-  }
-}
-
 /** A person has one entry a document: the newest takes the last one's place. */
 export async function putInInbox(context, notices) {
   if (notices.length === 0) {
     return;
   }
   const byPerson = groupsOf(notices, ({member}) => member.uid);
-  await removeEntries(context, or(...byPerson.map(isAboutTheSame)));
+  await removeReminderEntries(context, or(...byPerson.map(isAboutTheSame)));
   await notify(context, byPerson.flatMap(onePerDocument).map(entryFor));
 }

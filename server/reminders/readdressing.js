@@ -5,9 +5,9 @@ import {todayIn} from '@foredue/domain/dates';
 import {recipientsOf} from '@foredue/domain/reminders';
 import {and, eq, gte, isNotNull, not} from 'drizzle-orm';
 import {partition, uniqBy} from 'es-toolkit';
-import {inWorkspaceTurn} from '../database/locks.js';
+import {inWorkspaceTurn} from '../core/database/locks.js';
+import {forEachWorkspace, workspacesWith} from '../core/jobs/eachWorkspace.js';
 import {teamOf} from '../members/members.js';
-import {forEachWorkspace, workspacesWith} from '../sweep/eachWorkspace.js';
 import {
   channelsFor,
   isLastReminder,

@@ -1,9 +1,9 @@
 import {and, gt, ne, or} from 'drizzle-orm';
-import {isAnyOf} from '../database/queries.js';
+import {ours} from '../core/access/membership.js';
+import {isAnyOf} from '../core/database/queries.js';
 import {documents} from '../documents/tables.js';
-import {ours} from '../members/access.js';
-import {planReminders} from './planning.js';
 import {deliveries, isDoneAfter, isSummary, reminderSteps} from './tables.js';
+import {planReminders} from './writes.js';
 
 /** Puts back what was sent, or saved, on days that have not come yet. */
 export async function rewindReminders(context, future) {

@@ -1,9 +1,9 @@
 import {Router} from 'express';
-import {answer, idIn} from '../http/handlers.js';
+import {answer, idIn} from '../core/http/handlers.js';
 import {listNeedingAttention} from './attention.js';
 import {listComingDays} from './coming.js';
 import {listReminders} from './history.js';
-import {sendTestReminder} from './trial.js';
+import {sendTestReminder} from './testReminder.js';
 
 export const reminderRoutes = Router()
   .get(

@@ -8,7 +8,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import {idColumn, instant, partOf} from '../database/columns.js';
+import {idColumn, instant, partOf} from '../core/database/columns.js';
 import {documents} from '../documents/tables.js';
 import {workspaceIdColumn} from '../workspaces/tables.js';
 

@@ -3,8 +3,8 @@ import {daysBetween} from '@foredue/domain/dates';
 import {formatMoney} from '@foredue/domain/format';
 import {isEscalation} from '@foredue/domain/reminders';
 import {groupsOf} from '../collections.js';
-import {openInAppUrl} from '../links/urls.js';
-import {translatorFor} from '../locales/index.js';
+import {openInAppUrl} from '../core/http/urls.js';
+import {translatorFor} from '../core/locales/index.js';
 
 // Past this an email grows so large that mail servers begin to refuse it.
 const MOST_LISTED = 500;

@@ -1,9 +1,9 @@
 import {compareSpending} from '@foredue/domain/comparison';
 import {periodOf} from '@foredue/domain/dates';
 import {sum} from 'drizzle-orm';
+import {allow} from '../core/access/membership.js';
 import {expensesMatching} from '../expenses/listing.js';
 import {expenses} from '../expenses/tables.js';
-import {allow} from '../members/access.js';
 
 function sumByCategory(context, filters) {
   const {categoryId, currency} = expenses;

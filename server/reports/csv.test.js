@@ -3,9 +3,9 @@ import {test} from 'node:test';
 import {parse} from 'csv-parse/sync';
 import {startBusiness} from '../../dev/testing/business.js';
 import {shareTestServer} from '../../dev/testing/sharedServer.js';
-import {insertAll} from '../database/queries.js';
+import {asMember} from '../core/access/membership.js';
+import {insertAll} from '../core/database/queries.js';
 import {expenses} from '../expenses/tables.js';
-import {asMember} from '../members/access.js';
 import {defineReport} from './definitions.js';
 import {ROWS_A_BATCH, allRows} from './rows.js';
 

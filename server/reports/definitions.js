@@ -8,11 +8,11 @@ import {
   spendingFilters,
 } from '@foredue/domain/schemas/reports';
 import {and, isNotNull} from 'drizzle-orm';
+import {allow} from '../core/access/membership.js';
+import {parse} from '../core/http/refusals.js';
 import {documentsMatching, expiresWithin} from '../documents/listing.js';
 import {documents} from '../documents/tables.js';
 import {expensesMatching} from '../expenses/listing.js';
-import {parse} from '../http/refusals.js';
-import {allow} from '../members/access.js';
 import {SOURCES} from './rows.js';
 
 const MOST_DAYS_BY_WEEK = 60;

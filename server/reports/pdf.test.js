@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import {MAX_PDF_ROWS} from '@foredue/domain/reports';
 import {startBusiness} from '../../dev/testing/business.js';
 import {shareTestServer} from '../../dev/testing/sharedServer.js';
-import {insertAll} from '../database/queries.js';
+import {insertAll} from '../core/database/queries.js';
 import {expenses} from '../expenses/tables.js';
 import {withFile} from '../reader/files/withFile.js';
 import {ROWS_A_BATCH} from './rows.js';

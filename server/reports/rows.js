@@ -3,8 +3,8 @@ import {FILING_FIELDS} from '@foredue/domain/filing';
 import {documentStatus, expenseStatus} from '@foredue/domain/status';
 import {asc, desc, sql} from 'drizzle-orm';
 import {pMapIterable} from 'p-map';
-import {pageByDay} from '../database/paging.js';
-import {isAnyOf} from '../database/queries.js';
+import {pageByDay} from '../core/database/paging.js';
+import {isAnyOf} from '../core/database/queries.js';
 import {documents} from '../documents/tables.js';
 import {expenses} from '../expenses/tables.js';
 

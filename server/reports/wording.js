@@ -3,11 +3,11 @@ import {formatPeriod} from '@foredue/domain/reports';
 import {presentCategory} from '../categories/names.js';
 import {categories} from '../categories/tables.js';
 import {branches, companies} from '../companies/tables.js';
+import {ours} from '../core/access/membership.js';
+import {selectVisible} from '../core/database/records.js';
+import {translatorFor} from '../core/locales/index.js';
 import {documents} from '../documents/tables.js';
-import {translatorFor} from '../locales/index.js';
-import {ours} from '../members/access.js';
 import {members} from '../members/tables.js';
-import {selectVisible} from '../workspaces/records.js';
 
 // What each column and filter of an export holds.
 export const FIELD_TYPES = {

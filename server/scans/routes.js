@@ -1,8 +1,8 @@
 import {newScan} from '@foredue/domain/schemas/documents';
 import {Router} from 'express';
+import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
+import {foundIn, parse} from '../core/http/refusals.js';
 import {sendPicture} from '../files/sending.js';
-import {CREATED, answer, idIn, write} from '../http/handlers.js';
-import {foundIn, parse} from '../http/refusals.js';
 import {findScan, startScan} from './scans.js';
 
 async function showPage(request, response) {

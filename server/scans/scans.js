@@ -2,12 +2,12 @@ import {addTime, monthOf} from '@foredue/domain/dates';
 import {SCAN_SECONDS} from '@foredue/domain/files';
 import {and, eq, lte} from 'drizzle-orm';
 import {companies} from '../companies/tables.js';
+import {allow} from '../core/access/membership.js';
+import {findRecord, insertRecord} from '../core/database/records.js';
+import {queueJob} from '../core/jobs/queue.js';
 import {contentOf, findFile} from '../files/files.js';
-import {allow} from '../members/access.js';
 import {requireRoomFor} from '../plans/limits.js';
 import {writesMonthFirst} from '../reader/region.js';
-import {queueJob} from '../sweep/queue.js';
-import {findRecord, insertRecord} from '../workspaces/records.js';
 import {workspaces} from '../workspaces/tables.js';
 import {scans} from './tables.js';
 
@@ -45,7 +45,7 @@ export const failLateScans = ({db, clock}) =>
       ),
     );
 
-async function companyNames({db}, workspaceId) {
+async function companyNamesOf({db}, workspaceId) {
   const rows = await db
     .select({name: companies.name})
     .from(companies)
@@ -54,12 +54,12 @@ async function companyNames({db}, workspaceId) {
 }
 
 async function read(context, {fileKey, workspaceId, timeZone}) {
-  const holders = await companyNames(context, workspaceId);
+  const companyNames = await companyNamesOf(context, workspaceId);
   try {
     const {fields, pages} = await context.reader.read({
       ...(await contentOf(context, fileKey)),
       monthFirst: writesMonthFirst({timeZone}),
-      holders,
+      companyNames,
     });
     for (const {page, jpeg} of pages) {
       await context.fileStore.write(fileKey, `page-${page}`, [jpeg]);

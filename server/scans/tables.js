@@ -1,6 +1,6 @@
 import {sql} from 'drizzle-orm';
 import {index, json, pgTable, text} from 'drizzle-orm/pg-core';
-import {idColumn, instant} from '../database/columns.js';
+import {idColumn, instant} from '../core/database/columns.js';
 import {workspaceIdColumn} from '../workspaces/tables.js';
 
 export const scans = pgTable(

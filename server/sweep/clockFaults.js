@@ -9,14 +9,14 @@ import {
 } from '@foredue/domain/dates';
 import {eq, gte} from 'drizzle-orm';
 import {uniqBy} from 'es-toolkit';
-import {inWorkspaceTurn} from '../database/locks.js';
+import {inWorkspaceTurn} from '../core/database/locks.js';
+import {forEachWorkspace, workspacesWith} from '../core/jobs/eachWorkspace.js';
+import {beat, lastBeat} from '../core/jobs/heartbeats.js';
 import {refreshStatuses} from '../documents/listing.js';
-import {forgetNotificationsAfter} from '../notifications/notifications.js';
+import {forgetNotificationsAfter} from '../notifications/writes.js';
 import {rewindReminders} from '../reminders/rewinding.js';
 import {isDoneAfter, reminderSteps} from '../reminders/tables.js';
 import {workspaces} from '../workspaces/tables.js';
-import {forEachWorkspace, workspacesWith} from './eachWorkspace.js';
-import {beat, lastBeat} from './heartbeats.js';
 
 // Retries are planned up to an hour ahead, and servers' clocks differ a little.
 const SLACK_HOURS = 2;

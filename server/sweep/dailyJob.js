@@ -1,13 +1,13 @@
 // What each workspace has done for it once a day, from 06:00 its own time.
 import {latestMorningIn, mondayOf} from '@foredue/domain/dates';
 import {and, eq} from 'drizzle-orm';
-import {inWorkspaceTurn} from '../database/locks.js';
+import {inWorkspaceTurn} from '../core/database/locks.js';
+import {forEachWorkspace} from '../core/jobs/eachWorkspace.js';
 import {refreshStatuses} from '../documents/listing.js';
 import {fillSeries} from '../expenses/instances.js';
 import {markUnusedFiles} from '../files/cleanup.js';
 import {dispatchSummaries} from '../reminders/summary.js';
 import {workspaces} from '../workspaces/tables.js';
-import {forEachWorkspace} from './eachWorkspace.js';
 
 async function runDailyJob(context) {
   const {id, timeZone, dailyJobOn: lastRunOn} = context.workspace;

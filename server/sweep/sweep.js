@@ -1,10 +1,11 @@
 import pMap from 'p-map';
 import {forgetExpiredCodes} from '../auth/codes.js';
-import {forgetSpentLimits} from '../auth/rateLimits.js';
 import {forgetExpiredSessions} from '../auth/sessions.js';
+import {forgetSpentLimits} from '../core/access/rateLimits.js';
+import {forgetOldWrites} from '../core/http/idempotency.js';
+import {beat} from '../core/jobs/heartbeats.js';
 import {removeUnusedFiles} from '../files/cleanup.js';
 import {queueLostThumbnails} from '../files/thumbnails.js';
-import {forgetOldWrites} from '../http/idempotency.js';
 import {forgetExpiredLinks} from '../links/links.js';
 import {reviewEndedPurchases} from '../plans/entitlements.js';
 import {dispatchDueReminders} from '../reminders/dispatch.js';
@@ -17,7 +18,6 @@ import {failLateScans} from '../scans/scans.js';
 import {applyWhatsAppFailures} from '../whatsapp/failures.js';
 import {isClockSteady, undoWorkDoneEarly} from './clockFaults.js';
 import {runDailyJobs} from './dailyJob.js';
-import {beat} from './heartbeats.js';
 
 const CLEAN_UPS = [
   removeUnusedFiles,

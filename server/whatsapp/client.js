@@ -1,4 +1,4 @@
-import {SendFailure} from '../mail/sendFailure.js';
+import {SendFailure} from '../core/mail/sendFailure.js';
 
 const TIMEOUT_MS = 2 * 60_000;
 

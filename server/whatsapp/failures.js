@@ -1,7 +1,7 @@
 import {addTime} from '@foredue/domain/dates';
 import {and, eq, lt} from 'drizzle-orm';
-import {inWorkspaceTurn} from '../database/locks.js';
-import {inWorkspace} from '../members/access.js';
+import {inWorkspace} from '../core/access/membership.js';
+import {inWorkspaceTurn} from '../core/database/locks.js';
 import {teamOf} from '../members/members.js';
 import {members} from '../members/tables.js';
 import {selectNotices} from '../reminders/deliveries.js';

@@ -1,8 +1,8 @@
 import {text} from '@foredue/domain/schemas/fields';
 import express, {Router} from 'express';
 import {z} from 'zod';
-import {Refusal, notFound, parse} from '../http/refusals.js';
-import {isSameSecret, signatureOf} from '../secrets.js';
+import {Refusal, notFound, parse} from '../core/http/refusals.js';
+import {isSameSecret, signatureOf} from '../core/secrets.js';
 import {reportStatuses} from './failures.js';
 
 const PATH = '/webhooks/whatsapp';

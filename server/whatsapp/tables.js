@@ -1,5 +1,5 @@
 import {integer, pgTable, text} from 'drizzle-orm/pg-core';
-import {instant} from '../database/columns.js';
+import {instant} from '../core/database/columns.js';
 
 // A failure can be reported before its sending is on record, so it is kept.
 export const whatsAppFailures = pgTable('whatsapp_failures', {

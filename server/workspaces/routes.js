@@ -5,9 +5,9 @@ import {
   workspaceFilters,
 } from '@foredue/domain/schemas/workspaces';
 import {Router} from 'express';
-import {inWorkspaceTurn} from '../database/locks.js';
-import {CREATED, answer, idIn, write} from '../http/handlers.js';
-import {notFound, parse} from '../http/refusals.js';
+import {inWorkspaceTurn} from '../core/database/locks.js';
+import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
+import {notFound, parse} from '../core/http/refusals.js';
 import {
   changeWorkspace,
   createWorkspace,

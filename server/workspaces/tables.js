@@ -1,5 +1,5 @@
 import {date, integer, pgTable, text} from 'drizzle-orm/pg-core';
-import {idColumn, instant, partOf} from '../database/columns.js';
+import {idColumn, instant, partOf} from '../core/database/columns.js';
 
 export const workspaces = pgTable('workspaces', {
   id: idColumn(),

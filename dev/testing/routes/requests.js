@@ -1,7 +1,7 @@
 // Good requests, each with every field that its route takes. Each is a function
 // of the team, and gives {params, query, body, headers}.
 import {randomUUID} from 'node:crypto';
-import {signatureOf} from '../../../server/secrets.js';
+import {signatureOf} from '../../../server/core/secrets.js';
 import {fileForm} from '../../apiClient.js';
 import {newAddress, pdf} from './team.js';
 

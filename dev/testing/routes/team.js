@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {notify} from '../../../server/notifications/notifications.js';
+import {notify} from '../../../server/notifications/writes.js';
 import {createApiClient} from '../../apiClient.js';
 import {certificatePdf} from '../../sampleDocuments/certificate.js';
 import {startBusiness} from '../business.js';

@@ -1,7 +1,7 @@
 import {eq} from 'drizzle-orm';
+import {people} from '../../auth/tables.js';
 import {first} from '../database/queries.js';
 import {Refusal} from '../http/refusals.js';
-import {people} from './tables.js';
 
 /** An address gets its uid when it first signs in or is first invited. */
 export const personWithEmail = ({db}, email) =>

@@ -2,8 +2,8 @@
 // The context holds the server's services, `now` and `language`; once the
 // caller is known, `uid`; and in a workspace, `workspace`, `member` and `today`.
 import {id} from '@foredue/domain/schemas/fields';
+import {asMember} from '../access/membership.js';
 import {inWorkspaceTurn} from '../database/locks.js';
-import {asMember} from '../members/access.js';
 import {onlyOnce} from './idempotency.js';
 import {notFound} from './refusals.js';
 

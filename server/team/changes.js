@@ -3,12 +3,12 @@ import {withNumberForOptIn} from '@foredue/domain/schemas/members';
 import {eq} from 'drizzle-orm';
 import {uniq} from 'es-toolkit';
 import {z} from 'zod';
-import {Refusal, parse} from '../http/refusals.js';
+import {allow} from '../core/access/membership.js';
+import {Refusal, parse} from '../core/http/refusals.js';
+import {findMember, presentMember, updateMember} from '../members/members.js';
+import {members} from '../members/tables.js';
 import {markWhatIsOverLimit} from '../plans/limits.js';
-import {allow} from './access.js';
 import {requireAnotherOwner, withdrawInvitationsBeyond} from './departures.js';
-import {findMember, presentMember, updateMember} from './members.js';
-import {members} from './tables.js';
 
 const wholeSettings = withNumberForOptIn(z.looseObject({}));
 

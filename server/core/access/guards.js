@@ -1,10 +1,10 @@
 import {eq, sql} from 'drizzle-orm';
+import {sessions} from '../../auth/tables.js';
+import {members} from '../../members/tables.js';
+import {workspaces} from '../../workspaces/tables.js';
 import {prepared} from '../database/prepared.js';
 import {Refusal} from '../http/refusals.js';
-import {isActiveMember, withMembership} from '../members/access.js';
-import {members} from '../members/tables.js';
-import {workspaces} from '../workspaces/tables.js';
-import {sessions} from './tables.js';
+import {isActiveMember, withMembership} from './membership.js';
 
 const findSignIn = prepared('sign-in', db =>
   db

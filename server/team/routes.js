@@ -4,8 +4,9 @@ import {
   memberChanges,
 } from '@foredue/domain/schemas/members';
 import {Router} from 'express';
-import {CREATED, answer, idIn, write} from '../http/handlers.js';
-import {parse} from '../http/refusals.js';
+import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
+import {parse} from '../core/http/refusals.js';
+import {findMember, listMembers, presentMember} from '../members/members.js';
 import {presentWorkspace} from '../workspaces/workspaces.js';
 import {changeMember} from './changes.js';
 import {removeMember, responsibilitiesOf} from './departures.js';
@@ -15,7 +16,6 @@ import {
   invitationsOf,
   invite,
 } from './invitations.js';
-import {findMember, listMembers, presentMember} from './members.js';
 
 export const invitationRoutes = Router()
   .get(

@@ -1,7 +1,7 @@
 import {addTime} from '@foredue/domain/dates';
 import {lt} from 'drizzle-orm';
+import {ours} from '../access/membership.js';
 import {holdsText, matching} from '../database/queries.js';
-import {ours} from '../members/access.js';
 import {hashOf} from '../secrets.js';
 import {Refusal} from './refusals.js';
 import {answeredWrites} from './tables.js';

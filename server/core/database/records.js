@@ -1,9 +1,9 @@
 // Reading and writing single rows, always inside the caller's workspace.
 import {eq} from 'drizzle-orm';
+import {ours, visible} from '../access/membership.js';
 import {pageByPosition} from '../database/paging.js';
 import {first, matching} from '../database/queries.js';
 import {foundIn, idTaken} from '../http/refusals.js';
-import {ours, visible} from '../members/access.js';
 
 const withId = (context, table, id) => ours(context, table, eq(table.id, id));
 

@@ -3,18 +3,15 @@ import {addTime} from '@foredue/domain/dates';
 import {rolesManagedBy} from '@foredue/domain/permissions';
 import {and, eq} from 'drizzle-orm';
 import {uniq} from 'es-toolkit';
-import {personWithEmail} from '../auth/people.js';
-import {countAgainstLimit} from '../auth/rateLimits.js';
-import {inWorkspaceTurn} from '../database/locks.js';
-import {first} from '../database/queries.js';
-import {Refusal, foundIn} from '../http/refusals.js';
-import {openInAppUrl} from '../links/urls.js';
-import {translatorFor} from '../locales/index.js';
-import {promptFailureOf} from '../mail/sendFailure.js';
-import {markWhatIsOverLimit, requireRoomFor} from '../plans/limits.js';
-import {workspaces} from '../workspaces/tables.js';
-import {allow, asMember, inWorkspace, ours} from './access.js';
-import {endMembership} from './departures.js';
+import {personWithEmail} from '../core/access/accounts.js';
+import {allow, asMember, inWorkspace, ours} from '../core/access/membership.js';
+import {countAgainstLimit} from '../core/access/rateLimits.js';
+import {inWorkspaceTurn} from '../core/database/locks.js';
+import {first} from '../core/database/queries.js';
+import {Refusal, foundIn} from '../core/http/refusals.js';
+import {openInAppUrl} from '../core/http/urls.js';
+import {translatorFor} from '../core/locales/index.js';
+import {promptFailureOf} from '../core/mail/sendFailure.js';
 import {
   hasOpenInvitation,
   languageOfCaller,
@@ -22,8 +19,11 @@ import {
   presentMember,
   teamOf,
   updateMember,
-} from './members.js';
-import {members} from './tables.js';
+} from '../members/members.js';
+import {members} from '../members/tables.js';
+import {markWhatIsOverLimit, requireRoomFor} from '../plans/limits.js';
+import {workspaces} from '../workspaces/tables.js';
+import {endMembership} from './departures.js';
 
 const DAYS_OPEN = 14;
 

@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {createApiClient} from '../../dev/apiClient.js';
+import {createApiClient} from '../../../dev/apiClient.js';
 import {
   REMINDER_MORNING,
   startWithAssignedLicence,
-} from '../../dev/testing/assignedLicence.js';
-import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';
+} from '../../../dev/testing/assignedLicence.js';
+import {startEmptiedServer} from '../../../dev/testing/emptiedServer.js';
 import {
   changeSettings,
   reminderEmailsTo,
   summaryEmailsTo,
-} from '../../dev/testing/notices.js';
+} from '../../../dev/testing/notices.js';
 
 const server = await startEmptiedServer();
 

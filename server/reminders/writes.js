@@ -2,7 +2,7 @@ import {FIRST_DAY} from '@foredue/domain/dates';
 import {plannedSteps} from '@foredue/domain/reminders';
 import {and, eq} from 'drizzle-orm';
 import {isEqual} from 'es-toolkit';
-import {isAnyOf} from '../database/queries.js';
+import {isAnyOf} from '../core/database/queries.js';
 import {deliveries, isScheduled, reminderSteps} from './tables.js';
 
 const stepsFrom = (day, document) =>

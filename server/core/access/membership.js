@@ -2,10 +2,10 @@
 import {todayIn} from '@foredue/domain/dates';
 import {can, roleAllows} from '@foredue/domain/permissions';
 import {and, eq, sql} from 'drizzle-orm';
+import {members} from '../../members/tables.js';
+import {workspaces} from '../../workspaces/tables.js';
 import {prepared} from '../database/prepared.js';
 import {Refusal} from '../http/refusals.js';
-import {workspaces} from '../workspaces/tables.js';
-import {members} from './tables.js';
 
 export const isActiveMember = (uid, workspaceId) =>
   and(

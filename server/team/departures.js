@@ -1,21 +1,21 @@
 import {rolesManagedBy} from '@foredue/domain/permissions';
 import {eq, inArray, isNull, ne, or} from 'drizzle-orm';
 import {difference} from 'es-toolkit';
+import {allow, ours} from '../core/access/membership.js';
+import {Refusal} from '../core/http/refusals.js';
 import {documents, isCurrent} from '../documents/tables.js';
 import {expenseSeries, expenses} from '../expenses/tables.js';
-import {Refusal} from '../http/refusals.js';
 import {shareLinks} from '../links/tables.js';
-import {notifications} from '../notifications/tables.js';
-import {markWhatIsOverLimit} from '../plans/limits.js';
-import {allow, ours} from './access.js';
 import {
   findMember,
   ownersOf,
   requireResponsible,
   teamOf,
   updateMember,
-} from './members.js';
-import {members} from './tables.js';
+} from '../members/members.js';
+import {members} from '../members/tables.js';
+import {notifications} from '../notifications/tables.js';
+import {markWhatIsOverLimit} from '../plans/limits.js';
 
 const assignedTo = (context, uid, table, ...conditions) =>
   ours(context, table, eq(table.responsibleUid, uid), ...conditions);

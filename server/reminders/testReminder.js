@@ -1,8 +1,8 @@
 import {CHANNELS} from '@foredue/domain/reminders';
-import {countAgainstLimit} from '../auth/rateLimits.js';
-import {translatorFor} from '../locales/index.js';
-import {failureOf} from '../mail/sendFailure.js';
-import {notify} from '../notifications/notifications.js';
+import {countAgainstLimit} from '../core/access/rateLimits.js';
+import {translatorFor} from '../core/locales/index.js';
+import {failureOf} from '../core/mail/sendFailure.js';
+import {notify} from '../notifications/writes.js';
 import {SEND_BY_CHANNEL} from './channels.js';
 import {channelsFor} from './deliveries.js';
 

@@ -7,8 +7,8 @@ import {startBusiness, titlesOf, valuesOf} from '../../dev/testing/business.js';
 import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';
 import {WITH_WHATSAPP, changeSettings} from '../../dev/testing/notices.js';
 import {clientWith, signIn} from '../../dev/testing/signIn.js';
-import {answeredWrites} from '../http/tables.js';
-import {members} from './tables.js';
+import {answeredWrites} from '../core/http/tables.js';
+import {members} from '../members/tables.js';
 
 const server = await startEmptiedServer();
 

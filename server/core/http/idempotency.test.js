@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import problems from '@foredue/domain/locales/en';
-import {startBusiness} from '../../dev/testing/business.js';
-import {shareTestServer} from '../../dev/testing/sharedServer.js';
+import {startBusiness} from '../../../dev/testing/business.js';
+import {shareTestServer} from '../../../dev/testing/sharedServer.js';
 
 const server = await shareTestServer();
 

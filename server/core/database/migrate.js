@@ -3,7 +3,7 @@ import {migrate} from 'drizzle-orm/node-postgres/migrator';
 import {runMigrations} from 'graphile-worker';
 import {oneAtATime} from './locks.js';
 
-const migrationsFolder = path.join(import.meta.dirname, '../migrations');
+const migrationsFolder = path.join(import.meta.dirname, '../../migrations');
 
 export const migrateDatabase = database =>
   oneAtATime(database, 'migrate', async () => {

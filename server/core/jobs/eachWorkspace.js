@@ -1,7 +1,7 @@
 import {inArray} from 'drizzle-orm';
 import pMap from 'p-map';
-import {inWorkspace} from '../members/access.js';
-import {workspaces} from '../workspaces/tables.js';
+import {workspaces} from '../../workspaces/tables.js';
+import {inWorkspace} from '../access/membership.js';
 
 // Fewer than the pool's connections, so the API answers during a busy morning.
 const WORKSPACES_AT_ONCE = 4;

@@ -5,7 +5,7 @@ import {startBusiness} from '../../dev/testing/business.js';
 import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';
 import {changeSettings} from '../../dev/testing/notices.js';
 import {clientWith, signIn} from '../../dev/testing/signIn.js';
-import {members} from './tables.js';
+import {members} from '../members/tables.js';
 
 const server = await startEmptiedServer({now: '2025-03-01T09:00Z'});
 const EMAIL = 'ana@harbor.example';

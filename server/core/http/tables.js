@@ -6,8 +6,8 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+import {workspaceIdColumn} from '../../workspaces/tables.js';
 import {instant} from '../database/columns.js';
-import {workspaceIdColumn} from '../workspaces/tables.js';
 
 export const answeredWrites = pgTable(
   'answered_writes',

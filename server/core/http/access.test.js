@@ -1,9 +1,13 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {OK, ROUTE_TABLE} from '../../dev/testing/routes/table.js';
-import {CONFIDENTIAL, send, startTeam} from '../../dev/testing/routes/team.js';
-import {shareTestServer} from '../../dev/testing/sharedServer.js';
-import {createApp} from '../app.js';
+import {OK, ROUTE_TABLE} from '../../../dev/testing/routes/table.js';
+import {
+  CONFIDENTIAL,
+  send,
+  startTeam,
+} from '../../../dev/testing/routes/team.js';
+import {shareTestServer} from '../../../dev/testing/sharedServer.js';
+import {createApp} from '../../app.js';
 
 const server = await shareTestServer({readsFiles: true});
 const sharedTeam = await startTeam(server);

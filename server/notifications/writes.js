@@ -1,0 +1,44 @@
+import {STEP_KINDS} from '@foredue/domain/reminders';
+import {eq, gt, inArray} from 'drizzle-orm';
+import {ours} from '../core/access/membership.js';
+import {insertAll} from '../core/database/queries.js';
+import {notifications} from './tables.js';
+
+/** Each entry is {uid, kind, details?, targetId?, documentId?, authorUid?}. */
+export const notify = ({db, workspace, now}, entries) =>
+  insertAll(
+    db,
+    notifications,
+    entries.map(entry => ({
+      ...entry,
+      workspaceId: workspace.id,
+      createdAt: now,
+    })),
+  );
+
+export const forgetNotificationsAfter = (context, time) =>
+  context.db
+    .delete(notifications)
+    .where(ours(context, notifications, gt(notifications.createdAt, time)));
+
+export const removeReminderEntries = (context, condition) =>
+  context.db
+    .delete(notifications)
+    .where(
+      ours(
+        context,
+        notifications,
+        inArray(notifications.kind, STEP_KINDS),
+        condition,
+      ),
+    );
+
+/** Once a document is renewed, archived or no longer near its expiry. */
+export async function withdrawFalseAlarms(context, {status, lastingId}) {
+  if (status === 'active' || status === 'archived') {
+    await removeReminderEntries(
+      context,
+      eq(notifications.documentId, lastingId),
+    );
+  }
+}
