@@ -1,6 +1,6 @@
 import {LAST_DAY} from '@foredue/domain/dates';
 import {sessions} from '../server/auth/tables.js';
-import {personWithEmail} from '../server/core/access/accounts.js';
+import {accountWithEmail} from '../server/core/access/accounts.js';
 
 async function bodyOf(response) {
   const bytes = Buffer.from(await response.arrayBuffer());
@@ -87,7 +87,7 @@ export function fileForm(bytes, name) {
 
 /** A client that is signed in with no code, and whose token never runs out. */
 export async function clientFor({url, services}, email, workspaceId = null) {
-  const {uid} = await personWithEmail(services, email);
+  const {uid} = await accountWithEmail(services, email);
   const [{id: sessionId}] = await services.db
     .insert(sessions)
     .values({uid, tokenHash: '', expiresAt: new Date(LAST_DAY)})

@@ -1,5 +1,5 @@
-export const MOST_FILE_BYTES = 20 * 1024 * 1024;
-export const MOST_FILES = 10;
+export const MAX_FILE_BYTES = 20 * 1024 * 1024;
+export const MAX_FILES = 10;
 export const SCAN_SECONDS = 60;
 
 export const FILE_TYPES = {

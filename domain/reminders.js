@@ -4,12 +4,12 @@ import {isArchived} from './status.js';
 
 export const OFFERED_REMINDER_DAYS = [90, 60, 30, 7, 1];
 export const DEFAULT_REMINDER_DAYS = [30, 7, 1];
-export const MOST_REMINDER_DAYS = 365;
+export const MAX_REMINDER_DAYS = 365;
 
 // Android keeps no more than this many scheduled alerts for an app.
-export const MOST_ALERTS = 50;
+export const MAX_ALERTS = 50;
 
-// Notices for the Owner and Managers, by the days from the expiry date.
+// Reminders for the Owner and Managers, by the days from the expiry date.
 const ESCALATIONS = {notStarted: -3, lastDay: -1, expired: 1};
 
 export const STEP_KINDS = ['reminder', ...Object.keys(ESCALATIONS)];

@@ -23,7 +23,7 @@ const PLAIN_LETTERS = {
 const ODD_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
 // Folding can lengthen text, and an index entry holds only about 2,700 bytes.
-const MOST_SEARCHED = 800;
+const MAX_SEARCHED = 800;
 
 const fold = text =>
   withPlainDigits(text)
@@ -46,7 +46,7 @@ export const searchTextOf = ({title, number, issuer}) =>
   [...wordsOf(title), piecesOf(number ?? ''), ...wordsOf(issuer ?? '')]
     .map(pieces => pieces.join(''))
     .join(' ')
-    .slice(0, MOST_SEARCHED);
+    .slice(0, MAX_SEARCHED);
 
 /**
  * The spellings of each typed word, one of which must be found: "fire-safety"

@@ -6,7 +6,7 @@ import {accountRoutes, signInRoutes} from './auth/routes.js';
 import {calendarRoutes, feedRoutes} from './calendar/routes.js';
 import {categoryRoutes} from './categories/routes.js';
 import {companyRoutes} from './companies/routes.js';
-import {requireMember, requirePerson} from './core/access/guards.js';
+import {requireMember, requireAccount} from './core/access/guards.js';
 import {answerError, answerNotFound} from './core/http/errors.js';
 import {healthRoutes} from './core/jobs/health.js';
 import {dashboardRoutes} from './dashboard/routes.js';
@@ -26,7 +26,7 @@ import {ownWorkspaceRoutes, workspaceRoutes} from './workspaces/routes.js';
 
 const OPEN_ROUTES = [healthRoutes, signInRoutes, sharedPageRoutes, feedRoutes];
 
-const PERSON_ROUTES = [accountRoutes, ownWorkspaceRoutes, invitationRoutes];
+const ACCOUNT_ROUTES = [accountRoutes, ownWorkspaceRoutes, invitationRoutes];
 
 const MEMBER_ROUTES = [
   documentRoutes,
@@ -85,6 +85,6 @@ export const createApp = services =>
     .use(whatsAppRoutes)
     .use(express.json({limit: '100kb', type: isNoUpload}))
     .use(OPEN_ROUTES)
-    .use(requirePerson, PERSON_ROUTES)
+    .use(requireAccount, ACCOUNT_ROUTES)
     .use(requireMember, MEMBER_ROUTES)
     .use(answerNotFound, answerError);

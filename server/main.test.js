@@ -11,7 +11,7 @@ import {
   documentIdsIn,
   reminderEmailsTo,
   remindersInInbox,
-} from '../dev/testing/notices.js';
+} from '../dev/testing/reminders.js';
 import {middayTimeZone, startDeployment} from '../dev/testing/serverProcess.js';
 import {until} from '../dev/testing/until.js';
 

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {daysBetween} from '../dates.js';
 import * as field from './fields.js';
 
-const MOST_DAYS_COUNTED = 731;
+const MAX_DAYS_COUNTED = 731;
 
 const filters = z
   .object({
@@ -24,7 +24,7 @@ export const calendarFilters = inOrder(filters);
 
 export const calendarRange = inOrder(
   filters.required({from: true, to: true}),
-).refine(({from, to}) => daysBetween(from, to) <= MOST_DAYS_COUNTED, {
+).refine(({from, to}) => daysBetween(from, to) <= MAX_DAYS_COUNTED, {
   path: ['to'],
   message: 'rangeTooLong',
   when: ({issues}) => issues.length === 0,

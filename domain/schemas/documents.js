@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {MOST_FILES} from '../files.js';
+import {MAX_FILES} from '../files.js';
 import {DOCUMENT_STATUSES} from '../status.js';
 import * as field from './fields.js';
 
@@ -7,7 +7,7 @@ export const LINK_DAYS = [1, 7, 30];
 
 const fileKeys = z
   .array(field.fileKey)
-  .max(MOST_FILES, 'tooManyFiles')
+  .max(MAX_FILES, 'tooManyFiles')
   .transform(keys => [...new Set(keys)]);
 
 export const documentFields = z.strictObject({

@@ -5,7 +5,7 @@ import {withoutInvisibles} from '../characters.js';
 import {FIRST_DAY, LAST_DAY} from '../dates.js';
 import {FILE_TYPES} from '../files.js';
 import {CURRENCIES} from '../money.js';
-import {MOST_REMINDER_DAYS} from '../reminders.js';
+import {MAX_REMINDER_DAYS} from '../reminders.js';
 import {plainAmount, readAmount} from '../typedAmounts.js';
 
 const isBlank = value => typeof value === 'string' && value.trim() === '';
@@ -108,7 +108,7 @@ export const withTypedAmounts = (schema, {language, currency: usual}) =>
 export const reminderDay = z
   .int('reminderDay')
   .min(1, 'reminderDay')
-  .max(MOST_REMINDER_DAYS, 'reminderDay');
+  .max(MAX_REMINDER_DAYS, 'reminderDay');
 
 export const reminderDays = z
   .array(reminderDay)

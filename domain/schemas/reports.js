@@ -4,7 +4,7 @@ import {documentFilters} from './documents.js';
 import {expenseFilters} from './expenses.js';
 import * as field from './fields.js';
 
-const MOST_DAYS_AHEAD = 3650;
+const MAX_DAYS_AHEAD = 3650;
 
 const period = z.enum(PERIODS).default('month');
 
@@ -12,7 +12,7 @@ const days = z
   .string()
   .regex(/^\d+$/)
   .transform(Number)
-  .pipe(z.number().max(MOST_DAYS_AHEAD))
+  .pipe(z.number().max(MAX_DAYS_AHEAD))
   .default(DEFAULT_DAYS_AHEAD);
 
 export const reportFormat = z.object({

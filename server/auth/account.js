@@ -1,6 +1,6 @@
 import {and, eq, ne} from 'drizzle-orm';
 import {inWorkspace} from '../core/access/membership.js';
-import {inWorkspaceTurn} from '../core/database/locks.js';
+import {withWorkspaceLock} from '../core/database/locks.js';
 import {forgetAnswersAbout} from '../core/http/idempotency.js';
 import {answeredWrites} from '../core/http/tables.js';
 import {members} from '../members/tables.js';
@@ -8,7 +8,7 @@ import {eraseMentionsOf} from '../messages/anonymising.js';
 import {notifications} from '../notifications/tables.js';
 import {removeMember, requireAnotherOwner} from '../team/departures.js';
 import {workspaces} from '../workspaces/tables.js';
-import {people} from './tables.js';
+import {accounts} from './tables.js';
 
 /**
  * Leaves every workspace and erases the person's name and address. What they
@@ -29,7 +29,9 @@ export async function deleteAccount(context) {
     await requireAnotherOwner(membership, {uid});
   }
   for (const membership of memberships) {
-    await inWorkspaceTurn(membership, turn => removeMember(turn, uid, {}));
+    await withWorkspaceLock(membership, locked =>
+      removeMember(locked, uid, {}),
+    );
   }
   for (const member of await db
     .select()
@@ -45,5 +47,5 @@ export async function deleteAccount(context) {
     .where(eq(members.uid, uid));
   await db.delete(notifications).where(eq(notifications.authorUid, uid));
   await db.delete(answeredWrites).where(eq(answeredWrites.uid, uid));
-  await db.delete(people).where(eq(people.uid, uid));
+  await db.delete(accounts).where(eq(accounts.uid, uid));
 }

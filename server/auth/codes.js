@@ -20,7 +20,7 @@ import {
 import {signInCodes} from './tables.js';
 
 const MINUTES_VALID = 10;
-const MOST_TRIES = 5;
+const MAX_TRIES = 5;
 
 // Keyed, since a plain hash of six digits is undone by trying them all.
 const hashCode = ({settings}, email, code) =>
@@ -41,14 +41,14 @@ function codeLetter(language, code) {
 const isLiveFor = ({now}, email) =>
   and(eq(signInCodes.email, email), gt(signInCodes.expiresAt, now));
 
-const hasTriesLeft = lt(signInCodes.tries, MOST_TRIES);
+const hasTriesLeft = lt(signInCodes.tries, MAX_TRIES);
 
 const isAskedBy = (context, {email, source}) =>
   and(isLiveFor(context, email), eq(signInCodes.source, source));
 
 async function mailNewCode(context, caller) {
   const {db, now, mailer, language} = context;
-  const digits = (await hasGuessesLeft(context, caller, MOST_TRIES))
+  const digits = (await hasGuessesLeft(context, caller, MAX_TRIES))
     ? CODE_DIGITS
     : LONG_CODE_DIGITS;
   const code = String(randomInt(10 ** digits)).padStart(digits, '0');
@@ -93,7 +93,7 @@ export async function sendCode(context, caller) {
     .where(isAskedBy(context, caller));
   if (!hasAskedOften || theirs.length === 0) {
     await mailNewCode(context, caller);
-  } else if (theirs.every(({tries}) => tries >= MOST_TRIES)) {
+  } else if (theirs.every(({tries}) => tries >= MAX_TRIES)) {
     throw rateLimited(MINUTES_VALID);
   }
 }

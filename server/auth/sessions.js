@@ -1,13 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {addTime} from '@foredue/domain/dates';
 import {and, eq, gt, lt, or} from 'drizzle-orm';
-import {personWithEmail} from '../core/access/accounts.js';
+import {accountWithEmail} from '../core/access/accounts.js';
 import {Refusal, notFound} from '../core/http/refusals.js';
 import {hashOf} from '../core/secrets.js';
 import {members} from '../members/tables.js';
 import {workspacesOf} from '../workspaces/workspaces.js';
 import {isCurrentToken, newRefreshToken, sessionIdIn} from './refreshTokens.js';
-import {people, sessions} from './tables.js';
+import {accounts, sessions} from './tables.js';
 
 const DAYS_VALID_UNUSED = 400;
 
@@ -24,27 +24,27 @@ function isSessionOf({refreshToken, sessionId = sessionIdIn(refreshToken)}) {
 }
 
 /** The first of the wanted workspaces that the person is in, else any of theirs. */
-async function workspaceFor(context, person, wantedId) {
-  const ids = (await workspacesOf(context, person.uid)).map(({id}) => id);
-  const wanted = [wantedId, person.lastWorkspaceId];
+async function workspaceFor(context, account, wantedId) {
+  const ids = (await workspacesOf(context, account.uid)).map(({id}) => id);
+  const wanted = [wantedId, account.lastWorkspaceId];
   return wanted.find(id => ids.includes(id)) ?? ids[0] ?? null;
 }
 
 export async function startSession(context, email) {
   const {db, now, accessTokens} = context;
-  const person = await personWithEmail(context, email);
-  const workspaceId = await workspaceFor(context, person);
+  const account = await accountWithEmail(context, email);
+  const workspaceId = await workspaceFor(context, account);
   const sessionId = randomUUID();
   const refreshToken = newRefreshToken(context, {id: sessionId});
   await db.insert(sessions).values({
     id: sessionId,
-    uid: person.uid,
+    uid: account.uid,
     workspaceId,
     tokenHash: hashOf(refreshToken),
     expiresAt: expiryFrom(now),
   });
   const accessToken = await accessTokens.issue(
-    {...person, workspaceId, sessionId},
+    {...account, workspaceId, sessionId},
     now,
   );
   return {accessToken, refreshToken};
@@ -52,10 +52,10 @@ export async function startSession(context, email) {
 
 export async function refreshSession(context, request) {
   const {db, now, accessTokens} = context;
-  const [{person, session} = {}] = await db
-    .select({person: people, session: sessions})
+  const [{account, session} = {}] = await db
+    .select({account: accounts, session: sessions})
     .from(sessions)
-    .innerJoin(people, eq(people.uid, sessions.uid))
+    .innerJoin(accounts, eq(accounts.uid, sessions.uid))
     .where(and(isSessionOf(request), gt(sessions.expiresAt, now)));
   if (!session) {
     throw new Refusal(401, 'signed_out');
@@ -68,7 +68,7 @@ export async function refreshSession(context, request) {
   }
 
   const wantedId = request.workspaceId ?? session.workspaceId;
-  const workspaceId = await workspaceFor(context, person, wantedId);
+  const workspaceId = await workspaceFor(context, account, wantedId);
   if (request.workspaceId && workspaceId !== request.workspaceId) {
     throw notFound();
   }
@@ -88,11 +88,11 @@ export async function refreshSession(context, request) {
     })
     .where(eq(sessions.id, sessionId));
   await db
-    .update(people)
+    .update(accounts)
     .set({lastWorkspaceId: workspaceId})
-    .where(eq(people.uid, person.uid));
+    .where(eq(accounts.uid, account.uid));
   const accessToken = await accessTokens.issue(
-    {...person, workspaceId, sessionId},
+    {...account, workspaceId, sessionId},
     now,
   );
   return {accessToken, refreshToken};

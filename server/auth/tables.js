@@ -1,7 +1,7 @@
 import {index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {idColumn, instant, partOf} from '../core/database/columns.js';
 
-export const people = pgTable('people', {
+export const accounts = pgTable('accounts', {
   uid: idColumn(),
   email: text().notNull().unique(),
   lastWorkspaceId: uuid(),
@@ -24,7 +24,7 @@ export const sessions = pgTable(
   'sessions',
   {
     id: idColumn(),
-    uid: partOf(() => people.uid),
+    uid: partOf(() => accounts.uid),
     workspaceId: uuid(),
     // The refresh token that was last given out, and the one that was last used.
     tokenHash: text().notNull(),

@@ -2,7 +2,7 @@ import {addDays} from '@foredue/domain/dates';
 import {formatMoney} from '@foredue/domain/format';
 import {and, asc, desc, eq} from 'drizzle-orm';
 import {asMember} from '../core/access/membership.js';
-import {foundIn} from '../core/http/refusals.js';
+import {firstOrThrow} from '../core/http/refusals.js';
 import {openInAppUrl} from '../core/http/urls.js';
 import {translatorFor} from '../core/locales/index.js';
 import {hashOf, newSecret} from '../core/secrets.js';
@@ -16,8 +16,8 @@ import {writeCalendar} from './iCalendar.js';
 import {asDocumentFilters} from './items.js';
 
 // Calendar apps drop a feed that is too large, so it holds what is nearest.
-const MOST_COMING = 1000;
-const MOST_PAST = 200;
+const MAX_COMING = 1000;
+const MAX_PAST = 200;
 
 /** Gives the member a new private address, which ends the last one. */
 export async function resetFeed(context) {
@@ -35,8 +35,8 @@ async function nearest({db, today}, table, dayColumn, isInRange) {
       .orderBy(order(dayColumn), order(table.id))
       .limit(limit);
   return [
-    ...(await rows({to: addDays(today, -1)}, desc, MOST_PAST)),
-    ...(await rows({from: today}, asc, MOST_COMING)),
+    ...(await rows({to: addDays(today, -1)}, desc, MAX_PAST)),
+    ...(await rows({from: today}, asc, MAX_COMING)),
   ];
 }
 
@@ -71,7 +71,7 @@ async function expenseEvents(context, t) {
 }
 
 export async function renderFeed(visitor, token) {
-  const {uid, workspaceId, language} = await foundIn(
+  const {uid, workspaceId, language} = await firstOrThrow(
     visitor.db
       .select()
       .from(members)

@@ -1,10 +1,10 @@
 import {isSameName} from '@foredue/domain/schemas/workspaces';
 import {eq, ne} from 'drizzle-orm';
-import {allow, ours} from '../core/access/membership.js';
+import {ofWorkspace, requirePermission} from '../core/access/membership.js';
 import {first} from '../core/database/queries.js';
 import {
   deleteRecord,
-  findRecord,
+  findRecordOrThrow,
   insertRecord,
   updateRecord,
 } from '../core/database/records.js';
@@ -52,18 +52,20 @@ export const renewalCategory = context =>
     context.db
       .select()
       .from(categories)
-      .where(ours(context, categories, eq(categories.preset, 'renewal'))),
+      .where(
+        ofWorkspace(context, categories, eq(categories.preset, 'renewal')),
+      ),
   );
 
-export const findCategory = async (context, id) =>
-  presentCategory(context, await findRecord(context, categories, id));
+export const findCategoryOrThrow = async (context, id) =>
+  presentCategory(context, await findRecordOrThrow(context, categories, id));
 
 async function requireFreeName(context, {id, kind, name}) {
   const others = await context.db
     .select()
     .from(categories)
     .where(
-      ours(
+      ofWorkspace(
         context,
         categories,
         eq(categories.kind, kind),
@@ -80,14 +82,14 @@ async function requireFreeName(context, {id, kind, name}) {
 }
 
 export async function createCategory(context, input) {
-  allow(context, 'manageDefaults');
+  requirePermission(context, 'manageDefaults');
   await requireFreeName(context, input);
   return insertRecord(context, categories, input);
 }
 
 export async function renameCategory(context, id, {name}) {
-  const category = await findCategory(context, id);
-  allow(context, 'manageDefaults');
+  const category = await findCategoryOrThrow(context, id);
+  requirePermission(context, 'manageDefaults');
   if (!name || name === category.name) {
     return category;
   }
@@ -96,8 +98,8 @@ export async function renameCategory(context, id, {name}) {
 }
 
 export async function deleteCategory(context, id) {
-  const category = await findCategory(context, id);
-  allow(context, 'manageDefaults');
+  const category = await findCategoryOrThrow(context, id);
+  requirePermission(context, 'manageDefaults');
   if (category.preset === 'renewal') {
     throw new Refusal(409, 'built_in', {values: {name: category.name}});
   }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import problems from '@foredue/domain/locales/en';
 import {startBusiness, valuesOf} from '../../dev/testing/business.js';
-import {changeSettings} from '../../dev/testing/notices.js';
+import {changeSettings} from '../../dev/testing/reminders.js';
 import {shareTestServer} from '../../dev/testing/sharedServer.js';
 
 const server = await shareTestServer();

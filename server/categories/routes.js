@@ -10,7 +10,7 @@ import {parse} from '../core/http/refusals.js';
 import {
   createCategory,
   deleteCategory,
-  findCategory,
+  findCategoryOrThrow,
   renameCategory,
 } from './categories.js';
 import {presentCategory} from './names.js';
@@ -41,7 +41,7 @@ export const categoryRoutes = Router()
   )
   .get(
     '/categories/:id',
-    answer((context, request) => findCategory(context, idIn(request))),
+    answer((context, request) => findCategoryOrThrow(context, idIn(request))),
   )
   .patch(
     '/categories/:id',

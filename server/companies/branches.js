@@ -1,9 +1,9 @@
 import {isSameName} from '@foredue/domain/schemas/workspaces';
 import {eq, ne} from 'drizzle-orm';
-import {allow, ours} from '../core/access/membership.js';
+import {ofWorkspace, requirePermission} from '../core/access/membership.js';
 import {
   deleteRecord,
-  findRecord,
+  findRecordOrThrow,
   insertRecord,
   requireNewId,
   updateRecord,
@@ -12,7 +12,7 @@ import {nameTaken} from '../core/http/refusals.js';
 import {requireWritablePlace} from '../filing/checks.js';
 import {requireUnused} from '../filing/usage.js';
 import {markWhatIsOverLimit, requireRoomFor} from '../plans/limits.js';
-import {findWritablePlace} from './companies.js';
+import {findWritablePlaceOrThrow} from './companies.js';
 import {branches} from './tables.js';
 
 async function requireFreeName(context, {id, companyId, name}) {
@@ -20,7 +20,7 @@ async function requireFreeName(context, {id, companyId, name}) {
     .select()
     .from(branches)
     .where(
-      ours(
+      ofWorkspace(
         context,
         branches,
         eq(branches.companyId, companyId),
@@ -33,7 +33,7 @@ async function requireFreeName(context, {id, companyId, name}) {
 }
 
 export async function createBranch(context, input) {
-  allow(context, 'manageWorkspace');
+  requirePermission(context, 'manageWorkspace');
   await requireWritablePlace(context, {companyId: input.companyId});
   await requireNewId(context, branches, input.id);
   await requireRoomFor(context, 'branches');
@@ -42,7 +42,7 @@ export async function createBranch(context, input) {
 }
 
 export async function changeBranch(context, id, changes) {
-  const branch = await findWritablePlace(context, branches, id);
+  const branch = await findWritablePlaceOrThrow(context, branches, id);
   if (changes.name && changes.name !== branch.name) {
     await requireFreeName(context, {...branch, ...changes});
   }
@@ -50,8 +50,8 @@ export async function changeBranch(context, id, changes) {
 }
 
 export async function deleteBranch(context, id) {
-  const branch = await findRecord(context, branches, id);
-  allow(context, 'manageWorkspace');
+  const branch = await findRecordOrThrow(context, branches, id);
+  requirePermission(context, 'manageWorkspace');
   await requireUnused(context, 'branchId', branch);
   await deleteRecord(context, branches, id);
   await markWhatIsOverLimit(context);

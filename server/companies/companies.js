@@ -1,9 +1,9 @@
 import {isSameName} from '@foredue/domain/schemas/workspaces';
 import {count, eq, ne} from 'drizzle-orm';
-import {allow, visible} from '../core/access/membership.js';
+import {requirePermission, visible} from '../core/access/membership.js';
 import {
   deleteRecord,
-  findRecord,
+  findRecordOrThrow,
   insertRecord,
   requireNewId,
   updateRecord,
@@ -18,28 +18,28 @@ import {markWhatIsOverLimit, requireRoomFor} from '../plans/limits.js';
 import {companies} from './tables.js';
 
 export async function createCompany(context, input) {
-  allow(context, 'manageWorkspace');
+  requirePermission(context, 'manageWorkspace');
   await requireNewId(context, companies, input.id);
   await requireRoomFor(context, 'companies');
   return insertRecord(context, companies, input);
 }
 
 /** A company or a branch that the caller may change. */
-export async function findWritablePlace(context, table, id) {
-  const place = await findRecord(context, table, id);
-  allow(context, 'manageWorkspace');
+export async function findWritablePlaceOrThrow(context, table, id) {
+  const place = await findRecordOrThrow(context, table, id);
+  requirePermission(context, 'manageWorkspace');
   requireWritable(place);
   return place;
 }
 
 export async function changeCompany(context, id, changes) {
-  await findWritablePlace(context, companies, id);
+  await findWritablePlaceOrThrow(context, companies, id);
   return updateRecord(context, companies, id, changes);
 }
 
 export async function deleteCompany(context, id, {confirmName}) {
-  const company = await findRecord(context, companies, id);
-  allow(context, 'manageWorkspace');
+  const company = await findRecordOrThrow(context, companies, id);
+  requirePermission(context, 'manageWorkspace');
   if (confirmName === undefined) {
     await requireUnused(context, 'companyId', company, 'company_not_empty');
   } else if (!isSameName(company.name, confirmName)) {
@@ -51,7 +51,7 @@ export async function deleteCompany(context, id, {confirmName}) {
 
 /** Those responsible for the company's open items, and for how many. */
 export async function membersOfCompany(context, id) {
-  await findRecord(context, companies, id);
+  await findRecordOrThrow(context, companies, id);
   async function countsOf(table, isOpen) {
     const rows = await context.db
       .select({uid: table.responsibleUid, items: count()})

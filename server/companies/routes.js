@@ -7,7 +7,7 @@ import {
   typedConfirmation,
 } from '@foredue/domain/schemas/workspaces';
 import {Router} from 'express';
-import {findRecord, listRecords} from '../core/database/records.js';
+import {findRecordOrThrow, listRecords} from '../core/database/records.js';
 import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
 import {parse} from '../core/http/refusals.js';
 import {changeBranch, createBranch, deleteBranch} from './branches.js';
@@ -20,7 +20,9 @@ import {
 import {branches, companies} from './tables.js';
 
 const show = table =>
-  answer((context, request) => findRecord(context, table, idIn(request)));
+  answer((context, request) =>
+    findRecordOrThrow(context, table, idIn(request)),
+  );
 
 const change = (save, schema) =>
   write((context, request) =>

@@ -6,12 +6,12 @@ import {FILING_FIELDS} from '@foredue/domain/filing';
 import {canSee} from '@foredue/domain/permissions';
 import {wholeDocument} from '@foredue/domain/schemas/documents';
 import {and, desc, eq, sql} from 'drizzle-orm';
-import {allow, ours} from '../core/access/membership.js';
+import {ofWorkspace, requirePermission} from '../core/access/membership.js';
 import {prepared} from '../core/database/prepared.js';
 import {insertRecord, updateRecord} from '../core/database/records.js';
-import {Refusal, foundIn, parse} from '../core/http/refusals.js';
+import {Refusal, firstOrThrow, parse} from '../core/http/refusals.js';
 import {attachFiles} from '../files/files.js';
-import {allowItemChanges, allowNewItem} from '../filing/checks.js';
+import {requireMayAdd, requireMayChange} from '../filing/checks.js';
 import {withdrawFalseAlarms} from '../notifications/writes.js';
 import {
   hasSamePlan,
@@ -34,9 +34,9 @@ const selectDocument = prepared('document', db =>
 );
 
 /** A document that the member may not see does not exist. */
-export async function findDocument({db, workspace, member}, id) {
+export async function findDocumentOrThrow({db, workspace, member}, id) {
   const rows = await selectDocument(db, {workspaceId: workspace.id, id});
-  return foundIn(rows.filter(row => canSee(member, row)));
+  return firstOrThrow(rows.filter(row => canSee(member, row)));
 }
 
 /** A version that has been replaced is history, and stays as it was. */
@@ -47,13 +47,13 @@ export function requireLatestVersion(document) {
 }
 
 const isVersionOf = (context, document) =>
-  ours(context, documents, eq(documents.lastingId, document.lastingId));
+  ofWorkspace(context, documents, eq(documents.lastingId, document.lastingId));
 
 export async function listVersions(context, id) {
   const rows = await context.db
     .select()
     .from(documents)
-    .where(isVersionOf(context, await findDocument(context, id)))
+    .where(isVersionOf(context, await findDocumentOrThrow(context, id)))
     .orderBy(desc(documents.version));
   const items = rows.map(row => presentDocument(context, row));
   return {items, nextCursor: null};
@@ -82,7 +82,7 @@ export async function updateVersion(context, document, changes) {
 }
 
 export async function createDocument(context, {id = randomUUID(), ...input}) {
-  await allowNewItem(context, 'document', input);
+  await requireMayAdd(context, 'document', input);
   await attachFiles(context, input.fileKeys, 'fileKeys');
   return insertVersion(context, {
     reminderDays: context.workspace.defaultReminderDays,
@@ -109,10 +109,10 @@ export async function changeDocument(context, document, input) {
   const {previous, addFileKeys, removeFileKeys, renewalStarted, ...values} =
     input;
   const changes = changesTo(document, values);
-  await allowItemChanges(context, 'document', document, changes);
+  await requireMayChange(context, 'document', document, changes);
   requireLatestVersion(document);
   if (touches(changes, ['notRenewing'])) {
-    allow(context, 'manageItems');
+    requirePermission(context, 'manageItems');
   }
 
   await attachFiles(context, addFileKeys, 'addFileKeys');
@@ -142,8 +142,8 @@ export async function changeDocument(context, document, input) {
 
 /** Deletes a document with all its versions. Its expenses stay. */
 export async function deleteDocument(context, id) {
-  const document = await findDocument(context, id);
-  allow(context, 'manageItems');
+  const document = await findDocumentOrThrow(context, id);
+  requirePermission(context, 'manageItems');
   requireLatestVersion(document);
   await context.db.delete(documents).where(isVersionOf(context, document));
 }

@@ -1,6 +1,6 @@
 import {addDays} from '@foredue/domain/dates';
 import {FILING_FIELDS} from '@foredue/domain/filing';
-import {MOST_REMINDER_DAYS} from '@foredue/domain/reminders';
+import {MAX_REMINDER_DAYS} from '@foredue/domain/reminders';
 import {searchTermsOf} from '@foredue/domain/search';
 import {
   and,
@@ -17,7 +17,7 @@ import {
   or,
   sql,
 } from 'drizzle-orm';
-import {ours, visible} from '../core/access/membership.js';
+import {ofWorkspace, visible} from '../core/access/membership.js';
 import {jsonPageByDay, pageByDay} from '../core/database/paging.js';
 import {countWhere, matching, within} from '../core/database/queries.js';
 import {documentJson, presentDocument} from './rows.js';
@@ -31,7 +31,7 @@ const STATUS_BY_DATE = {
   expired: today => lt(documents.sortDate, today),
   expiring: today =>
     and(
-      within(documents.sortDate, today, addDays(today, MOST_REMINDER_DAYS)),
+      within(documents.sortDate, today, addDays(today, MAX_REMINDER_DAYS)),
       lte(documents.expiringFrom, today),
     ),
   active: today =>
@@ -113,6 +113,6 @@ export async function refreshStatuses(context) {
     await context.db
       .update(documents)
       .set({status})
-      .where(ours(context, documents, isStale));
+      .where(ofWorkspace(context, documents, isStale));
   }
 }

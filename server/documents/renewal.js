@@ -4,12 +4,12 @@ import {withLaterExpiryThan} from '@foredue/domain/schemas/documents';
 import {eq} from 'drizzle-orm';
 import {z} from 'zod';
 import {renewalCategory} from '../categories/categories.js';
-import {allow} from '../core/access/membership.js';
+import {requirePermission} from '../core/access/membership.js';
 import {insertRecord} from '../core/database/records.js';
 import {parse} from '../core/http/refusals.js';
 import {expenseSeries, expenses} from '../expenses/tables.js';
 import {attachFiles} from '../files/files.js';
-import {allowItemChanges} from '../filing/checks.js';
+import {requireMayChange} from '../filing/checks.js';
 import {ifResponsible} from '../members/members.js';
 import {
   insertVersion,
@@ -32,10 +32,10 @@ async function addRenewalExpense(context, version) {
 }
 
 export async function renewDocument(context, document, renewal) {
-  await allowItemChanges(context, 'document', document, {});
+  await requireMayChange(context, 'document', document, {});
   requireLatestVersion(document);
   if (document.notRenewing) {
-    allow(context, 'manageItems');
+    requirePermission(context, 'manageItems');
   }
   parse(withLaterExpiryThan(document, z.looseObject({})), renewal);
   await attachFiles(context, renewal.fileKeys, 'fileKeys');

@@ -12,7 +12,7 @@ import {
   changeDocument,
   createDocument,
   deleteDocument,
-  findDocument,
+  findDocumentOrThrow,
   listVersions,
 } from './documents.js';
 import {countByStatus, listDocumentsAsJson} from './listing.js';
@@ -20,7 +20,7 @@ import {renewDocument} from './renewal.js';
 import {presentDocument} from './rows.js';
 
 const onDocument = (work, schema) => async (context, request) => {
-  const document = await findDocument(context, idIn(request));
+  const document = await findDocumentOrThrow(context, idIn(request));
   return work(
     context,
     document,
@@ -55,7 +55,10 @@ export const documentRoutes = Router()
   .get(
     '/documents/:id',
     answer(async (context, request) =>
-      presentDocument(context, await findDocument(context, idIn(request))),
+      presentDocument(
+        context,
+        await findDocumentOrThrow(context, idIn(request)),
+      ),
     ),
   )
   .get(
@@ -74,7 +77,7 @@ export const documentRoutes = Router()
   );
 
 async function listFiles(context, request) {
-  const document = await findDocument(context, idIn(request));
+  const document = await findDocumentOrThrow(context, idIn(request));
   const items = (await filesOf(context, document)).map(({key, name, size}) => ({
     fileKey: key,
     name,

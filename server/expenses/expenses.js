@@ -5,27 +5,27 @@ import {withEndAfterDue} from '@foredue/domain/schemas/expenses';
 import {withChosenStatus} from '@foredue/domain/status';
 import {omit} from 'es-toolkit';
 import {z} from 'zod';
-import {allow} from '../core/access/membership.js';
+import {requirePermission} from '../core/access/membership.js';
 import {
   insertRecord,
   selectRecord,
   selectVisible,
 } from '../core/database/records.js';
-import {foundIn, invalid, parse} from '../core/http/refusals.js';
+import {firstOrThrow, invalid, parse} from '../core/http/refusals.js';
 import {documents} from '../documents/tables.js';
 import {attachFiles} from '../files/files.js';
-import {allowItemChanges, allowNewItem} from '../filing/checks.js';
+import {requireMayAdd, requireMayChange} from '../filing/checks.js';
 import {ifResponsible} from '../members/members.js';
 import {removeInstances, updateExpense} from './instances.js';
 import {latestIdOf, presentExpense} from './listing.js';
 import {changeLaterInstances, cutFromSeries, startSeries} from './series.js';
-import {allowScope} from './seriesChecks.js';
+import {requireSoundScope} from './seriesChecks.js';
 import {expenses} from './tables.js';
 
 const wholeExpense = withEndAfterDue(z.looseObject({}));
 
-export const findExpense = (context, id) =>
-  foundIn(selectVisible(context, expenses, id));
+export const findExpenseOrThrow = (context, id) =>
+  firstOrThrow(selectVisible(context, expenses, id));
 
 async function linkedDocument(context, {documentId}) {
   if (!documentId) {
@@ -52,7 +52,7 @@ const dependentFields = ({today}, expense) => ({
 });
 
 export async function createExpense(context, input) {
-  await allowNewItem(context, 'expense', input);
+  await requireMayAdd(context, 'expense', input);
   const document = await linkedDocument(context, input);
   await attachReceipt(context, input);
 
@@ -119,14 +119,14 @@ export async function changeExpense(
     ...dependentFields(context, {...expense, ...changes}),
   };
 
-  await allowItemChanges(context, 'expense', expense, changes);
+  await requireMayChange(context, 'expense', expense, changes);
   if (touches(changes, SCHEDULE_FIELDS) || (reachesLater && changes.dueDate)) {
     // Another schedule adds and deletes expenses.
-    allow(context, 'manageItems');
+    requirePermission(context, 'manageItems');
     parse(wholeExpense, {...expense, ...values});
   }
   if (expense.seriesId) {
-    await allowScope(context, expense, changes, scope);
+    await requireSoundScope(context, expense, changes, scope);
   }
   await attachReceipt(context, changes);
 
@@ -144,8 +144,8 @@ export async function changeExpense(
 }
 
 export async function deleteExpense(context, id, {scope}) {
-  const expense = await findExpense(context, id);
-  allow(context, 'manageItems');
+  const expense = await findExpenseOrThrow(context, id);
+  requirePermission(context, 'manageItems');
   await removeInstances(
     context,
     expense.seriesId ? await cutFromSeries(context, expense, scope) : [expense],

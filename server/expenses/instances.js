@@ -7,7 +7,7 @@ import {
   indexAfter,
 } from '@foredue/domain/recurrence';
 import {and, eq, gt, ne} from 'drizzle-orm';
-import {ours} from '../core/access/membership.js';
+import {ofWorkspace} from '../core/access/membership.js';
 import {isAnyOf} from '../core/database/queries.js';
 import {updateRecord} from '../core/database/records.js';
 import {expenseSeries, expenses} from './tables.js';
@@ -79,7 +79,9 @@ export async function fillSeries(context) {
   const all = await db
     .select()
     .from(expenseSeries)
-    .where(ours(context, expenseSeries, ne(expenseSeries.startedOn, today)));
+    .where(
+      ofWorkspace(context, expenseSeries, ne(expenseSeries.startedOn, today)),
+    );
   for (const series of all) {
     await addInstances(
       context,

@@ -11,7 +11,7 @@ import {
   changeExpense,
   createExpense,
   deleteExpense,
-  findExpense,
+  findExpenseOrThrow,
 } from './expenses.js';
 import {listExpenses, presentExpense, totalExpenses} from './listing.js';
 
@@ -42,13 +42,13 @@ export const expenseRoutes = Router()
   .get(
     '/expenses/:id',
     answer(async (context, request) =>
-      presentExpense(context, await findExpense(context, idIn(request))),
+      presentExpense(context, await findExpenseOrThrow(context, idIn(request))),
     ),
   )
   .patch(
     '/expenses/:id',
     write(async (context, request) => {
-      const expense = await findExpense(context, idIn(request));
+      const expense = await findExpenseOrThrow(context, idIn(request));
       const edit = parseWithAmounts(
         context,
         expenseChanges,

@@ -13,7 +13,7 @@ import {
 } from '@foredue/domain/recurrence';
 import {partition} from 'es-toolkit';
 import {
-  findRecord,
+  findRecordOrThrow,
   insertRecord,
   updateRecord,
 } from '../core/database/records.js';
@@ -28,7 +28,7 @@ import {
 import {expenseSeries} from './tables.js';
 
 export const seriesOf = (context, expense) =>
-  findRecord(context, expenseSeries, expense.seriesId);
+  findRecordOrThrow(context, expenseSeries, expense.seriesId);
 
 /** Paying one instance says nothing of the others. */
 const repeatedStatus = ({status}) =>

@@ -32,7 +32,7 @@ async function requireSoundMove(context, series, expense, changes) {
 }
 
 /** The edit can be made to this instance, or to all that it would reach. */
-export async function allowScope(context, expense, changes, scope) {
+export async function requireSoundScope(context, expense, changes, scope) {
   if (scope === 'one') {
     const field = SCHEDULE_FIELDS.find(each => each in changes);
     if (field) {

@@ -15,7 +15,7 @@ import {uniq, uniqBy} from 'es-toolkit';
 import fc from 'fast-check';
 import {startBusiness} from '../../dev/testing/business.js';
 import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';
-import {changeSettings} from '../../dev/testing/notices.js';
+import {changeSettings} from '../../dev/testing/reminders.js';
 
 const START = '2025-01-01';
 const server = await startEmptiedServer({now: `${START}T09:00Z`});

@@ -1,6 +1,6 @@
 import {addTime} from '@foredue/domain/dates';
 import {eq, isNull, lte, or, sql} from 'drizzle-orm';
-import {ours} from '../core/access/membership.js';
+import {ofWorkspace} from '../core/access/membership.js';
 import {documents} from '../documents/tables.js';
 import {expenses} from '../expenses/tables.js';
 import {removeAbandonedUploads} from './incoming.js';
@@ -15,7 +15,7 @@ export async function markUnusedFiles(context) {
     db
       .select({key})
       .from(table)
-      .where(ours(context, table, ...conditions));
+      .where(ofWorkspace(context, table, ...conditions));
   const unused = keysIn(files, files.key, isNull(files.unusedSince))
     .except(keysIn(documents, sql`unnest(${documents.fileKeys})`))
     .except(keysIn(expenses, expenses.receiptKey));

@@ -1,9 +1,9 @@
 import {buffer} from 'node:stream/consumers';
 import {typeOf} from '@foredue/domain/files';
 import {arrayContains, eq, exists, or} from 'drizzle-orm';
-import {ours, visible} from '../core/access/membership.js';
+import {ofWorkspace, visible} from '../core/access/membership.js';
 import {isAnyOf} from '../core/database/queries.js';
-import {foundIn, invalid} from '../core/http/refusals.js';
+import {firstOrThrow, invalid} from '../core/http/refusals.js';
 import {documents} from '../documents/tables.js';
 import {expenses} from '../expenses/tables.js';
 import {files} from './tables.js';
@@ -18,7 +18,7 @@ function mayOpen(context, key) {
         .from(table)
         .where(visible(context, table, holdsKey)),
     );
-  return ours(
+  return ofWorkspace(
     context,
     files,
     eq(files.key, key),
@@ -30,8 +30,8 @@ function mayOpen(context, key) {
   );
 }
 
-export const findFile = (context, key) =>
-  foundIn(context.db.select().from(files).where(mayOpen(context, key)));
+export const findFileOrThrow = (context, key) =>
+  firstOrThrow(context.db.select().from(files).where(mayOpen(context, key)));
 
 export async function attachFiles(context, keys = [], field) {
   for (const key of keys) {

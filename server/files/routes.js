@@ -2,7 +2,7 @@ import {fileKey} from '@foredue/domain/schemas/fields';
 import {Router} from 'express';
 import {CREATED, answer} from '../core/http/handlers.js';
 import {notFound} from '../core/http/refusals.js';
-import {findFile} from './files.js';
+import {findFileOrThrow} from './files.js';
 import {sendFile, sendThumbnail} from './sending.js';
 import {uploadFile} from './upload.js';
 
@@ -12,7 +12,10 @@ const serve =
     if (!fileKey.safeParse(params.key).success) {
       throw notFound();
     }
-    await send(response, await findFile(response.locals.context, params.key));
+    await send(
+      response,
+      await findFileOrThrow(response.locals.context, params.key),
+    );
   };
 
 export const fileRoutes = Router()

@@ -3,12 +3,12 @@ import {createReadStream} from 'node:fs';
 import {rm} from 'node:fs/promises';
 import {buffer} from 'node:stream/consumers';
 import {promisify} from 'node:util';
-import {FILE_TYPES, MOST_FILE_BYTES} from '@foredue/domain/files';
+import {FILE_TYPES, MAX_FILE_BYTES} from '@foredue/domain/files';
 import {text} from '@foredue/domain/schemas/fields';
 import {fileTypeFromBuffer} from 'file-type';
 import multer from 'multer';
 import {z} from 'zod';
-import {allow} from '../core/access/membership.js';
+import {requirePermission} from '../core/access/membership.js';
 import {insertRecord} from '../core/database/records.js';
 import {Refusal, invalid, parse} from '../core/http/refusals.js';
 import {incomingStorage} from './incoming.js';
@@ -22,7 +22,7 @@ const readForm = promisify(
   multer({
     storage: incomingStorage,
     defParamCharset: 'utf8',
-    limits: {fileSize: MOST_FILE_BYTES, files: 1, fields: 4, fieldSize: 1024},
+    limits: {fileSize: MAX_FILE_BYTES, files: 1, fields: 4, fieldSize: 1024},
   }).single('file'),
 );
 
@@ -31,7 +31,7 @@ const naming = z.object({name: text.min(1, 'required').max(255)});
 async function receive(request, response) {
   const tooLarge = new Refusal(413, 'file_too_large');
   const announced = Number(request.get('Content-Length'));
-  if (announced > MOST_FILE_BYTES + ROOM_FOR_PART_HEADERS) {
+  if (announced > MAX_FILE_BYTES + ROOM_FOR_PART_HEADERS) {
     throw tooLarge;
   }
   try {
@@ -78,7 +78,7 @@ async function trueExtensionOf({path, size}) {
 }
 
 export async function uploadFile(context, request) {
-  allow(context, 'editItems');
+  requirePermission(context, 'editItems');
   const received = await receive(request, request.res);
   try {
     // Phones mangle the name in the part's header, so it can come as a field.

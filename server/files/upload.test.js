@@ -3,7 +3,7 @@ import {once} from 'node:events';
 import {readdir} from 'node:fs/promises';
 import {request} from 'node:http';
 import {test} from 'node:test';
-import {MOST_FILE_BYTES} from '@foredue/domain/files';
+import {MAX_FILE_BYTES} from '@foredue/domain/files';
 import problems from '@foredue/domain/locales/en';
 import sharp from 'sharp';
 import {fileForm} from '../../dev/apiClient.js';
@@ -98,7 +98,7 @@ test('an empty file is refused', async () => {
 });
 
 test('a file of exactly 20 MB comes back unchanged', async () => {
-  const largest = Buffer.concat([pdf], MOST_FILE_BYTES);
+  const largest = Buffer.concat([pdf], MAX_FILE_BYTES);
 
   const key = await owner.upload(largest, 'large.pdf');
 
@@ -106,7 +106,7 @@ test('a file of exactly 20 MB comes back unchanged', async () => {
 });
 
 test('a file over 20 MB is refused, by a byte or by far', async () => {
-  for (const size of [MOST_FILE_BYTES + 1, MOST_FILE_BYTES * 2]) {
+  for (const size of [MAX_FILE_BYTES + 1, MAX_FILE_BYTES * 2]) {
     await assert.rejects(
       owner.upload(Buffer.concat([pdf], size), 'large.pdf'),
       {status: 413, code: 'file_too_large'},

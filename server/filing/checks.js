@@ -1,7 +1,7 @@
 import {touches} from '@foredue/domain/changes';
 import {categories} from '../categories/tables.js';
 import {branches, companies} from '../companies/tables.js';
-import {allow} from '../core/access/membership.js';
+import {requirePermission} from '../core/access/membership.js';
 import {selectRecord} from '../core/database/records.js';
 import {Refusal, invalid} from '../core/http/refusals.js';
 import {requireResponsible} from '../members/members.js';
@@ -50,16 +50,16 @@ async function requireCategoryAndResponsible(context, kind, values) {
 }
 
 /** The member may add this document or expense, filed as it is. */
-export async function allowNewItem(context, kind, item) {
-  allow(context, 'manageItems');
+export async function requireMayAdd(context, kind, item) {
+  requirePermission(context, 'manageItems');
   await requireWritablePlace(context, item);
   await requireCategoryAndResponsible(context, kind, item);
 }
 
 /** The member may make these changes to a document or expense. */
-export async function allowItemChanges(context, kind, item, changes) {
+export async function requireMayChange(context, kind, item, changes) {
   const reassigns = touches(changes, ['responsibleUid']);
-  allow(context, reassigns ? 'manageItems' : 'editItems');
+  requirePermission(context, reassigns ? 'manageItems' : 'editItems');
   await requireWritablePlace(context, item);
   if (touches(changes, ['companyId', 'branchId'])) {
     await requireWritablePlace(context, {...item, ...changes});

@@ -1,5 +1,5 @@
 import {eq, isNull} from 'drizzle-orm';
-import {ours} from '../core/access/membership.js';
+import {ofWorkspace} from '../core/access/membership.js';
 import {Refusal} from '../core/http/refusals.js';
 import {translatorFor} from '../core/locales/index.js';
 import {documents} from '../documents/tables.js';
@@ -11,7 +11,7 @@ export async function requireUnused(context, field, record, code = 'in_use') {
   const count = (table, ...conditions) =>
     db.$count(
       table,
-      ours(context, table, eq(table[field], record.id), ...conditions),
+      ofWorkspace(context, table, eq(table[field], record.id), ...conditions),
     );
   const counts = {
     documents: await count(documents, isNull(documents.nextVersionId)),

@@ -1,16 +1,16 @@
 import {addTime} from '@foredue/domain/dates';
 import {and, desc, eq, gt, lte, sql} from 'drizzle-orm';
 import {intersection} from 'es-toolkit';
-import {allow} from '../core/access/membership.js';
+import {requirePermission} from '../core/access/membership.js';
 import {
   deleteRecord,
-  findRecord,
+  findRecordOrThrow,
   insertRecord,
 } from '../core/database/records.js';
-import {foundIn} from '../core/http/refusals.js';
+import {firstOrThrow} from '../core/http/refusals.js';
 import {sharedUrl} from '../core/http/urls.js';
 import {hashOf, newSecret} from '../core/secrets.js';
-import {findDocument} from '../documents/documents.js';
+import {findDocumentOrThrow} from '../documents/documents.js';
 import {documents} from '../documents/tables.js';
 import {workspaces} from '../workspaces/tables.js';
 import {shareLinks} from './tables.js';
@@ -31,8 +31,8 @@ const selectLiveLinks = ({db, now}, condition) =>
     .orderBy(desc(shareLinks.createdAt));
 
 export async function createLink(context, documentId, {days}) {
-  const document = await findDocument(context, documentId);
-  allow(context, 'editItems');
+  const document = await findDocumentOrThrow(context, documentId);
+  requirePermission(context, 'editItems');
   const token = newSecret();
   const link = await insertRecord(context, shareLinks, {
     documentId,
@@ -47,7 +47,7 @@ export async function createLink(context, documentId, {days}) {
 
 /** The links to every version, so that a renewal hides none that still works. */
 export async function listLinks(context, documentId) {
-  const {lastingId} = await findDocument(context, documentId);
+  const {lastingId} = await findDocumentOrThrow(context, documentId);
   const rows = await selectLiveLinks(
     context,
     eq(documents.lastingId, lastingId),
@@ -57,15 +57,15 @@ export async function listLinks(context, documentId) {
 }
 
 export async function revokeLink(context, id) {
-  const link = await findRecord(context, shareLinks, id);
-  await findDocument(context, link.documentId);
-  allow(context, 'editItems');
+  const link = await findRecordOrThrow(context, shareLinks, id);
+  await findDocumentOrThrow(context, link.documentId);
+  requirePermission(context, 'editItems');
   await deleteRecord(context, shareLinks, id);
 }
 
 /** {link, document, workspace}, with the files that were shared and are still attached. */
-export async function findShared(context, token) {
-  const shared = await foundIn(
+export async function findSharedOrThrow(context, token) {
+  const shared = await firstOrThrow(
     selectLiveLinks(context, eq(shareLinks.tokenHash, hashOf(token))),
   );
   const fileKeys = intersection(shared.document.fileKeys, shared.link.fileKeys);

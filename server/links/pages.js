@@ -54,7 +54,7 @@ export function sharedDocumentPage(context, token, shared, files) {
 
 export function deadLinkPage({language}) {
   const t = translatorFor(language);
-  return renderHtml('notice', {
+  return renderHtml('message', {
     language,
     heading: t('pages.deadLink.heading'),
     text: t('pages.deadLink.text'),
@@ -63,7 +63,7 @@ export function deadLinkPage({language}) {
 
 export function openInAppPage({language}, screen) {
   const t = translatorFor(language);
-  return renderHtml('notice', {
+  return renderHtml('message', {
     language,
     heading: t('pages.openApp.heading'),
     text: t('pages.openApp.text'),

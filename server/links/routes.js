@@ -4,14 +4,14 @@ import {Router} from 'express';
 import {isbot} from 'isbot';
 import {answerNotFound} from '../core/http/errors.js';
 import {answer, idIn, write, writeSecret} from '../core/http/handlers.js';
-import {foundIn, parse} from '../core/http/refusals.js';
+import {firstOrThrow, parse} from '../core/http/refusals.js';
 import {filesOf} from '../files/files.js';
 import {sendWithoutMetadata} from '../files/metadata.js';
 import {sendThumbnail} from '../files/sending.js';
 import {
   countOpening,
   createLink,
-  findShared,
+  findSharedOrThrow,
   listLinks,
   revokeLink,
 } from './links.js';
@@ -40,7 +40,7 @@ const isPerson = request =>
 async function showShared(request, response) {
   const {params} = request;
   const {context} = response.locals;
-  const shared = await findShared(context, params.token);
+  const shared = await findSharedOrThrow(context, params.token);
   const files = await filesOf(context, shared.document);
   if (isPerson(request)) {
     await countOpening(context, shared.link);
@@ -52,9 +52,11 @@ const serveShared =
   send =>
   async ({params}, response) => {
     const {context} = response.locals;
-    const {document} = await findShared(context, params.token);
+    const {document} = await findSharedOrThrow(context, params.token);
     const files = await filesOf(context, document);
-    const file = await foundIn(files.filter(({key}) => key === params.key));
+    const file = await firstOrThrow(
+      files.filter(({key}) => key === params.key),
+    );
     // The name that a file was uploaded under is the team's own business.
     await send(response, {...file, name: sharedFileName(document, file.key)});
   };

@@ -1,10 +1,10 @@
 import {pick} from '@foredue/domain/changes';
 import {can, canBeResponsible} from '@foredue/domain/permissions';
 import {and, eq, gt, ne, or} from 'drizzle-orm';
-import {ours} from '../core/access/membership.js';
+import {ofWorkspace} from '../core/access/membership.js';
 import {pageByPosition} from '../core/database/paging.js';
 import {first} from '../core/database/queries.js';
-import {foundIn, invalid} from '../core/http/refusals.js';
+import {firstOrThrow, invalid} from '../core/http/refusals.js';
 import {members} from './tables.js';
 
 const KNOWN_TO_ALL = ['uid', 'displayName'];
@@ -30,17 +30,17 @@ export function presentMember({member: viewer}, member) {
   };
 }
 
-export const newMemberRow = ({workspace, language}, person, displayName) => ({
+export const newMemberRow = ({workspace, language}, account, displayName) => ({
   workspaceId: workspace.id,
-  uid: person.uid,
-  email: person.email,
-  displayName: displayName ?? person.email.split('@')[0],
+  uid: account.uid,
+  email: account.email,
+  displayName: displayName ?? account.email.split('@')[0],
   language,
   channels: {inApp: true, email: true, whatsapp: false},
 });
 
 const inTeam = (context, ...conditions) =>
-  ours(context, members, ne(members.status, 'removed'), ...conditions);
+  ofWorkspace(context, members, ne(members.status, 'removed'), ...conditions);
 
 export const hasOpenInvitation = ({now}) =>
   and(eq(members.status, 'invited'), gt(members.invitationExpiresAt, now));
@@ -59,8 +59,8 @@ export const teamOf = (context, ...conditions) =>
 export const ownersOf = context =>
   teamOf(context, eq(members.role, 'owner'), eq(members.status, 'active'));
 
-export const findMember = (context, uid) =>
-  foundIn(teamOf(context, eq(members.uid, uid)));
+export const findMemberOrThrow = (context, uid) =>
+  firstOrThrow(teamOf(context, eq(members.uid, uid)));
 
 export const listMembers = (context, query) =>
   pageByPosition(
@@ -78,7 +78,7 @@ export const updateMember = (context, uid, values) =>
     context.db
       .update(members)
       .set({...values, uid})
-      .where(ours(context, members, eq(members.uid, uid)))
+      .where(ofWorkspace(context, members, eq(members.uid, uid)))
       .returning(),
   );
 

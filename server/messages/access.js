@@ -2,20 +2,20 @@
 import {can, canSee} from '@foredue/domain/permissions';
 import {GENERAL} from '@foredue/domain/schemas/messages';
 import {eq, inArray, isNotNull} from 'drizzle-orm';
-import {ours, visible} from '../core/access/membership.js';
-import {foundIn} from '../core/http/refusals.js';
-import {findDocument} from '../documents/documents.js';
+import {ofWorkspace, visible} from '../core/access/membership.js';
+import {firstOrThrow} from '../core/http/refusals.js';
+import {findDocumentOrThrow} from '../documents/documents.js';
 import {documents, isLatestVersionOf} from '../documents/tables.js';
 import {teamOf} from '../members/members.js';
 import {members} from '../members/tables.js';
 
 /** Gives {id, document}. The id of any of a document's versions finds it. */
-export async function findThread(context, threadId) {
+export async function findThreadOrThrow(context, threadId) {
   if (threadId === GENERAL) {
     return {id: GENERAL, document: null};
   }
-  const {lastingId} = await findDocument(context, threadId);
-  const document = await foundIn(
+  const {lastingId} = await findDocumentOrThrow(context, threadId);
+  const document = await firstOrThrow(
     context.db.select().from(documents).where(isLatestVersionOf(lastingId)),
   );
   return {id: lastingId, document};
@@ -27,7 +27,7 @@ export async function readersOf(context, {document}) {
 }
 
 export const inThread = (context, table, thread, ...conditions) =>
-  ours(context, table, eq(table.threadId, thread.id), ...conditions);
+  ofWorkspace(context, table, eq(table.threadId, thread.id), ...conditions);
 
 /** The rows of a table that are about a document which the member may see. */
 export function onVisibleDocuments(context, table, ...conditions) {
@@ -39,5 +39,5 @@ export function onVisibleDocuments(context, table, ...conditions) {
   const isVisible = can(context.member, 'seeAllItems')
     ? isNotNull(table.lastingId)
     : inArray(table.lastingId, theirs);
-  return ours(context, table, isVisible, ...conditions);
+  return ofWorkspace(context, table, isVisible, ...conditions);
 }

@@ -1,6 +1,6 @@
 import {splitAtMentions} from '@foredue/domain/mentions';
 import {ne, or} from 'drizzle-orm';
-import {ours} from '../core/access/membership.js';
+import {ofWorkspace} from '../core/access/membership.js';
 import {holdsText} from '../core/database/queries.js';
 import {updateRecord} from '../core/database/records.js';
 import {translatorFor} from '../core/locales/index.js';
@@ -14,13 +14,13 @@ export async function eraseMentionsOf(context, person) {
   const others = await db
     .select()
     .from(members)
-    .where(ours(context, members, ne(members.uid, person.uid)));
+    .where(ofWorkspace(context, members, ne(members.uid, person.uid)));
   const otherNames = others.map(({displayName}) => displayName).filter(Boolean);
   const mentioning = await db
     .select()
     .from(messages)
     .where(
-      ours(
+      ofWorkspace(
         context,
         messages,
         or(...theirNames.map(name => holdsText(messages.text, `@${name}`))),

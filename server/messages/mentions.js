@@ -1,5 +1,5 @@
 import {eq, lte, not} from 'drizzle-orm';
-import {ours} from '../core/access/membership.js';
+import {ofWorkspace} from '../core/access/membership.js';
 import {notifications} from '../notifications/tables.js';
 import {notify} from '../notifications/writes.js';
 import {readersOf} from './access.js';
@@ -32,7 +32,7 @@ export const markMentionsRead = (context, thread, readUpTo) =>
     .update(notifications)
     .set({read: true})
     .where(
-      ours(
+      ofWorkspace(
         context,
         notifications,
         eq(notifications.uid, context.uid),

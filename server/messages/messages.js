@@ -1,9 +1,9 @@
 import {eq, getTableColumns, sql} from 'drizzle-orm';
-import {allow, ours} from '../core/access/membership.js';
+import {ofWorkspace, requirePermission} from '../core/access/membership.js';
 import {pageByPosition} from '../core/database/paging.js';
 import {insertRecord} from '../core/database/records.js';
 import {members} from '../members/tables.js';
-import {findThread, inThread} from './access.js';
+import {findThreadOrThrow, inThread} from './access.js';
 import {mentionedIn, notifyMentioned} from './mentions.js';
 import {messages, threads} from './tables.js';
 import {countOwnMessageAsRead} from './unread.js';
@@ -13,7 +13,7 @@ export function messageFields(context) {
   const authorName = context.db
     .select({name: members.displayName})
     .from(members)
-    .where(ours(context, members, eq(members.uid, messages.authorUid)));
+    .where(ofWorkspace(context, members, eq(members.uid, messages.authorUid)));
   return {...getTableColumns(messages), authorName: sql`${authorName}`};
 }
 
@@ -50,8 +50,8 @@ async function takeNextPosition({db, workspace}, {id, document}) {
 }
 
 export async function createMessage(context, {threadId, mentions, ...input}) {
-  const thread = await findThread(context, threadId);
-  allow(context, 'writeChat');
+  const thread = await findThreadOrThrow(context, threadId);
+  requirePermission(context, 'writeChat');
   const mentioned = await mentionedIn(context, thread, mentions);
   const message = await insertRecord(context, messages, {
     ...input,

@@ -7,20 +7,27 @@ import {
 import {Router} from 'express';
 import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
 import {parse} from '../core/http/refusals.js';
-import {findThread} from './access.js';
+import {findThreadOrThrow} from './access.js';
 import {createMessage, listMessages} from './messages.js';
 import {describeThread, listThreads} from './threads.js';
 import {countAllUnread, markThreadRead} from './unread.js';
 
 const threadIn = (context, request) =>
-  findThread(context, request.params.id === GENERAL ? GENERAL : idIn(request));
+  findThreadOrThrow(
+    context,
+    request.params.id === GENERAL ? GENERAL : idIn(request),
+  );
 
 export const messageRoutes = Router()
   .get(
     '/messages',
     answer(async (context, {query}) => {
       const {threadId} = parse(messageFilters, query);
-      return listMessages(context, await findThread(context, threadId), query);
+      return listMessages(
+        context,
+        await findThreadOrThrow(context, threadId),
+        query,
+      );
     }),
   )
   .post(

@@ -1,6 +1,6 @@
 import {pick} from '@foredue/domain/changes';
 import {and, desc, eq, sql} from 'drizzle-orm';
-import {ours} from '../core/access/membership.js';
+import {ofWorkspace} from '../core/access/membership.js';
 import {pageByPosition} from '../core/database/paging.js';
 import {isAnyOf} from '../core/database/queries.js';
 import {documents, isLatestVersionOf} from '../documents/tables.js';
@@ -35,7 +35,7 @@ const summariesOf = (context, threadIds) =>
       readMarks,
       inSameThread(readMarks, eq(readMarks.uid, context.uid)),
     )
-    .where(ours(context, threads, isAnyOf(threads.threadId, threadIds)))
+    .where(ofWorkspace(context, threads, isAnyOf(threads.threadId, threadIds)))
     .orderBy(desc(threads.position));
 
 /** The documents' threads that hold a message, the latest written in first. */

@@ -1,9 +1,9 @@
 import {desc, eq, exists, isNull, not, or} from 'drizzle-orm';
 import {omit} from 'es-toolkit';
-import {ours, visible} from '../core/access/membership.js';
+import {ofWorkspace, visible} from '../core/access/membership.js';
 import {pageByPosition} from '../core/database/paging.js';
 import {isAnyOf} from '../core/database/queries.js';
-import {foundIn} from '../core/http/refusals.js';
+import {firstOrThrow} from '../core/http/refusals.js';
 import {documents, isLatestVersionOf} from '../documents/tables.js';
 import {members} from '../members/tables.js';
 import {messages} from '../messages/tables.js';
@@ -17,7 +17,7 @@ function inInbox(context, ...conditions) {
     .where(
       visible(context, documents, eq(documents.id, notifications.documentId)),
     );
-  return ours(
+  return ofWorkspace(
     context,
     notifications,
     eq(notifications.uid, context.uid),
@@ -38,11 +38,11 @@ async function selectEntries(context, condition) {
     .leftJoin(documents, isLatestVersionOf(notifications.documentId))
     .leftJoin(
       members,
-      ours(context, members, eq(members.uid, notifications.authorUid)),
+      ofWorkspace(context, members, eq(members.uid, notifications.authorUid)),
     )
     .leftJoin(
       messages,
-      ours(
+      ofWorkspace(
         context,
         messages,
         eq(messages.threadId, notifications.targetId),
@@ -74,15 +74,17 @@ export async function listNotifications(context, query) {
   };
 }
 
-export const findNotification = (context, id) =>
-  foundIn(selectEntries(context, inInbox(context, eq(notifications.id, id))));
+export const findNotificationOrThrow = (context, id) =>
+  firstOrThrow(
+    selectEntries(context, inInbox(context, eq(notifications.id, id))),
+  );
 
 export async function markNotification(context, id, {read}) {
   await context.db
     .update(notifications)
     .set({read})
     .where(inInbox(context, eq(notifications.id, id)));
-  return findNotification(context, id);
+  return findNotificationOrThrow(context, id);
 }
 
 export async function markAllRead(context) {
@@ -93,7 +95,7 @@ export async function markAllRead(context) {
 }
 
 export async function deleteNotification(context, id) {
-  await foundIn(
+  await firstOrThrow(
     context.db
       .delete(notifications)
       .where(inInbox(context, eq(notifications.id, id)))

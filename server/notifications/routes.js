@@ -4,7 +4,7 @@ import {answer, idIn, write} from '../core/http/handlers.js';
 import {parse} from '../core/http/refusals.js';
 import {
   deleteNotification,
-  findNotification,
+  findNotificationOrThrow,
   listNotifications,
   markAllRead,
   markNotification,
@@ -20,7 +20,9 @@ export const notificationRoutes = Router()
   .post('/notifications/read', write(markAllRead))
   .get(
     '/notifications/:id',
-    answer((context, request) => findNotification(context, idIn(request))),
+    answer((context, request) =>
+      findNotificationOrThrow(context, idIn(request)),
+    ),
   )
   .patch(
     '/notifications/:id',

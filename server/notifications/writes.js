@@ -1,6 +1,6 @@
 import {STEP_KINDS} from '@foredue/domain/reminders';
 import {eq, gt, inArray} from 'drizzle-orm';
-import {ours} from '../core/access/membership.js';
+import {ofWorkspace} from '../core/access/membership.js';
 import {insertAll} from '../core/database/queries.js';
 import {notifications} from './tables.js';
 
@@ -19,13 +19,15 @@ export const notify = ({db, workspace, now}, entries) =>
 export const forgetNotificationsAfter = (context, time) =>
   context.db
     .delete(notifications)
-    .where(ours(context, notifications, gt(notifications.createdAt, time)));
+    .where(
+      ofWorkspace(context, notifications, gt(notifications.createdAt, time)),
+    );
 
 export const removeReminderEntries = (context, condition) =>
   context.db
     .delete(notifications)
     .where(
-      ours(
+      ofWorkspace(
         context,
         notifications,
         inArray(notifications.kind, STEP_KINDS),

@@ -4,8 +4,8 @@
 import {addTime} from '@foredue/domain/dates';
 import {PLANS, largerPlan} from '@foredue/domain/plans';
 import {and, desc, eq, lte} from 'drizzle-orm';
-import {allow, ours} from '../core/access/membership.js';
-import {inWorkspaceTurn} from '../core/database/locks.js';
+import {ofWorkspace, requirePermission} from '../core/access/membership.js';
+import {withWorkspaceLock} from '../core/database/locks.js';
 import {Refusal} from '../core/http/refusals.js';
 import {ownersOf} from '../members/members.js';
 import {workspaces} from '../workspaces/tables.js';
@@ -16,7 +16,7 @@ const entitlementsOf = context =>
   context.db
     .select()
     .from(entitlements)
-    .where(ours(context, entitlements))
+    .where(ofWorkspace(context, entitlements))
     .orderBy(desc(entitlements.endsAt));
 
 export async function describePlan(context) {
@@ -33,20 +33,20 @@ export async function describePlan(context) {
 
 /** Makes a change to what a workspace is entitled to, and settles its plan. */
 const changePlan = (context, id, change) =>
-  inWorkspaceTurn({...context, workspace: {id}}, async turn => {
+  withWorkspaceLock({...context, workspace: {id}}, async locked => {
     const isThisOne = eq(workspaces.id, id);
-    await change(turn.db);
-    const [before] = await turn.db.select().from(workspaces).where(isThisOne);
+    await change(locked.db);
+    const [before] = await locked.db.select().from(workspaces).where(isThisOne);
     if (!before) {
       return null;
     }
-    const planId = (await entitlementsOf(turn))
+    const planId = (await entitlementsOf(locked))
       .map(entitlement => entitlement.planId)
       .reduce(largerPlan, before.grantedPlanId);
-    await turn.db.update(workspaces).set({planId}).where(isThisOne);
+    await locked.db.update(workspaces).set({planId}).where(isThisOne);
 
     const workspace = {...before, planId};
-    await markWhatIsOverLimit({...turn, workspace});
+    await markWhatIsOverLimit({...locked, workspace});
     return workspace;
   });
 
@@ -72,7 +72,7 @@ async function verify({purchaseVerifier, now, log}, purchaseId) {
 }
 
 export async function recordPurchase(context, {purchaseId}) {
-  allow(context, 'manageWorkspace');
+  requirePermission(context, 'manageWorkspace');
   if (!context.purchaseVerifier) {
     throw new Refusal(403, 'purchases_unavailable');
   }
@@ -89,7 +89,7 @@ export async function recordPurchase(context, {purchaseId}) {
       .onConflictDoUpdate({
         target: entitlements.purchaseId,
         set: verified,
-        setWhere: ours(context, entitlements),
+        setWhere: ofWorkspace(context, entitlements),
       });
     if (rowCount === 0) {
       throw new Refusal(409, 'purchase_in_use');

@@ -2,7 +2,7 @@ import {monthOf} from '@foredue/domain/dates';
 import {LIMITED_THINGS, limitOf} from '@foredue/domain/plans';
 import {and, desc, eq, ne, not} from 'drizzle-orm';
 import {branches, companies} from '../companies/tables.js';
-import {ours} from '../core/access/membership.js';
+import {ofWorkspace} from '../core/access/membership.js';
 import {isAnyOf} from '../core/database/queries.js';
 import {Refusal} from '../core/http/refusals.js';
 import {holdsSeat} from '../members/members.js';
@@ -21,7 +21,7 @@ const COUNTED = {
 
 function countOf(context, thing) {
   const [table, counts] = COUNTED[thing](context);
-  return context.db.$count(table, ours(context, table, counts));
+  return context.db.$count(table, ofWorkspace(context, table, counts));
 }
 
 export async function usageOf(context) {
@@ -52,7 +52,7 @@ export async function markWhatIsOverLimit(context) {
     const rows = await db
       .select()
       .from(table)
-      .where(ours(context, table, counts))
+      .where(ofWorkspace(context, table, counts))
       .orderBy(...order, table.position);
     const overLimit = rows
       .slice(limitOf(workspace.planId, thing))
@@ -61,7 +61,7 @@ export async function markWhatIsOverLimit(context) {
     await db
       .update(table)
       .set({readOnly: isAnyOf(table[idField], overLimit)})
-      .where(ours(context, table));
+      .where(ofWorkspace(context, table));
     return overLimit;
   }
 

@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import {setPlan} from '../../dev/people.js';
 import {startBusiness} from '../../dev/testing/business.js';
 import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';
-import {reminderSubjectsTo} from '../../dev/testing/notices.js';
+import {reminderSubjectsTo} from '../../dev/testing/reminders.js';
 
 const server = await startEmptiedServer({now: '2025-03-01T09:00Z'});
 

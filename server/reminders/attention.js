@@ -2,19 +2,19 @@
 import {canAct, isLead} from '@foredue/domain/permissions';
 import {outsideChannelsOf} from '@foredue/domain/reminders';
 import {eq, isNotNull, isNull, ne, or} from 'drizzle-orm';
-import {allow, ours} from '../core/access/membership.js';
+import {ofWorkspace, requirePermission} from '../core/access/membership.js';
 import {pageByDay} from '../core/database/paging.js';
 import {isAnyOf} from '../core/database/queries.js';
 import {presentDocument} from '../documents/rows.js';
 import {documents, isCurrent} from '../documents/tables.js';
 import {teamOf} from '../members/members.js';
-import {isLastReminder, selectNotices, serverChannels} from './deliveries.js';
+import {isLastReminder, selectReminders, serverChannels} from './deliveries.js';
 import {isStillTheirs} from './readdressing.js';
 import {deliveries, reminderSteps} from './tables.js';
 
 /** A failure counts while its date stands and its person is the one to tell. */
 async function withLastReminderFailed(context, team) {
-  const failed = await selectNotices(
+  const failed = await selectReminders(
     context,
     isNotNull(deliveries.failureReason),
     ne(deliveries.state, 'cancelled'),
@@ -23,7 +23,7 @@ async function withLastReminderFailed(context, team) {
     isLastReminder(context),
   );
   return failed
-    .filter(notice => isStillTheirs(context, team, notice))
+    .filter(reminder => isStillTheirs(context, team, reminder))
     .map(({document}) => document.id);
 }
 
@@ -41,7 +41,7 @@ function troubleWith(context, member) {
 }
 
 export async function listNeedingAttention(context, query) {
-  allow(context, 'seeTeam');
+  requirePermission(context, 'seeTeam');
   const team = await teamOf(context);
   const failedIds = await withLastReminderFailed(context, team);
   const troubles = new Map(
@@ -52,7 +52,7 @@ export async function listNeedingAttention(context, query) {
   const reachesLeads = team.some(
     member => isLead(member) && isReachable(context, member),
   );
-  const where = ours(
+  const where = ofWorkspace(
     context,
     documents,
     isCurrent,

@@ -1,9 +1,9 @@
 // The days on which a person will be reminded, for the phone's own alerts.
 import {pick} from '@foredue/domain/changes';
-import {MOST_ALERTS, STEP_KINDS, recipientsOf} from '@foredue/domain/reminders';
+import {MAX_ALERTS, STEP_KINDS, recipientsOf} from '@foredue/domain/reminders';
 import {and, eq, isNotNull, isNull, or, sql} from 'drizzle-orm';
 import {groupsOf} from '../collections.js';
-import {ours, visible} from '../core/access/membership.js';
+import {ofWorkspace, visible} from '../core/access/membership.js';
 import {isAnyOf} from '../core/database/queries.js';
 import {translatorFor} from '../core/locales/index.js';
 import {documents} from '../documents/tables.js';
@@ -12,7 +12,7 @@ import {channelsFor} from './deliveries.js';
 import {isScheduled, reminderSteps} from './tables.js';
 import {headlineOf, onePerDocument} from './wording.js';
 
-const MOST_STEPS_READ = 2000;
+const MAX_STEPS_READ = 2000;
 
 /** Asks the domain's rule about each case, so the rule is not written twice. */
 function reaches(uid, team) {
@@ -48,7 +48,7 @@ export async function listComingDays(context) {
   if (!channelsFor(context, context.member).includes('inApp')) {
     return {items: [], nextCursor: null};
   }
-  const isForThem = ours(
+  const isForThem = ofWorkspace(
     context,
     reminderSteps,
     isScheduled(reminderSteps),
@@ -64,14 +64,14 @@ export async function listComingDays(context) {
     .innerJoin(documents, eq(documents.id, reminderSteps.documentId))
     .where(isForThem)
     .orderBy(reminderSteps.fireDate)
-    .limit(MOST_STEPS_READ);
+    .limit(MAX_STEPS_READ);
   const days = groupsOf(rows, ({step}) => step.fireDate);
-  if (rows.length === MOST_STEPS_READ && days.length > 1) {
+  if (rows.length === MAX_STEPS_READ && days.length > 1) {
     // The last day was cut short, and its count would be wrong.
     days.pop();
   }
 
-  const items = days.slice(0, MOST_ALERTS).map(steps => {
+  const items = days.slice(0, MAX_ALERTS).map(steps => {
     const due = onePerDocument(steps);
     const [{step, document}] = due;
     return {

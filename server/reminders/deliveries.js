@@ -3,7 +3,7 @@ import {channelsOf} from '@foredue/domain/reminders';
 import {and, eq, gt, notExists, sql} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 import {branches, companies} from '../companies/tables.js';
-import {ours} from '../core/access/membership.js';
+import {ofWorkspace} from '../core/access/membership.js';
 import {isAnyOf} from '../core/database/queries.js';
 import {documents} from '../documents/tables.js';
 import {deliveries, reminderSteps} from './tables.js';
@@ -18,8 +18,8 @@ export const serverChannels = ({whatsApp}) => ({
 export const channelsFor = (context, member) =>
   channelsOf(member, serverChannels(context));
 
-/** What a notice needs to know of its document. */
-export const noticeFields = {
+/** What a reminder needs to know of its document. */
+export const remindedFields = {
   id: documents.id,
   lastingId: documents.lastingId,
   title: documents.title,
@@ -60,12 +60,12 @@ export const insertDeliveries = ({db}, rows) =>
       "usefulUntil" date, state text, "sentAt" timestamptz, "nextAttemptAt" timestamptz)`);
 
 /** Rows of {delivery, step, document, place}. A summary has only the first. */
-export const selectNotices = (context, ...conditions) =>
+export const selectReminders = (context, ...conditions) =>
   context.db
     .select({
       delivery: deliveries,
       step: reminderSteps,
-      document: noticeFields,
+      document: remindedFields,
       place: {company: companies.name, branch: branches.name},
     })
     .from(deliveries)
@@ -73,16 +73,16 @@ export const selectNotices = (context, ...conditions) =>
     .leftJoin(documents, eq(documents.id, reminderSteps.documentId))
     .leftJoin(companies, eq(companies.id, documents.companyId))
     .leftJoin(branches, eq(branches.id, documents.branchId))
-    .where(ours(context, deliveries, ...conditions));
+    .where(ofWorkspace(context, deliveries, ...conditions));
 
-export const isDeliveryOf = notices =>
+export const isDeliveryOf = reminders =>
   isAnyOf(
     deliveries.id,
-    notices.map(({delivery}) => delivery.id),
+    reminders.map(({delivery}) => delivery.id),
   );
 
-export async function updateDeliveries({db}, notices, values) {
-  await db.update(deliveries).set(values).where(isDeliveryOf(notices));
+export async function updateDeliveries({db}, reminders, values) {
+  await db.update(deliveries).set(values).where(isDeliveryOf(reminders));
 }
 
 /** No reminder of the step's document has gone out since it. */

@@ -2,8 +2,8 @@
 import {latestMorningIn} from '@foredue/domain/dates';
 import {recipientsOf} from '@foredue/domain/reminders';
 import {and, eq, getTableColumns, lte, min, ne, sql} from 'drizzle-orm';
-import {ours} from '../core/access/membership.js';
-import {inWorkspaceTurn} from '../core/database/locks.js';
+import {ofWorkspace} from '../core/access/membership.js';
+import {withWorkspaceLock} from '../core/database/locks.js';
 import {isAnyOf} from '../core/database/queries.js';
 import {forEachWorkspace} from '../core/jobs/eachWorkspace.js';
 import {documents} from '../documents/tables.js';
@@ -13,7 +13,7 @@ import {
   channelsFor,
   insertDeliveries,
   newDelivery,
-  noticeFields,
+  remindedFields,
 } from './deliveries.js';
 import {putInInbox} from './inbox.js';
 import {deliveries, isScheduled, reminderSteps} from './tables.js';
@@ -21,10 +21,10 @@ import {deliveries, isScheduled, reminderSteps} from './tables.js';
 /** Rows of {step, document}. */
 export const selectSteps = (context, ...conditions) =>
   context.db
-    .select({step: reminderSteps, document: noticeFields})
+    .select({step: reminderSteps, document: remindedFields})
     .from(reminderSteps)
     .innerJoin(documents, eq(documents.id, reminderSteps.documentId))
-    .where(ours(context, reminderSteps, ...conditions));
+    .where(ofWorkspace(context, reminderSteps, ...conditions));
 
 /** A step once for each person and channel, as the team stands now. */
 export const addressed = (context, team, {step, document}) =>
@@ -38,8 +38,8 @@ export const addressed = (context, team, {step, document}) =>
   );
 
 /** Records each {step, document, member, channel} that has no delivery yet. */
-export async function deliverOnce(context, notices) {
-  const stepIds = [...new Set(notices.map(({step}) => step.id))];
+export async function deliverOnce(context, reminders) {
+  const stepIds = [...new Set(reminders.map(({step}) => step.id))];
   const earlier = await context.db
     .select()
     .from(deliveries)
@@ -52,12 +52,12 @@ export async function deliverOnce(context, notices) {
   const made = new Set(
     earlier.map(each => `${each.stepId} ${each.recipientUid} ${each.channel}`),
   );
-  const fresh = notices.filter(
+  const fresh = reminders.filter(
     ({step, member, channel}) =>
       !made.has(`${step.id} ${member.uid} ${channel}`),
   );
 
-  const rows = fresh.map(notice => newDelivery(context, notice));
+  const rows = fresh.map(reminder => newDelivery(context, reminder));
   await insertDeliveries(context, rows);
   await putInInbox(
     context,
@@ -80,7 +80,7 @@ async function dispatchWorkspace(context) {
   await context.db
     .update(reminderSteps)
     .set({state: 'done', doneAt: context.now})
-    .where(ours(context, reminderSteps, isDue));
+    .where(ofWorkspace(context, reminderSteps, isDue));
 }
 
 export async function dispatchDueReminders(context) {
@@ -106,6 +106,6 @@ export async function dispatchDueReminders(context) {
       each.nextFireDate <= latestMorningIn(each.timeZone, now),
   );
   await forEachWorkspace(context, due, each =>
-    inWorkspaceTurn(each, dispatchWorkspace),
+    withWorkspaceLock(each, dispatchWorkspace),
   );
 }

@@ -13,7 +13,7 @@ import {
   reminderEmailsTo,
   reminderSubjectsTo,
   remindersInInbox,
-} from '../../dev/testing/notices.js';
+} from '../../dev/testing/reminders.js';
 
 const server = await startEmptiedServer();
 
@@ -96,7 +96,7 @@ test('nobody is told 3 days before expiry once the renewal is started', async ()
   await assertToldAt('2025-03-17T06:00Z', []);
 });
 
-test("a document that is nobody's has no notice 3 days before expiry", async () => {
+test("a document that is nobody's has no reminder 3 days before expiry", async () => {
   await startWithAssignedLicence(server, {
     reminderDays: [],
     responsibleUid: null,
@@ -116,7 +116,7 @@ test('the Owner and Managers are told the day before expiry and the day after, e
   await assertToldAt('2025-03-22T06:00Z', []);
 });
 
-test('a reminder and an escalation on one day make one notice, which says the more', async () => {
+test('a reminder and an escalation on one day make one reminder, which says the more', async () => {
   const {owner} = await startWithAssignedLicence(server, {
     reminderDays: [1],
     responsibleUid: null,

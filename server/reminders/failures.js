@@ -1,6 +1,6 @@
 import {addTime} from '@foredue/domain/dates';
 import {eq, gte, sql} from 'drizzle-orm';
-import {ours} from '../core/access/membership.js';
+import {ofWorkspace} from '../core/access/membership.js';
 import {updateDeliveries} from './deliveries.js';
 import {deliverOnce} from './dispatch.js';
 import {deliverSummary} from './summary.js';
@@ -16,7 +16,7 @@ export const isStillTrue = ({step, document}) =>
 const hasSummaryInInbox = (context, {recipientUid, usefulUntil}) =>
   context.db.$count(
     deliveries,
-    ours(
+    ofWorkspace(
       context,
       deliveries,
       isSummary,
@@ -27,10 +27,10 @@ const hasSummaryInInbox = (context, {recipientUid, usefulUntil}) =>
   );
 
 /** Someone who turned the inbox off still gets there what failed elsewhere. */
-async function fallBackOnInbox(context, member, notices) {
-  const [{step, delivery}] = notices;
+async function fallBackOnInbox(context, member, reminders) {
+  const [{step, delivery}] = reminders;
   if (step) {
-    const inApp = notices
+    const inApp = reminders
       .filter(isStillTrue)
       .map(each => ({...each, member, channel: 'inApp'}));
     await deliverOnce(context, inApp);
@@ -39,22 +39,22 @@ async function fallBackOnInbox(context, member, notices) {
   }
 }
 
-/** Records that one message, which carried these notices, did not arrive. */
-export async function recordFailure(context, member, notices, failure) {
-  if (notices.length === 0) {
+/** Records that one message, which carried these reminders, did not arrive. */
+export async function recordFailure(context, member, reminders, failure) {
+  if (reminders.length === 0) {
     return;
   }
-  // The newest notice sets the pace for those that go with it.
-  const earlierAttempts = notices
+  // The newest reminder sets the pace for those that go with it.
+  const earlierAttempts = reminders
     .map(({delivery}) => delivery.attempts)
     .reduce((least, attempts) => Math.min(least, attempts));
   const waitMinutes = Math.min(2 ** earlierAttempts, LONGEST_WAIT_MINUTES);
-  const isWorthRetrying = notice =>
+  const isWorthRetrying = reminder =>
     !failure.permanent &&
-    notice.delivery.usefulUntil >= context.today &&
-    isStillTrue(notice);
+    reminder.delivery.usefulUntil >= context.today &&
+    isStillTrue(reminder);
 
-  await updateDeliveries(context, notices, {
+  await updateDeliveries(context, reminders, {
     state: 'failed',
     nextAttemptAt: context.now,
     attempts: earlierAttempts + 1,
@@ -66,11 +66,11 @@ export async function recordFailure(context, member, notices, failure) {
       unconfirmedTries: sql`greatest(${deliveries.unconfirmedTries} - 1, 0)`,
     }),
   });
-  await updateDeliveries(context, notices.filter(isWorthRetrying), {
+  await updateDeliveries(context, reminders.filter(isWorthRetrying), {
     state: 'scheduled',
     nextAttemptAt: addTime(context.now, waitMinutes, 'minutes'),
   });
   if (member) {
-    await fallBackOnInbox(context, member, notices);
+    await fallBackOnInbox(context, member, reminders);
   }
 }

@@ -1,9 +1,9 @@
 import {CHANNELS, isEscalation} from '@foredue/domain/reminders';
 import {eq, ne} from 'drizzle-orm';
-import {ours} from '../core/access/membership.js';
-import {findDocument} from '../documents/documents.js';
+import {ofWorkspace} from '../core/access/membership.js';
+import {findDocumentOrThrow} from '../documents/documents.js';
 import {members} from '../members/tables.js';
-import {selectNotices} from './deliveries.js';
+import {selectReminders} from './deliveries.js';
 import {addressed, selectSteps} from './dispatch.js';
 import {reminderSteps} from './tables.js';
 
@@ -22,14 +22,14 @@ const reminderOf = (step, recipient, delivery) => ({
 
 /**
  * What went to whom, and what would go if the team stayed as it is. The
- * notices for the Owner and Managers are listed apart from the reminders.
+ * reminders for the Owner and Managers are listed apart from the reminders.
  */
 export async function listReminders(context, documentId) {
-  await findDocument(context, documentId);
+  await findDocumentOrThrow(context, documentId);
   const isItsStep = eq(reminderSteps.documentId, documentId);
   const [everyone, delivered, notDone] = await Promise.all([
-    context.db.select().from(members).where(ours(context, members)),
-    selectNotices(context, isItsStep),
+    context.db.select().from(members).where(ofWorkspace(context, members)),
+    selectReminders(context, isItsStep),
     selectSteps(context, isItsStep, ne(reminderSteps.state, 'done')),
   ]);
 

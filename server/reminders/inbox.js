@@ -22,11 +22,11 @@ const isAboutTheSame = theirs =>
   );
 
 /** A person has one entry a document: the newest takes the last one's place. */
-export async function putInInbox(context, notices) {
-  if (notices.length === 0) {
+export async function putInInbox(context, reminders) {
+  if (reminders.length === 0) {
     return;
   }
-  const byPerson = groupsOf(notices, ({member}) => member.uid);
+  const byPerson = groupsOf(reminders, ({member}) => member.uid);
   await removeReminderEntries(context, or(...byPerson.map(isAboutTheSame)));
   await notify(context, byPerson.flatMap(onePerDocument).map(entryFor));
 }

@@ -5,7 +5,7 @@ import {
   startWithAssignedLicence,
 } from '../../dev/testing/assignedLicence.js';
 import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';
-import {changeSettings, remindersInInbox} from '../../dev/testing/notices.js';
+import {changeSettings, remindersInInbox} from '../../dev/testing/reminders.js';
 
 const server = await startEmptiedServer();
 

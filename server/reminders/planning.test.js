@@ -10,7 +10,7 @@ import {
   historyOf,
   reminderSubjectsTo,
   remindersInInbox,
-} from '../../dev/testing/notices.js';
+} from '../../dev/testing/reminders.js';
 
 const server = await startEmptiedServer({now: '2025-03-01T09:00Z'});
 
@@ -96,7 +96,7 @@ test('a reminder missed while the server was off goes late, with the true days l
   assert.deepEqual(emails(), ['Trade licence expires in 5 days']);
 });
 
-test('several missed reminders make one notice', async () => {
+test('several missed reminders make one reminder', async () => {
   const {owner, emails} = await addLicence({reminderDays: [14, 10, 7]});
   await server.sweepAt('2025-03-15T06:00Z');
   assert.deepEqual(emails(), ['Trade licence expires in 5 days']);

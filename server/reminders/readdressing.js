@@ -5,13 +5,13 @@ import {todayIn} from '@foredue/domain/dates';
 import {recipientsOf} from '@foredue/domain/reminders';
 import {and, eq, gte, isNotNull, not} from 'drizzle-orm';
 import {partition, uniqBy} from 'es-toolkit';
-import {inWorkspaceTurn} from '../core/database/locks.js';
+import {withWorkspaceLock} from '../core/database/locks.js';
 import {forEachWorkspace, workspacesWith} from '../core/jobs/eachWorkspace.js';
 import {teamOf} from '../members/members.js';
 import {
   channelsFor,
   isLastReminder,
-  selectNotices,
+  selectReminders,
   updateDeliveries,
 } from './deliveries.js';
 import {addressed, deliverOnce} from './dispatch.js';
@@ -21,9 +21,9 @@ import {deliveries, isSummary} from './tables.js';
 export const recipientIn = (team, {delivery}) =>
   team.find(({uid}) => uid === delivery.recipientUid);
 
-export function isStillTheirs(context, team, notice) {
-  const {delivery, step, document} = notice;
-  const member = recipientIn(team, notice);
+export function isStillTheirs(context, team, reminder) {
+  const {delivery, step, document} = reminder;
+  const member = recipientIn(team, reminder);
   return (
     member?.status === 'active' &&
     channelsFor(context, member).includes(delivery.channel) &&
@@ -34,8 +34,8 @@ export function isStillTheirs(context, team, notice) {
 async function sortByAddressee(context, condition) {
   const team = await teamOf(context);
   const [current, stale] = partition(
-    await selectNotices(context, condition),
-    notice => isStillTheirs(context, team, notice),
+    await selectReminders(context, condition),
+    reminder => isStillTheirs(context, team, reminder),
   );
   return {team, current, stale};
 }
@@ -45,12 +45,12 @@ async function passOn(context, condition) {
   const waiting = stale.filter(({delivery}) => delivery.state === 'scheduled');
   await updateDeliveries(context, waiting, {state: 'cancelled'});
   const owed = uniqBy(
-    stale.filter(notice => notice.step && isStillTrue(notice)),
+    stale.filter(reminder => reminder.step && isStillTrue(reminder)),
     ({step}) => step.id,
   );
   await deliverOnce(
     context,
-    owed.flatMap(notice => addressed(context, team, notice)),
+    owed.flatMap(reminder => addressed(context, team, reminder)),
   );
 }
 
@@ -58,7 +58,7 @@ async function passOn(context, condition) {
 export async function readdress(context, condition) {
   const {stale, ...rest} = await sortByAddressee(context, condition);
   if (stale.length > 0) {
-    await inWorkspaceTurn(context, turn => passOn(turn, condition));
+    await withWorkspaceLock(context, locked => passOn(locked, condition));
   }
   return rest;
 }

@@ -1,5 +1,5 @@
 import {and, gt, ne, or} from 'drizzle-orm';
-import {ours} from '../core/access/membership.js';
+import {ofWorkspace} from '../core/access/membership.js';
 import {isAnyOf} from '../core/database/queries.js';
 import {documents} from '../documents/tables.js';
 import {deliveries, isDoneAfter, isSummary, reminderSteps} from './tables.js';
@@ -11,14 +11,14 @@ export async function rewindReminders(context, future) {
   const reopened = await db
     .update(reminderSteps)
     .set({state: 'scheduled', doneAt: null})
-    .where(ours(context, reminderSteps, isDoneAfter(future)))
+    .where(ofWorkspace(context, reminderSteps, isDoneAfter(future)))
     .returning({id: reminderSteps.id});
   const wasTriedThen = or(
     gt(deliveries.sentAt, future),
     gt(deliveries.nextAttemptAt, future),
   );
   await db.delete(deliveries).where(
-    ours(
+    ofWorkspace(
       context,
       deliveries,
       or(
@@ -35,13 +35,18 @@ export async function rewindReminders(context, future) {
     .update(deliveries)
     .set({state: 'scheduled', nextAttemptAt: now, sentAt: null, bundleId: null})
     .where(
-      ours(context, deliveries, ne(deliveries.channel, 'inApp'), wasTriedThen),
+      ofWorkspace(
+        context,
+        deliveries,
+        ne(deliveries.channel, 'inApp'),
+        wasTriedThen,
+      ),
     );
 
   const savedThen = await db
     .select()
     .from(documents)
-    .where(ours(context, documents, gt(documents.updatedAt, future)));
+    .where(ofWorkspace(context, documents, gt(documents.updatedAt, future)));
   for (const document of savedThen) {
     await planReminders(context, document);
   }

@@ -11,7 +11,7 @@ import {
   changeSettings,
   reminderSubjectsTo,
   remindersInInbox,
-} from '../../dev/testing/notices.js';
+} from '../../dev/testing/reminders.js';
 
 const server = await startEmptiedServer();
 

@@ -3,14 +3,14 @@ import {pick} from '@foredue/domain/changes';
 import {and, eq, lte, not} from 'drizzle-orm';
 import pMap from 'p-map';
 import {groupsOf} from '../collections.js';
-import {ours} from '../core/access/membership.js';
-import {inWorkspaceTurn} from '../core/database/locks.js';
+import {ofWorkspace} from '../core/access/membership.js';
+import {withWorkspaceLock} from '../core/database/locks.js';
 import {forEachWorkspace, workspacesWith} from '../core/jobs/eachWorkspace.js';
-import {unlessUnderWay} from '../core/jobs/exclusive.js';
+import {withLockIfFree} from '../core/jobs/exclusive.js';
 import {SendFailure, failureOf} from '../core/mail/sendFailure.js';
 import {hashOf} from '../core/secrets.js';
 import {SEND_BY_CHANNEL} from './channels.js';
-import {isDeliveryOf, selectNotices, updateDeliveries} from './deliveries.js';
+import {isDeliveryOf, selectReminders, updateDeliveries} from './deliveries.js';
 import {recordFailure} from './failures.js';
 import {readdress, recipientIn} from './readdressing.js';
 import {summaryMessage} from './summary.js';
@@ -23,51 +23,51 @@ const MESSAGES_AT_ONCE = 5;
 const MAX_UNCONFIRMED_TRIES = 3;
 
 /** The same deliveries make the same id, and so the same Message-ID. */
-const bundleIdOf = notices =>
-  notices[0].delivery.bundleId ??
+const bundleIdOf = reminders =>
+  reminders[0].delivery.bundleId ??
   hashOf(
-    notices
+    reminders
       .map(({delivery}) => delivery.id)
       .sort()
       .join(),
   );
 
-const isStillWaiting = notices =>
-  and(isDeliveryOf(notices), isScheduled(deliveries));
+const isStillWaiting = reminders =>
+  and(isDeliveryOf(reminders), isScheduled(deliveries));
 
 /** A renewal during the attempt cancels a delivery, which must stay cancelled. */
-const fail = (context, notices, failure) =>
-  inWorkspaceTurn(context, async turn =>
+const fail = (context, reminders, failure) =>
+  withWorkspaceLock(context, async locked =>
     recordFailure(
-      turn,
-      turn.member,
-      await selectNotices(turn, isStillWaiting(notices)),
+      locked,
+      locked.member,
+      await selectReminders(locked, isStillWaiting(reminders)),
       failure,
     ),
   );
 
-async function sendMessage(context, notices, message) {
-  const {channel, unconfirmedTries} = notices[0].delivery;
+async function sendMessage(context, reminders, message) {
+  const {channel, unconfirmedTries} = reminders[0].delivery;
   if (unconfirmedTries >= MAX_UNCONFIRMED_TRIES) {
     await fail(
       context,
-      notices,
+      reminders,
       new SendFailure('unconfirmed', {permanent: true}),
     );
     return;
   }
-  const bundleId = bundleIdOf(notices);
+  const bundleId = bundleIdOf(reminders);
   await context.renewClaim();
-  await updateDeliveries(context, notices, {
+  await updateDeliveries(context, reminders, {
     bundleId,
     unconfirmedTries: unconfirmedTries + 1,
   });
   const sending = SEND_BY_CHANNEL[channel](context, message, bundleId);
   const failure = await failureOf(context, sending);
   if (failure) {
-    await fail(context, notices, failure);
+    await fail(context, reminders, failure);
   } else {
-    await updateDeliveries(context, notices, {
+    await updateDeliveries(context, reminders, {
       ...(await sending),
       state: 'sent',
       sentAt: context.clock.now(),
@@ -78,22 +78,22 @@ async function sendMessage(context, notices, message) {
 
 /** Sending can be slow, so a bundle is read just before it goes, and again after. */
 async function sendBundle(context, bundle) {
-  const {team, current: notices} = await readdress(
+  const {team, current: reminders} = await readdress(
     context,
     isStillWaiting(bundle),
   );
-  if (notices.length === 0) {
+  if (reminders.length === 0) {
     return;
   }
-  const theirs = {...context, member: recipientIn(team, notices[0])};
-  const message = notices[0].step
-    ? remindersMessage(theirs, team, notices)
+  const theirs = {...context, member: recipientIn(team, reminders[0])};
+  const message = reminders[0].step
+    ? remindersMessage(theirs, team, reminders)
     : await summaryMessage(theirs);
   if (message) {
-    await sendMessage(theirs, notices, message);
-    await readdress(context, isDeliveryOf(notices));
+    await sendMessage(theirs, reminders, message);
+    await readdress(context, isDeliveryOf(reminders));
   } else {
-    await updateDeliveries(context, notices, {state: 'cancelled'});
+    await updateDeliveries(context, reminders, {state: 'cancelled'});
   }
 }
 
@@ -109,7 +109,7 @@ async function sendInWorkspace(context, isWaiting) {
       ]),
     })
     .from(deliveries)
-    .where(ours(context, deliveries, isWaiting));
+    .where(ofWorkspace(context, deliveries, isWaiting));
 
   // When anything is due for a person, all that waits for them goes with it.
   // A bundle that may have arrived goes again as it was.
@@ -140,7 +140,7 @@ async function sendOnChannel(context, channel, isWanted) {
   if (due.length === 0) {
     return;
   }
-  await unlessUnderWay(context, `send ${channel}`, renewClaim =>
+  await withLockIfFree(context, `send ${channel}`, renewClaim =>
     forEachWorkspace({...context, renewClaim}, due, each =>
       sendInWorkspace(each, isWaiting),
     ),

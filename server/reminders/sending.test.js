@@ -14,7 +14,7 @@ import {
   historyOf,
   reminderSubjectsTo,
   remindersInInbox,
-} from '../../dev/testing/notices.js';
+} from '../../dev/testing/reminders.js';
 import {until} from '../../dev/testing/until.js';
 
 const server = await startEmptiedServer();

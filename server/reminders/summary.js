@@ -2,7 +2,7 @@
 import {addDays} from '@foredue/domain/dates';
 import {formatMoney} from '@foredue/domain/format';
 import {eq} from 'drizzle-orm';
-import {ours} from '../core/access/membership.js';
+import {ofWorkspace} from '../core/access/membership.js';
 import {openInAppUrl} from '../core/http/urls.js';
 import {translatorFor} from '../core/locales/index.js';
 import {documentsMatching, listDocuments} from '../documents/listing.js';
@@ -103,7 +103,9 @@ export async function dispatchSummaries(context) {
   await context.db
     .update(deliveries)
     .set({state: 'cancelled'})
-    .where(ours(context, deliveries, isScheduled(deliveries), isSummary));
+    .where(
+      ofWorkspace(context, deliveries, isScheduled(deliveries), isSummary),
+    );
   for (const member of await teamOf(context, eq(members.status, 'active'))) {
     await deliverSummary(context, member, channelsFor(context, member));
   }

@@ -9,7 +9,7 @@ import {
   reminderSubjectsTo,
   summariesInInbox,
   summaryEmailsTo,
-} from '../../dev/testing/notices.js';
+} from '../../dev/testing/reminders.js';
 
 const server = await startEmptiedServer();
 

@@ -1,4 +1,4 @@
-// What notices say. The context's `member` is the person who will read them.
+// What reminders say. The context's `member` is the person who will read them.
 import {daysBetween} from '@foredue/domain/dates';
 import {formatMoney} from '@foredue/domain/format';
 import {isEscalation} from '@foredue/domain/reminders';
@@ -7,13 +7,13 @@ import {openInAppUrl} from '../core/http/urls.js';
 import {translatorFor} from '../core/locales/index.js';
 
 // Past this an email grows so large that mail servers begin to refuse it.
-const MOST_LISTED = 500;
+const MAX_LISTED = 500;
 
 const compare = (one, other) => Number(one > other) - Number(one < other);
 
 /** The latest step of each document, with the most urgent document first. */
-export function onePerDocument(notices) {
-  const sorted = [...notices].sort(
+export function onePerDocument(reminders) {
+  const sorted = [...reminders].sort(
     (one, other) =>
       compare(one.document.expiryDate, other.document.expiryDate) ||
       compare(one.document.title, other.document.title) ||
@@ -25,7 +25,7 @@ export function onePerDocument(notices) {
   );
 }
 
-/** Says the true days left, however late the notice is. */
+/** Says the true days left, however late the reminder is. */
 function expiryText(t, today, key, {title, expiryDate}) {
   const daysLeft = daysBetween(today, expiryDate);
   const tense = ['past', 'today', 'coming'][Math.sign(daysLeft) + 1];
@@ -82,15 +82,15 @@ function detailsOf({member}, team, {step, document, place}) {
  * A message is {letter, count, mostUrgent}: the whole of it for email, and for
  * WhatsApp, whose template has no room for a list, a count and one item.
  */
-export function remindersMessage(context, team, allNotices) {
+export function remindersMessage(context, team, allReminders) {
   const {language} = context.member;
   const t = translatorFor(language);
-  const notices = onePerDocument(allNotices);
-  const count = notices.length;
-  const mostUrgent = headlineOf(t, context.today, notices[0].document);
+  const reminders = onePerDocument(allReminders);
+  const count = reminders.length;
+  const mostUrgent = headlineOf(t, context.today, reminders[0].document);
   const values = {workspace: context.workspace.name, count};
-  const items = notices
-    .slice(0, MOST_LISTED)
+  const items = reminders
+    .slice(0, MAX_LISTED)
     .map(each =>
       documentItem(context, each.document, detailsOf(context, team, each)),
     );

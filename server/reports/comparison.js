@@ -1,7 +1,7 @@
 import {compareSpending} from '@foredue/domain/comparison';
 import {periodOf} from '@foredue/domain/dates';
 import {sum} from 'drizzle-orm';
-import {allow} from '../core/access/membership.js';
+import {requirePermission} from '../core/access/membership.js';
 import {expensesMatching} from '../expenses/listing.js';
 import {expenses} from '../expenses/tables.js';
 
@@ -15,7 +15,7 @@ function sumByCategory(context, filters) {
 }
 
 export async function compareExpenses(context, filters) {
-  allow(context, 'seeReports');
+  requirePermission(context, 'seeReports');
   const sumsAround = day =>
     sumByCategory(context, {...filters, ...periodOf(day, filters.period)});
   const [previous, current] = await Promise.all([

@@ -8,14 +8,14 @@ import {
   spendingFilters,
 } from '@foredue/domain/schemas/reports';
 import {and, isNotNull} from 'drizzle-orm';
-import {allow} from '../core/access/membership.js';
+import {requirePermission} from '../core/access/membership.js';
 import {parse} from '../core/http/refusals.js';
 import {documentsMatching, expiresWithin} from '../documents/listing.js';
 import {documents} from '../documents/tables.js';
 import {expensesMatching} from '../expenses/listing.js';
 import {SOURCES} from './rows.js';
 
-const MOST_DAYS_BY_WEEK = 60;
+const MAX_DAYS_BY_WEEK = 60;
 
 const DEFINITIONS = {
   documents: {
@@ -30,7 +30,7 @@ const DEFINITIONS = {
         documentsMatching(context, filters),
         expiresWithin(context.today, addDays(context.today, filters.days)),
       ),
-    groupedBy: ({days}) => (days <= MOST_DAYS_BY_WEEK ? 'week' : 'month'),
+    groupedBy: ({days}) => (days <= MAX_DAYS_BY_WEEK ? 'week' : 'month'),
   },
   'renewal-costs': {
     schema: renewalCostFilters,
@@ -51,7 +51,7 @@ const DEFINITIONS = {
 
 /** The one description of a report from which its screen and exports are made. */
 export function defineReport(context, type, query) {
-  allow(context, 'seeReports');
+  requirePermission(context, 'seeReports');
   const {schema, where, groupedBy} = DEFINITIONS[type];
   const filters = parse(schema, query);
   return {

@@ -3,7 +3,7 @@ import {formatPeriod} from '@foredue/domain/reports';
 import {presentCategory} from '../categories/names.js';
 import {categories} from '../categories/tables.js';
 import {branches, companies} from '../companies/tables.js';
-import {ours} from '../core/access/membership.js';
+import {ofWorkspace} from '../core/access/membership.js';
 import {selectVisible} from '../core/database/records.js';
 import {translatorFor} from '../core/locales/index.js';
 import {documents} from '../documents/tables.js';
@@ -38,14 +38,17 @@ export const FIELD_TYPES = {
 
 async function loadNames(context, {documentId}) {
   const namesIn = (table, id = table.id, name = table.name) =>
-    context.db.select({id, name}).from(table).where(ours(context, table));
+    context.db
+      .select({id, name})
+      .from(table)
+      .where(ofWorkspace(context, table));
   const found = await Promise.all([
     namesIn(companies),
     namesIn(branches),
     context.db
       .select()
       .from(categories)
-      .where(ours(context, categories))
+      .where(ofWorkspace(context, categories))
       .then(rows => rows.map(row => presentCategory(context, row))),
     namesIn(members, members.uid, members.displayName),
     documentId ? selectVisible(context, documents, documentId) : [],

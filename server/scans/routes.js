@@ -1,13 +1,13 @@
 import {newScan} from '@foredue/domain/schemas/documents';
 import {Router} from 'express';
 import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
-import {foundIn, parse} from '../core/http/refusals.js';
+import {firstOrThrow, parse} from '../core/http/refusals.js';
 import {sendPicture} from '../files/sending.js';
-import {findScan, startScan} from './scans.js';
+import {findScanOrThrow, startScan} from './scans.js';
 
 async function showPage(request, response) {
-  const scan = await findScan(response.locals.context, idIn(request));
-  const {page} = await foundIn(
+  const scan = await findScanOrThrow(response.locals.context, idIn(request));
+  const {page} = await firstOrThrow(
     (scan.pages ?? []).filter(
       each => String(each.page) === request.params.page,
     ),
@@ -25,6 +25,6 @@ export const scanRoutes = Router()
   )
   .get(
     '/scans/:id',
-    answer((context, request) => findScan(context, idIn(request))),
+    answer((context, request) => findScanOrThrow(context, idIn(request))),
   )
   .get('/scans/:id/pages/:page', showPage);

@@ -2,10 +2,10 @@ import {addTime, monthOf} from '@foredue/domain/dates';
 import {SCAN_SECONDS} from '@foredue/domain/files';
 import {and, eq, lte} from 'drizzle-orm';
 import {companies} from '../companies/tables.js';
-import {allow} from '../core/access/membership.js';
-import {findRecord, insertRecord} from '../core/database/records.js';
+import {requirePermission} from '../core/access/membership.js';
+import {findRecordOrThrow, insertRecord} from '../core/database/records.js';
 import {queueJob} from '../core/jobs/queue.js';
-import {contentOf, findFile} from '../files/files.js';
+import {contentOf, findFileOrThrow} from '../files/files.js';
 import {requireRoomFor} from '../plans/limits.js';
 import {writesMonthFirst} from '../reader/region.js';
 import {workspaces} from '../workspaces/tables.js';
@@ -14,8 +14,8 @@ import {scans} from './tables.js';
 const isPending = eq(scans.state, 'pending');
 
 export async function startScan(context, {fileKey}) {
-  await findFile(context, fileKey);
-  allow(context, 'editItems');
+  await findFileOrThrow(context, fileKey);
+  requirePermission(context, 'editItems');
   await requireRoomFor(context, 'scans');
   const scan = await insertRecord(context, scans, {
     fileKey,
@@ -27,9 +27,9 @@ export async function startScan(context, {fileKey}) {
 }
 
 /** A scan is seen by those who may open its file. */
-export async function findScan(context, id) {
-  const scan = await findRecord(context, scans, id);
-  await findFile(context, scan.fileKey);
+export async function findScanOrThrow(context, id) {
+  const scan = await findRecordOrThrow(context, scans, id);
+  await findFileOrThrow(context, scan.fileKey);
   return scan;
 }
 

@@ -9,7 +9,7 @@ import {
 } from '@foredue/domain/dates';
 import {eq, gte} from 'drizzle-orm';
 import {uniqBy} from 'es-toolkit';
-import {inWorkspaceTurn} from '../core/database/locks.js';
+import {withWorkspaceLock} from '../core/database/locks.js';
 import {forEachWorkspace, workspacesWith} from '../core/jobs/eachWorkspace.js';
 import {beat, lastBeat} from '../core/jobs/heartbeats.js';
 import {refreshStatuses} from '../documents/listing.js';
@@ -58,7 +58,7 @@ export async function undoWorkDoneEarly(context) {
   await forEachWorkspace(
     context,
     uniqBy(ahead, ({id}) => id),
-    each => inWorkspaceTurn(each, rewindWorkspace),
+    each => withWorkspaceLock(each, rewindWorkspace),
   );
 }
 

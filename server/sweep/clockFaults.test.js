@@ -8,7 +8,7 @@ import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';
 import {
   reminderSubjectsTo,
   summaryEmailsTo,
-} from '../../dev/testing/notices.js';
+} from '../../dev/testing/reminders.js';
 
 const NOW = '2025-03-01T09:00Z';
 const A_YEAR_FAST = '2026-03-01T09:00Z';

@@ -1,7 +1,7 @@
 // What each workspace has done for it once a day, from 06:00 its own time.
 import {latestMorningIn, mondayOf} from '@foredue/domain/dates';
 import {and, eq} from 'drizzle-orm';
-import {inWorkspaceTurn} from '../core/database/locks.js';
+import {withWorkspaceLock} from '../core/database/locks.js';
 import {forEachWorkspace} from '../core/jobs/eachWorkspace.js';
 import {refreshStatuses} from '../documents/listing.js';
 import {fillSeries} from '../expenses/instances.js';
@@ -35,6 +35,6 @@ export async function runDailyJobs(context) {
     each => each.dailyJobOn < latestMorningIn(each.timeZone, context.now),
   );
   await forEachWorkspace(context, due, each =>
-    inWorkspaceTurn(each, runDailyJob),
+    withWorkspaceLock(each, runDailyJob),
   );
 }

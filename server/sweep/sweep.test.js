@@ -4,7 +4,7 @@ import {createApiClient} from '../../dev/apiClient.js';
 import {cutConnections, whileRefusingConnections} from '../../dev/databases.js';
 import {startBusiness} from '../../dev/testing/business.js';
 import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';
-import {isReminder, reminderEmailsTo} from '../../dev/testing/notices.js';
+import {isReminder, reminderEmailsTo} from '../../dev/testing/reminders.js';
 import {until} from '../../dev/testing/until.js';
 import {documents} from '../documents/tables.js';
 

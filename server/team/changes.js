@@ -3,9 +3,13 @@ import {withNumberForOptIn} from '@foredue/domain/schemas/members';
 import {eq} from 'drizzle-orm';
 import {uniq} from 'es-toolkit';
 import {z} from 'zod';
-import {allow} from '../core/access/membership.js';
+import {requirePermission} from '../core/access/membership.js';
 import {Refusal, parse} from '../core/http/refusals.js';
-import {findMember, presentMember, updateMember} from '../members/members.js';
+import {
+  findMemberOrThrow,
+  presentMember,
+  updateMember,
+} from '../members/members.js';
 import {members} from '../members/tables.js';
 import {markWhatIsOverLimit} from '../plans/limits.js';
 import {requireAnotherOwner, withdrawInvitationsBeyond} from './departures.js';
@@ -13,7 +17,7 @@ import {requireAnotherOwner, withdrawInvitationsBeyond} from './departures.js';
 const wholeSettings = withNumberForOptIn(z.looseObject({}));
 
 async function changeRole(context, member, role) {
-  allow(context, 'manageWorkspace');
+  requirePermission(context, 'manageWorkspace');
   if (role !== member.role) {
     await requireAnotherOwner(context, member);
     await updateMember(context, member.uid, {role});
@@ -42,12 +46,12 @@ async function changeSettings(context, member, settings) {
 }
 
 export async function changeMember(context, uid, {role, ...settings}) {
-  const member = await findMember(context, uid);
+  const member = await findMemberOrThrow(context, uid);
   if (role) {
     await changeRole(context, member, role);
   }
   if (Object.keys(settings).length > 0) {
     await changeSettings(context, member, settings);
   }
-  return presentMember(context, await findMember(context, uid));
+  return presentMember(context, await findMemberOrThrow(context, uid));
 }

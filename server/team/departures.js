@@ -1,13 +1,13 @@
 import {rolesManagedBy} from '@foredue/domain/permissions';
 import {eq, inArray, isNull, ne, or} from 'drizzle-orm';
 import {difference} from 'es-toolkit';
-import {allow, ours} from '../core/access/membership.js';
+import {ofWorkspace, requirePermission} from '../core/access/membership.js';
 import {Refusal} from '../core/http/refusals.js';
 import {documents, isCurrent} from '../documents/tables.js';
 import {expenseSeries, expenses} from '../expenses/tables.js';
 import {shareLinks} from '../links/tables.js';
 import {
-  findMember,
+  findMemberOrThrow,
   ownersOf,
   requireResponsible,
   teamOf,
@@ -18,7 +18,7 @@ import {notifications} from '../notifications/tables.js';
 import {markWhatIsOverLimit} from '../plans/limits.js';
 
 const assignedTo = (context, uid, table, ...conditions) =>
-  ours(context, table, eq(table.responsibleUid, uid), ...conditions);
+  ofWorkspace(context, table, eq(table.responsibleUid, uid), ...conditions);
 
 export async function requireAnotherOwner(context, {uid}) {
   const owners = await ownersOf(context);
@@ -30,8 +30,8 @@ export async function requireAnotherOwner(context, {uid}) {
 
 /** How much someone else would have to take over. */
 export async function responsibilitiesOf(context, uid) {
-  allow(context, 'seeTeam');
-  await findMember(context, uid);
+  requirePermission(context, 'seeTeam');
+  await findMemberOrThrow(context, uid);
   const count = (table, isOpen) =>
     context.db.$count(table, assignedTo(context, uid, table, isOpen));
   return {
@@ -94,23 +94,23 @@ export async function endMembership(context, member, successorUid = null) {
   await withdrawInvitationsBeyond(context, member, []);
   await db
     .delete(shareLinks)
-    .where(ours(context, shareLinks, eq(shareLinks.createdBy, uid)));
+    .where(ofWorkspace(context, shareLinks, eq(shareLinks.createdBy, uid)));
   await db
     .delete(notifications)
-    .where(ours(context, notifications, eq(notifications.uid, uid)));
+    .where(ofWorkspace(context, notifications, eq(notifications.uid, uid)));
   await markWhatIsOverLimit(context);
 }
 
 export async function removeMember(context, uid, {successorUid}) {
-  const member = await findMember(context, uid);
+  const member = await findMemberOrThrow(context, uid);
   if (uid !== context.uid) {
-    allow(context, 'invite');
+    requirePermission(context, 'invite');
     if (!rolesManagedBy(context.member).includes(member.role)) {
       throw new Refusal(403, 'forbidden');
     }
   }
   if (successorUid) {
-    allow(context, 'manageItems');
+    requirePermission(context, 'manageItems');
   }
   await requireAnotherOwner(context, member);
   await endMembership(context, member, successorUid);

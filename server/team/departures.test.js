@@ -5,7 +5,7 @@ import {addToTeam, setPlan} from '../../dev/people.js';
 import {startWithAssignedLicence} from '../../dev/testing/assignedLicence.js';
 import {startBusiness, titlesOf, valuesOf} from '../../dev/testing/business.js';
 import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';
-import {WITH_WHATSAPP, changeSettings} from '../../dev/testing/notices.js';
+import {WITH_WHATSAPP, changeSettings} from '../../dev/testing/reminders.js';
 import {clientWith, signIn} from '../../dev/testing/signIn.js';
 import {answeredWrites} from '../core/http/tables.js';
 import {members} from '../members/tables.js';

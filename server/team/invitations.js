@@ -3,12 +3,17 @@ import {addTime} from '@foredue/domain/dates';
 import {rolesManagedBy} from '@foredue/domain/permissions';
 import {and, eq} from 'drizzle-orm';
 import {uniq} from 'es-toolkit';
-import {personWithEmail} from '../core/access/accounts.js';
-import {allow, asMember, inWorkspace, ours} from '../core/access/membership.js';
+import {accountWithEmail} from '../core/access/accounts.js';
+import {
+  asMember,
+  inWorkspace,
+  ofWorkspace,
+  requirePermission,
+} from '../core/access/membership.js';
 import {countAgainstLimit} from '../core/access/rateLimits.js';
-import {inWorkspaceTurn} from '../core/database/locks.js';
+import {withWorkspaceLock} from '../core/database/locks.js';
 import {first} from '../core/database/queries.js';
-import {Refusal, foundIn} from '../core/http/refusals.js';
+import {Refusal, firstOrThrow} from '../core/http/refusals.js';
 import {openInAppUrl} from '../core/http/urls.js';
 import {translatorFor} from '../core/locales/index.js';
 import {promptFailureOf} from '../core/mail/sendFailure.js';
@@ -50,8 +55,8 @@ function invitationLetter(context, invited) {
 /** Inviting an address again starts its invitation afresh. */
 async function takeSeat(context, {email, role, displayName}) {
   const {db, now, member: inviter} = context;
-  const person = await personWithEmail(context, email);
-  const isThem = eq(members.uid, person.uid);
+  const account = await accountWithEmail(context, email);
+  const isThem = eq(members.uid, account.uid);
   const [earlier] = await teamOf(context, isThem);
   if (earlier?.status === 'active') {
     throw new Refusal(409, 'invalid', {fields: {email: 'alreadyMember'}});
@@ -63,14 +68,14 @@ async function takeSeat(context, {email, role, displayName}) {
 
   const [former] = await db
     .delete(members)
-    .where(ours(context, members, isThem))
+    .where(ofWorkspace(context, members, isThem))
     .returning();
   await requireRoomFor(context, 'members');
   return first(
     db
       .insert(members)
       .values({
-        ...newMemberRow(context, person, displayName),
+        ...newMemberRow(context, account, displayName),
         role,
         status: 'invited',
         formerNames: former
@@ -86,11 +91,11 @@ async function takeSeat(context, {email, role, displayName}) {
 
 /** The invitation stands even if its email fails: signing in shows it. */
 export async function invite(context, input) {
-  allow(context, 'invite');
+  requirePermission(context, 'invite');
   const {workspace, mailer} = context;
   await countAgainstLimit(context, 'invitationsFromWorkspace', workspace.id);
-  const invited = await inWorkspaceTurn(context, async turn =>
-    takeSeat(await asMember(turn, workspace.id), input),
+  const invited = await withWorkspaceLock(context, async locked =>
+    takeSeat(await asMember(locked, workspace.id), input),
   );
 
   const letter = invitationLetter(context, invited);
@@ -119,32 +124,32 @@ export const invitationsOf = (context, ...conditions) =>
 /** Runs the work in the invitation's workspace, with the caller's row there. */
 async function answerInvitation(context, id, work) {
   const isThisOne = eq(members.invitationId, id);
-  const {workspaceId} = await foundIn(invitationsOf(context, isThisOne));
-  return inWorkspaceTurn(
+  const {workspaceId} = await firstOrThrow(invitationsOf(context, isThisOne));
+  return withWorkspaceLock(
     {...context, workspace: {id: workspaceId}},
-    async turn => {
-      const invited = await foundIn(
-        teamOf(turn, isOpenToCaller(turn), isThisOne),
+    async locked => {
+      const invited = await firstOrThrow(
+        teamOf(locked, isOpenToCaller(locked), isThisOne),
       );
-      const [workspace] = await turn.db
+      const [workspace] = await locked.db
         .select()
         .from(workspaces)
         .where(eq(workspaces.id, workspaceId));
-      return work(inWorkspace(turn, workspace), invited);
+      return work(inWorkspace(locked, workspace), invited);
     },
   );
 }
 
 export const acceptInvitation = (context, id) =>
-  answerInvitation(context, id, async turn => {
-    await updateMember(turn, turn.uid, {
+  answerInvitation(context, id, async locked => {
+    await updateMember(locked, locked.uid, {
       status: 'active',
-      language: await languageOfCaller(turn),
+      language: await languageOfCaller(locked),
       invitationId: null,
       invitationExpiresAt: null,
     });
-    await markWhatIsOverLimit(turn);
-    const joined = await asMember(turn, turn.workspace.id);
+    await markWhatIsOverLimit(locked);
+    const joined = await asMember(locked, locked.workspace.id);
     return presentMember(joined, joined.member);
   });
 

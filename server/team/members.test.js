@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import {clientFor} from '../../dev/apiClient.js';
 import {startBusiness} from '../../dev/testing/business.js';
 import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';
-import {changeSettings} from '../../dev/testing/notices.js';
+import {changeSettings} from '../../dev/testing/reminders.js';
 import {clientWith, signIn} from '../../dev/testing/signIn.js';
 import {members} from '../members/tables.js';
 

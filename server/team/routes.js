@@ -6,7 +6,11 @@ import {
 import {Router} from 'express';
 import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
 import {parse} from '../core/http/refusals.js';
-import {findMember, listMembers, presentMember} from '../members/members.js';
+import {
+  findMemberOrThrow,
+  listMembers,
+  presentMember,
+} from '../members/members.js';
 import {presentWorkspace} from '../workspaces/workspaces.js';
 import {changeMember} from './changes.js';
 import {removeMember, responsibilitiesOf} from './departures.js';
@@ -57,7 +61,7 @@ export const memberRoutes = Router()
   .get(
     '/members/:id',
     answer(async (context, request) =>
-      presentMember(context, await findMember(context, idIn(request))),
+      presentMember(context, await findMemberOrThrow(context, idIn(request))),
     ),
   )
   .get(

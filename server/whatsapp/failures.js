@@ -1,10 +1,10 @@
 import {addTime} from '@foredue/domain/dates';
 import {and, eq, lt} from 'drizzle-orm';
 import {inWorkspace} from '../core/access/membership.js';
-import {inWorkspaceTurn} from '../core/database/locks.js';
+import {withWorkspaceLock} from '../core/database/locks.js';
 import {teamOf} from '../members/members.js';
 import {members} from '../members/tables.js';
-import {selectNotices} from '../reminders/deliveries.js';
+import {selectReminders} from '../reminders/deliveries.js';
 import {recordFailure} from '../reminders/failures.js';
 import {deliveries} from '../reminders/tables.js';
 import {workspaces} from '../workspaces/tables.js';
@@ -19,9 +19,9 @@ const wasSentAs = messageId =>
 
 /** A failure that is reported twice finds nothing sent the second time. */
 async function applyFailure(context, {messageId, code, uid}) {
-  const notices = await selectNotices(context, wasSentAs(messageId));
+  const reminders = await selectReminders(context, wasSentAs(messageId));
   const [member] = await teamOf(context, eq(members.uid, uid));
-  await recordFailure(context, member, notices, failureFor(code));
+  await recordFailure(context, member, reminders, failureFor(code));
 }
 
 export async function applyWhatsAppFailures(context) {
@@ -38,8 +38,8 @@ export async function applyWhatsAppFailures(context) {
     .innerJoin(deliveries, wasSentAs(messageId))
     .innerJoin(workspaces, eq(workspaces.id, deliveries.workspaceId));
   for (const failure of failures) {
-    await inWorkspaceTurn(inWorkspace(context, failure.workspace), turn =>
-      applyFailure(turn, failure),
+    await withWorkspaceLock(inWorkspace(context, failure.workspace), locked =>
+      applyFailure(locked, failure),
     );
   }
   await db

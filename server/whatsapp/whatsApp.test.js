@@ -11,7 +11,7 @@ import {
   changeSettings,
   historyOf,
   remindersInInbox,
-} from '../../dev/testing/notices.js';
+} from '../../dev/testing/reminders.js';
 import {startTestServer} from '../../dev/testing/testServer.js';
 
 const server = await startEmptiedServer();

@@ -5,7 +5,7 @@ import {
   workspaceFilters,
 } from '@foredue/domain/schemas/workspaces';
 import {Router} from 'express';
-import {inWorkspaceTurn} from '../core/database/locks.js';
+import {withWorkspaceLock} from '../core/database/locks.js';
 import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
 import {notFound, parse} from '../core/http/refusals.js';
 import {
@@ -50,8 +50,8 @@ export const workspaceRoutes = Router()
     '/workspaces/:id',
     // Not a `write`: no workspace is left in which to keep the answer.
     answer((context, {query}) =>
-      inWorkspaceTurn(context, turn =>
-        deleteWorkspace(turn, parse(typedConfirmation, query)),
+      withWorkspaceLock(context, locked =>
+        deleteWorkspace(locked, parse(typedConfirmation, query)),
       ),
     ),
   );

@@ -6,9 +6,9 @@ import {DEFAULT_REMINDER_DAYS} from '@foredue/domain/reminders';
 import {isSameName} from '@foredue/domain/schemas/workspaces';
 import {and, eq, exists, inArray, or} from 'drizzle-orm';
 import {addDefaultCategories} from '../categories/categories.js';
-import {signedInPerson} from '../core/access/accounts.js';
-import {allow} from '../core/access/membership.js';
-import {inWorkspaceTurn} from '../core/database/locks.js';
+import {signedInAccount} from '../core/access/accounts.js';
+import {requirePermission} from '../core/access/membership.js';
+import {withWorkspaceLock} from '../core/database/locks.js';
 import {invalid} from '../core/http/refusals.js';
 import {documents} from '../documents/tables.js';
 import {expenses} from '../expenses/tables.js';
@@ -70,26 +70,26 @@ export function listWorkspaces(context, {holding}) {
 
 export async function createWorkspace(context, input) {
   const {id = randomUUID(), displayName, ...fields} = input;
-  const person = await signedInPerson(context);
+  const account = await signedInAccount(context);
 
-  return inWorkspaceTurn({...context, workspace: {id}}, async turn => {
-    const [workspace] = await turn.db
+  return withWorkspaceLock({...context, workspace: {id}}, async locked => {
+    const [workspace] = await locked.db
       .insert(workspaces)
       .values({
         ...fields,
         id,
         defaultReminderDays: DEFAULT_REMINDER_DAYS,
-        dailyJobOn: latestMorningIn(fields.timeZone, turn.now),
-        createdAt: turn.now,
+        dailyJobOn: latestMorningIn(fields.timeZone, locked.now),
+        createdAt: locked.now,
       })
       .returning();
-    await turn.db.insert(members).values({
-      ...newMemberRow(turn, person, displayName),
-      language: await languageOfCaller(turn),
+    await locked.db.insert(members).values({
+      ...newMemberRow(locked, account, displayName),
+      language: await languageOfCaller(locked),
       role: 'owner',
       status: 'active',
     });
-    await addDefaultCategories(turn);
+    await addDefaultCategories(locked);
     return presentWorkspace(workspace);
   });
 }
@@ -99,7 +99,10 @@ export async function changeWorkspace(context, changes) {
   const onlyDefaults = Object.keys(changes).every(
     field => field === 'defaultReminderDays',
   );
-  allow(context, onlyDefaults ? 'manageDefaults' : 'manageWorkspace');
+  requirePermission(
+    context,
+    onlyDefaults ? 'manageDefaults' : 'manageWorkspace',
+  );
   const [workspace] = await context.db
     .update(workspaces)
     .set({...changes, id})
@@ -110,7 +113,7 @@ export async function changeWorkspace(context, changes) {
 
 export async function deleteWorkspace(context, {confirmName}) {
   const {db, workspace} = context;
-  allow(context, 'manageWorkspace');
+  requirePermission(context, 'manageWorkspace');
   if (!isSameName(workspace.name, confirmName)) {
     throw invalid({confirmName: 'nameNotConfirmed'});
   }

@@ -3,7 +3,7 @@ import {useEffect} from 'react';
 import {useCurrentRecords} from './useRecords';
 import {useServices} from './useServices';
 
-const MOST_RECENT = 8;
+const MAX_RECENT = 8;
 
 // A kept query, so the list outlives a restart and goes with the other caches.
 const RECENT = {queryKey: ['recentDocuments'], meta: {isKept: true}};
@@ -12,7 +12,7 @@ export function useMarkOpened(id) {
   const {queries} = useServices();
   useEffect(() => {
     const earlier = queries.getQueryData(RECENT.queryKey) ?? [];
-    const queryFn = () => [...new Set([id, ...earlier])].slice(0, MOST_RECENT);
+    const queryFn = () => [...new Set([id, ...earlier])].slice(0, MAX_RECENT);
     queries.fetchQuery({...RECENT, queryFn});
   }, [queries, id]);
 }

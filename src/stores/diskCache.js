@@ -1,15 +1,15 @@
-import {openCacheShelf} from './shelf';
+import {openScopedCache} from './scopedStorage';
 
-export const MOST_CACHED_CHARACTERS = 2_000_000;
+export const MAX_CACHED_CHARACTERS = 2_000_000;
 // One answer must not push out all the others, nor pass Android's 2 MB a row.
-const MOST_CHARACTERS_IN_A_VALUE = 500_000;
+const MAX_CHARACTERS_IN_A_VALUE = 500_000;
 
 const sizeOf = entry => JSON.stringify(entry).length;
 
-/** A shelf of limited size, which drops what was saved longest ago. */
+/** Scoped storage of limited size, which drops what was saved longest ago. */
 export async function openDiskCache(services, name) {
-  const shelf = openCacheShelf(services, name);
-  const stored = (await shelf.readAll()).sort(
+  const storage = openScopedCache(services, name);
+  const stored = (await storage.readAll()).sort(
     ([, one], [, other]) => one.savedAt - other.savedAt,
   );
   // In the order of saving, since a Map keeps the order of insertion.
@@ -17,7 +17,7 @@ export async function openDiskCache(services, name) {
 
   function remove(keys) {
     keys.forEach(key => sizes.delete(key));
-    return shelf.remove(keys);
+    return storage.remove(keys);
   }
 
   function write(values) {
@@ -25,14 +25,14 @@ export async function openDiskCache(services, name) {
     for (const [key, value] of values) {
       const entry = {value, savedAt: Date.now()};
       const size = sizeOf(entry);
-      if (size <= MOST_CHARACTERS_IN_A_VALUE) {
+      if (size <= MAX_CHARACTERS_IN_A_VALUE) {
         entries.push([key, entry]);
         sizes.delete(key);
         sizes.set(key, size);
       }
     }
-    shelf.write(entries);
-    return remove(oldestBeyond(MOST_CACHED_CHARACTERS, [...sizes]));
+    storage.write(entries);
+    return remove(oldestBeyond(MAX_CACHED_CHARACTERS, [...sizes]));
   }
 
   return {stored: stored.map(([, entry]) => entry), write, remove};

@@ -3,20 +3,20 @@ import {ApiError} from '../api/client';
 import {fetchVersions} from '../api/documents';
 import {originalOf, thumbnailOf} from '../api/files';
 import {oldestBeyond} from './diskCache';
-import {openCacheShelf} from './shelf';
+import {openScopedCache} from './scopedStorage';
 import {takingTurns} from './turns';
 
-export const MOST_DOWNLOADED_BYTES = 200 * 1024 * 1024;
+export const MAX_DOWNLOADED_BYTES = 200 * 1024 * 1024;
 
 /** Opened files, kept up to a size, and the documents pinned to this phone. */
 export async function openDownloads(services) {
   const {device, person, client, records, closing} = services;
-  const fileShelf = openCacheShelf(services, 'downloads');
-  const pinShelf = openCacheShelf(services, 'pins');
-  const kept = new Map(await fileShelf.readAll());
+  const fileStorage = openScopedCache(services, 'downloads');
+  const pinStorage = openScopedCache(services, 'pins');
+  const kept = new Map(await fileStorage.readAll());
   const arriving = new Map();
   // The newest known version of each pinned document, by its lasting id.
-  const pins = new Map(await pinShelf.readAll());
+  const pins = new Map(await pinStorage.readAll());
   const store = createStore(() => ({pinnedIds: [...pins.keys()]}));
   const inTurn = takingTurns();
 
@@ -31,16 +31,16 @@ export async function openDownloads(services) {
       .filter(([name]) => !pinnedKeys.some(key => name.startsWith(key)))
       .sort(([, one], [, other]) => one.usedAt - other.usedAt)
       .map(([name, {size}]) => [name, size]);
-    for (const name of oldestBeyond(MOST_DOWNLOADED_BYTES, sizes)) {
+    for (const name of oldestBeyond(MAX_DOWNLOADED_BYTES, sizes)) {
       kept.delete(name);
       await device.files.remove(pathOf(name));
-      await fileShelf.remove([name]);
+      await fileStorage.remove([name]);
     }
   }
 
   function markUsed(name, {size}) {
     kept.set(name, {size, usedAt: Date.now()});
-    return fileShelf.write([[name, kept.get(name)]]);
+    return fileStorage.write([[name, kept.get(name)]]);
   }
 
   async function admit(name, file) {
@@ -90,13 +90,13 @@ export async function openDownloads(services) {
   async function setPin(document) {
     pins.set(document.lastingId, document);
     store.setState({pinnedIds: [...pins.keys()]});
-    await pinShelf.write([[document.lastingId, document]]);
+    await pinStorage.write([[document.lastingId, document]]);
   }
 
   async function unpin({lastingId}) {
     pins.delete(lastingId);
     store.setState({pinnedIds: [...pins.keys()]});
-    await pinShelf.remove([lastingId]);
+    await pinStorage.remove([lastingId]);
   }
 
   async function followRenewals() {

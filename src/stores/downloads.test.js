@@ -1,9 +1,9 @@
-import {MOST_FILE_BYTES} from '@foredue/domain/files';
+import {MAX_FILE_BYTES} from '@foredue/domain/files';
 import {badGateway} from '../../dev/testing/app/network';
 import {pdfNamed, startPhone} from '../../dev/testing/app/phone';
 import {startBusiness} from '../../dev/testing/app/server';
 import {originalOf} from '../api/files';
-import {MOST_DOWNLOADED_BYTES} from './downloads';
+import {MAX_DOWNLOADED_BYTES} from './downloads';
 
 const DOWNLOAD = 'GET /files/[^/]+$';
 
@@ -63,14 +63,14 @@ test('a download that failed is tried afresh at the next opening', async () => {
 });
 
 describe('when every file is as large as can be', () => {
-  const FILES_THAT_FIT = MOST_DOWNLOADED_BYTES / MOST_FILE_BYTES;
+  const FILES_THAT_FIT = MAX_DOWNLOADED_BYTES / MAX_FILE_BYTES;
 
   beforeEach(() => {
     const {files} = phone.device;
     const {download} = files;
     files.download = async target => ({
       ...(await download(target)),
-      size: MOST_FILE_BYTES,
+      size: MAX_FILE_BYTES,
     });
   });
 

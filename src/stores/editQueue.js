@@ -1,7 +1,7 @@
 import {v4 as uuid} from 'uuid';
 import {createStore} from 'zustand';
 import {ApiError} from '../api/client';
-import {openShelf} from './shelf';
+import {openScopedStorage} from './scopedStorage';
 
 /**
  * The edits of one person in one workspace, in order. Each is on disk before
@@ -9,8 +9,12 @@ import {openShelf} from './shelf';
  * 'overwrote' (sent, with `overwritten`, and kept until its author has read that).
  */
 export async function openEditQueue({device, person}) {
-  const shelf = openShelf(device.storage.outbox, person.scope, 'edits');
-  const entries = await shelf.readAll().catch(() => null);
+  const storage = openScopedStorage(
+    device.storage.outbox,
+    person.scope,
+    'edits',
+  );
+  const entries = await storage.readAll().catch(() => null);
   const wasRead = entries !== null;
   const stored = (entries ?? [])
     .map(([, edit]) => edit)
@@ -36,7 +40,7 @@ export async function openEditQueue({device, person}) {
       authorUid: person.uid,
       madeAt: new Date().toISOString(),
     }));
-    await shelf
+    await storage
       .write(edits.map(edit => [edit.key, edit]))
       .catch(() => Promise.reject(new ApiError('storage')));
     store.setState({edits: [...all(), ...edits]});
@@ -53,14 +57,14 @@ export async function openEditQueue({device, person}) {
       store.setState({
         edits: all().map(each => (each === current ? next : each)),
       });
-      await shelf.write([[edit.key, next]]).catch(() => {});
+      await storage.write([[edit.key, next]]).catch(() => {});
     }
   }
 
   async function remove(edits) {
     const keys = edits.map(edit => edit.key);
     store.setState({edits: all().filter(({key}) => !keys.includes(key))});
-    await shelf.remove(keys).catch(() => {});
+    await storage.remove(keys).catch(() => {});
   }
 
   return {store, wasRead, all, find, add, update, remove};

@@ -1,4 +1,4 @@
-import {FILE_TYPES, MOST_FILE_BYTES, typeOf} from '@foredue/domain/files';
+import {FILE_TYPES, MAX_FILE_BYTES, typeOf} from '@foredue/domain/files';
 import {v4 as uuid} from 'uuid';
 import {createStore} from 'zustand';
 import {ApiError} from '../api/client';
@@ -13,7 +13,7 @@ export const isLocalKey = fileKey => fileKey.startsWith('local-');
 const problemWith = (extension, size) =>
   (!extension && 'file_type') ||
   (size === 0 && 'file_empty') ||
-  (size > MOST_FILE_BYTES && 'file_too_large');
+  (size > MAX_FILE_BYTES && 'file_too_large');
 
 /**
  * Picked files and their progress: {name, progress, error, fileKey} by local

@@ -1,6 +1,6 @@
 import {startPhone} from '../../dev/testing/app/phone';
 import {startBusiness} from '../../dev/testing/app/server';
-import {historyOf} from '../../dev/testing/notices';
+import {historyOf} from '../../dev/testing/reminders';
 import {until} from '../../dev/testing/until';
 import {changing, creating, deleting, renewing} from './edits';
 

@@ -1,5 +1,5 @@
 import {fetchWorkspaces} from '../api/workspaces';
-import {eraseAll, eraseScope, scopesIn} from '../stores/shelf';
+import {eraseAll, eraseScope, scopesIn} from '../stores/scopedStorage';
 
 /**
  * Leaves only the edits and files that have not reached the server. A part

@@ -3,8 +3,8 @@
 import {ApiError} from '../api/client';
 import {openEditQueue} from '../stores/editQueue';
 import {splitOffFiles, undoes} from './attachments';
-import {createCourier} from './courier';
 import {resultIdOf} from './edits';
+import {createEditSender} from './editSender';
 import {confirmedEffectOf} from './effects';
 
 // How long a form stays open for the server's word before its edit just waits.
@@ -23,7 +23,7 @@ const waitAtMost = (ms, work) =>
 export async function openOutbox(services, onSettled) {
   const {connection, session, person, queries, records, uploads} = services;
   const queue = await openEditQueue(services);
-  const flush = createCourier(services, queue, {onAccepted, onSettled});
+  const flush = createEditSender(services, queue, {onAccepted, onSettled});
   const queuedFiles = () => queue.all().flatMap(edit => edit.file ?? []);
 
   queuedFiles().forEach(({localKey, ...file}) => uploads.note(localKey, file));

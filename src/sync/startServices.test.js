@@ -1,6 +1,6 @@
 import {startPhone} from '../../dev/testing/app/phone';
 import {startBusiness} from '../../dev/testing/app/server';
-import {MOST_CACHED_CHARACTERS} from '../stores/diskCache';
+import {MAX_CACHED_CHARACTERS} from '../stores/diskCache';
 import {changing} from './edits';
 
 const NOTES = {notes: 'In the safe'};
@@ -101,7 +101,7 @@ describe('with more records than the cache holds', () => {
   test('the cache stays within its limit', () => {
     const stored = [...storage.cache.values.values()].join('');
 
-    expect(stored.length).toBeLessThanOrEqual(MOST_CACHED_CHARACTERS);
+    expect(stored.length).toBeLessThanOrEqual(MAX_CACHED_CHARACTERS);
   });
 
   test('the top of the latest list outlives a restart, and what is older goes', async () => {
@@ -128,7 +128,7 @@ test('no amount of other answers pushes out the one that the app starts from', a
     });
   await keep('directory', 'The workspace');
   for (const name of ['a', 'b', 'c', 'd', 'e', 'f']) {
-    await keep(name, 'x'.repeat(MOST_CACHED_CHARACTERS / 5));
+    await keep(name, 'x'.repeat(MAX_CACHED_CHARACTERS / 5));
   }
   await client.get('/me');
   await phone.restart();

@@ -3,7 +3,7 @@ import {eq} from 'drizzle-orm';
 import express from 'express';
 import {startSession} from '../../../server/auth/sessions.js';
 import {asMember} from '../../../server/core/access/membership.js';
-import {inWorkspaceTurn} from '../../../server/core/database/locks.js';
+import {withWorkspaceLock} from '../../../server/core/database/locks.js';
 import {createDocument} from '../../../server/documents/documents.js';
 import {members} from '../../../server/members/tables.js';
 import {listen} from '../../../server/start.js';
@@ -38,7 +38,7 @@ const ACTIONS = {
   /** In one transaction, which is far quicker than a call for each. */
   async addDocuments({uid, workspaceId}, documents) {
     const caller = {...server.services, uid, now: server.clock.now()};
-    await inWorkspaceTurn(await asMember(caller, workspaceId), async turn => {
+    await withWorkspaceLock(await asMember(caller, workspaceId), async turn => {
       for (const document of documents) {
         await createDocument(turn, {...document, fileKeys: []});
       }

@@ -5,7 +5,7 @@ import {pick} from '@foredue/domain/changes';
 import {monthOf} from '@foredue/domain/dates';
 import {clientFor, createApiClient} from '../../apiClient.js';
 import {valuesOf} from '../business.js';
-import {reminderSubjectsTo} from '../notices.js';
+import {reminderSubjectsTo} from '../reminders.js';
 import {shareTestServer} from '../sharedServer.js';
 import {clientWith} from '../signIn.js';
 import {readReleased, restoreRelease1} from './restore.js';

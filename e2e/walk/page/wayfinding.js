@@ -1,4 +1,4 @@
-const MOST_STEPS_BACK = 6;
+const MAX_STEPS_BACK = 6;
 
 /**
  * Gives `reach(control, {path, trail})`, which brings a control that was seen
@@ -30,7 +30,7 @@ export function createWayfinder({driver, wording: {common}, restart}) {
 
   /** Goes back until some step of the path shows, and follows it from there. */
   async function rejoin(path, control) {
-    for (let count = 0; count < MOST_STEPS_BACK; count += 1) {
+    for (let count = 0; count < MAX_STEPS_BACK; count += 1) {
       const controls = driver.controls();
       const index = [...path, control].findLastIndex(step =>
         find(step, controls),

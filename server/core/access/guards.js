@@ -19,7 +19,7 @@ const findSignIn = prepared('sign-in', db =>
 );
 
 /** An access token works only while its sign-in has not been ended. */
-export async function requirePerson(request, {locals}, next) {
+export async function requireAccount(request, {locals}, next) {
   const {accessTokens, db, now} = locals.context;
   const [, token] = /^Bearer (.+)$/i.exec(request.get('Authorization')) ?? [];
   const bearer = token && (await accessTokens.read(token, now));

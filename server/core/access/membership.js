@@ -46,7 +46,7 @@ export async function asMember(context, workspaceId) {
   return withMembership(context, found);
 }
 
-export function allow({member}, action) {
+export function requirePermission({member}, action) {
   if (!can(member, action)) {
     const isOverLimit = roleAllows(member.role, action);
     throw new Refusal(403, isOverLimit ? 'member_read_only' : 'forbidden');
@@ -54,7 +54,7 @@ export function allow({member}, action) {
 }
 
 /** The rows of a table that belong to the workspace. */
-export const ours = ({workspace}, table, ...conditions) =>
+export const ofWorkspace = ({workspace}, table, ...conditions) =>
   and(eq(table.workspaceId, workspace.id), ...conditions);
 
 /** The documents or expenses that the member may see. */
@@ -63,5 +63,5 @@ export function visible(context, table, ...conditions) {
   const isTheirs = can(member, 'seeAllItems')
     ? undefined
     : eq(table.responsibleUid, member.uid);
-  return ours(context, table, isTheirs, ...conditions);
+  return ofWorkspace(context, table, isTheirs, ...conditions);
 }

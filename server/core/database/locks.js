@@ -19,11 +19,11 @@ const inLockedTransaction = (pool, name, work) =>
  * Because a workspace's writes take turns, a rule that is checked and then
  * acted on (a plan limit, the last Owner, renewing once) holds in a race.
  */
-export const inWorkspaceTurn = (context, work) =>
+export const withWorkspaceLock = (context, work) =>
   inLockedTransaction(context.pools.queries, context.workspace.id, db =>
     work({...context, db}),
   );
 
 /** Waits until no other server process is doing the named work, then does it. */
-export const oneAtATime = ({pools}, name, work) =>
+export const withGlobalLock = ({pools}, name, work) =>
   inLockedTransaction(pools.locks, name, () => work());

@@ -1,12 +1,12 @@
 import path from 'node:path';
 import {migrate} from 'drizzle-orm/node-postgres/migrator';
 import {runMigrations} from 'graphile-worker';
-import {oneAtATime} from './locks.js';
+import {withGlobalLock} from './locks.js';
 
 const migrationsFolder = path.join(import.meta.dirname, '../../migrations');
 
 export const migrateDatabase = database =>
-  oneAtATime(database, 'migrate', async () => {
+  withGlobalLock(database, 'migrate', async () => {
     await migrate(database.db, {migrationsFolder});
     await runMigrations({pgPool: database.pools.jobs});
   });

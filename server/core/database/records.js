@@ -1,11 +1,12 @@
 // Reading and writing single rows, always inside the caller's workspace.
 import {eq} from 'drizzle-orm';
-import {ours, visible} from '../access/membership.js';
+import {ofWorkspace, visible} from '../access/membership.js';
 import {pageByPosition} from '../database/paging.js';
 import {first, matching} from '../database/queries.js';
-import {foundIn, idTaken} from '../http/refusals.js';
+import {firstOrThrow, idTaken} from '../http/refusals.js';
 
-const withId = (context, table, id) => ours(context, table, eq(table.id, id));
+const withId = (context, table, id) =>
+  ofWorkspace(context, table, eq(table.id, id));
 
 export const selectRecord = (context, table, id) =>
   context.db
@@ -13,8 +14,8 @@ export const selectRecord = (context, table, id) =>
     .from(table)
     .where(withId(context, table, id));
 
-export const findRecord = (context, table, id) =>
-  foundIn(selectRecord(context, table, id));
+export const findRecordOrThrow = (context, table, id) =>
+  firstOrThrow(selectRecord(context, table, id));
 
 /** A document or expense. One that the member may not see does not exist. */
 export const selectVisible = (context, table, id) =>
@@ -28,7 +29,7 @@ export const listRecords = (context, table, filters, query) =>
     context.db,
     {
       table,
-      where: ours(
+      where: ofWorkspace(
         context,
         table,
         matching(table, filters, Object.keys(filters)),

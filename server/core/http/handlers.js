@@ -3,7 +3,7 @@
 // caller is known, `uid`; and in a workspace, `workspace`, `member` and `today`.
 import {id} from '@foredue/domain/schemas/fields';
 import {asMember} from '../access/membership.js';
-import {inWorkspaceTurn} from '../database/locks.js';
+import {withWorkspaceLock} from '../database/locks.js';
 import {onlyOnce} from './idempotency.js';
 import {notFound} from './refusals.js';
 
@@ -22,17 +22,17 @@ export const answer =
   };
 
 /** The caller's role and the plan are read again once their turn has come. */
-const inCallersTurn = (context, work) =>
-  inWorkspaceTurn(context, async turn =>
-    work(await asMember(turn, turn.workspace.id)),
+const withLockAsCaller = (context, work) =>
+  withWorkspaceLock(context, async locked =>
+    work(await asMember(locked, locked.workspace.id)),
   );
 
 /** One transaction, whose answer is kept for a repeat of the request. */
 export const write = (work, status) =>
   answer(
     (context, request) =>
-      inCallersTurn(context, turn =>
-        onlyOnce(turn, request, () => work(turn, request)),
+      withLockAsCaller(context, locked =>
+        onlyOnce(locked, request, () => work(locked, request)),
       ),
     status,
   );
@@ -40,7 +40,8 @@ export const write = (work, status) =>
 /** One transaction, whose answer holds a secret and so is never stored. */
 export const writeSecret = work =>
   answer(
-    (context, request) => inCallersTurn(context, turn => work(turn, request)),
+    (context, request) =>
+      withLockAsCaller(context, locked => work(locked, request)),
     CREATED,
   );
 

@@ -1,6 +1,6 @@
 import {addTime} from '@foredue/domain/dates';
 import {lt} from 'drizzle-orm';
-import {ours} from '../access/membership.js';
+import {ofWorkspace} from '../access/membership.js';
 import {holdsText, matching} from '../database/queries.js';
 import {hashOf} from '../secrets.js';
 import {Refusal} from './refusals.js';
@@ -46,4 +46,10 @@ export const forgetAnswersAbout = (context, id) =>
   context.db
     .update(answeredWrites)
     .set({answer: null})
-    .where(ours(context, answeredWrites, holdsText(answeredWrites.answer, id)));
+    .where(
+      ofWorkspace(
+        context,
+        answeredWrites,
+        holdsText(answeredWrites.answer, id),
+      ),
+    );

@@ -19,7 +19,7 @@ export const nameTaken = () =>
 
 export const notFound = () => new Refusal(404, 'not_found');
 
-export async function foundIn(query) {
+export async function firstOrThrow(query) {
   const [row] = await query;
   if (!row) {
     throw notFound();

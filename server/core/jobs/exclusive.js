@@ -10,7 +10,7 @@ const RENEW_EVERY_MS = 10_000;
  * holder has been silent for 30 seconds. So the work is handed `renewClaim`
  * to call before each step, which rejects once another may have taken over.
  */
-export const unlessUnderWay = ({pools}, name, work) =>
+export const withLockIfFree = ({pools}, name, work) =>
   withConnection(pools.locks, connection =>
     connection.transaction(async db => {
       const {rows} = await db.execute(sql`select

@@ -10,7 +10,7 @@ import {
   changeSettings,
   reminderEmailsTo,
   summaryEmailsTo,
-} from '../../../dev/testing/notices.js';
+} from '../../../dev/testing/reminders.js';
 
 const server = await startEmptiedServer();
 

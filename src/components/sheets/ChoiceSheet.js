@@ -10,7 +10,7 @@ import Text from '../Text';
 import Sheet from './Sheet';
 
 const SEARCHABLE_FROM = 12;
-const MOST_SHOWN = 40;
+const MAX_SHOWN = 40;
 
 /** Closes with the value of an option: {value, title, detail?, icon?, disabled?}. */
 export default function ChoiceSheet({options, chosen, onClose, ...sheet}) {
@@ -36,7 +36,7 @@ export default function ChoiceSheet({options, chosen, onClose, ...sheet}) {
         />
       )}
       <Card>
-        {ordered.slice(0, MOST_SHOWN).map(({value, ...row}) => (
+        {ordered.slice(0, MAX_SHOWN).map(({value, ...row}) => (
           <Row
             key={JSON.stringify(value)}
             aria-selected={value === chosen}
@@ -46,7 +46,7 @@ export default function ChoiceSheet({options, chosen, onClose, ...sheet}) {
           />
         ))}
       </Card>
-      {(found.length === 0 || found.length > MOST_SHOWN) && (
+      {(found.length === 0 || found.length > MAX_SHOWN) && (
         <Text variant="small" color="muted">
           {t(found.length === 0 ? 'common.noMatches' : 'common.searchForMore')}
         </Text>

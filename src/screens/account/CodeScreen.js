@@ -9,7 +9,7 @@ import {showToast} from '../../components/toasts';
 import {useAction} from '../../hooks/useAction';
 import {useScreenForm} from '../../hooks/useScreenForm';
 import {useServices} from '../../hooks/useServices';
-import Doorway from './Doorway';
+import AuthLayout from './AuthLayout';
 
 export default function CodeScreen({navigation, route}) {
   const {t} = useTranslation();
@@ -26,7 +26,7 @@ export default function CodeScreen({navigation, route}) {
   });
 
   return (
-    <Doorway
+    <AuthLayout
       title={t('account.checkEmail')}
       text={t('account.codeText', {email})}>
       <FormControlContext value={form.control}>
@@ -52,6 +52,6 @@ export default function CodeScreen({navigation, route}) {
           onPress={resend.run}
         />
       </SideBySide>
-    </Doorway>
+    </AuthLayout>
   );
 }

@@ -2,13 +2,13 @@ import {uniq} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import Doorway from './Doorway';
+import AuthLayout from './AuthLayout';
 
 /** Says why a workspace or a sign-in has gone, and what became of unsent changes. */
 export default function Farewell({reason, workspaceName, unsent, onClose}) {
   const {t} = useTranslation();
   return (
-    <Doorway
+    <AuthLayout
       title={t(`account.farewell.${reason}.title`, {
         name: workspaceName ?? t('account.thatWorkspace'),
       })}
@@ -22,6 +22,6 @@ export default function Farewell({reason, workspaceName, unsent, onClose}) {
         />
       )}
       <Button title={t('account.continue')} onPress={onClose} />
-    </Doorway>
+    </AuthLayout>
   );
 }

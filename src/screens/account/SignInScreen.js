@@ -5,7 +5,7 @@ import TextField, {AS_EMAIL} from '../../components/form/TextField';
 import {FormControlContext} from '../../components/form/useField';
 import {useScreenForm} from '../../hooks/useScreenForm';
 import {useServices} from '../../hooks/useServices';
-import Doorway from './Doorway';
+import AuthLayout from './AuthLayout';
 
 export default function SignInScreen({navigation}) {
   const {t} = useTranslation();
@@ -20,7 +20,7 @@ export default function SignInScreen({navigation}) {
   });
 
   return (
-    <Doorway title={t('account.signIn')} text={t('account.signInText')}>
+    <AuthLayout title={t('account.signIn')} text={t('account.signInText')}>
       <FormControlContext value={form.control}>
         <TextField
           name="email"
@@ -30,6 +30,6 @@ export default function SignInScreen({navigation}) {
         />
       </FormControlContext>
       <SubmitButton form={form} title={t('account.sendCode')} />
-    </Doorway>
+    </AuthLayout>
   );
 }

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import SideBySide from '../../components/SideBySide';
 import {useServices} from '../../hooks/useServices';
-import Doorway from './Doorway';
+import AuthLayout from './AuthLayout';
 import {useDeleteAccount, useSignOut} from './useLeaving';
 import WaysIn from './WaysIn';
 
@@ -12,7 +12,7 @@ export default function WelcomeScreen() {
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
   return (
-    <Doorway
+    <AuthLayout
       title={t('account.welcome')}
       text={t('account.signedInAs', {email})}>
       <WaysIn />
@@ -29,6 +29,6 @@ export default function WelcomeScreen() {
           onPress={deleteAccount.run}
         />
       </SideBySide>
-    </Doorway>
+    </AuthLayout>
   );
 }

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import Banner from '../../components/Banner';
 import EmptyState from '../../components/EmptyState';
 import Loaded from '../../components/Loaded';
-import {ReadOnlyNotice} from '../../components/RecordNotices';
+import {ReadOnlyBanner} from '../../components/RecordBanners';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import {useWorkspace} from '../../hooks/useWorkspace';
@@ -43,7 +43,7 @@ function WhyReadOnly() {
   return useWorkspace().me.role === 'viewer' ? (
     <Banner tone="neutral" icon="eye-outline" text={t('chat.viewersRead')} />
   ) : (
-    <ReadOnlyNotice />
+    <ReadOnlyBanner />
   );
 }
 

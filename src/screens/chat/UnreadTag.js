@@ -6,7 +6,7 @@ import {useServerQuery} from '../../hooks/useServerQuery';
 import {useThread} from './useThreads';
 
 const POLL_MS = 20_000;
-const MOST_SHOWN = 99;
+const MAX_SHOWN = 99;
 
 export function UnreadCount({count}) {
   const {t} = useTranslation();
@@ -15,10 +15,7 @@ export function UnreadCount({count}) {
   }
   return (
     <View accessible aria-label={t('chat.unread', {count})}>
-      <Tag
-        tone="primary"
-        title={count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
-      />
+      <Tag tone="primary" title={count > MAX_SHOWN ? `${MAX_SHOWN}+` : count} />
     </View>
   );
 }

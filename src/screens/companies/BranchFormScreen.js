@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {branchWrites, deleteBranch} from '../../api/companies';
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
-import {ReadOnlyNotice} from '../../components/RecordNotices';
+import {ReadOnlyBanner} from '../../components/RecordBanners';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useDeleteAction} from './useDeleteAction';
 import {useEntryForm} from './useEntryForm';
@@ -24,7 +24,7 @@ export default function BranchFormScreen({route}) {
       submit={{disabled: readOnly}}
       subtitle={nameOf(companyId)}
       actions={[useDeleteAction(deleteBranch, {id, name})]}>
-      <ReadOnlyNotice place={{branchId: id}} />
+      <ReadOnlyBanner place={{branchId: id}} />
       <TextField name="name" />
       <TextField name="city" />
     </FormScreen>

@@ -8,7 +8,7 @@ import Chip, {ChipGroup} from '../../components/Chip';
 import MonthStepper from '../../components/dates/MonthStepper';
 import Facts from '../../components/Facts';
 import List from '../../components/List';
-import {ReadOnlyNotice} from '../../components/RecordNotices';
+import {ReadOnlyBanner} from '../../components/RecordBanners';
 import {renderRecordCard} from '../../components/RecordRow';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
@@ -104,7 +104,7 @@ export default function CompanyScreen({navigation, route}) {
         {...tabs[tab]}
         ListHeaderComponent={
           <View style={styles.top}>
-            <ReadOnlyNotice place={{companyId: id}} />
+            <ReadOnlyBanner place={{companyId: id}} />
             <Facts
               facts={{
                 name: company.name,

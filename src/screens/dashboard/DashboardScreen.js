@@ -5,7 +5,7 @@ import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import Figure from '../../components/Figure';
 import Loaded from '../../components/Loaded';
-import {ReadOnlyNotice} from '../../components/RecordNotices';
+import {ReadOnlyBanner} from '../../components/RecordBanners';
 import RecordRow from '../../components/RecordRow';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
@@ -100,7 +100,7 @@ export default function DashboardScreen({navigation}) {
               </SideBySide>
               <InvitationBanner />
               <AlertsOffBanner />
-              <ReadOnlyNotice />
+              <ReadOnlyBanner />
               {can('seeTeam') && (
                 <AttentionBanner
                   onPress={() => navigation.navigate('Attention')}

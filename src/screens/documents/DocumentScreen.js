@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Facts from '../../components/Facts';
-import RecordNotices from '../../components/RecordNotices';
+import RecordBanners from '../../components/RecordBanners';
 import {recordScreen} from '../../components/RecordScreen';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
@@ -69,7 +69,7 @@ function Document({document, navigation}) {
             onPress={() => navigation.setParams({id: document.nextVersionId})}
           />
         )}
-        <RecordNotices record={document} />
+        <RecordBanners record={document} />
         <RecordFiles record={document} fileKeys={document.fileKeys} />
         <ExpiryCard document={document} />
         <Facts

@@ -1,4 +1,4 @@
-import {MOST_FILES} from '@foredue/domain/files';
+import {MAX_FILES} from '@foredue/domain/files';
 import {useTranslation} from 'react-i18next';
 import {fetchFileNames} from '../../api/files';
 import {useField} from '../../components/form/useField';
@@ -15,7 +15,7 @@ export default function FilesField({documentId, hint}) {
   return (
     <FileList
       {...useField('fileKeys')}
-      most={MOST_FILES}
+      most={MAX_FILES}
       names={names}
       hint={hint}
       addTitle={t('files.attach')}

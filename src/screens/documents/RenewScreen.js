@@ -1,5 +1,5 @@
 import {addMonths} from '@foredue/domain/dates';
-import {MOST_FILES} from '@foredue/domain/files';
+import {MAX_FILES} from '@foredue/domain/files';
 import {
   renewalFields,
   withExpiryAfterIssue,
@@ -34,7 +34,7 @@ const SCANNED_FIELDS = {
 
 const fields = withExpiryAfterIssue(
   renewalFields.extend({
-    fileKeys: z.array(z.string()).max(MOST_FILES, 'tooManyFiles'),
+    fileKeys: z.array(z.string()).max(MAX_FILES, 'tooManyFiles'),
   }),
 );
 

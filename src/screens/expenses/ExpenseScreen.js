@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Facts from '../../components/Facts';
-import RecordNotices from '../../components/RecordNotices';
+import RecordBanners from '../../components/RecordBanners';
 import RecordRow from '../../components/RecordRow';
 import {recordScreen} from '../../components/RecordScreen';
 import Screen from '../../components/Screen';
@@ -68,7 +68,7 @@ function Expense({expense, navigation}) {
       ]}
       footer={markPaid && <Button {...markPaid} />}>
       <Scroll>
-        <RecordNotices record={expense} />
+        <RecordBanners record={expense} />
         <Card isPadded style={styles.summary}>
           <Text variant="strong">{expense.title}</Text>
           <Text variant="figure">

@@ -14,7 +14,7 @@ import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {documentList} from '../../sync/lists';
 
-const MOST_SHOWN = 30;
+const MAX_SHOWN = 30;
 
 /** Closes with a document, or with null for none. */
 function DocumentSheet({title, onClose}) {
@@ -22,7 +22,7 @@ function DocumentSheet({title, onClose}) {
   const [query, setQuery] = useState('');
   const list = useRecordList(
     useMemo(() => documentList({q: query || undefined}), [query]),
-    {limit: MOST_SHOWN},
+    {limit: MAX_SHOWN},
   );
   return (
     <Sheet isTall title={title} onClose={onClose}>
@@ -39,7 +39,7 @@ function DocumentSheet({title, onClose}) {
               end={null}
               onPress={() => onClose(null)}
             />
-            {documents.slice(0, MOST_SHOWN).map(each => (
+            {documents.slice(0, MAX_SHOWN).map(each => (
               <RecordRow
                 key={each.id}
                 record={each}

@@ -13,7 +13,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-const MOST_ZOOM = 6;
+const MAX_ZOOM = 6;
 const DOUBLE_TAP_ZOOM = 2.5;
 
 /** Keeps the picture's edge from being dragged inside the frame. */
@@ -33,7 +33,7 @@ export default function ZoomableImage({uri, label}) {
     usePinchGesture({
       onUpdate: ({scaleChange}) => {
         'worklet';
-        scale.set(clamp(scale.get() * scaleChange, 1, MOST_ZOOM));
+        scale.set(clamp(scale.get() * scaleChange, 1, MAX_ZOOM));
       },
     }),
     usePanGesture({

@@ -11,7 +11,7 @@ const THICKNESS = 12;
 const SHAPE = {height: THICKNESS, rx: 3};
 
 // A small value beside a huge one must not look like nothing.
-const LEAST_PERCENT = 1;
+const MIN_PERCENT = 1;
 
 function Bar({label, text, note, size, color = 'primary', largest}) {
   const colors = useColors();
@@ -33,7 +33,7 @@ function Bar({label, text, note, size, color = 'primary', largest}) {
         {size > 0 && (
           <Rect
             {...SHAPE}
-            width={`${Math.max(LEAST_PERCENT, (size / largest) * 100)}%`}
+            width={`${Math.max(MIN_PERCENT, (size / largest) * 100)}%`}
             fill={colors[color]}
           />
         )}

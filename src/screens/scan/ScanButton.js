@@ -1,4 +1,4 @@
-import {MOST_FILES} from '@foredue/domain/files';
+import {MAX_FILES} from '@foredue/domain/files';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -40,7 +40,7 @@ export default function ScanButton({form, fields}) {
 
   const scanning = useAction(async () => {
     const attached = form.getValues('fileKeys');
-    if (attached.length >= MOST_FILES) {
+    if (attached.length >= MAX_FILES) {
       showToast(t('problems.tooManyFiles'));
       return;
     }

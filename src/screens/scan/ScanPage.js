@@ -7,13 +7,13 @@ import {useFileQuery, useFiles} from '../../hooks/useFiles';
 import {radius, space, themed} from '../../styles/theme';
 
 const HEIGHT = 200;
-const MOST_ZOOM = 1.6;
+const MAX_ZOOM = 1.6;
 // The marked value takes this much of the width, which leaves its label in view.
 const SHARE_OF_WIDTH = 0.4;
 
 /** Where the page must lie for the box to be enlarged and in view. */
 function placeFor(box, page, frameWidth) {
-  const zoom = Math.min(MOST_ZOOM, Math.max(1, SHARE_OF_WIDTH / box.width));
+  const zoom = Math.min(MAX_ZOOM, Math.max(1, SHARE_OF_WIDTH / box.width));
   const width = frameWidth * zoom;
   const height = (width * page.height) / page.width;
   // A label mostly stands before its value, so the value goes towards the end.

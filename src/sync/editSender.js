@@ -5,14 +5,14 @@ import {bodyToSend} from './attachments';
 import {nextToSend, nextToUpload} from './ordering';
 
 // An edit that keeps breaking the server is set aside, to let the rest through.
-const MOST_SERVER_ERRORS = 10;
+const MAX_SERVER_ERRORS = 10;
 const REST_AFTER_FAILED_UPLOAD_MS = 2 * 60_000;
 
 /**
  * Gives `flush()`, which sends all that can go and resolves when that is done.
  * Files upload alongside, and each is attached when it has arrived.
  */
-export function createCourier(services, queue, {onAccepted, onSettled}) {
+export function createEditSender(services, queue, {onAccepted, onSettled}) {
   const {connection, uploads, closing} = services;
   const client = services.client.cancelledBy(closing);
   const inSendingTurn = takingTurns();
@@ -32,7 +32,7 @@ export function createCourier(services, queue, {onAccepted, onSettled}) {
       await setAside(edit, error);
     } else if (error.status === 500 && (await connection.checkHealth())) {
       const serverErrors = (edit.serverErrors ?? 0) + 1;
-      await (serverErrors < MOST_SERVER_ERRORS
+      await (serverErrors < MAX_SERVER_ERRORS
         ? queue.update(edit, {serverErrors})
         : setAside(edit, error));
     }

@@ -13,7 +13,7 @@ import Text from '../../components/Text';
 import {radius, space, themed} from '../../styles/theme';
 
 /** The frame of the screens that come before a workspace. */
-export default function Doorway({title, text, children}) {
+export default function AuthLayout({title, text, children}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();

@@ -4,7 +4,7 @@ import {useWorkspace} from '../hooks/useWorkspace';
 import Banner from './Banner';
 
 /** Says why something filed under a company or branch cannot be changed. */
-export function ReadOnlyNotice({place = {}}) {
+export function ReadOnlyBanner({place = {}}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {me, readOnlyPlaceOf} = useWorkspace();
@@ -24,7 +24,7 @@ export function ReadOnlyNotice({place = {}}) {
   );
 }
 
-export default function RecordNotices({record}) {
+export default function RecordBanners({record}) {
   const {t} = useTranslation();
   return (
     <>
@@ -35,7 +35,7 @@ export default function RecordNotices({record}) {
           text={t('changes.savedHere')}
         />
       )}
-      <ReadOnlyNotice place={record} />
+      <ReadOnlyBanner place={record} />
     </>
   );
 }

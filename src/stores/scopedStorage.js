@@ -1,9 +1,9 @@
-// A shelf is the part of a device storage that holds one kind of thing for one
+// Scoped storage is the part of a device storage that holds one kind of thing for one
 // scope. Keys are "<scope>/<name>/<key>", and values are JSON.
 import {takingTurns} from './turns';
 
 // The SQLite of older Androids takes at most 999 values in one statement.
-const MOST_KEYS_IN_A_CALL = 500;
+const MAX_KEYS_IN_A_CALL = 500;
 
 // AsyncStorage runs calls side by side, so a removal could overtake a write.
 const turnsByStorage = new WeakMap();
@@ -17,8 +17,8 @@ function inTurnOn(storage, work) {
 
 async function inParts(keys, call) {
   const results = [];
-  for (let start = 0; start < keys.length; start += MOST_KEYS_IN_A_CALL) {
-    results.push(await call(keys.slice(start, start + MOST_KEYS_IN_A_CALL)));
+  for (let start = 0; start < keys.length; start += MAX_KEYS_IN_A_CALL) {
+    results.push(await call(keys.slice(start, start + MAX_KEYS_IN_A_CALL)));
   }
   return results;
 }
@@ -29,7 +29,7 @@ const keysUnder = async (storage, prefix) =>
 const removeKeys = (storage, keys) =>
   inParts(keys, part => storage.removeMany(part));
 
-export function openShelf(storage, scope, name) {
+export function openScopedStorage(storage, scope, name) {
   const prefix = `${scope}/${name}/`;
 
   async function readAll() {
@@ -57,19 +57,19 @@ export function openShelf(storage, scope, name) {
 }
 
 /**
- * A shelf for what can be fetched again, so a full or broken disk costs only
+ * Scoped storage for what can be fetched again, so a full or broken disk costs only
  * the copy. Once its services close it takes nothing, as it may have been erased.
  */
-export function openCacheShelf({device, person, closing}, name) {
-  const shelf = openShelf(device.storage.cache, person.scope, name);
+export function openScopedCache({device, person, closing}, name) {
+  const storage = openScopedStorage(device.storage.cache, person.scope, name);
   return {
-    readAll: () => shelf.readAll().catch(() => []),
+    readAll: () => storage.readAll().catch(() => []),
     async write(entries) {
       if (!closing.aborted) {
-        await shelf.write(entries).catch(() => {});
+        await storage.write(entries).catch(() => {});
       }
     },
-    remove: keys => shelf.remove(keys).catch(() => {}),
+    remove: keys => storage.remove(keys).catch(() => {}),
   };
 }
 
