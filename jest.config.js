@@ -5,6 +5,7 @@ const NEED_BABEL = [
   '@react-native-vector-icons',
   '@react-navigation',
   '@shopify/flash-list',
+  'p-limit',
   'react-native',
   'react-native-calendars',
   'react-native-flash-message',
@@ -15,6 +16,7 @@ const NEED_BABEL = [
   'react-native-swipe-gestures',
   'react-native-worklets',
   'uuid',
+  'yocto-queue',
 ];
 
 module.exports = {

@@ -1,15 +1,7 @@
+import {pick} from 'es-toolkit';
+
 const isSame = (one, other) =>
   JSON.stringify(one ?? null) === JSON.stringify(other ?? null);
-
-export function pick(record, fields) {
-  const picked = {};
-  for (const field of fields) {
-    if (record[field] !== undefined) {
-      picked[field] = record[field];
-    }
-  }
-  return picked;
-}
 
 export const touches = (changes, fields) =>
   fields.some(field => changes[field] !== undefined);
@@ -27,8 +19,3 @@ export const overwrittenBy = (changes, previous, record) =>
     .filter(field => field in previous && field in record)
     .filter(field => !isSame(previous[field], record[field]))
     .map(field => ({field, value: record[field]}));
-
-export const without = (filters, names) =>
-  Object.fromEntries(
-    Object.entries(filters).filter(([name]) => !names.includes(name)),
-  );

@@ -1,4 +1,4 @@
-import {pick} from './changes.js';
+import {pick} from 'es-toolkit';
 
 /** The version that a renewal makes of a document. */
 export const renewedVersion = (document, renewal) => ({

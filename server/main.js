@@ -1,4 +1,4 @@
-import {pick} from '@foredue/domain/changes';
+import {pick} from 'es-toolkit';
 import pino from 'pino';
 import {createServices} from './services.js';
 import {SettingsError, readSettings} from './settings.js';

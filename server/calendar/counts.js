@@ -1,66 +1,69 @@
-import {addDays} from '@foredue/domain/dates';
+import {addDays, monthOf} from '@foredue/domain/dates';
 import {totalIn} from '@foredue/domain/money';
 import {EXPENSE_STATUSES} from '@foredue/domain/status';
-import {sql} from 'drizzle-orm';
-import {groupsOf} from '../collections.js';
-import {documentsMatching} from '../documents/listing.js';
+import {sum} from 'drizzle-orm';
+import {groupBy, sortBy, sumBy} from 'es-toolkit';
+import {documentsMatching, statusCounts} from '../documents/listing.js';
 import {documents} from '../documents/tables.js';
-import {expensesMatching} from '../expenses/listing.js';
+import {
+  amountOwed,
+  expenseCounts,
+  expensesMatching,
+} from '../expenses/listing.js';
 import {expenses} from '../expenses/tables.js';
 import {asDocumentFilters} from './items.js';
 
-const STATUSES = ['expired', 'expiring', 'active', ...EXPENSE_STATUSES];
+const EXPIRY_STATUSES = ['expired', 'expiring', 'active'];
+const STATUSES = [...EXPIRY_STATUSES, ...EXPENSE_STATUSES];
 
-// Each half groups in the order of its index, so PostgreSQL sorts nothing.
-const talliesOf = (context, filters) => sql`
-  select sort_date as date, currency, 'document' as status, count(*) as items,
-    count(*) filter (where expiring_from <= ${context.today}) as not_active,
-    sum(renewal_cost) as amount, sort_date < ${context.today} as is_past
-  from ${documents}
-  where ${filters.kind !== 'expense'}
-    and ${documentsMatching(context, asDocumentFilters(filters))}
-  group by sort_date, currency
-  union all
-  select due_date, currency, status, count(*), 0,
-    sum(amount), due_date < ${context.today}
-  from ${expenses}
-  where ${filters.kind !== 'document'} and ${expensesMatching(context, filters)}
-  group by due_date, currency, status`;
+// A tally is one day's documents, or its expenses, in one currency.
 
-/** A row for each day, and then one for each currency of each month. */
-const sumsOf = tallies => sql`
-  select date, to_char(date, 'YYYY-MM') as month, currency,
-    sum(not_active) filter (where is_past) as expired,
-    sum(not_active) filter (where not is_past) as expiring,
-    sum(items - not_active) filter (where status = 'document') as active,
-    sum(items) filter (where status = 'unpaid' and is_past) as overdue,
-    sum(items) filter (where status = 'unpaid' and not is_past) as unpaid,
-    sum(items) filter (where status = 'planned') as planned,
-    sum(items) filter (where status = 'paid') as paid,
-    sum(items) filter (where status = 'document') as expiries,
-    sum(amount) filter (where status = 'document') as cost,
-    sum(amount) filter (where status = 'unpaid') as owed
-  from (${tallies}) tallies
-  group by grouping sets ((date), (month, currency))
-  order by date, month`;
+const tallyDocuments = (context, filters) =>
+  context.db
+    .select({
+      date: documents.sortDate,
+      currency: documents.currency,
+      cost: sum(documents.renewalCost),
+      ...statusCounts(context.today),
+    })
+    .from(documents)
+    .where(documentsMatching(context, asDocumentFilters(filters)))
+    .groupBy(documents.sortDate, documents.currency);
 
-function presentDay(row) {
-  const day = {date: row.date};
-  for (const status of STATUSES) {
-    day[status] = Number(row[status]);
-  }
-  return day;
-}
+const tallyExpenses = (context, filters) =>
+  context.db
+    .select({
+      date: expenses.dueDate,
+      currency: expenses.currency,
+      owed: amountOwed,
+      ...expenseCounts(context.today),
+    })
+    .from(expenses)
+    .where(expensesMatching(context, filters))
+    .groupBy(expenses.dueDate, expenses.currency);
 
-function presentMonth({workspace}, rows) {
+const countIn = (tallies, status) =>
+  sumBy(tallies, tally => tally[status] ?? 0);
+
+const presentDay = ([date, tallies]) => ({
+  date,
+  ...Object.fromEntries(
+    STATUSES.map(status => [status, countIn(tallies, status)]),
+  ),
+});
+
+function presentMonth({workspace}, [month, tallies]) {
   const totalOf = field =>
     totalIn(
       workspace.currency,
-      rows.map(row => ({currency: row.currency, amount: row[field]})),
+      tallies.map(tally => ({
+        currency: tally.currency,
+        amount: tally[field] ?? null,
+      })),
     );
   return {
-    month: rows[0].month,
-    expiries: rows.reduce((all, row) => all + Number(row.expiries), 0),
+    month,
+    expiries: sumBy(EXPIRY_STATUSES, status => countIn(tallies, status)),
     renewalCost: totalOf('cost'),
     unpaid: totalOf('owed'),
   };
@@ -68,15 +71,16 @@ function presentMonth({workspace}, rows) {
 
 /** Counts for each day and sums for each month that has anything. */
 export async function countCalendar(context, filters) {
-  const {rows} = await context.db.execute(sumsOf(talliesOf(context, filters)));
-  const days = rows.filter(row => row.date);
-  const months = groupsOf(
-    rows.filter(row => row.month),
-    row => row.month,
-  );
+  const ofEachKind = await Promise.all([
+    filters.kind === 'expense' ? [] : tallyDocuments(context, filters),
+    filters.kind === 'document' ? [] : tallyExpenses(context, filters),
+  ]);
+  const tallies = sortBy(ofEachKind.flat(), ['date']);
+  const grouped = keyOf =>
+    Object.entries(groupBy(tallies, ({date}) => keyOf(date)));
   return {
-    days: days.map(presentDay),
-    months: months.map(month => presentMonth(context, month)),
+    days: grouped(date => date).map(presentDay),
+    months: grouped(monthOf).map(month => presentMonth(context, month)),
   };
 }
 

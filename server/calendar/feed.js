@@ -88,19 +88,8 @@ export async function renderFeed(visitor, token) {
     ...(await expiryEvents(context, t)),
     ...(await expenseEvents(context, t)),
   ];
-  const details = {
-    name: `Foredue · ${context.workspace.name}`,
-    prodId: {company: 'Foredue', product: 'Foredue', language},
-    ttl: 60 * 60,
-  };
   return writeCalendar(
-    details,
-    events.map(({day, ...event}) => ({
-      ...event,
-      allDay: true,
-      start: new Date(day),
-      stamp: context.now,
-      transparency: 'TRANSPARENT',
-    })),
+    {name: `Foredue · ${context.workspace.name}`, now: context.now},
+    events,
   );
 }

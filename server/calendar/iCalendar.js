@@ -1,20 +1,37 @@
-import ical from 'ical-generator';
+import ICAL from 'ical.js';
 
-const END = 'END:VCALENDAR';
+// A line holds 75 bytes, and the library does not count a folded line's space.
+ICAL.foldLength = 74;
 
-// A line holds 75 bytes. This takes 18 pieces, each of at most four bytes.
-const LINE_FULL = /(?:[ -~]{1,4}|[^\r\n]){1,18}/gu;
+// Components and properties are in the JSON form of iCalendar, RFC 7265.
+const property = (name, type, value) => [name, {}, type, value];
 
-const fold = text =>
-  text.replace(/[^\r\n]+/g, line => line.match(LINE_FULL).join('\r\n '));
+const eventOf = ({id, day, sequence, summary, url}, stamp) => [
+  'vevent',
+  [
+    property('uid', 'text', id),
+    property('sequence', 'integer', sequence),
+    property('dtstamp', 'date-time', stamp),
+    property('dtstart', 'date', day),
+    property('summary', 'text', summary),
+    property('url', 'uri', url),
+    property('transp', 'text', 'TRANSPARENT'),
+  ],
+  [],
+];
 
-/**
- * A calendar's text. The events' long lines are folded here, since
- * ical-generator takes up to a second to do that for a full feed.
- */
-export function writeCalendar(details, events) {
-  const calendar = ical(details);
-  const head = calendar.toString().slice(0, -END.length);
-  const body = events.map(event => calendar.createEvent(event).toString());
-  return `${head}${fold(body.join(''))}${END}\r\n`;
+/** A calendar of all-day events, which asks to be fetched again every hour. */
+export function writeCalendar({name, now}, events) {
+  const stamp = ICAL.Time.fromJSDate(now, true).toString();
+  return ICAL.stringify([
+    'vcalendar',
+    [
+      property('version', 'text', '2.0'),
+      property('prodid', 'text', '-//Foredue//Foredue//EN'),
+      property('x-wr-calname', 'text', name),
+      property('refresh-interval', 'duration', 'PT1H'),
+      property('x-published-ttl', 'unknown', 'PT1H'),
+    ],
+    events.map(event => eventOf(event, stamp)),
+  ]);
 }

@@ -1,6 +1,6 @@
-import {pick} from '@foredue/domain/changes';
 import {FIRST_DAY} from '@foredue/domain/dates';
 import {FILING_FIELDS} from '@foredue/domain/filing';
+import {pick} from 'es-toolkit';
 import {dayPage, toPage} from '../core/database/paging.js';
 import {parse} from '../core/http/refusals.js';
 import {listDocuments} from '../documents/listing.js';

@@ -1,11 +1,12 @@
 import {randomUUID} from 'node:crypto';
-import {changesTo, overwrittenBy, pick, touches} from '@foredue/domain/changes';
+import {changesTo, overwrittenBy, touches} from '@foredue/domain/changes';
 import {addMonths} from '@foredue/domain/dates';
 import {changeFileKeys} from '@foredue/domain/files';
 import {FILING_FIELDS} from '@foredue/domain/filing';
 import {canSee} from '@foredue/domain/permissions';
 import {wholeDocument} from '@foredue/domain/schemas/documents';
 import {and, desc, eq, sql} from 'drizzle-orm';
+import {pick} from 'es-toolkit';
 import {ofWorkspace, requirePermission} from '../core/access/membership.js';
 import {prepared} from '../core/database/prepared.js';
 import {insertRecord, updateRecord} from '../core/database/records.js';

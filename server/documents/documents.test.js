@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
-import {pick} from '@foredue/domain/changes';
 import problems from '@foredue/domain/locales/en';
+import {pick} from 'es-toolkit';
 import {startBusiness, titlesOf} from '../../dev/testing/business.js';
 import {shareTestServer} from '../../dev/testing/sharedServer.js';
 

@@ -4,7 +4,6 @@ import {MAX_REMINDER_DAYS} from '@foredue/domain/reminders';
 import {searchTermsOf} from '@foredue/domain/search';
 import {
   and,
-  count,
   eq,
   gt,
   gte,
@@ -17,10 +16,11 @@ import {
   or,
   sql,
 } from 'drizzle-orm';
+import {mapValues} from 'es-toolkit';
 import {ofWorkspace, visible} from '../core/access/membership.js';
-import {jsonPageByDay, pageByDay} from '../core/database/paging.js';
-import {countWhere, matching, within} from '../core/database/queries.js';
-import {documentJson, presentDocument} from './rows.js';
+import {pageByDay} from '../core/database/paging.js';
+import {countWhere, first, matching, within} from '../core/database/queries.js';
+import {SHOWN_COLUMNS, presentDocument} from './rows.js';
 import {documents, isCurrent} from './tables.js';
 
 export const expiresWithin = (from, to) =>
@@ -67,41 +67,32 @@ export function documentsMatching(context, filters) {
   );
 }
 
-const listOf = (context, filters) => ({
-  table: documents,
-  where: documentsMatching(context, filters),
-  descending: filters.order === 'desc',
-  idsFirst: Boolean(filters.q),
-});
-
-export function listDocuments(context, filters, query) {
-  const present = row => presentDocument(context, row);
-  return pageByDay(
+export const listDocuments = (context, filters, query) =>
+  pageByDay(
     context.db,
     'sortDate',
-    {present, ...listOf(context, filters)},
+    {
+      table: documents,
+      fields: SHOWN_COLUMNS,
+      where: documentsMatching(context, filters),
+      descending: filters.order === 'desc',
+      idsFirst: Boolean(filters.q),
+      present: row => presentDocument(context, row),
+    },
     query,
   );
-}
 
-/** The same page as JSON text, which spares the API most of its work on it. */
-export function listDocumentsAsJson(context, filters, query) {
-  const list = {json: documentJson(context), ...listOf(context, filters)};
-  return jsonPageByDay(context.db, 'sortDate', list, query);
-}
+/** A select list that counts current documents by status. */
+export const statusCounts = today =>
+  mapValues(STATUS_BY_DATE, isOn => countWhere(isOn(today)));
 
-export async function countByStatus(context, filters = {}) {
-  const {db, today} = context;
-  const [{all, notActive, expired}] = await db
-    .select({
-      all: count(),
-      notActive: countWhere(lte(documents.expiringFrom, today)),
-      expired: countWhere(STATUS_BY_DATE.expired(today)),
-    })
-    .from(documents)
-    .where(documentsMatching(context, {...filters, status: undefined}));
-  return {active: all - notActive, expiring: notActive - expired, expired};
-}
+export const countByStatus = (context, filters = {}) =>
+  first(
+    context.db
+      .select(statusCounts(context.today))
+      .from(documents)
+      .where(documentsMatching(context, {...filters, status: undefined})),
+  );
 
 /** The daily status job: brings each stored status up to today's. */
 export async function refreshStatuses(context) {

@@ -1,7 +1,7 @@
-import {pick} from '@foredue/domain/changes';
-import problems from '@foredue/domain/locales/en';
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import problems from '@foredue/domain/locales/en';
+import {pick} from 'es-toolkit';
 import {certificatePdf} from '../../dev/sampleDocuments/certificate.js';
 import {startWithAssignedLicence} from '../../dev/testing/assignedLicence.js';
 import {startBusiness, valuesOf} from '../../dev/testing/business.js';

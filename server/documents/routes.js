@@ -15,7 +15,7 @@ import {
   findDocumentOrThrow,
   listVersions,
 } from './documents.js';
-import {countByStatus, listDocumentsAsJson} from './listing.js';
+import {countByStatus, listDocuments} from './listing.js';
 import {renewDocument} from './renewal.js';
 import {presentDocument} from './rows.js';
 
@@ -32,7 +32,7 @@ export const documentRoutes = Router()
   .get(
     '/documents',
     answer((context, {query}) =>
-      listDocumentsAsJson(context, parse(documentFilters, query), query),
+      listDocuments(context, parse(documentFilters, query), query),
     ),
   )
   .get(

@@ -1,9 +1,8 @@
 // Between a document as it is stored and as the API shows it.
-import {pick} from '@foredue/domain/changes';
 import {searchTextOf} from '@foredue/domain/search';
 import {documentStatus, expiringFrom} from '@foredue/domain/status';
-import {getTableColumns, sql} from 'drizzle-orm';
-import {asJsonText, jsonFieldsOf} from '../core/database/json.js';
+import {getTableColumns} from 'drizzle-orm';
+import {pick} from 'es-toolkit';
 import {documents} from './tables.js';
 
 const DERIVED_FIELDS = [
@@ -18,6 +17,8 @@ const SHOWN_FIELDS = Object.keys(getTableColumns(documents)).filter(
   field => !DERIVED_FIELDS.includes(field),
 );
 
+export const SHOWN_COLUMNS = pick(documents, [...SHOWN_FIELDS, 'sortDate']);
+
 export const withDerivedColumns = ({today, now}, document) => ({
   ...document,
   status: documentStatus(document, today),
@@ -30,16 +31,3 @@ export const withDerivedColumns = ({today, now}, document) => ({
 
 export const presentDocument = ({today}, row) =>
   Object.assign(pick(row, SHOWN_FIELDS), {status: documentStatus(row, today)});
-
-/** The domain's documentStatus, as an expression. */
-const documentStatusOn = today => sql`case
-  when ${documents.status} = 'archived' then 'archived'
-  when ${documents.sortDate} < ${today} then 'expired'
-  when ${documents.expiringFrom} <= ${today} then 'expiring'
-  else 'active' end`;
-
-const shownFields = jsonFieldsOf(SHOWN_FIELDS.map(field => documents[field]));
-
-/** What presentDocument gives, as JSON text that PostgreSQL writes. */
-export const documentJson = ({today}) =>
-  asJsonText(sql`${shownFields}, ${documentStatusOn(today)} as status`);

@@ -1,9 +1,9 @@
-import {changesTo, overwrittenBy, pick, touches} from '@foredue/domain/changes';
+import {changesTo, overwrittenBy, touches} from '@foredue/domain/changes';
 import {can} from '@foredue/domain/permissions';
 import {SCHEDULE_FIELDS} from '@foredue/domain/recurrence';
 import {withEndAfterDue} from '@foredue/domain/schemas/expenses';
 import {withChosenStatus} from '@foredue/domain/status';
-import {omit} from 'es-toolkit';
+import {omit, pick} from 'es-toolkit';
 import {z} from 'zod';
 import {requirePermission} from '../core/access/membership.js';
 import {

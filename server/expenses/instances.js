@@ -1,5 +1,5 @@
 // The expenses that a series has made, and the making of more.
-import {changesTo, pick, touches} from '@foredue/domain/changes';
+import {changesTo, touches} from '@foredue/domain/changes';
 import {
   REPEATED_FIELDS,
   SCHEDULE_FIELDS,
@@ -7,6 +7,7 @@ import {
   indexAfter,
 } from '@foredue/domain/recurrence';
 import {and, eq, gt, ne} from 'drizzle-orm';
+import {pick} from 'es-toolkit';
 import {ofWorkspace} from '../core/access/membership.js';
 import {isAnyOf} from '../core/database/queries.js';
 import {updateRecord} from '../core/database/records.js';

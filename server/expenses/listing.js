@@ -1,10 +1,14 @@
 import {FILING_FIELDS} from '@foredue/domain/filing';
 import {totalIn} from '@foredue/domain/money';
-import {CHOSEN_EXPENSE_STATUSES, expenseStatus} from '@foredue/domain/status';
-import {and, eq, gte, inArray, lt, sum} from 'drizzle-orm';
+import {
+  CHOSEN_EXPENSE_STATUSES,
+  EXPENSE_STATUSES,
+  expenseStatus,
+} from '@foredue/domain/status';
+import {and, eq, gte, inArray, lt, sql, sum} from 'drizzle-orm';
 import {visible} from '../core/access/membership.js';
 import {pageByDay} from '../core/database/paging.js';
-import {matching, within} from '../core/database/queries.js';
+import {countWhere, matching, within} from '../core/database/queries.js';
 import {documents, isLatestVersionOf} from '../documents/tables.js';
 import {expenses} from './tables.js';
 
@@ -26,6 +30,17 @@ function hasStatus(status, today) {
   }
   return status && eq(expenses.status, status);
 }
+
+/** A select list that counts expenses by status. */
+export const expenseCounts = today =>
+  Object.fromEntries(
+    EXPENSE_STATUSES.map(status => [
+      status,
+      countWhere(hasStatus(status, today)),
+    ]),
+  );
+
+export const amountOwed = sql`sum(${expenses.amount}) filter (where ${isOwed})`;
 
 /** The id of a document's latest version, from that of any version. */
 export function latestIdOf({db}, documentId) {

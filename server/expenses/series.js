@@ -1,4 +1,4 @@
-import {changesTo, pick, touches} from '@foredue/domain/changes';
+import {changesTo, touches} from '@foredue/domain/changes';
 import {periodOf} from '@foredue/domain/dates';
 import {
   MAX_PAST_INSTANCES,
@@ -11,7 +11,7 @@ import {
   isPastEnd,
   seriesFrom,
 } from '@foredue/domain/recurrence';
-import {partition} from 'es-toolkit';
+import {partition, pick} from 'es-toolkit';
 import {
   findRecordOrThrow,
   insertRecord,

@@ -5,7 +5,7 @@ import {
   dropsLastInstance,
   dueDateAt,
 } from '@foredue/domain/recurrence';
-import {groupsOf} from '../collections.js';
+import {groupBy} from 'es-toolkit';
 import {Refusal, invalid} from '../core/http/refusals.js';
 import {requireWritablePlace} from '../filing/checks.js';
 import {paidAfter, unpaidAfter} from './instances.js';
@@ -45,9 +45,8 @@ export async function requireSoundScope(context, expense, changes, scope) {
   if (!reached.every(each => canSee(context.member, each))) {
     throw new Refusal(403, 'forbidden', {values: {context: 'series'}});
   }
-  for (const [place] of groupsOf(
-    reached,
-    each => each.branchId ?? each.companyId,
+  for (const [place] of Object.values(
+    groupBy(reached, each => each.branchId ?? each.companyId),
   )) {
     await requireWritablePlace(context, place);
   }

@@ -2,7 +2,6 @@
 // and the instances that were paid. SEED=7 gives other runs.
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {pick} from '@foredue/domain/changes';
 import {
   addDays,
   addMonths,
@@ -11,7 +10,7 @@ import {
   stepMonth,
 } from '@foredue/domain/dates';
 import {RECURRENCES} from '@foredue/domain/recurrence';
-import {uniq, uniqBy} from 'es-toolkit';
+import {pick, uniq, uniqBy} from 'es-toolkit';
 import fc from 'fast-check';
 import {startBusiness} from '../../dev/testing/business.js';
 import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';

@@ -1,6 +1,6 @@
-import {pick} from '@foredue/domain/changes';
 import {can, canBeResponsible} from '@foredue/domain/permissions';
 import {and, eq, gt, ne, or} from 'drizzle-orm';
+import {pick} from 'es-toolkit';
 import {ofWorkspace} from '../core/access/membership.js';
 import {pageByPosition} from '../core/database/paging.js';
 import {first} from '../core/database/queries.js';

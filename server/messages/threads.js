@@ -1,5 +1,5 @@
-import {pick} from '@foredue/domain/changes';
 import {and, desc, eq, sql} from 'drizzle-orm';
+import {pick} from 'es-toolkit';
 import {ofWorkspace} from '../core/access/membership.js';
 import {pageByPosition} from '../core/database/paging.js';
 import {isAnyOf} from '../core/database/queries.js';

@@ -1,8 +1,8 @@
 // The days on which a person will be reminded, for the phone's own alerts.
-import {pick} from '@foredue/domain/changes';
-import {MAX_ALERTS, STEP_KINDS, recipientsOf} from '@foredue/domain/reminders';
-import {and, eq, isNotNull, isNull, or, sql} from 'drizzle-orm';
-import {groupsOf} from '../collections.js';
+import {canAct, isLead} from '@foredue/domain/permissions';
+import {MAX_ALERTS} from '@foredue/domain/reminders';
+import {and, eq, inArray, isNull, not, or, sql} from 'drizzle-orm';
+import {groupBy, pick} from 'es-toolkit';
 import {ofWorkspace, visible} from '../core/access/membership.js';
 import {isAnyOf} from '../core/database/queries.js';
 import {translatorFor} from '../core/locales/index.js';
@@ -14,34 +14,27 @@ import {headlineOf, onePerDocument} from './wording.js';
 
 const MAX_STEPS_READ = 2000;
 
-/** Asks the domain's rule about each case, so the rule is not written twice. */
-function reaches(uid, team) {
-  const responsibles = [null, ...team.map(member => member.uid)];
-  const cases = STEP_KINDS.flatMap(kind =>
-    [true, false].map(started => {
-      const uids = responsibles.filter(responsibleUid =>
-        recipientsOf(
-          kind,
-          {responsibleUid, renewalStartedAt: started},
-          team,
-        ).some(member => member.uid === uid),
-      );
-      return {kind, started, uids};
-    }),
+/** The domain's recipientsOf, as a condition on steps and their documents. */
+function reaches(member, team) {
+  const isAttendedBy = people =>
+    sql`coalesce(${isAnyOf(
+      documents.responsibleUid,
+      people.filter(canAct).map(({uid}) => uid),
+    )}, false)`;
+  const isOfKind = (...kinds) => inArray(reminderSteps.kind, kinds);
+  const reachesLeads = or(
+    and(isOfKind('reminder'), not(isAttendedBy(team))),
+    and(
+      isOfKind('notStarted'),
+      isAttendedBy(team),
+      isNull(documents.renewalStartedAt),
+    ),
+    isOfKind('lastDay', 'expired'),
   );
-  const conditions = cases
-    .filter(({uids}) => uids.length > 0)
-    .map(({kind, started, uids}) =>
-      and(
-        eq(reminderSteps.kind, kind),
-        (started ? isNotNull : isNull)(documents.renewalStartedAt),
-        or(
-          isAnyOf(documents.responsibleUid, uids),
-          uids.includes(null) ? isNull(documents.responsibleUid) : undefined,
-        ),
-      ),
-    );
-  return or(...conditions) ?? sql`false`;
+  return or(
+    and(isOfKind('reminder'), isAttendedBy([member])),
+    isLead(member) ? reachesLeads : undefined,
+  );
 }
 
 export async function listComingDays(context) {
@@ -53,7 +46,7 @@ export async function listComingDays(context) {
     reminderSteps,
     isScheduled(reminderSteps),
     visible(context, documents),
-    reaches(context.uid, await teamOf(context)),
+    reaches(context.member, await teamOf(context)),
   );
   const rows = await context.db
     .select({
@@ -65,7 +58,7 @@ export async function listComingDays(context) {
     .where(isForThem)
     .orderBy(reminderSteps.fireDate)
     .limit(MAX_STEPS_READ);
-  const days = groupsOf(rows, ({step}) => step.fireDate);
+  const days = Object.values(groupBy(rows, ({step}) => step.fireDate));
   if (rows.length === MAX_STEPS_READ && days.length > 1) {
     // The last day was cut short, and its count would be wrong.
     days.pop();

@@ -1,5 +1,5 @@
 import {and, eq, or} from 'drizzle-orm';
-import {groupsOf} from '../collections.js';
+import {groupBy} from 'es-toolkit';
 import {isAnyOf} from '../core/database/queries.js';
 import {notifications} from '../notifications/tables.js';
 import {notify, removeReminderEntries} from '../notifications/writes.js';
@@ -26,7 +26,7 @@ export async function putInInbox(context, reminders) {
   if (reminders.length === 0) {
     return;
   }
-  const byPerson = groupsOf(reminders, ({member}) => member.uid);
+  const byPerson = Object.values(groupBy(reminders, ({member}) => member.uid));
   await removeReminderEntries(context, or(...byPerson.map(isAboutTheSame)));
   await notify(context, byPerson.flatMap(onePerDocument).map(entryFor));
 }

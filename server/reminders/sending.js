@@ -1,8 +1,7 @@
 // Sends the deliveries that wait on a channel outside the app.
-import {pick} from '@foredue/domain/changes';
 import {and, eq, lte, not} from 'drizzle-orm';
+import {groupBy, pick} from 'es-toolkit';
 import pMap from 'p-map';
-import {groupsOf} from '../collections.js';
 import {ofWorkspace} from '../core/access/membership.js';
 import {withWorkspaceLock} from '../core/database/locks.js';
 import {forEachWorkspace, workspacesWith} from '../core/jobs/eachWorkspace.js';
@@ -113,10 +112,12 @@ async function sendInWorkspace(context, isWaiting) {
 
   // When anything is due for a person, all that waits for them goes with it.
   // A bundle that may have arrived goes again as it was.
-  const bundles = groupsOf(
-    waiting,
-    ({delivery}) =>
-      `${delivery.recipientUid} ${delivery.stepId ? 'steps' : 'summary'} ${delivery.bundleId}`,
+  const bundles = Object.values(
+    groupBy(
+      waiting,
+      ({delivery}) =>
+        `${delivery.recipientUid} ${delivery.stepId ? 'steps' : 'summary'} ${delivery.bundleId}`,
+    ),
   ).filter(bundle =>
     bundle.some(({delivery}) => delivery.nextAttemptAt <= context.now),
   );

@@ -2,7 +2,7 @@
 import {daysBetween} from '@foredue/domain/dates';
 import {formatMoney} from '@foredue/domain/format';
 import {isEscalation} from '@foredue/domain/reminders';
-import {groupsOf} from '../collections.js';
+import {groupBy} from 'es-toolkit';
 import {openInAppUrl} from '../core/http/urls.js';
 import {translatorFor} from '../core/locales/index.js';
 
@@ -20,7 +20,7 @@ export function onePerDocument(reminders) {
       compare(other.step.fireDate, one.step.fireDate) ||
       compare(isEscalation(other.step), isEscalation(one.step)),
   );
-  return groupsOf(sorted, ({document}) => document.id).map(
+  return Object.values(groupBy(sorted, ({document}) => document.id)).map(
     ([latest]) => latest,
   );
 }

@@ -4,10 +4,11 @@ import {parse} from 'csv-parse/sync';
 import {startBusiness} from '../../dev/testing/business.js';
 import {shareTestServer} from '../../dev/testing/sharedServer.js';
 import {asMember} from '../core/access/membership.js';
+import {ROWS_A_BATCH} from '../core/database/batches.js';
 import {insertAll} from '../core/database/queries.js';
 import {expenses} from '../expenses/tables.js';
 import {defineReport} from './definitions.js';
-import {ROWS_A_BATCH, allRows} from './rows.js';
+import {allRows} from './rows.js';
 
 const server = await shareTestServer();
 
@@ -68,7 +69,7 @@ test('a CSV in Spanish has the semicolons and decimal commas that its Excel expe
   assert.equal(
     await csvOf(owner, 'expenses', {'Accept-Language': 'es'}),
     '\uFEFFTítulo;Empresa;Sucursal;Categoría;Responsable;Fecha de pago;Estado;Pagado el;Importe;Moneda\r\n' +
-      'Office rent;Harbor Foods;;Rent;;2025-03-10;Pendiente;;1200,50;USD\r\n',
+      'Office rent;Harbor Foods;;Alquiler;;2025-03-10;Pendiente;;1200,50;USD\r\n',
   );
 });
 

@@ -3,10 +3,10 @@ import {test} from 'node:test';
 import {MAX_PDF_ROWS} from '@foredue/domain/reports';
 import {startBusiness} from '../../dev/testing/business.js';
 import {shareTestServer} from '../../dev/testing/sharedServer.js';
+import {ROWS_A_BATCH} from '../core/database/batches.js';
 import {insertAll} from '../core/database/queries.js';
 import {expenses} from '../expenses/tables.js';
 import {withFile} from '../reader/files/withFile.js';
-import {ROWS_A_BATCH} from './rows.js';
 
 const server = await shareTestServer();
 

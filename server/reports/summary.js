@@ -1,7 +1,7 @@
 // A tally is {currency, count, amount}, for some rows in one currency.
 import {totalIn} from '@foredue/domain/money';
 import {count, sql, sum} from 'drizzle-orm';
-import {groupsOf} from '../collections.js';
+import {groupBy} from 'es-toolkit';
 import {documentsMatching} from '../documents/listing.js';
 
 const CURRENT_STATUSES = ['active', 'expiring', 'expired'];
@@ -37,7 +37,7 @@ async function tallyByPeriod({db}, {source, where, groupedBy: period}) {
     .where(where)
     .groupBy(from, table.currency)
     .orderBy(from);
-  return groupsOf(all, tally => tally.from).map(tallies => ({
+  return Object.values(groupBy(all, tally => tally.from)).map(tallies => ({
     group: {period, from: tallies[0].from},
     tallies,
   }));

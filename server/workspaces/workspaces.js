@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {pick} from '@foredue/domain/changes';
 import {latestMorningIn} from '@foredue/domain/dates';
 import {ROLES, roleAllows} from '@foredue/domain/permissions';
 import {DEFAULT_REMINDER_DAYS} from '@foredue/domain/reminders';
 import {isSameName} from '@foredue/domain/schemas/workspaces';
 import {and, eq, exists, inArray, or} from 'drizzle-orm';
+import {pick} from 'es-toolkit';
 import {addDefaultCategories} from '../categories/categories.js';
 import {signedInAccount} from '../core/access/accounts.js';
 import {requirePermission} from '../core/access/membership.js';

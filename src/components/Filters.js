@@ -1,7 +1,7 @@
 // Filters are an object of the API's parameters. A screen says which of them it
 // offers, as `names`, and for which `kind` of record.
-import {without} from '@foredue/domain/changes';
 import {DOCUMENT_STATUSES, EXPENSE_STATUSES} from '@foredue/domain/status';
+import {omit} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../hooks/useFormat';
@@ -49,7 +49,7 @@ export function FilterSheet({names, kind, filters: applied, onClose}) {
   const options = useFilterOptions(kind, filters);
 
   function set(name, value) {
-    const rest = without(
+    const rest = omit(
       filters,
       name === 'companyId' ? [name, 'branchId'] : [name],
     );
@@ -82,7 +82,7 @@ export function FilterSheet({names, kind, filters: applied, onClose}) {
         <Button
           look="outlined"
           title={t('common.clear')}
-          onPress={() => onClose(without(filters, names))}
+          onPress={() => onClose(omit(filters, names))}
         />
         <Button
           title={t('common.apply')}
@@ -118,7 +118,7 @@ export function ActiveFilters({names, kind, filters, onChange}) {
             icon="close"
             title={titleOf(name)}
             label={t('common.removeFilter', {filter: titleOf(name)})}
-            onPress={() => onChange(without(filters, [name]))}
+            onPress={() => onChange(omit(filters, [name]))}
           />
         ))}
       </ChipBar>

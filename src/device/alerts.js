@@ -4,6 +4,7 @@ import notifee, {
   AndroidStyle,
   TriggerType,
 } from '@notifee/react-native';
+import pLimit from 'p-limit';
 import {Platform} from 'react-native';
 import {findBestLanguageTag} from 'react-native-localize';
 import {readAlertPermission} from './alertPermission';
@@ -92,12 +93,7 @@ async function replaceScheduled(coming) {
 
 // Changes take turns, or a sync still under way at sign-out would schedule its
 // alerts after they were cleared.
-let lastChange = Promise.resolve();
-
-function inTurn(change) {
-  lastChange = lastChange.then(change, change);
-  return lastChange;
-}
+const serially = pLimit(1);
 
 export const alerts = {
   permission: readAlertPermission,
@@ -110,7 +106,7 @@ export const alerts = {
     }
   },
 
-  replaceScheduled: coming => inTurn(() => replaceScheduled(coming)),
-  clear: () => inTurn(() => notifee.cancelAllNotifications()),
+  replaceScheduled: coming => serially(() => replaceScheduled(coming)),
+  clear: () => serially(() => notifee.cancelAllNotifications()),
   onOpen: onAlertTap,
 };

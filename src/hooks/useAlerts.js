@@ -1,7 +1,7 @@
-import {pick} from '@foredue/domain/changes';
 import {morningOf} from '@foredue/domain/dates';
 import {useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
+import {pick} from 'es-toolkit';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {fetchComingDays, fetchNotifications} from '../api/reminders';

@@ -1,10 +1,10 @@
+import pLimit from 'p-limit';
 import {createStore} from 'zustand';
 import {ApiError} from '../api/client';
 import {fetchVersions} from '../api/documents';
 import {originalOf, thumbnailOf} from '../api/files';
 import {oldestBeyond} from './diskCache';
 import {openScopedCache} from './scopedStorage';
-import {takingTurns} from './turns';
 
 export const MAX_DOWNLOADED_BYTES = 200 * 1024 * 1024;
 
@@ -18,7 +18,7 @@ export async function openDownloads(services) {
   // The newest known version of each pinned document, by its lasting id.
   const pins = new Map(await pinStorage.readAll());
   const store = createStore(() => ({pinnedIds: [...pins.keys()]}));
-  const inTurn = takingTurns();
+  const serially = pLimit(1);
 
   const {byId} = records.store.getState();
   records.update({seen: [...pins.values()].filter(({id}) => !byId.has(id))});
@@ -121,7 +121,7 @@ export async function openDownloads(services) {
     fetch,
     pin: async document => setPin(await bringNewestVersion(document)),
     unpin,
-    followRenewals: () => inTurn(followRenewals),
+    followRenewals: () => serially(followRenewals),
     /** A file that this phone uploaded need not be downloaded again. */
     async adopt(uri, name) {
       await admit(name, await device.files.keep({uri}, pathOf(name)));

@@ -1,18 +1,18 @@
 // Scoped storage is the part of a device storage that holds one kind of thing for one
 // scope. Keys are "<scope>/<name>/<key>", and values are JSON.
-import {takingTurns} from './turns';
+import pLimit from 'p-limit';
 
 // The SQLite of older Androids takes at most 999 values in one statement.
 const MAX_KEYS_IN_A_CALL = 500;
 
 // AsyncStorage runs calls side by side, so a removal could overtake a write.
-const turnsByStorage = new WeakMap();
+const queuesByStorage = new WeakMap();
 
-function inTurnOn(storage, work) {
-  if (!turnsByStorage.has(storage)) {
-    turnsByStorage.set(storage, takingTurns());
+function seriallyOn(storage, work) {
+  if (!queuesByStorage.has(storage)) {
+    queuesByStorage.set(storage, pLimit(1));
   }
-  return turnsByStorage.get(storage)(work);
+  return queuesByStorage.get(storage)(work);
 }
 
 async function inParts(keys, call) {
@@ -41,17 +41,17 @@ export function openScopedStorage(storage, scope, name) {
   }
 
   return {
-    readAll: () => inTurnOn(storage, readAll),
+    readAll: () => seriallyOn(storage, readAll),
     /** Stores all of the [key, value] pairs, or none. */
     write(entries) {
       const values = Object.fromEntries(
         entries.map(([key, value]) => [prefix + key, JSON.stringify(value)]),
       );
-      return inTurnOn(storage, () => storage.setMany(values));
+      return seriallyOn(storage, () => storage.setMany(values));
     },
     remove(keys) {
       const prefixed = keys.map(key => prefix + key);
-      return inTurnOn(storage, () => removeKeys(storage, prefixed));
+      return seriallyOn(storage, () => removeKeys(storage, prefixed));
     },
   };
 }
@@ -74,13 +74,13 @@ export function openScopedCache({device, person, closing}, name) {
 }
 
 export async function scopesIn(storage) {
-  const keys = await inTurnOn(storage, () => storage.getAllKeys());
+  const keys = await seriallyOn(storage, () => storage.getAllKeys());
   return [...new Set(keys.map(key => key.split('/')[0]))];
 }
 
 export const eraseScope = (storage, scope) =>
-  inTurnOn(storage, async () =>
+  seriallyOn(storage, async () =>
     removeKeys(storage, await keysUnder(storage, `${scope}/`)),
   );
 
-export const eraseAll = storage => inTurnOn(storage, () => storage.clear());
+export const eraseAll = storage => seriallyOn(storage, () => storage.clear());

@@ -1,9 +1,9 @@
 import {jwtDecode} from 'jwt-decode';
+import pLimit from 'p-limit';
 import {createStore} from 'zustand';
 import {ApiError, clientOver} from '../api/client';
 import {downloadFile} from '../api/files';
 import {createSignOuts} from './signOuts';
-import {takingTurns} from './turns';
 
 const RENEW_EARLY_MS = 30_000;
 
@@ -29,8 +29,8 @@ export async function openSession(device, connection) {
   const anyone = clientOver(connection.attempt);
   const signOuts = createSignOuts(device, connection);
   // Apart, so that signing out never waits for the network.
-  const inKeychainTurn = takingTurns();
-  const inRefreshTurn = takingTurns();
+  const keychainQueue = pLimit(1);
+  const refreshQueue = pLimit(1);
 
   async function hold(pair, circumstances) {
     const next = {...pair, receivedAt: Date.now()};
@@ -52,7 +52,7 @@ export async function openSession(device, connection) {
       throw new ApiError('signed_out');
     }
     const unlessSignedOutSince = change =>
-      inKeychainTurn(() => tokens === sent && change());
+      keychainQueue(() => tokens === sent && change());
     try {
       const pair = await anyone.post('/auth/refresh', {
         refreshToken: sent.refreshToken,
@@ -76,7 +76,7 @@ export async function openSession(device, connection) {
 
   /** Of the calls that find the same tokens too old, only the first asks. */
   const refresh = old =>
-    inRefreshTurn(async () => {
+    refreshQueue(async () => {
       if (tokens === old) {
         requireOnline();
         // A person who is no longer in that workspace is given another, or none.
@@ -128,17 +128,17 @@ export async function openSession(device, connection) {
     requestCode: email => anyone.post('/auth/code', {email}),
     async signIn(answer) {
       const pair = await anyone.post('/auth/verify', answer);
-      await inKeychainTurn(() => hold(pair));
+      await keychainQueue(() => hold(pair));
     },
     requireCurrent(person) {
       tokensOf(person);
     },
     /** `opensOn` is a route to show there, over the Dashboard. */
     switchWorkspace: (workspaceId, opensOn) =>
-      inRefreshTurn(() => rotate(workspaceId, {opensOn})),
+      refreshQueue(() => rotate(workspaceId, {opensOn})),
     async signOut() {
       const sessionId = tokens && jwtDecode(tokens.accessToken).sid;
-      await inKeychainTurn(forget);
+      await keychainQueue(forget);
       signOuts.end(sessionId);
     },
   };

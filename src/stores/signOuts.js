@@ -1,6 +1,6 @@
 import {compact} from 'es-toolkit';
+import pLimit from 'p-limit';
 import {clientOver} from '../api/client';
-import {takingTurns} from './turns';
 
 const KEY = 'endedSessions';
 
@@ -9,7 +9,7 @@ const KEY = 'endedSessions';
  * ids are kept meanwhile, which can end a sign-in but not use it.
  */
 export function createSignOuts({storage: {preferences}}, connection) {
-  const serially = takingTurns();
+  const serially = pLimit(1);
 
   async function endOnServer(newIds) {
     const ids = [

@@ -1,6 +1,6 @@
 // Takes waiting edits to the server, and notes in the queue how each one went.
+import pLimit from 'p-limit';
 import {sendEdit} from '../api/edits';
-import {takingTurns} from '../stores/turns';
 import {bodyToSend} from './attachments';
 import {nextToSend, nextToUpload} from './ordering';
 
@@ -15,8 +15,8 @@ const REST_AFTER_FAILED_UPLOAD_MS = 2 * 60_000;
 export function createEditSender(services, queue, {onAccepted, onSettled}) {
   const {connection, uploads, closing} = services;
   const client = services.client.cancelledBy(closing);
-  const inSendingTurn = takingTurns();
-  const inUploadingTurn = takingTurns();
+  const sendingQueue = pLimit(1);
+  const uploadingQueue = pLimit(1);
   const canWork = () => connection.isOnline() && !closing.aborted;
 
   const setAside = (edit, {code, status, message, fields}) =>
@@ -84,13 +84,13 @@ export function createEditSender(services, queue, {onAccepted, onSettled}) {
     let edit = nextToUpload(queue.all(), Date.now());
     while (edit && canWork()) {
       await upload(edit);
-      inSendingTurn(sendWaiting);
+      sendingQueue(sendWaiting);
       edit = nextToUpload(queue.all(), Date.now());
     }
   }
 
   return function flush() {
-    inUploadingTurn(uploadWaiting);
-    return inSendingTurn(sendWaiting);
+    uploadingQueue(uploadWaiting);
+    return sendingQueue(sendWaiting);
   };
 }

@@ -6,7 +6,8 @@
 //   body    what is sent
 //   scope   'future' when it reaches the rest of an expense's series
 //   file    {localKey, name, fileKey} when it attaches one: see ./attachments
-import {changesTo, pick} from '@foredue/domain/changes';
+import {changesTo} from '@foredue/domain/changes';
+import {difference, pick} from 'es-toolkit';
 import {v4 as uuid} from 'uuid';
 
 export const about = ({kind, id, title}, action) => ({kind, id, title, action});
@@ -19,10 +20,10 @@ export function creating(kind, values, title = values.title) {
 /** Only the fields that differ are sent, with the values that their author saw. */
 export function changing(record, {fileKeys, ...values}, scope) {
   const changes = changesTo(record, values);
-  const without = (keys, others) => keys.filter(key => !others.includes(key));
+
   const fileChanges = fileKeys && {
-    addFileKeys: without(fileKeys, record.fileKeys),
-    removeFileKeys: without(record.fileKeys, fileKeys),
+    addFileKeys: difference(fileKeys, record.fileKeys),
+    removeFileKeys: difference(record.fileKeys, fileKeys),
   };
   const previous = pick(record, Object.keys(changes));
   return {

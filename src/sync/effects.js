@@ -1,7 +1,7 @@
 // What an edit will do to the records, so that it can be shown at once.
-import {without} from '@foredue/domain/changes';
 import {changeFileKeys} from '@foredue/domain/files';
 import {renewedVersion} from '@foredue/domain/renewal';
+import {omit} from 'es-toolkit';
 
 const NEW_RECORDS = {
   document: id => ({lastingId: id, version: 1, fileKeys: [], reminderDays: []}),
@@ -34,7 +34,7 @@ const versionsOf = (byId, {lastingId}) =>
   [...byId.values()].filter(other => other.lastingId === lastingId);
 
 function changed(record, {body, madeAt, authorUid}) {
-  const next = {...record, ...without(body, INSTRUCTIONS)};
+  const next = {...record, ...omit(body, INSTRUCTIONS)};
   if (record.kind === 'document') {
     next.fileKeys = changeFileKeys(record.fileKeys, body);
   } else if (next.status !== 'paid') {
@@ -79,7 +79,7 @@ function effectOf(edit, byId) {
   if (file && record.fileKeys?.includes(file.fileKey)) {
     return {seen: [record]};
   }
-  const repeated = without(body, [...INSTRUCTIONS, ...OWN_TO_AN_INSTANCE]);
+  const repeated = omit(body, [...INSTRUCTIONS, ...OWN_TO_AN_INSTANCE]);
   return {
     seen: [
       staysPaid ? record : changed(record, edit),

@@ -1,5 +1,5 @@
-import {pick} from '@foredue/domain/changes';
 import {addDays} from '@foredue/domain/dates';
+import {pick} from 'es-toolkit';
 import {delivered, replyLost, requestLost} from '../../dev/testing/app/network';
 import {startPhone} from '../../dev/testing/app/phone';
 import {startBusiness} from '../../dev/testing/app/server';

@@ -1,8 +1,8 @@
+import pLimit from 'p-limit';
 import {createStore} from 'zustand';
 import {createConnection} from '../stores/connection';
 import {createQueries, refetch} from '../stores/queries';
 import {openSession} from '../stores/session';
-import {takingTurns} from '../stores/turns';
 import {eraseCaches, eraseFormerWorkspaces} from './erasing';
 import {openWorkspaceServices} from './workspaceServices';
 
@@ -76,14 +76,14 @@ export async function startServices(device) {
       store.setState(await openForCurrentPerson(farewellTo(current)), true);
     }
   }
-  const inTurn = takingTurns();
-  const unsubscribe = session.store.subscribe(() => inTurn(followSession));
-  inTurn(followSession);
+  const serially = pLimit(1);
+  const unsubscribe = session.store.subscribe(() => serially(followSession));
+  serially(followSession);
 
   function stop() {
     unsubscribe();
     connection.close();
-    return inTurn(() => store.getState().close());
+    return serially(() => store.getState().close());
   }
   return {store, stop};
 }

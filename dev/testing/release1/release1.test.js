@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {readFile} from 'node:fs/promises';
 import {test} from 'node:test';
-import {pick} from '@foredue/domain/changes';
 import {monthOf} from '@foredue/domain/dates';
+import {pick} from 'es-toolkit';
 import {clientFor, createApiClient} from '../../apiClient.js';
 import {valuesOf} from '../business.js';
 import {reminderSubjectsTo} from '../reminders.js';

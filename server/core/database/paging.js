@@ -70,16 +70,3 @@ export const pageByDay = (db, dayField, list, query) =>
 /** The same, in the order in which the rows were made. */
 export const pageByPosition = (db, list, query) =>
   pageOf(db, list, ['position'], parse(positionPage, query));
-
-/** A page by a day as JSON text, where the list's `json` gives each item's. */
-export async function jsonPageByDay(db, dayField, {json, ...list}, query) {
-  const fields = {json, id: list.table.id, [dayField]: list.table[dayField]};
-  const present = row => row.json;
-  const {items, nextCursor} = await pageByDay(
-    db,
-    dayField,
-    {fields, present, ...list},
-    query,
-  );
-  return `{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;
-}

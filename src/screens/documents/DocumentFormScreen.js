@@ -1,8 +1,8 @@
-import {pick} from '@foredue/domain/changes';
 import {
   documentFields,
   withExpiryAfterIssue,
 } from '@foredue/domain/schemas/documents';
+import {pick} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';

@@ -1,5 +1,5 @@
-import {without} from '@foredue/domain/changes';
 import {keepPreviousData} from '@tanstack/react-query';
+import {omit} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {fetchDocumentCounts} from '../../api/documents';
 import Chip, {ChipBar} from '../../components/Chip';
@@ -13,7 +13,7 @@ const STATUSES = ['expiring', 'expired', 'active'];
 export default function StatusChips({filters, query, onChange}) {
   const {t} = useTranslation();
   const {me, can} = useWorkspace();
-  const anyStatus = without(filters, ['status']);
+  const anyStatus = omit(filters, ['status']);
   const counted = {...anyStatus, q: query};
   const {data, shifts} = useTally(
     ['documentCounts', counted],

@@ -1,5 +1,5 @@
-import {pick} from '@foredue/domain/changes';
 import {REPEATED_FIELDS} from '@foredue/domain/recurrence';
+import {pick} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import {useAction} from '../../hooks/useAction';

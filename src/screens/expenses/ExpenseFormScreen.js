@@ -1,4 +1,4 @@
-import {changesTo, pick, touches} from '@foredue/domain/changes';
+import {changesTo, touches} from '@foredue/domain/changes';
 import {
   RECURRENCES,
   REPEATED_FIELDS,
@@ -9,6 +9,7 @@ import {
   CHOSEN_EXPENSE_STATUSES,
   withChosenStatus,
 } from '@foredue/domain/status';
+import {pick} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import CurrencyField from '../../components/form/CurrencyField';

@@ -1,7 +1,7 @@
-import {without} from '@foredue/domain/changes';
 import {monthOf, periodOf} from '@foredue/domain/dates';
 import {isZero} from '@foredue/domain/money';
 import {withChosenStatus, withUnpaidAsOwed} from '@foredue/domain/status';
+import {omit} from 'es-toolkit';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -28,7 +28,7 @@ const FILTERS = ['status', 'companyId', 'branchId', 'categoryId'];
 
 function Totals({day, filters, onChange}) {
   const {t} = useTranslation();
-  const anyStatus = without(filters, ['status']);
+  const anyStatus = omit(filters, ['status']);
   const summed = {...anyStatus, ...periodOf(day, 'month')};
   const {data, shifts} = useTally(
     ['expenseTotals', summed],

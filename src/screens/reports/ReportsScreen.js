@@ -1,5 +1,6 @@
-import {touches, without} from '@foredue/domain/changes';
+import {touches} from '@foredue/domain/changes';
 import {REPORTS} from '@foredue/domain/reports';
+import {omit} from 'es-toolkit';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -66,7 +67,7 @@ function useEmptyState(type, {names, kind, filters, onChange}) {
   const isNarrowed = touches(filters, names);
   const clear = {
     title: t('reports.clearFilters'),
-    onPress: () => onChange(without(filters, names)),
+    onPress: () => onChange(omit(filters, names)),
   };
   return {
     icon: 'chart-bar',

@@ -1,5 +1,5 @@
-import {pick} from '@foredue/domain/changes';
 import {workspaceChanges} from '@foredue/domain/schemas/workspaces';
+import {pick} from 'es-toolkit';
 import {changeWorkspace} from '../../api/workspaces';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWriteForm} from '../../hooks/useWriteForm';
