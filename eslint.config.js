@@ -93,5 +93,19 @@ module.exports = [
   },
   forbidImports(['server/**'], ['src', 'dev']),
   ...serverBorders,
+  {
+    files: ['server/**'],
+    ignores: ['**/*.test.js'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression:matches([callee.property.name=/^(insert|update|delete)$/], [callee.name=/^(insert|update|delete)(Record|All)$/]) > Identifier[name=/^(documents|expenses|companies|branches|categories|members)$/]',
+          message: 'Use the subject’s writes, which keep the change log.',
+        },
+      ],
+    },
+  },
   forbidImports(['domain/**'], ['src', 'server', 'dev']),
 ];

@@ -22,15 +22,29 @@ export const changeFileKeys = (
     key => !removeFileKeys.includes(key),
   );
 
-/** A shared file is named after its document: "Trade licence (2).pdf". */
-export function sharedFileName({title, fileKeys}, fileKey) {
-  // File systems refuse these characters, and names over 255 bytes.
-  const safe = title.replace(/[\s\p{Cc}/\\:*?"<>|]+/gu, ' ');
+/** File systems refuse some characters, and names over 255 bytes. */
+export function safeFileName(words) {
+  const safe = words.replace(/[\s\p{Cc}/\\:*?"<>|]+/gu, ' ');
   const name = [...safe]
     .slice(0, 60)
     .join('')
     .replace(/^[. ]+|[. ]+$/g, '');
+  return name || 'Foredue';
+}
+
+/** A shared file is named after its document: "Trade licence (2).pdf". */
+export function sharedFileName({title, fileKeys}, fileKey) {
   const place =
     fileKeys.length > 1 ? ` (${fileKeys.indexOf(fileKey) + 1})` : '';
-  return `${name || 'Foredue'}${place}.${extensionOf(fileKey)}`;
+  return `${safeFileName(title)}${place}.${extensionOf(fileKey)}`;
+}
+
+/** Gives a function that numbers a file's name if it has been given that name before. */
+export function createUniqueNamer() {
+  const timesGiven = new Map();
+  return function unique(name) {
+    const times = (timesGiven.get(name.toLowerCase()) ?? 0) + 1;
+    timesGiven.set(name.toLowerCase(), times);
+    return times === 1 ? name : unique(name.replace(/(?=\.\w+$)/, ` ${times}`));
+  };
 }

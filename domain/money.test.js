@@ -47,6 +47,10 @@ for (const [problem, examples] of Object.entries(REFUSED)) {
 for (const [typed, language, currency, result] of [
   ['$1,200.50', 'en', 'USD', {amount: '1200.50'}],
   ['$.50', 'en', 'USD', {amount: '0.50'}],
+  ['US$.50', 'en', 'USD', {amount: '0.50'}],
+  ['USD $1,200.50', 'en', 'USD', {amount: '1200.50'}],
+  ['Rs. 500', 'en', 'INR', {amount: '500.00'}],
+  ['C$100', 'es', 'CLP', {problem: 'amountCurrency'}],
   ['MX$ 350', 'es', 'MXN', {amount: '350.00'}],
   ['AED 350', 'en', 'AED', {amount: '350.00'}],
   ['350 د.إ', 'en', 'AED', {amount: '350.00'}],

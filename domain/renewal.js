@@ -1,4 +1,5 @@
 import {pick} from 'es-toolkit';
+import {addMonths} from './dates.js';
 
 /** The version that a renewal makes of a document. */
 export const renewedVersion = (document, renewal) => ({
@@ -12,3 +13,8 @@ export const renewedVersion = (document, renewal) => ({
   renewalStartedAt: null,
   renewalStartedBy: null,
 });
+
+/** Some people renew by editing the date. Less than a month later is a correction. */
+export const isPutOff = (before, after) =>
+  Boolean(before.expiryDate) &&
+  after.expiryDate >= addMonths(before.expiryDate, 1);

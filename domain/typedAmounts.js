@@ -23,23 +23,44 @@ const inPlainCharacters = typed =>
     .replace(/[’٬]/g, "'")
     .trim();
 
-/** USD goes by "USD", "$", "U$" and "US$". */
+// The signs in use besides each currency's code and usual symbol.
+const OTHER_SIGNS = {
+  ARS: ['AR$'],
+  AUD: ['A$', 'AU$'],
+  CAD: ['C$', 'CA$'],
+  HKD: ['HK$'],
+  INR: ['Rs'],
+  MXN: ['MX$', 'Mex$'],
+  NZD: ['NZ$'],
+  PEN: ['S/'],
+  SGD: ['$'],
+  USD: ['US$', 'U$S'],
+};
+
 function isSignOf(currency, sign) {
   const plain = text =>
     inPlainCharacters(text).replace(/\./g, '').toUpperCase();
-  const symbol = symbolOf(currency) ?? currency;
-  const signs = [0, 1, 2, 3].map(
-    letters => currency.slice(0, letters) + symbol,
-  );
-  return [currency, ...signs].map(plain).includes(plain(sign));
+  const signs = [
+    currency,
+    symbolOf(currency) ?? currency,
+    ...(OTHER_SIGNS[currency] ?? []),
+  ];
+  return signs.map(plain).includes(plain(sign));
+}
+
+function withoutSignsOf(currency, text) {
+  const rest = text
+    .replace(SIGN, sign => (isSignOf(currency, sign) ? '' : sign))
+    .trim();
+  return rest === text ? text : withoutSignsOf(currency, rest);
 }
 
 /** Settles what only the form knows: its currency's sign, and its language's marks. */
 export function plainAmount(typed, {language, currency}) {
-  const figure = inPlainCharacters(typed)
-    .replace(/^(\p{Sc})\./u, '$10.')
-    .replace(SIGN, sign => (isSignOf(currency, sign) ? '' : sign))
-    .trim();
+  const figure = withoutSignsOf(
+    currency,
+    inPlainCharacters(typed).replace(/(?<=\p{Sc})\./u, '0.'),
+  );
   if (!language || !THOUSANDS_OR_DECIMALS.test(figure)) {
     return figure || typed;
   }

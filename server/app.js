@@ -6,13 +6,15 @@ import {accountRoutes, signInRoutes} from './auth/routes.js';
 import {calendarRoutes, feedRoutes} from './calendar/routes.js';
 import {categoryRoutes} from './categories/routes.js';
 import {companyRoutes} from './companies/routes.js';
-import {requireMember, requireAccount} from './core/access/guards.js';
+import {requireAccount, requireMember} from './core/access/guards.js';
 import {answerError, answerNotFound} from './core/http/errors.js';
 import {healthRoutes} from './core/jobs/health.js';
 import {dashboardRoutes} from './dashboard/routes.js';
 import {documentRoutes} from './documents/routes.js';
 import {expenseRoutes} from './expenses/routes.js';
+import {exportRoutes} from './exports/routes.js';
 import {fileRoutes} from './files/routes.js';
+import {historyRoutes} from './history/routes.js';
 import {linkRoutes, sharedPageRoutes} from './links/routes.js';
 import {messageRoutes} from './messages/routes.js';
 import {notificationRoutes} from './notifications/routes.js';
@@ -45,6 +47,8 @@ const MEMBER_ROUTES = [
   memberRoutes,
   workspaceRoutes,
   planRoutes,
+  historyRoutes,
+  exportRoutes,
 ];
 
 // A body under another type's name must be read or refused, never passed over.

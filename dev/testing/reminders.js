@@ -1,4 +1,6 @@
 // What a person has been told, as they would find it.
+import {STEP_KINDS} from '@foredue/domain/reminders';
+import {ANNOUNCEMENT_KINDS} from '../../server/documents/announcements.js';
 
 const isSummary = ({subject}) =>
   /^(Weekly summary|Resumen semanal)/.test(subject);
@@ -26,7 +28,10 @@ async function inboxTexts(person, isWanted) {
 }
 
 export const remindersInInbox = person =>
-  inboxTexts(person, ({kind}) => kind !== 'summary');
+  inboxTexts(person, ({kind}) => [...STEP_KINDS, 'test'].includes(kind));
+
+export const announcementsInInbox = person =>
+  inboxTexts(person, ({kind}) => ANNOUNCEMENT_KINDS.includes(kind));
 
 export const summariesInInbox = person =>
   inboxTexts(person, ({kind}) => kind === 'summary');

@@ -48,4 +48,5 @@ export default {
     'This would add more than 120 past payments. Start from a later date.',
   thisOnePaid:
     'This one is paid. To move to another month, edit the next unpaid one.',
+  monthTaken: 'The series already has a payment in that month.',
 };

@@ -49,4 +49,5 @@ export default {
     'Esto añadiría más de 120 pagos pasados. Empieza en una fecha posterior.',
   thisOnePaid:
     'Este ya está pagado. Para cambiar de mes, edita el siguiente pendiente.',
+  monthTaken: 'La serie ya tiene un pago en ese mes.',
 };

@@ -1,13 +1,12 @@
-import {and, eq, ne} from 'drizzle-orm';
-import {inWorkspace} from '../core/access/membership.js';
-import {withWorkspaceLock} from '../core/database/locks.js';
+import {and, eq} from 'drizzle-orm';
 import {forgetAnswersAbout} from '../core/http/idempotency.js';
 import {answeredWrites} from '../core/http/tables.js';
+import {forEachMembership} from '../members/members.js';
 import {members} from '../members/tables.js';
+import {memberWrites} from '../members/writes.js';
 import {eraseMentionsOf} from '../messages/anonymising.js';
 import {notifications} from '../notifications/tables.js';
 import {removeMember, requireAnotherOwner} from '../team/departures.js';
-import {workspaces} from '../workspaces/tables.js';
 import {accounts} from './tables.js';
 
 /**
@@ -16,36 +15,29 @@ import {accounts} from './tables.js';
  */
 export async function deleteAccount(context) {
   const {db, uid} = context;
-  // Someone who is only invited can be responsible for things too.
-  const rows = await db
-    .select({workspace: workspaces})
-    .from(members)
-    .innerJoin(workspaces, eq(workspaces.id, members.workspaceId))
-    .where(and(eq(members.uid, uid), ne(members.status, 'removed')));
-  const memberships = rows.map(({workspace}) =>
-    inWorkspace(context, workspace),
+  await forEachMembership(
+    context,
+    eq(members.status, 'active'),
+    requireAnotherOwner,
   );
-  for (const membership of memberships) {
-    await requireAnotherOwner(membership, {uid});
-  }
-  for (const membership of memberships) {
-    await withWorkspaceLock(membership, locked =>
-      removeMember(locked, uid, {}),
-    );
-  }
-  for (const member of await db
-    .select()
-    .from(members)
-    .where(eq(members.uid, uid))) {
-    const workspace = {id: member.workspaceId};
-    await eraseMentionsOf({...context, workspace}, member);
-    await forgetAnswersAbout({...context, workspace}, uid);
-  }
+  await forEachMembership(context, undefined, async (locked, member) => {
+    // Someone who is only invited can be responsible for things too.
+    if (member.status !== 'removed') {
+      await removeMember(locked, uid, {});
+    }
+    await eraseMentionsOf(locked, member);
+    await forgetAnswersAbout(locked, uid);
+    await memberWrites.update(locked, member, {
+      email: '',
+      displayName: '',
+      formerNames: [],
+    });
+  });
   await db
-    .update(members)
-    .set({status: 'removed', email: '', displayName: '', formerNames: []})
-    .where(eq(members.uid, uid));
-  await db.delete(notifications).where(eq(notifications.authorUid, uid));
+    .delete(notifications)
+    .where(
+      and(eq(notifications.authorUid, uid), eq(notifications.kind, 'mention')),
+    );
   await db.delete(answeredWrites).where(eq(answeredWrites.uid, uid));
   await db.delete(accounts).where(eq(accounts.uid, uid));
 }

@@ -1,10 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {addTime} from '@foredue/domain/dates';
-import {and, eq, gt, lt, or} from 'drizzle-orm';
+import {and, eq, gt, isNotNull, lt, or} from 'drizzle-orm';
 import {accountWithEmail} from '../core/access/accounts.js';
 import {Refusal, notFound} from '../core/http/refusals.js';
 import {hashOf} from '../core/secrets.js';
+import {forEachMembership} from '../members/members.js';
 import {members} from '../members/tables.js';
+import {memberWrites} from '../members/writes.js';
 import {workspacesOf} from '../workspaces/workspaces.js';
 import {isCurrentToken, newRefreshToken, sessionIdIn} from './refreshTokens.js';
 import {accounts, sessions} from './tables.js';
@@ -102,9 +104,13 @@ export async function endSession({db}, request) {
   await db.delete(sessions).where(isSessionOf(request));
 }
 
-export async function endAllSessions({db, uid}) {
-  await db.delete(sessions).where(eq(sessions.uid, uid));
-  await db.update(members).set({pushToken: null}).where(eq(members.uid, uid));
+export async function endAllSessions(context) {
+  await context.db.delete(sessions).where(eq(sessions.uid, context.uid));
+  await forEachMembership(
+    context,
+    isNotNull(members.pushToken),
+    (locked, member) => memberWrites.update(locked, member, {pushToken: null}),
+  );
 }
 
 export const forgetExpiredSessions = ({db, now}) =>

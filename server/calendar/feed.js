@@ -10,8 +10,8 @@ import {documentsMatching} from '../documents/listing.js';
 import {documents} from '../documents/tables.js';
 import {expensesMatching} from '../expenses/listing.js';
 import {expenses} from '../expenses/tables.js';
-import {updateMember} from '../members/members.js';
 import {members} from '../members/tables.js';
+import {memberWrites} from '../members/writes.js';
 import {writeCalendar} from './iCalendar.js';
 import {asDocumentFilters} from './items.js';
 
@@ -22,7 +22,9 @@ const MAX_PAST = 200;
 /** Gives the member a new private address, which ends the last one. */
 export async function resetFeed(context) {
   const token = newSecret();
-  await updateMember(context, context.uid, {feedTokenHash: hashOf(token)});
+  await memberWrites.update(context, context.member, {
+    feedTokenHash: hashOf(token),
+  });
   return {url: `${context.settings.PUBLIC_URL}/feeds/${token}.ics`};
 }
 

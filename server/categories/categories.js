@@ -1,17 +1,14 @@
 import {isSameName} from '@foredue/domain/schemas/workspaces';
 import {eq, ne} from 'drizzle-orm';
 import {ofWorkspace, requirePermission} from '../core/access/membership.js';
+import {QUIETLY} from '../core/database/changeLog.js';
 import {first} from '../core/database/queries.js';
-import {
-  deleteRecord,
-  findRecordOrThrow,
-  insertRecord,
-  updateRecord,
-} from '../core/database/records.js';
+import {findRecordOrThrow} from '../core/database/records.js';
 import {Refusal, nameTaken} from '../core/http/refusals.js';
 import {requireUnused} from '../filing/usage.js';
 import {categoryName, presentCategory} from './names.js';
 import {categories} from './tables.js';
+import {categoryWrites} from './writes.js';
 
 const PRESETS = {
   document: [
@@ -35,16 +32,11 @@ const PRESETS = {
   ],
 };
 
-export function addDefaultCategories({db, workspace}) {
-  return db.insert(categories).values(
-    Object.entries(PRESETS).flatMap(([kind, presets]) =>
-      presets.map(preset => ({
-        workspaceId: workspace.id,
-        kind,
-        preset,
-      })),
-    ),
+export function addDefaultCategories(context) {
+  const rows = Object.entries(PRESETS).flatMap(([kind, presets]) =>
+    presets.map(preset => ({kind, preset})),
   );
+  return categoryWrites.insertAll(context, rows, QUIETLY);
 }
 
 export const renewalCategory = context =>
@@ -84,7 +76,7 @@ async function requireFreeName(context, {id, kind, name}) {
 export async function createCategory(context, input) {
   requirePermission(context, 'manageDefaults');
   await requireFreeName(context, input);
-  return insertRecord(context, categories, input);
+  return categoryWrites.insert(context, input);
 }
 
 export async function renameCategory(context, id, {name}) {
@@ -94,7 +86,7 @@ export async function renameCategory(context, id, {name}) {
     return category;
   }
   await requireFreeName(context, {...category, name});
-  return updateRecord(context, categories, id, {name});
+  return categoryWrites.update(context, category, {name});
 }
 
 export async function deleteCategory(context, id) {
@@ -104,5 +96,5 @@ export async function deleteCategory(context, id) {
     throw new Refusal(409, 'built_in', {values: {name: category.name}});
   }
   await requireUnused(context, 'categoryId', category);
-  await deleteRecord(context, categories, id);
+  await categoryWrites.remove(context, eq(categories.id, id));
 }

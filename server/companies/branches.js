@@ -1,19 +1,14 @@
 import {isSameName} from '@foredue/domain/schemas/workspaces';
 import {eq, ne} from 'drizzle-orm';
 import {ofWorkspace, requirePermission} from '../core/access/membership.js';
-import {
-  deleteRecord,
-  findRecordOrThrow,
-  insertRecord,
-  requireNewId,
-  updateRecord,
-} from '../core/database/records.js';
+import {findRecordOrThrow, requireNewId} from '../core/database/records.js';
 import {nameTaken} from '../core/http/refusals.js';
 import {requireWritablePlace} from '../filing/checks.js';
 import {requireUnused} from '../filing/usage.js';
 import {markWhatIsOverLimit, requireRoomFor} from '../plans/limits.js';
 import {findWritablePlaceOrThrow} from './companies.js';
 import {branches} from './tables.js';
+import {branchWrites} from './writes.js';
 
 async function requireFreeName(context, {id, companyId, name}) {
   const others = await context.db
@@ -38,7 +33,7 @@ export async function createBranch(context, input) {
   await requireNewId(context, branches, input.id);
   await requireRoomFor(context, 'branches');
   await requireFreeName(context, input);
-  return insertRecord(context, branches, input);
+  return branchWrites.insert(context, input);
 }
 
 export async function changeBranch(context, id, changes) {
@@ -46,13 +41,13 @@ export async function changeBranch(context, id, changes) {
   if (changes.name && changes.name !== branch.name) {
     await requireFreeName(context, {...branch, ...changes});
   }
-  return updateRecord(context, branches, id, changes);
+  return branchWrites.update(context, branch, changes);
 }
 
 export async function deleteBranch(context, id) {
   const branch = await findRecordOrThrow(context, branches, id);
   requirePermission(context, 'manageWorkspace');
   await requireUnused(context, 'branchId', branch);
-  await deleteRecord(context, branches, id);
+  await branchWrites.remove(context, eq(branches.id, id));
   await markWhatIsOverLimit(context);
 }

@@ -1,27 +1,19 @@
-import {isSameName} from '@foredue/domain/schemas/workspaces';
 import {count, eq, ne} from 'drizzle-orm';
 import {requirePermission, visible} from '../core/access/membership.js';
-import {
-  deleteRecord,
-  findRecordOrThrow,
-  insertRecord,
-  requireNewId,
-  updateRecord,
-} from '../core/database/records.js';
-import {invalid} from '../core/http/refusals.js';
+import {findRecordOrThrow, requireNewId} from '../core/database/records.js';
 import {documents, isCurrent} from '../documents/tables.js';
 import {expenses} from '../expenses/tables.js';
 import {requireWritable} from '../filing/checks.js';
-import {requireUnused} from '../filing/usage.js';
 import {teamOf} from '../members/members.js';
-import {markWhatIsOverLimit, requireRoomFor} from '../plans/limits.js';
+import {requireRoomFor} from '../plans/limits.js';
 import {companies} from './tables.js';
+import {companyWrites} from './writes.js';
 
 export async function createCompany(context, input) {
   requirePermission(context, 'manageWorkspace');
   await requireNewId(context, companies, input.id);
   await requireRoomFor(context, 'companies');
-  return insertRecord(context, companies, input);
+  return companyWrites.insert(context, input);
 }
 
 /** A company or a branch that the caller may change. */
@@ -33,20 +25,8 @@ export async function findWritablePlaceOrThrow(context, table, id) {
 }
 
 export async function changeCompany(context, id, changes) {
-  await findWritablePlaceOrThrow(context, companies, id);
-  return updateRecord(context, companies, id, changes);
-}
-
-export async function deleteCompany(context, id, {confirmName}) {
-  const company = await findRecordOrThrow(context, companies, id);
-  requirePermission(context, 'manageWorkspace');
-  if (confirmName === undefined) {
-    await requireUnused(context, 'companyId', company, 'company_not_empty');
-  } else if (!isSameName(company.name, confirmName)) {
-    throw invalid({confirmName: 'nameNotConfirmed'});
-  }
-  await deleteRecord(context, companies, id);
-  await markWhatIsOverLimit(context);
+  const company = await findWritablePlaceOrThrow(context, companies, id);
+  return companyWrites.update(context, company, changes);
 }
 
 /** Those responsible for the company's open items, and for how many. */

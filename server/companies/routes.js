@@ -11,12 +11,8 @@ import {findRecordOrThrow, listRecords} from '../core/database/records.js';
 import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
 import {parse} from '../core/http/refusals.js';
 import {changeBranch, createBranch, deleteBranch} from './branches.js';
-import {
-  changeCompany,
-  createCompany,
-  deleteCompany,
-  membersOfCompany,
-} from './companies.js';
+import {changeCompany, createCompany, membersOfCompany} from './companies.js';
+import {deleteCompany} from './deletion.js';
 import {branches, companies} from './tables.js';
 
 const show = table =>

@@ -17,11 +17,12 @@ import {
   sql,
 } from 'drizzle-orm';
 import {mapValues} from 'es-toolkit';
-import {ofWorkspace, visible} from '../core/access/membership.js';
+import {visible} from '../core/access/membership.js';
 import {pageByDay} from '../core/database/paging.js';
 import {countWhere, first, matching, within} from '../core/database/queries.js';
 import {SHOWN_COLUMNS, presentDocument} from './rows.js';
 import {documents, isCurrent} from './tables.js';
+import {documentWrites} from './writes.js';
 
 export const expiresWithin = (from, to) =>
   and(isNotNull(documents.expiringFrom), within(documents.sortDate, from, to));
@@ -101,9 +102,6 @@ export async function refreshStatuses(context) {
       hasStatus(status, context.today),
       ne(documents.status, status),
     );
-    await context.db
-      .update(documents)
-      .set({status})
-      .where(ofWorkspace(context, documents, isStale));
+    await documentWrites.updateWhere(context, isStale, {status});
   }
 }

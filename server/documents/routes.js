@@ -8,16 +8,13 @@ import {Router} from 'express';
 import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
 import {parse, parseWithAmounts} from '../core/http/refusals.js';
 import {filesOf} from '../files/files.js';
-import {
-  changeDocument,
-  createDocument,
-  deleteDocument,
-  findDocumentOrThrow,
-  listVersions,
-} from './documents.js';
+import {deleteDocuments} from './deletion.js';
+import {changeDocument, createDocument} from './documents.js';
 import {countByStatus, listDocuments} from './listing.js';
-import {renewDocument} from './renewal.js';
+import {findDocumentOrThrow} from './reads.js';
+import {renewDocument, undoRenewal} from './renewal.js';
 import {presentDocument} from './rows.js';
+import {listVersions} from './versions.js';
 
 const onDocument = (work, schema) => async (context, request) => {
   const document = await findDocumentOrThrow(context, idIn(request));
@@ -27,6 +24,16 @@ const onDocument = (work, schema) => async (context, request) => {
     parseWithAmounts(context, schema, request.body, document),
   );
 };
+
+async function listFiles(context, request) {
+  const document = await findDocumentOrThrow(context, idIn(request));
+  const items = (await filesOf(context, document)).map(({key, name, size}) => ({
+    fileKey: key,
+    name,
+    size,
+  }));
+  return {items, nextCursor: null};
+}
 
 export const documentRoutes = Router()
   .get(
@@ -71,17 +78,17 @@ export const documentRoutes = Router()
     '/documents/:id/renew',
     write(onDocument(renewDocument, renewalFields), CREATED),
   )
+  .post(
+    '/documents/:id/undo-renewal',
+    write(async (context, request) =>
+      undoRenewal(context, await findDocumentOrThrow(context, idIn(request))),
+    ),
+  )
   .delete(
     '/documents/:id',
-    write((context, request) => deleteDocument(context, idIn(request))),
+    write(async (context, request) =>
+      deleteDocuments(context, [
+        await findDocumentOrThrow(context, idIn(request)),
+      ]),
+    ),
   );
-
-async function listFiles(context, request) {
-  const document = await findDocumentOrThrow(context, idIn(request));
-  const items = (await filesOf(context, document)).map(({key, name, size}) => ({
-    fileKey: key,
-    name,
-    size,
-  }));
-  return {items, nextCursor: null};
-}

@@ -40,6 +40,7 @@ export const documents = pgTable(
     previousVersionId: uuid(),
     nextVersionId: uuid(),
     renewedFor: money(),
+    renewalExpenseId: uuid(),
     notRenewing: boolean().notNull().default(false),
     renewalStartedAt: instant(),
     renewalStartedBy: uuid(),

@@ -6,21 +6,17 @@ import {withChosenStatus} from '@foredue/domain/status';
 import {omit, pick} from 'es-toolkit';
 import {z} from 'zod';
 import {requirePermission} from '../core/access/membership.js';
-import {
-  insertRecord,
-  selectRecord,
-  selectVisible,
-} from '../core/database/records.js';
+import {selectRecord, selectVisible} from '../core/database/records.js';
 import {firstOrThrow, invalid, parse} from '../core/http/refusals.js';
 import {documents} from '../documents/tables.js';
 import {attachFiles} from '../files/files.js';
 import {requireMayAdd, requireMayChange} from '../filing/checks.js';
 import {ifResponsible} from '../members/members.js';
-import {removeInstances, updateExpense} from './instances.js';
 import {latestIdOf, presentExpense} from './listing.js';
-import {changeLaterInstances, cutFromSeries, startSeries} from './series.js';
+import {changeLaterInstances, startSeries} from './series.js';
 import {requireSoundScope} from './seriesChecks.js';
 import {expenses} from './tables.js';
+import {expenseWrites, updateExpense} from './writes.js';
 
 const wholeExpense = withEndAfterDue(z.looseObject({}));
 
@@ -63,7 +59,7 @@ export async function createExpense(context, input) {
     ...input,
     documentId: document?.id,
   };
-  const expense = await insertRecord(context, expenses, {
+  const expense = await expenseWrites.insert(context, {
     ...values,
     ...dependentFields(context, values),
   });
@@ -141,13 +137,4 @@ export async function changeExpense(
   const overwritten =
     previous && overwrittenBy(changes, withChosenStatus(previous), expense);
   return {...presentExpense(context, saved), overwritten};
-}
-
-export async function deleteExpense(context, id, {scope}) {
-  const expense = await findExpenseOrThrow(context, id);
-  requirePermission(context, 'manageItems');
-  await removeInstances(
-    context,
-    expense.seriesId ? await cutFromSeries(context, expense, scope) : [expense],
-  );
 }

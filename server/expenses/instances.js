@@ -1,27 +1,19 @@
 // The expenses that a series has made, and the making of more.
-import {changesTo, touches} from '@foredue/domain/changes';
 import {
   REPEATED_FIELDS,
   SCHEDULE_FIELDS,
   comingInstances,
   indexAfter,
+  isInRhythm,
 } from '@foredue/domain/recurrence';
-import {and, eq, gt, ne} from 'drizzle-orm';
-import {pick} from 'es-toolkit';
+import {and, eq, gt, inArray, isNotNull, ne} from 'drizzle-orm';
+import {pick, range, uniqBy} from 'es-toolkit';
 import {ofWorkspace} from '../core/access/membership.js';
-import {isAnyOf} from '../core/database/queries.js';
-import {updateRecord} from '../core/database/records.js';
+import {QUIETLY, selectDoneAfter} from '../core/database/changeLog.js';
+import {isOneOf} from '../core/database/queries.js';
+import {findRecordOrThrow, updateRecord} from '../core/database/records.js';
 import {expenseSeries, expenses} from './tables.js';
-
-const SHOWN_IN_FEED = ['title', 'dueDate', 'amount', 'currency', 'status'];
-
-export function updateExpense(context, expense, changes) {
-  const movesEvent = touches(changesTo(expense, changes), SHOWN_IN_FEED);
-  return updateRecord(context, expenses, expense.id, {
-    ...changes,
-    feedSequence: expense.feedSequence + (movesEvent ? 1 : 0),
-  });
-}
+import {expenseWrites} from './writes.js';
 
 export const instancesOf = ({db}, seriesId, ...conditions) =>
   db
@@ -44,14 +36,6 @@ export const paidAfter = (context, expense) =>
 export const unpaidAfter = (context, expense) =>
   instancesAfter(context, expense, ne(expenses.status, 'paid'));
 
-export const removeInstances = ({db}, instances) =>
-  db.delete(expenses).where(
-    isAnyOf(
-      expenses.id,
-      instances.map(({id}) => id),
-    ),
-  );
-
 /** Makes each {seriesIndex, dueDate} whose period has no instance, and never had one deleted. */
 export async function addInstances(context, series, instances) {
   if (instances.length === 0) {
@@ -66,9 +50,7 @@ export async function addInstances(context, series, instances) {
   const rows = instances
     .filter(({seriesIndex}) => !series.deletedIndexes.includes(seriesIndex))
     .map(instance => ({...copied, ...instance, seriesId: series.id}));
-  if (rows.length > 0) {
-    await context.db.insert(expenses).values(rows).onConflictDoNothing();
-  }
+  await expenseWrites.insertAll(context, rows);
   await updateRecord(context, expenseSeries, series.id, {
     nextIndex: indexAfter(series, instances.at(-1).seriesIndex),
   });
@@ -89,5 +71,31 @@ export async function fillSeries(context) {
       series,
       comingInstances(series, today).filter(({dueDate}) => dueDate >= today),
     );
+  }
+}
+
+/** Takes back what a fast clock added, so that the periods which it skipped are made. */
+export async function rewindSeries(context, future) {
+  const isEarly = and(
+    inArray(
+      expenses.id,
+      selectDoneAfter(context, future, {kind: 'expense', action: 'created'}),
+    ),
+    isNotNull(expenses.seriesId),
+    ne(expenses.status, 'paid'),
+  );
+  const early = await context.db.select().from(expenses).where(isEarly);
+  await expenseWrites.remove(context, isOneOf(expenses, early), {
+    action: QUIETLY,
+  });
+  for (const {seriesId} of uniqBy(early, each => each.seriesId)) {
+    const series = await findRecordOrThrow(context, expenseSeries, seriesId);
+    const lastIndex =
+      (await instancesOf(context, seriesId)).at(-1)?.seriesIndex ??
+      series.anchorIndex;
+    const nextIndex = range(lastIndex + 1, series.nextIndex + 1).find(each =>
+      isInRhythm(series, each, series.nextIndex),
+    );
+    await updateRecord(context, expenseSeries, seriesId, {nextIndex});
   }
 }

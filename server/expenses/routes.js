@@ -7,12 +7,8 @@ import {
 import {Router} from 'express';
 import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
 import {parse, parseWithAmounts} from '../core/http/refusals.js';
-import {
-  changeExpense,
-  createExpense,
-  deleteExpense,
-  findExpenseOrThrow,
-} from './expenses.js';
+import {deleteExpense} from './deletion.js';
+import {changeExpense, createExpense, findExpenseOrThrow} from './expenses.js';
 import {listExpenses, presentExpense, totalExpenses} from './listing.js';
 
 export const expenseRoutes = Router()

@@ -1,5 +1,5 @@
 import {changesTo, touches} from '@foredue/domain/changes';
-import {periodOf} from '@foredue/domain/dates';
+import {monthOf, periodOf} from '@foredue/domain/dates';
 import {
   MAX_PAST_INSTANCES,
   REPEATED_FIELDS,
@@ -12,20 +12,17 @@ import {
   seriesFrom,
 } from '@foredue/domain/recurrence';
 import {partition, pick} from 'es-toolkit';
+import {QUIETLY} from '../core/database/changeLog.js';
+import {isOneOf} from '../core/database/queries.js';
 import {
   findRecordOrThrow,
   insertRecord,
   updateRecord,
 } from '../core/database/records.js';
 import {invalid} from '../core/http/refusals.js';
-import {
-  addInstances,
-  instancesOf,
-  removeInstances,
-  unpaidAfter,
-  updateExpense,
-} from './instances.js';
-import {expenseSeries} from './tables.js';
+import {addInstances, instancesOf, unpaidAfter} from './instances.js';
+import {expenseSeries, expenses} from './tables.js';
+import {expenseWrites, updateExpense} from './writes.js';
 
 export const seriesOf = (context, expense) =>
   findRecordOrThrow(context, expenseSeries, expense.seriesId);
@@ -91,12 +88,13 @@ async function showSchedule(context, series) {
         context,
         instance,
         pick(series, isResumed ? SCHEDULE_FIELDS : ['recurrenceEnd']),
+        QUIETLY,
       );
     }
   }
 }
 
-async function saveSeries(context, series, changes) {
+export async function saveSeries(context, series, changes) {
   const saved = await updateRecord(context, expenseSeries, series.id, changes);
   await showSchedule(context, saved);
   return saved;
@@ -140,11 +138,14 @@ function carriedBy(edit, expense) {
 
 /** The series with the dates that an edit of this instance gives it. */
 function rescheduled(series, expense, changes) {
-  const {seriesIndex, recurrenceEnd} = {...expense, ...changes};
+  const {seriesIndex, recurrenceEnd, dueDate} = {...expense, ...changes};
+  const resumesInAnotherMonth =
+    expense.recurrence === 'none' &&
+    monthOf(dueDate) !== monthOf(dueDateAt(series, seriesIndex));
   const moved = {
     ...series,
-    ...(changes.dueDate && {
-      anchorDate: changes.dueDate,
+    ...((changes.dueDate || resumesInAnotherMonth) && {
+      anchorDate: dueDate,
       anchorIndex: seriesIndex,
     }),
   };
@@ -183,11 +184,12 @@ export async function changeLaterInstances(context, expense, edit) {
     await unpaidAfter(context, expense),
     each => isWithinEnd(each) && keepsRhythm(each),
   );
-  await removeInstances(context, going);
+  await expenseWrites.remove(context, isOneOf(expenses, going));
   for (const instance of staying) {
     await updateExpense(context, instance, {
       ...carried,
       dueDate: dueDateOf(instance),
+      ...(hasNewRhythm && {recurrence: series.recurrence}),
     });
   }
 

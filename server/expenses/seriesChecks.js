@@ -5,11 +5,13 @@ import {
   dropsLastInstance,
   dueDateAt,
 } from '@foredue/domain/recurrence';
+import {lt} from 'drizzle-orm';
 import {groupBy} from 'es-toolkit';
 import {Refusal, invalid} from '../core/http/refusals.js';
 import {requireWritablePlace} from '../filing/checks.js';
-import {paidAfter, unpaidAfter} from './instances.js';
+import {instancesOf, paidAfter, unpaidAfter} from './instances.js';
 import {seriesOf} from './series.js';
+import {expenses} from './tables.js';
 
 /** Moving the due day must neither lose a payment nor put two in one month. */
 async function requireSoundMove(context, series, expense, changes) {
@@ -23,6 +25,17 @@ async function requireSoundMove(context, series, expense, changes) {
   const changesMonth =
     monthOf(changes.dueDate) !==
     monthOf(dueDateAt(series, expense.seriesIndex));
+  const earlier = await instancesOf(
+    context,
+    series.id,
+    lt(expenses.seriesIndex, expense.seriesIndex),
+  );
+  if (
+    changesMonth &&
+    earlier.some(({dueDate}) => monthOf(dueDate) >= monthOf(changes.dueDate))
+  ) {
+    throw invalid({dueDate: 'monthTaken'});
+  }
   if (changesMonth && expense.status === 'paid') {
     throw invalid({dueDate: 'thisOnePaid'});
   }

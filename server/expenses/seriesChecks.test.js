@@ -46,3 +46,11 @@ test('future ones under a read-only company cannot be changed through an earlier
     code: 'read_only',
   });
 });
+
+test('future ones cannot be moved into a month that the series already has', async () => {
+  const {owner, april} = await withFourRents(server);
+
+  await assert.rejects(owner.patch(onwards(april), {dueDate: '2025-03-28'}), {
+    fields: {dueDate: problems.monthTaken},
+  });
+});

@@ -298,3 +298,24 @@ test('a deleted instance stays deleted when the end moves in and out again', asy
 
   assert.deepEqual(await days(), ['03-10', '04-10', '06-10']);
 });
+
+test('the instances that fit another rhythm show it', async () => {
+  const {owner, column, march} = await withFourRents(server);
+
+  await owner.patch(onwards(march), {recurrence: 'quarterly'});
+
+  assert.deepEqual(await column('recurrence'), ['quarterly', 'quarterly']);
+});
+
+test('a stopped series resumes from the month to which its last one was moved', async () => {
+  const {owner, days, april} = await withFourRents(server);
+  await owner.patch(onwards(april), {recurrence: 'none'});
+  await owner.patch(april, {dueDate: '2025-05-02'});
+
+  await owner.patch(april, {
+    recurrence: 'monthly',
+    recurrenceEnd: '2025-06-30',
+  });
+
+  assert.deepEqual(await days(), ['03-10', '05-02', '06-02']);
+});

@@ -1,3 +1,4 @@
+import {DAYS_IN_BIN} from '@foredue/domain/bin';
 import {addTime} from '@foredue/domain/dates';
 import {eq, isNull, lte, or, sql} from 'drizzle-orm';
 import {ofWorkspace} from '../core/access/membership.js';
@@ -6,7 +7,7 @@ import {expenses} from '../expenses/tables.js';
 import {removeAbandonedUploads} from './incoming.js';
 import {files} from './tables.js';
 
-const DAYS_KEPT_UNUSED = 30;
+const DAYS_KEPT_UNUSED = DAYS_IN_BIN;
 
 /** Starts the 30 days for each file that nothing refers to any more. */
 export async function markUnusedFiles(context) {

@@ -60,3 +60,7 @@ export const contentOf = async ({fileStore}, key) => ({
   bytes: await buffer(await fileStore.read(key, 'original')),
   type: typeOf(key),
 });
+
+/** Files of restored records. An unused file is kept as long as the bin keeps anything. */
+export const keepFiles = ({db}, keys) =>
+  db.update(files).set({unusedSince: null}).where(isAnyOf(files.key, keys));

@@ -10,7 +10,7 @@ import {
 import {firstOrThrow} from '../core/http/refusals.js';
 import {sharedUrl} from '../core/http/urls.js';
 import {hashOf, newSecret} from '../core/secrets.js';
-import {findDocumentOrThrow} from '../documents/documents.js';
+import {findDocumentOrThrow} from '../documents/reads.js';
 import {documents} from '../documents/tables.js';
 import {workspaces} from '../workspaces/tables.js';
 import {shareLinks} from './tables.js';

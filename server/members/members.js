@@ -1,10 +1,11 @@
 import {can, canBeResponsible} from '@foredue/domain/permissions';
 import {and, eq, gt, ne, or} from 'drizzle-orm';
 import {pick} from 'es-toolkit';
-import {ofWorkspace} from '../core/access/membership.js';
+import {inWorkspace, ofWorkspace} from '../core/access/membership.js';
+import {withWorkspaceLock} from '../core/database/locks.js';
 import {pageByPosition} from '../core/database/paging.js';
-import {first} from '../core/database/queries.js';
 import {firstOrThrow, invalid} from '../core/http/refusals.js';
+import {workspaces} from '../workspaces/tables.js';
 import {members} from './tables.js';
 
 const KNOWN_TO_ALL = ['uid', 'displayName'];
@@ -73,15 +74,6 @@ export const listMembers = (context, query) =>
     query,
   );
 
-export const updateMember = (context, uid, values) =>
-  first(
-    context.db
-      .update(members)
-      .set({...values, uid})
-      .where(ofWorkspace(context, members, eq(members.uid, uid)))
-      .returning(),
-  );
-
 /** The uid if that person can be made responsible, else null. */
 export async function ifResponsible(context, uid) {
   const [member] = uid ? await teamOf(context, eq(members.uid, uid)) : [];
@@ -101,4 +93,18 @@ export async function languageOfCaller({db, uid, language}) {
     .from(members)
     .where(and(eq(members.uid, uid), eq(members.status, 'active')));
   return elsewhere?.language ?? language;
+}
+
+/** Does the work in each workspace that the caller has been in, with their row there. */
+export async function forEachMembership(context, condition, work) {
+  const rows = await context.db
+    .select({member: members, workspace: workspaces})
+    .from(members)
+    .innerJoin(workspaces, eq(workspaces.id, members.workspaceId))
+    .where(and(eq(members.uid, context.uid), condition));
+  for (const {member, workspace} of rows) {
+    await withWorkspaceLock(inWorkspace(context, workspace), locked =>
+      work(locked, member),
+    );
+  }
 }

@@ -4,7 +4,7 @@ import {GENERAL} from '@foredue/domain/schemas/messages';
 import {eq, inArray, isNotNull} from 'drizzle-orm';
 import {ofWorkspace, visible} from '../core/access/membership.js';
 import {firstOrThrow} from '../core/http/refusals.js';
-import {findDocumentOrThrow} from '../documents/documents.js';
+import {findDocumentOrThrow} from '../documents/reads.js';
 import {documents, isLatestVersionOf} from '../documents/tables.js';
 import {teamOf} from '../members/members.js';
 import {members} from '../members/tables.js';

@@ -44,8 +44,9 @@ FROM (
     anchor_index + 12 * (extract(year FROM due_date) - extract(year FROM anchor_date))
       + extract(month FROM due_date) - extract(month FROM anchor_date) AS series_index
   FROM expense_series series
-  JOIN expenses single USING (company_id, category_id, title)
-  WHERE single.series_id IS NULL AND date_trunc('month', due_date::timestamp) = series.recurrence_end + 1
+  JOIN expenses single USING (company_id, category_id, title, amount, currency)
+  WHERE single.series_id IS NULL AND single.branch_id IS NOT DISTINCT FROM series.branch_id
+    AND date_trunc('month', due_date::timestamp) = series.recurrence_end + 1
 ) stopped
 WHERE expenses.id = stopped.id AND NOT EXISTS (
   SELECT FROM expenses other WHERE other.series_id = stopped.series_id AND other.series_index = stopped.series_index);

@@ -54,6 +54,7 @@ async function selectEntries(context, condition) {
   return rows.map(row => ({
     ...omit(row.entry, ['details']),
     text: inboxText(context, row),
+    ...(row.document && !row.message && {targetId: row.document.id}),
   }));
 }
 

@@ -2,6 +2,10 @@
 // language and true of the document as it is now.
 import {isEscalation} from '@foredue/domain/reminders';
 import {translatorFor} from '../core/locales/index.js';
+import {
+  ANNOUNCEMENT_KINDS,
+  announcementText,
+} from '../documents/announcements.js';
 import {headlineOf, summaryCounts} from '../reminders/wording.js';
 
 const MAX_QUOTED = 120;
@@ -24,6 +28,9 @@ function reminderText(t, {entry, document}, today) {
 }
 
 const TEXT_BY_KIND = {
+  ...Object.fromEntries(
+    ANNOUNCEMENT_KINDS.map(kind => [kind, announcementText]),
+  ),
   test: t => t('reminders.test.heading'),
   summary: (t, {entry}) =>
     t('summary.inbox', {counts: summaryCounts(t, entry.details)}),

@@ -1,5 +1,5 @@
 import {STEP_KINDS} from '@foredue/domain/reminders';
-import {eq, gt, inArray} from 'drizzle-orm';
+import {eq, inArray} from 'drizzle-orm';
 import {ofWorkspace} from '../core/access/membership.js';
 import {insertAll} from '../core/database/queries.js';
 import {notifications} from './tables.js';
@@ -15,13 +15,6 @@ export const notify = ({db, workspace, now}, entries) =>
       createdAt: now,
     })),
   );
-
-export const forgetNotificationsAfter = (context, time) =>
-  context.db
-    .delete(notifications)
-    .where(
-      ofWorkspace(context, notifications, gt(notifications.createdAt, time)),
-    );
 
 export const removeReminderEntries = (context, condition) =>
   context.db

@@ -2,11 +2,13 @@ import {monthOf} from '@foredue/domain/dates';
 import {LIMITED_THINGS, limitOf} from '@foredue/domain/plans';
 import {and, desc, eq, ne, not} from 'drizzle-orm';
 import {branches, companies} from '../companies/tables.js';
+import {branchWrites, companyWrites} from '../companies/writes.js';
 import {ofWorkspace} from '../core/access/membership.js';
 import {isAnyOf} from '../core/database/queries.js';
 import {Refusal} from '../core/http/refusals.js';
 import {holdsSeat} from '../members/members.js';
 import {members} from '../members/tables.js';
+import {memberWrites} from '../members/writes.js';
 import {scans} from '../scans/tables.js';
 
 const COUNTED = {
@@ -32,9 +34,9 @@ export async function usageOf(context) {
   return usage;
 }
 
-export async function requireRoomFor(context, thing) {
+export async function requireRoomFor(context, thing, count = 1) {
   const limit = limitOf(context.workspace.planId, thing);
-  if ((await countOf(context, thing)) >= limit) {
+  if ((await countOf(context, thing)) + count > limit) {
     const values = {context: thing, count: limit};
     throw new Refusal(thing === 'scans' ? 429 : 403, 'plan_limit', {values});
   }
@@ -47,7 +49,7 @@ export async function requireRoomFor(context, thing) {
 export async function markWhatIsOverLimit(context) {
   const {db, workspace} = context;
 
-  async function mark(thing, idField, {order = [], isExempt} = {}) {
+  async function mark(thing, writes, idField, {order = [], isExempt} = {}) {
     const [table, counts] = COUNTED[thing](context);
     const rows = await db
       .select()
@@ -58,19 +60,22 @@ export async function markWhatIsOverLimit(context) {
       .slice(limitOf(workspace.planId, thing))
       .filter(row => !isExempt?.(row))
       .map(row => row[idField]);
-    await db
-      .update(table)
-      .set({readOnly: isAnyOf(table[idField], overLimit)})
-      .where(ofWorkspace(context, table));
+    const isOver = isAnyOf(table[idField], overLimit);
+    await writes.updateWhere(context, and(isOver, not(table.readOnly)), {
+      readOnly: true,
+    });
+    await writes.updateWhere(context, and(not(isOver), table.readOnly), {
+      readOnly: false,
+    });
     return overLimit;
   }
 
-  const readOnlyCompanies = await mark('companies', 'id');
+  const readOnlyCompanies = await mark('companies', companyWrites, 'id');
   // A branch of a read-only company would only waste its place.
-  await mark('branches', 'id', {
+  await mark('branches', branchWrites, 'id', {
     order: [desc(not(isAnyOf(branches.companyId, readOnlyCompanies)))],
   });
-  await mark('members', 'uid', {
+  await mark('members', memberWrites, 'uid', {
     // An invitation can run out unseen, so it must keep nobody read-only.
     order: [
       desc(eq(members.status, 'active')),

@@ -1,7 +1,7 @@
 import {CHANNELS, isEscalation} from '@foredue/domain/reminders';
 import {eq, ne} from 'drizzle-orm';
 import {ofWorkspace} from '../core/access/membership.js';
-import {findDocumentOrThrow} from '../documents/documents.js';
+import {findDocumentOrThrow} from '../documents/reads.js';
 import {members} from '../members/tables.js';
 import {selectReminders} from './deliveries.js';
 import {addressed, selectSteps} from './dispatch.js';

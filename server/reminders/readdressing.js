@@ -56,11 +56,12 @@ async function passOn(context, condition) {
 
 /** Passes on those that are no longer their recipient's, and gives {team, current}. */
 export async function readdress(context, condition) {
-  const {stale, ...rest} = await sortByAddressee(context, condition);
-  if (stale.length > 0) {
-    await withWorkspaceLock(context, locked => passOn(locked, condition));
+  const sorted = await sortByAddressee(context, condition);
+  if (sorted.stale.length === 0) {
+    return sorted;
   }
-  return rest;
+  await withWorkspaceLock(context, locked => passOn(locked, condition));
+  return sortByAddressee(context, condition);
 }
 
 export async function readdressFailedReminders(context) {

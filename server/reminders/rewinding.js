@@ -1,9 +1,52 @@
-import {and, gt, ne, or} from 'drizzle-orm';
+import {STEP_KINDS} from '@foredue/domain/reminders';
+import {and, eq, gt, inArray, ne, or} from 'drizzle-orm';
 import {ofWorkspace} from '../core/access/membership.js';
 import {isAnyOf} from '../core/database/queries.js';
 import {documents} from '../documents/tables.js';
+import {teamOf} from '../members/members.js';
+import {notifications} from '../notifications/tables.js';
+import {selectReminders} from './deliveries.js';
+import {isStillTrue} from './failures.js';
+import {putInInbox} from './inbox.js';
+import {recipientIn} from './readdressing.js';
 import {deliveries, isDoneAfter, isSummary, reminderSteps} from './tables.js';
 import {planReminders} from './writes.js';
+
+/** An entry that came early may have taken the place of a true one. */
+async function rewindInboxes(context, future) {
+  const removed = await context.db
+    .delete(notifications)
+    .where(
+      ofWorkspace(
+        context,
+        notifications,
+        inArray(notifications.kind, [...STEP_KINDS, 'summary']),
+        gt(notifications.createdAt, future),
+      ),
+    )
+    .returning();
+  const team = await teamOf(context);
+  const standing = await selectReminders(
+    context,
+    eq(deliveries.channel, 'inApp'),
+    isAnyOf(
+      documents.lastingId,
+      removed.map(({documentId}) => documentId),
+    ),
+  );
+  const wasReplaced = ({delivery, document}) =>
+    removed.some(
+      ({uid, documentId}) =>
+        uid === delivery.recipientUid && documentId === document.lastingId,
+    );
+  await putInInbox(
+    context,
+    standing
+      .filter(isStillTrue)
+      .filter(wasReplaced)
+      .map(each => ({...each, member: recipientIn(team, each)})),
+  );
+}
 
 /** Puts back what was sent, or saved, on days that have not come yet. */
 export async function rewindReminders(context, future) {
@@ -42,6 +85,8 @@ export async function rewindReminders(context, future) {
         wasTriedThen,
       ),
     );
+
+  await rewindInboxes(context, future);
 
   const savedThen = await db
     .select()

@@ -1,13 +1,14 @@
 // Sends the deliveries that wait on a channel outside the app.
-import {and, eq, lte, not} from 'drizzle-orm';
+import {and, eq, lte, not, sql} from 'drizzle-orm';
 import {groupBy, pick} from 'es-toolkit';
 import pMap from 'p-map';
-import {ofWorkspace} from '../core/access/membership.js';
 import {withWorkspaceLock} from '../core/database/locks.js';
+import {prepared} from '../core/database/prepared.js';
 import {forEachWorkspace, workspacesWith} from '../core/jobs/eachWorkspace.js';
 import {withLockIfFree} from '../core/jobs/exclusive.js';
 import {SendFailure, failureOf} from '../core/mail/sendFailure.js';
 import {hashOf} from '../core/secrets.js';
+import {workspaces} from '../workspaces/tables.js';
 import {SEND_BY_CHANNEL} from './channels.js';
 import {isDeliveryOf, selectReminders, updateDeliveries} from './deliveries.js';
 import {recordFailure} from './failures.js';
@@ -30,6 +31,13 @@ const bundleIdOf = reminders =>
       .sort()
       .join(),
   );
+
+const selectChangeCount = prepared('change count', db =>
+  db
+    .select(pick(workspaces, ['changeCount']))
+    .from(workspaces)
+    .where(eq(workspaces.id, sql.placeholder('id'))),
+);
 
 const isStillWaiting = reminders =>
   and(isDeliveryOf(reminders), isScheduled(deliveries));
@@ -75,12 +83,17 @@ async function sendMessage(context, reminders, message) {
   }
 }
 
-/** Sending can be slow, so a bundle is read just before it goes, and again after. */
+/** Whether anything has been written in the workspace since the sweep read it. */
+async function hasChanged({db, workspace: {id, changeCount}}) {
+  const [current] = await selectChangeCount(db, {id});
+  return current?.changeCount !== changeCount;
+}
+
+/** Sending can be slow, so a bundle is checked just before it goes, and again after. */
 async function sendBundle(context, bundle) {
-  const {team, current: reminders} = await readdress(
-    context,
-    isStillWaiting(bundle),
-  );
+  const {team, current: reminders} = (await hasChanged(context))
+    ? await readdress(context, isStillWaiting(bundle.current))
+    : bundle;
   if (reminders.length === 0) {
     return;
   }
@@ -90,25 +103,16 @@ async function sendBundle(context, bundle) {
     : await summaryMessage(theirs);
   if (message) {
     await sendMessage(theirs, reminders, message);
-    await readdress(context, isDeliveryOf(reminders));
+    if (await hasChanged(context)) {
+      await readdress(context, isDeliveryOf(reminders));
+    }
   } else {
     await updateDeliveries(context, reminders, {state: 'cancelled'});
   }
 }
 
 async function sendInWorkspace(context, isWaiting) {
-  const waiting = await context.db
-    .select({
-      delivery: pick(deliveries, [
-        'id',
-        'recipientUid',
-        'stepId',
-        'bundleId',
-        'nextAttemptAt',
-      ]),
-    })
-    .from(deliveries)
-    .where(ofWorkspace(context, deliveries, isWaiting));
+  const {team, current: waiting} = await readdress(context, isWaiting);
 
   // When anything is due for a person, all that waits for them goes with it.
   // A bundle that may have arrived goes again as it was.
@@ -121,7 +125,7 @@ async function sendInWorkspace(context, isWaiting) {
   ).filter(bundle =>
     bundle.some(({delivery}) => delivery.nextAttemptAt <= context.now),
   );
-  await pMap(bundles, bundle => sendBundle(context, bundle), {
+  await pMap(bundles, current => sendBundle(context, {team, current}), {
     concurrency: MESSAGES_AT_ONCE,
     stopOnError: false,
   });

@@ -1,10 +1,20 @@
 // The Monday summary. It is worked out when it is sent, so a late one is true.
-import {addDays} from '@foredue/domain/dates';
+import {
+  addDays,
+  latestMorningIn,
+  mondayOf,
+  morningOf,
+  todayIn,
+} from '@foredue/domain/dates';
 import {formatMoney} from '@foredue/domain/format';
 import {eq} from 'drizzle-orm';
 import {ofWorkspace} from '../core/access/membership.js';
 import {openInAppUrl} from '../core/http/urls.js';
 import {translatorFor} from '../core/locales/index.js';
+import {
+  announcementText,
+  selectAnnouncements,
+} from '../documents/announcements.js';
 import {documentsMatching, listDocuments} from '../documents/listing.js';
 import {documents} from '../documents/tables.js';
 import {expensesMatching, listExpenses} from '../expenses/listing.js';
@@ -45,6 +55,28 @@ async function overduePart(context, t) {
   };
 }
 
+async function changedPart(context, t) {
+  const {timeZone} = context.workspace;
+  const monday = mondayOf(latestMorningIn(timeZone, context.now));
+  const rows = await selectAnnouncements(
+    context,
+    morningOf(addDays(monday, -7), timeZone),
+    morningOf(monday, timeZone),
+  );
+  return {
+    count: rows.length,
+    items: rows.slice(0, LISTED.limit).map(row => ({
+      title: announcementText(t, row),
+      status: t('summary.changedOn', {
+        day: todayIn(timeZone, row.entry.createdAt),
+      }),
+      tone: 'warning',
+      url: openInAppUrl(context),
+      lines: [],
+    })),
+  };
+}
+
 /** The summary of what the context's member may see, or null if it is empty. */
 export async function summaryMessage(context) {
   const {member, today, workspace} = context;
@@ -54,6 +86,7 @@ export async function summaryMessage(context) {
     expired: await documentsPart(context, {status: 'expired'}),
     expiring: await documentsPart(context, soon),
     overdue: await overduePart(context, t),
+    changed: await changedPart(context, t),
   }).filter(([, part]) => part.items.length > 0);
   if (parts.length === 0) {
     return null;

@@ -41,7 +41,7 @@ export const headlineOf = (t, today, document) =>
 
 /** "1 document expired, 2 expenses overdue". */
 export const summaryCounts = (t, counts) =>
-  ['expired', 'expiring', 'overdue']
+  ['expired', 'expiring', 'overdue', 'changed']
     .filter(part => counts[part] > 0)
     .map(part => t(`summary.${part}`, {count: counts[part]}))
     .join(', ');

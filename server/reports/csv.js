@@ -27,24 +27,46 @@ const COLUMNS = {
 };
 
 /** Gives the file piece by piece. Days stay YYYY-MM-DD, which any Excel reads. */
-export async function* writeCsv(context, {report, wording}) {
-  const dialect = dialectFor(context.language);
-  const columns = COLUMNS[report.kind];
+export async function* writeTable({language}, wording, columns, batches) {
+  const dialect = dialectFor(language);
+  const [yes, noExpiry] = [wording.t('yes'), wording.t('noExpiry')];
+
+  function plainCell(value) {
+    if (value instanceof Date) {
+      return value.toISOString();
+    }
+    if (typeof value === 'boolean') {
+      return value ? yes : '';
+    }
+    if (Array.isArray(value)) {
+      return textCell(value.map(each => JSON.stringify(each)).join(' '));
+    }
+    return typeof value === 'number' ? value : textCell(value);
+  }
 
   function cell(row, field) {
-    switch (FIELD_TYPES[field]) {
+    // A linked document is given by its id, since titles repeat.
+    switch (field !== 'documentId' && FIELD_TYPES[field]) {
       case 'day':
-        return row[field];
+        return row[field] ?? (field === 'expiryDate' ? noExpiry : '');
       case 'amount':
         return amountCell(row[field], dialect);
-      default:
+      case 'name':
+      case 'status':
         return textCell(wording.value(row, field));
+      default:
+        return plainCell(row[field]);
     }
   }
 
   yield csvText([columns.map(wording.label)], dialect, {bom: true});
-  for await (const rows of allRows(context, report)) {
-    const lines = rows.map(row => columns.map(field => cell(row, field)));
-    yield csvText(lines, dialect);
+  for await (const rows of batches) {
+    yield csvText(
+      rows.map(row => columns.map(field => cell(row, field))),
+      dialect,
+    );
   }
 }
+
+export const writeCsv = (context, {report, wording}) =>
+  writeTable(context, wording, COLUMNS[report.kind], allRows(context, report));

@@ -34,6 +34,11 @@ export const FIELD_TYPES = {
   renewalCost: 'amount',
   amount: 'amount',
   currency: 'text',
+  renewedFor: 'amount',
+  recurrenceEnd: 'day',
+  uid: 'name',
+  createdBy: 'name',
+  renewalStartedBy: 'name',
 };
 
 async function loadNames(context, {documentId}) {
@@ -56,12 +61,12 @@ async function loadNames(context, {documentId}) {
   return new Map(found.flat().map(each => [each.id, each.name ?? each.title]));
 }
 
-/** A report's values in words, in the language of the request. */
-export async function wordingFor(context, report) {
+/** Fields and their values in words, in the language of the request. */
+export async function fieldWordingFor(context, filters = {}) {
   const {language} = context;
   const translate = translatorFor(language);
   const t = (key, values) => translate(`reports.${key}`, values);
-  const names = await loadNames(context, report.filters);
+  const names = await loadNames(context, filters);
   // Translated once: looking one up for each row is a third of a CSV's time.
   const statuses = t('status', {returnObjects: true});
   const money = ({amount, currency}) => formatMoney(amount, currency, language);
@@ -82,6 +87,15 @@ export async function wordingFor(context, report) {
       ? ''
       : byType[FIELD_TYPES[field]](record[field], record);
 
+  return {t, label, value, money, nameOf: byType.name};
+}
+
+export async function wordingFor(context, report) {
+  const {language} = context;
+  const {t, label, value, money} = await fieldWordingFor(
+    context,
+    report.filters,
+  );
   return {
     t,
     label,

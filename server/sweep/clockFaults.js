@@ -13,7 +13,7 @@ import {withWorkspaceLock} from '../core/database/locks.js';
 import {forEachWorkspace, workspacesWith} from '../core/jobs/eachWorkspace.js';
 import {beat, lastBeat} from '../core/jobs/heartbeats.js';
 import {refreshStatuses} from '../documents/listing.js';
-import {forgetNotificationsAfter} from '../notifications/writes.js';
+import {rewindSeries} from '../expenses/instances.js';
 import {rewindReminders} from '../reminders/rewinding.js';
 import {isDoneAfter, reminderSteps} from '../reminders/tables.js';
 import {workspaces} from '../workspaces/tables.js';
@@ -33,7 +33,7 @@ async function rewindWorkspace(context) {
     ),
   );
   await rewindReminders(context, future);
-  await forgetNotificationsAfter(context, future);
+  await rewindSeries(context, future);
   if (workspace.dailyJobOn > today) {
     await db
       .update(workspaces)
@@ -46,6 +46,10 @@ async function rewindWorkspace(context) {
 export async function undoWorkDoneEarly(context) {
   const {db, now} = context;
   const soon = addTime(now, SLACK_HOURS, 'hours');
+  if (soon < (await lastBeat(context, 'steady'))) {
+    // This clock is behind one that was believed, so it may be the wrong one.
+    return;
+  }
   const ahead = [
     ...(await workspacesWith(context, reminderSteps, isDoneAfter(soon))),
     ...(await db
@@ -73,5 +77,9 @@ export async function isClockSteady(context) {
   }
   await beat(context, 'clock');
   const lastJump = await lastBeat(context, 'jump');
-  return !lastJump || hoursApart(lastJump, now) >= 1;
+  const isSteady = !lastJump || hoursApart(lastJump, now) >= 1;
+  if (isSteady) {
+    await beat(context, 'steady');
+  }
+  return isSteady;
 }

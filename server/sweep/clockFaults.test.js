@@ -1,12 +1,16 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {addMonths} from '@foredue/domain/dates';
+import {range} from 'es-toolkit';
 import {
   REMINDER_MORNING,
   startWithAssignedLicence,
 } from '../../dev/testing/assignedLicence.js';
+import {startBusiness, valuesOf} from '../../dev/testing/business.js';
 import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';
 import {
   reminderSubjectsTo,
+  remindersInInbox,
   summaryEmailsTo,
 } from '../../dev/testing/reminders.js';
 
@@ -75,4 +79,36 @@ test('a move to a time zone where it is still yesterday repeats no reminder', as
   await server.sweepAt('2025-03-13T16:00Z');
 
   assert.equal(reminderSubjectsTo(server, member).length, 1);
+});
+
+test('a clock that is a year slow for a moment repeats no reminder', async () => {
+  const {member} = await startWithAssignedLicence(server);
+  await server.sweepAt(REMINDER_MORNING);
+  await server.sweepAt('2024-03-13T06:00Z');
+  await server.sweepAt(REMINDER_MORNING);
+
+  assert.equal(reminderSubjectsTo(server, member).length, 1);
+});
+
+test('a true reminder is still in the inbox after a fast clock', async () => {
+  const {member} = await startWithAssignedLicence(server, {
+    expiryDate: '2025-03-08',
+  });
+  await runFastAndCorrect();
+
+  assert.deepEqual(await remindersInInbox(member), [
+    'Trade licence expires in 7 days (8 March 2025).',
+  ]);
+});
+
+test('a fast clock leaves no gap in a recurring expense', async () => {
+  const {owner, addExpense} = await startBusiness(server);
+  await addExpense({dueDate: '2024-06-10', recurrence: 'monthly'});
+  await runFastAndCorrect();
+  await server.sweepAt('2025-03-02T06:00Z');
+
+  assert.deepEqual(
+    valuesOf(await owner.get('/expenses'), 'dueDate'),
+    range(21).map(months => addMonths('2024-06-10', months)),
+  );
 });

@@ -6,6 +6,7 @@ import {forgetOldWrites} from '../core/http/idempotency.js';
 import {beat} from '../core/jobs/heartbeats.js';
 import {removeUnusedFiles} from '../files/cleanup.js';
 import {queueLostThumbnails} from '../files/thumbnails.js';
+import {emptyOldBinItems} from '../history/bin.js';
 import {forgetExpiredLinks} from '../links/links.js';
 import {reviewEndedPurchases} from '../plans/entitlements.js';
 import {dispatchDueReminders} from '../reminders/dispatch.js';
@@ -20,6 +21,7 @@ import {isClockSteady, undoWorkDoneEarly} from './clockFaults.js';
 import {runDailyJobs} from './dailyJob.js';
 
 const CLEAN_UPS = [
+  emptyOldBinItems,
   removeUnusedFiles,
   forgetExpiredCodes,
   forgetExpiredSessions,

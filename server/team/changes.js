@@ -1,16 +1,17 @@
 import {rolesManagedBy} from '@foredue/domain/permissions';
 import {withNumberForOptIn} from '@foredue/domain/schemas/members';
-import {eq} from 'drizzle-orm';
+import {ne} from 'drizzle-orm';
 import {uniq} from 'es-toolkit';
 import {z} from 'zod';
 import {requirePermission} from '../core/access/membership.js';
 import {Refusal, parse} from '../core/http/refusals.js';
 import {
   findMemberOrThrow,
+  forEachMembership,
   presentMember,
-  updateMember,
 } from '../members/members.js';
 import {members} from '../members/tables.js';
+import {memberWrites} from '../members/writes.js';
 import {markWhatIsOverLimit} from '../plans/limits.js';
 import {requireAnotherOwner, withdrawInvitationsBeyond} from './departures.js';
 
@@ -20,7 +21,7 @@ async function changeRole(context, member, role) {
   requirePermission(context, 'manageWorkspace');
   if (role !== member.role) {
     await requireAnotherOwner(context, member);
-    await updateMember(context, member.uid, {role});
+    await memberWrites.update(context, member, {role});
     await withdrawInvitationsBeyond(context, member, rolesManagedBy({role}));
     await markWhatIsOverLimit(context);
   }
@@ -31,19 +32,18 @@ async function changeSettings(context, member, settings) {
     throw new Refusal(403, 'forbidden');
   }
   parse(wholeSettings, {...member, ...settings});
-  await updateMember(context, member.uid, {
+  await memberWrites.update(context, member, {
     ...settings,
     channels: {...member.channels, ...settings.channels},
     formerNames: uniq([...member.formerNames, member.displayName]),
   });
-  if (settings.language) {
-    // A person reads one language in all their workspaces.
-    await context.db
-      .update(members)
-      .set({language: settings.language})
-      .where(eq(members.uid, member.uid));
-  }
 }
+
+/** A person reads one language in all their workspaces. */
+export const spreadLanguage = (context, language) =>
+  forEachMembership(context, ne(members.language, language), (locked, member) =>
+    memberWrites.update(locked, member, {language}),
+  );
 
 export async function changeMember(context, uid, {role, ...settings}) {
   const member = await findMemberOrThrow(context, uid);

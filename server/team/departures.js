@@ -1,19 +1,22 @@
 import {rolesManagedBy} from '@foredue/domain/permissions';
-import {eq, inArray, isNull, ne, or} from 'drizzle-orm';
+import {and, eq, inArray, isNotNull, isNull, ne, or} from 'drizzle-orm';
 import {difference} from 'es-toolkit';
 import {ofWorkspace, requirePermission} from '../core/access/membership.js';
+import {QUIETLY} from '../core/database/changeLog.js';
 import {Refusal} from '../core/http/refusals.js';
 import {documents, isCurrent} from '../documents/tables.js';
+import {documentWrites} from '../documents/writes.js';
 import {expenseSeries, expenses} from '../expenses/tables.js';
+import {expenseWrites} from '../expenses/writes.js';
 import {shareLinks} from '../links/tables.js';
 import {
   findMemberOrThrow,
   ownersOf,
   requireResponsible,
   teamOf,
-  updateMember,
 } from '../members/members.js';
 import {members} from '../members/tables.js';
+import {memberWrites} from '../members/writes.js';
 import {notifications} from '../notifications/tables.js';
 import {markWhatIsOverLimit} from '../plans/limits.js';
 
@@ -43,19 +46,38 @@ export async function responsibilitiesOf(context, uid) {
 /** Only what `responsibilitiesOf` counts goes to the successor. */
 async function handOver(context, uid, successorUid) {
   const {db} = context;
-  const assign = (table, responsibleUid, condition) =>
-    db
-      .update(table)
-      .set({responsibleUid})
-      .where(assignedTo(context, uid, table, condition));
+  const assign = (writes, table, responsibleUid, condition, action) =>
+    writes.updateWhere(
+      context,
+      assignedTo(context, uid, table, condition),
+      {responsibleUid},
+      action,
+    );
   const current = db
     .select({id: documents.lastingId})
     .from(documents)
     .where(assignedTo(context, uid, documents, isCurrent));
-  await assign(documents, successorUid, inArray(documents.lastingId, current));
-  await assign(documents, null);
-  await assign(expenses, successorUid, ne(expenses.status, 'paid'));
-  await assign(expenseSeries, successorUid);
+  const isOldVersion = isNotNull(documents.nextVersionId);
+  await assign(
+    documentWrites,
+    documents,
+    successorUid,
+    and(isOldVersion, inArray(documents.lastingId, current)),
+    QUIETLY,
+  );
+  await assign(documentWrites, documents, successorUid, isCurrent);
+  await assign(documentWrites, documents, null, isOldVersion, QUIETLY);
+  await assign(documentWrites, documents, null);
+  await assign(
+    expenseWrites,
+    expenses,
+    successorUid,
+    ne(expenses.status, 'paid'),
+  );
+  await db
+    .update(expenseSeries)
+    .set({responsibleUid: successorUid})
+    .where(assignedTo(context, uid, expenseSeries));
 }
 
 /** An invitation stands only while the person who made it could make it again. */
@@ -80,13 +102,18 @@ export async function withdrawInvitationsBeyond(context, inviter, roles) {
 export async function endMembership(context, member, successorUid = null) {
   const {db} = context;
   const {uid} = member;
-  await updateMember(context, uid, {
-    status: 'removed',
-    whatsapp: null,
-    whatsappOptIn: false,
-    pushToken: null,
-    feedTokenHash: null,
-  });
+  await memberWrites.update(
+    context,
+    member,
+    {
+      status: 'removed',
+      whatsapp: null,
+      whatsappOptIn: false,
+      pushToken: null,
+      feedTokenHash: null,
+    },
+    uid === context.uid ? 'left' : 'removed',
+  );
   if (successorUid) {
     await requireResponsible(context, successorUid, 'successorUid');
   }

@@ -11,8 +11,8 @@ import {
   requirePermission,
 } from '../core/access/membership.js';
 import {countAgainstLimit} from '../core/access/rateLimits.js';
+import {QUIETLY} from '../core/database/changeLog.js';
 import {withWorkspaceLock} from '../core/database/locks.js';
-import {first} from '../core/database/queries.js';
 import {Refusal, firstOrThrow} from '../core/http/refusals.js';
 import {openInAppUrl} from '../core/http/urls.js';
 import {translatorFor} from '../core/locales/index.js';
@@ -23,9 +23,9 @@ import {
   newMemberRow,
   presentMember,
   teamOf,
-  updateMember,
 } from '../members/members.js';
 import {members} from '../members/tables.js';
+import {memberWrites} from '../members/writes.js';
 import {markWhatIsOverLimit, requireRoomFor} from '../plans/limits.js';
 import {workspaces} from '../workspaces/tables.js';
 import {endMembership} from './departures.js';
@@ -67,25 +67,25 @@ async function takeSeat(context, {email, role, displayName}) {
   }
 
   const [former] = await db
-    .delete(members)
-    .where(ofWorkspace(context, members, isThem))
-    .returning();
+    .select()
+    .from(members)
+    .where(ofWorkspace(context, members, isThem));
+  await memberWrites.remove(context, isThem, {action: QUIETLY});
   await requireRoomFor(context, 'members');
-  return first(
-    db
-      .insert(members)
-      .values({
-        ...newMemberRow(context, account, displayName),
-        role,
-        status: 'invited',
-        formerNames: former
-          ? uniq([...former.formerNames, former.displayName])
-          : [],
-        invitedBy: inviter.uid,
-        invitationId: randomUUID(),
-        invitationExpiresAt: addTime(now, DAYS_OPEN, 'days'),
-      })
-      .returning(),
+  return memberWrites.insert(
+    context,
+    {
+      ...newMemberRow(context, account, displayName),
+      role,
+      status: 'invited',
+      formerNames: former
+        ? uniq([...former.formerNames, former.displayName])
+        : [],
+      invitedBy: inviter.uid,
+      invitationId: randomUUID(),
+      invitationExpiresAt: addTime(now, DAYS_OPEN, 'days'),
+    },
+    {action: 'invited'},
   );
 }
 
@@ -141,13 +141,18 @@ async function answerInvitation(context, id, work) {
 }
 
 export const acceptInvitation = (context, id) =>
-  answerInvitation(context, id, async locked => {
-    await updateMember(locked, locked.uid, {
-      status: 'active',
-      language: await languageOfCaller(locked),
-      invitationId: null,
-      invitationExpiresAt: null,
-    });
+  answerInvitation(context, id, async (locked, invited) => {
+    await memberWrites.update(
+      locked,
+      invited,
+      {
+        status: 'active',
+        language: await languageOfCaller(locked),
+        invitationId: null,
+        invitationExpiresAt: null,
+      },
+      'joined',
+    );
     await markWhatIsOverLimit(locked);
     const joined = await asMember(locked, locked.workspace.id);
     return presentMember(joined, joined.member);

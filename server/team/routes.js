@@ -4,7 +4,13 @@ import {
   memberChanges,
 } from '@foredue/domain/schemas/members';
 import {Router} from 'express';
-import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
+import {
+  CREATED,
+  answer,
+  idIn,
+  write,
+  writeOnce,
+} from '../core/http/handlers.js';
 import {parse} from '../core/http/refusals.js';
 import {
   findMemberOrThrow,
@@ -12,7 +18,7 @@ import {
   presentMember,
 } from '../members/members.js';
 import {presentWorkspace} from '../workspaces/workspaces.js';
-import {changeMember} from './changes.js';
+import {changeMember, spreadLanguage} from './changes.js';
 import {removeMember, responsibilitiesOf} from './departures.js';
 import {
   acceptInvitation,
@@ -70,9 +76,16 @@ export const memberRoutes = Router()
   )
   .patch(
     '/members/:id',
-    write((context, request) =>
-      changeMember(context, idIn(request), parse(memberChanges, request.body)),
-    ),
+    answer(async (context, request) => {
+      const changes = parse(memberChanges, request.body);
+      const saved = await writeOnce(context, request, locked =>
+        changeMember(locked, idIn(request), changes),
+      );
+      if (changes.language) {
+        await spreadLanguage(context, changes.language);
+      }
+      return saved;
+    }),
   )
   .delete(
     '/members/:id',

@@ -14,6 +14,7 @@ import {documents} from '../documents/tables.js';
 import {expenses} from '../expenses/tables.js';
 import {languageOfCaller, newMemberRow} from '../members/members.js';
 import {members} from '../members/tables.js';
+import {memberWrites} from '../members/writes.js';
 import {workspaces} from './tables.js';
 
 export const presentWorkspace = workspace =>
@@ -83,12 +84,16 @@ export async function createWorkspace(context, input) {
         createdAt: locked.now,
       })
       .returning();
-    await locked.db.insert(members).values({
-      ...newMemberRow(locked, account, displayName),
-      language: await languageOfCaller(locked),
-      role: 'owner',
-      status: 'active',
-    });
+    await memberWrites.insert(
+      locked,
+      {
+        ...newMemberRow(locked, account, displayName),
+        language: await languageOfCaller(locked),
+        role: 'owner',
+        status: 'active',
+      },
+      {action: 'joined'},
+    );
     await addDefaultCategories(locked);
     return presentWorkspace(workspace);
   });

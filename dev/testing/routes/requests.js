@@ -16,6 +16,16 @@ export const a = kind => async team => ({
   params: {id: (await team.fresh[kind]()).id},
 });
 
+export const deleted =
+  (kind, collection = `${kind}s`) =>
+  async team => {
+    const request = await a(kind)(team);
+    await team.owner.delete(
+      `/${collection}/${request.params.id}?confirmName=Northline`,
+    );
+    return request;
+  };
+
 export const ownId = () => ({body: {id: randomUUID()}});
 export const page = query({limit: 50, cursor: '1'});
 export const newestPage = query({limit: 50, cursor: '999999'});

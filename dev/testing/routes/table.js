@@ -40,6 +40,10 @@ const DELETERS = [OK, OK, 403, 404, 403, 404, 401];
 const FILING_LEADS = [OK, OK, 403, 403, 403, 400, 401];
 const FILING_OWNER = [OK, 403, 403, 403, 403, 400, 401];
 
+// These name something in the bin, which only Owners and Managers see.
+const BIN_LEADS = [OK, OK, 404, 404, 404, 404, 401];
+const BIN_OWNER = [OK, 403, 404, 404, 404, 404, 401];
+
 // These name something of the member's own.
 const ADDRESSEE = [404, 404, OK, 404, 404, 404, 401];
 const THEMSELVES = [403, 403, OK, 403, 403, 404, 401];
@@ -145,6 +149,17 @@ const ROWS = [
   ['GET /invitations', ANY_ROLE],
   ['POST /invitations/:id/accept', ADDRESSEE, a('invitation')],
   ['POST /invitations/:id/decline', ADDRESSEE, a('invitation')],
+
+  ['GET /history', ANY_LEAD, good.newestPage],
+  ['GET /documents/:id/history', READERS, a('document'), good.newestPage],
+  ['GET /expenses/:id/history', READERS, a('expense'), good.newestPage],
+  ['POST /documents/:id/undo-renewal', DELETERS, a('renewedDocument')],
+  ['GET /bin', ANY_LEAD, good.newestPage],
+  ['POST /documents/:id/restore', BIN_LEADS, good.deleted('document')],
+  ['POST /expenses/:id/restore', BIN_LEADS, good.deleted('expense')],
+  ['POST /companies/:id/restore', BIN_OWNER, good.deleted('company', 'companies')],
+  ['DELETE /bin/:id', BIN_OWNER, good.deleted('document')],
+  ['GET /export', ANY_OWNER],
 
   ['GET /plan', ANY_ROLE],
   ['POST /plan/purchases', ANY_OWNER, good.purchase],

@@ -41,6 +41,10 @@ export async function startTeam(server) {
         renewalCost: '500',
         fileKeys: [fileKey],
       }),
+    renewedDocument: async () =>
+      owner.post(`/documents/${(await fresh.document()).id}/renew`, {
+        expiryDate: '2026-03-20',
+      }),
     expense: () => business.addExpense(assigned),
     link: async () =>
       owner.post(`/documents/${(await fresh.document()).id}/links`),

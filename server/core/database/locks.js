@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {sql} from 'drizzle-orm';
 import {withConnection} from './connect.js';
 
@@ -21,7 +22,7 @@ const inLockedTransaction = (pool, name, work) =>
  */
 export const withWorkspaceLock = (context, work) =>
   inLockedTransaction(context.pools.queries, context.workspace.id, db =>
-    work({...context, db}),
+    work({batchId: randomUUID(), ...context, db}),
   );
 
 /** Waits until no other server process is doing the named work, then does it. */

@@ -1,7 +1,7 @@
 import {and, eq, gte, lte, sql} from 'drizzle-orm';
 
 // PostgreSQL takes at most 65,535 parameters in a statement.
-const ROWS_PER_INSERT = 1000;
+export const ROWS_PER_INSERT = 1000;
 
 export async function insertAll(db, table, rows) {
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
@@ -28,3 +28,9 @@ export const first = async query => (await query)[0];
 
 export const holdsText = (column, part) =>
   sql`strpos(${column}::text, ${part}) > 0`;
+
+export const isOneOf = (table, rows) =>
+  isAnyOf(
+    table.id,
+    rows.map(({id}) => id),
+  );

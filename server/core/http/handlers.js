@@ -14,8 +14,7 @@ export const answer =
   async (request, response) => {
     const body = await work(response.locals.context, request);
     if (body) {
-      // A string is JSON that is already written.
-      response.status(status).type('json').send(body);
+      response.status(status).json(body);
     } else {
       response.status(204).end();
     }
@@ -28,14 +27,13 @@ const withLockAsCaller = (context, work) =>
   );
 
 /** One transaction, whose answer is kept for a repeat of the request. */
-export const write = (work, status) =>
-  answer(
-    (context, request) =>
-      withLockAsCaller(context, locked =>
-        onlyOnce(locked, request, () => work(locked, request)),
-      ),
-    status,
+export const writeOnce = (context, request, work) =>
+  withLockAsCaller(context, locked =>
+    onlyOnce(locked, request, () => work(locked, request)),
   );
+
+export const write = (work, status) =>
+  answer((context, request) => writeOnce(context, request, work), status);
 
 /** One transaction, whose answer holds a secret and so is never stored. */
 export const writeSecret = work =>
