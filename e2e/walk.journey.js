@@ -11,7 +11,9 @@ const FOR_OWNERS = [
   'WorkspaceForm',
 ];
 const FOR_MANAGERS = [
+  'Activity',
   'Attention',
+  'Bin',
   'Categories',
   'CategoryForm',
   'Invite',

@@ -53,7 +53,7 @@ function filed({places, categories, team}, kind, entry) {
   };
 }
 
-async function addDocument(demo, {daysLeft, wasRenewed, ...entry}) {
+async function addDocument(demo, {daysLeft, wasRenewed, wasDeleted, ...entry}) {
   const {owner, today, places} = demo;
   async function termEnding(expiryDate) {
     const issueDate = addDays(addMonths(expiryDate ?? today, -12), 1);
@@ -81,6 +81,9 @@ async function addDocument(demo, {daysLeft, wasRenewed, ...entry}) {
     ...filed(demo, 'document', entry),
     ...(await termEnding(wasRenewed ? addMonths(expiryDate, -12) : expiryDate)),
   });
+  if (wasDeleted) {
+    await demo.team.manager.delete(`/documents/${first.id}`);
+  }
   if (wasRenewed) {
     const term = await termEnding(expiryDate);
     await owner.post(`/documents/${first.id}/renew`, {...term, cost: null});

@@ -5,9 +5,9 @@ const writesTo = url => ({
   change: (client, id, changes) => client.patch(`${url}/${id}`, changes),
 });
 
-export const companyWrites = writesTo('/companies');
-export const branchWrites = writesTo('/branches');
-export const categoryWrites = writesTo('/categories');
+export const companyCalls = writesTo('/companies');
+export const branchCalls = writesTo('/branches');
+export const categoryCalls = writesTo('/categories');
 
 export const deleteCompany = (client, id, confirmName) =>
   client.delete(`/companies/${id}`, {confirmName});

@@ -20,3 +20,6 @@ export const createLink = (client, id, days) =>
 export const revokeLink = (client, id) => client.delete(`/links/${id}`);
 
 export const fetchDashboard = client => client.get('/dashboard');
+
+export const undoRenewal = (client, id) =>
+  client.post(`/documents/${id}/undo-renewal`);

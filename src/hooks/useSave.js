@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {showToast} from '../components/toasts';
+import {showError, showToast} from '../components/toasts';
+import {about, deleting} from '../sync/edits';
 import {useServices} from './useServices';
 
 /** Gives `save(edit, message, action)`: saves through the outbox, and says so. */
@@ -11,4 +12,16 @@ export function useSave() {
     showToast(isWaiting ? t('changes.savedHere') : message, action);
     return id;
   };
+}
+
+/** Gives `moveToBin(record, scope)`, whose toast offers Undo. */
+export function useMoveToBin() {
+  const {t} = useTranslation();
+  const save = useSave();
+  return (record, scope) =>
+    save(deleting(record, scope), t('history.binned'), {
+      title: t('common.undo'),
+      onPress: () =>
+        save(about(record, 'restore'), t('history.restored')).catch(showError),
+    });
 }

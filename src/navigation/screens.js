@@ -22,6 +22,9 @@ import Renew from '../screens/documents/RenewScreen';
 import ExpenseForm from '../screens/expenses/ExpenseFormScreen';
 import Expense from '../screens/expenses/ExpenseScreen';
 import Viewer from '../screens/files/ViewerScreen';
+import Activity from '../screens/history/ActivityScreen';
+import Bin from '../screens/history/BinScreen';
+import History from '../screens/history/HistoryScreen';
 import Changes from '../screens/more/ChangesScreen';
 import Plan from '../screens/more/PlanScreen';
 import {REPORT_SCREENS} from '../screens/reports';
@@ -43,7 +46,9 @@ export const NEWCOMER_SCREENS = {Welcome, NewWorkspace, Invitations};
 
 export const WORKSPACE_SCREENS = {
   Tabs,
+  Activity,
   Attention,
+  Bin,
   BranchForm,
   Categories,
   CategoryForm,
@@ -57,6 +62,7 @@ export const WORKSPACE_SCREENS = {
   DocumentForm,
   Expense,
   ExpenseForm,
+  History,
   Inbox,
   Invitations,
   Invite,

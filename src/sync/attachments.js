@@ -85,5 +85,5 @@ export const undoes = (edit, attachment) =>
   attachment.id === edit.id &&
   attachment.order < edit.order &&
   (edit.action === 'delete' ||
-    edit.body.receiptKey !== undefined ||
-    Boolean(edit.body.removeFileKeys?.includes(attachment.file.localKey)));
+    edit.body?.receiptKey !== undefined ||
+    Boolean(edit.body?.removeFileKeys?.includes(attachment.file.localKey)));

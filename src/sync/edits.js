@@ -1,6 +1,6 @@
 // An edit is one write, as it waits in the outbox:
 //   kind    'document', 'expense' or 'message'
-//   action  'create', 'change', 'renew' or 'delete'
+//   action  'create', 'change', 'renew', 'delete' or 'restore'
 //   id      the record that it is about
 //   title   what to call it when it is listed
 //   body    what is sent

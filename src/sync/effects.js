@@ -58,7 +58,7 @@ function effectOf(edit, byId) {
         : [],
     };
   }
-  if (!record) {
+  if (!record || action === 'restore') {
     return {};
   }
   const later = laterInSeries(byId, record, edit);
@@ -104,7 +104,14 @@ export function confirmedEffectOf(edit, saved, byId) {
 /** The records as they will be once every waiting edit has been sent. */
 export function withWaitingEdits(byId, edits) {
   const result = new Map(byId);
-  for (const edit of edits.filter(({state}) => state === 'waiting')) {
+  const waiting = edits.filter(({state}) => state === 'waiting');
+  const isUndone = ({action, id, order}) =>
+    action === 'delete' &&
+    waiting.some(
+      other =>
+        other.action === 'restore' && other.id === id && other.order > order,
+    );
+  for (const edit of waiting.filter(each => !isUndone(each))) {
     const {seen = [], gone = []} = effectOf(edit, result);
     seen.forEach(record => result.set(record.id, {...record, isWaiting: true}));
     gone.forEach(id => result.delete(id));

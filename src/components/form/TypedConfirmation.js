@@ -15,6 +15,7 @@ export default function TypedConfirmation({
   name,
   onDelete,
   onDeleted,
+  children,
 }) {
   const {t} = useTranslation();
   const form = useScreenForm({
@@ -29,6 +30,7 @@ export default function TypedConfirmation({
       title={title}
       submit={{title: t('common.deleteForGood'), color: 'danger'}}>
       <Banner tone="danger" text={warning} />
+      {children}
       <TextField
         name="confirmName"
         hint={t('common.typeName', {name})}

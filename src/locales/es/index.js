@@ -9,6 +9,7 @@ import dashboard from './dashboard.json';
 import documents from './documents.json';
 import expenses from './expenses.json';
 import files from './files.json';
+import history from './history.json';
 import plan from './plan.json';
 import reminders from './reminders.json';
 import reports from './reports.json';
@@ -27,6 +28,7 @@ export default {
   documents,
   expenses,
   files,
+  history,
   plan,
   problems,
   reminders,

@@ -1,6 +1,6 @@
 import {branchFields} from '@foredue/domain/schemas/workspaces';
 import {useTranslation} from 'react-i18next';
-import {branchWrites, deleteBranch} from '../../api/companies';
+import {branchCalls, deleteBranch} from '../../api/companies';
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import {ReadOnlyBanner} from '../../components/RecordBanners';
@@ -12,7 +12,7 @@ export default function BranchFormScreen({route}) {
   const {t} = useTranslation();
   const {nameOf} = useWorkspace();
   const {id, companyId, readOnly, name = '', city = ''} = route.params.branch;
-  const form = useEntryForm(branchWrites, branchFields, {
+  const form = useEntryForm(branchCalls, branchFields, {
     id,
     shown: {name, city},
     fixed: {companyId},

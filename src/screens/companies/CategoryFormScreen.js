@@ -1,6 +1,6 @@
 import {categoryFields} from '@foredue/domain/schemas/workspaces';
 import {useTranslation} from 'react-i18next';
-import {categoryWrites, deleteCategory} from '../../api/companies';
+import {categoryCalls, deleteCategory} from '../../api/companies';
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import {useDeleteAction} from './useDeleteAction';
@@ -9,7 +9,7 @@ import {useEntryForm} from './useEntryForm';
 export default function CategoryFormScreen({route}) {
   const {t} = useTranslation();
   const {id, kind, name = ''} = route.params.category;
-  const form = useEntryForm(categoryWrites, categoryFields, {
+  const form = useEntryForm(categoryCalls, categoryFields, {
     id,
     shown: {name},
     fixed: {kind},

@@ -1,6 +1,6 @@
 import {companyFields} from '@foredue/domain/schemas/workspaces';
 import {useTranslation} from 'react-i18next';
-import {companyWrites} from '../../api/companies';
+import {companyCalls} from '../../api/companies';
 import FormScreen from '../../components/form/FormScreen';
 import TextField, {AS_CODE} from '../../components/form/TextField';
 import {useEntryForm} from './useEntryForm';
@@ -8,7 +8,7 @@ import {useEntryForm} from './useEntryForm';
 export default function CompanyFormScreen({route}) {
   const {t} = useTranslation();
   const {id, name = '', taxId = null, notes = ''} = route.params.company ?? {};
-  const form = useEntryForm(companyWrites, companyFields, {
+  const form = useEntryForm(companyCalls, companyFields, {
     id,
     shown: {name, taxId, notes},
   });

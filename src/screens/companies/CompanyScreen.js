@@ -21,7 +21,7 @@ import {space} from '../../styles/theme';
 import {documentList, expenseList} from '../../sync/lists';
 import {itemCounts} from '../team/itemCounts';
 import Branches from './Branches';
-import {useDeleteAction} from './useDeleteAction';
+import {useDeleteAction, useRestoreCompany} from './useDeleteAction';
 
 function useTabs(companyId, day) {
   const {t} = useTranslation();
@@ -81,11 +81,16 @@ export default function CompanyScreen({navigation, route}) {
   const [tab, setTab] = useState('documents');
   const [day, setDay] = useState(today);
   const tabs = useTabs(id, day);
-  const remove = useDeleteAction(deleteCompany, company, error =>
-    error.code === 'company_not_empty'
-      ? navigation.navigate('DeleteCompany', {company, warning: error.message})
-      : showError(error),
-  );
+  const remove = useDeleteAction(deleteCompany, company, {
+    onUndo: useRestoreCompany(id),
+    onRefused: error =>
+      error.code === 'company_not_empty'
+        ? navigation.navigate('DeleteCompany', {
+            company,
+            warning: error.message,
+          })
+        : showError(error),
+  });
   const isOwner = can('manageWorkspace');
 
   return (

@@ -7,6 +7,7 @@ import SwitchRow from '../../components/SwitchRow';
 import {useAction} from '../../hooks/useAction';
 import {useServices} from '../../hooks/useServices';
 import {UnreadTag} from '../chat';
+import HistoryRow from '../history/HistoryRow';
 
 export default function DocumentTools({document}) {
   const {t} = useTranslation();
@@ -35,6 +36,7 @@ export default function DocumentTools({document}) {
         badge={<UnreadTag threadId={lastingId} />}
         onPress={() => navigation.navigate('Thread', {threadId: lastingId})}
       />
+      <HistoryRow record={document} />
       <SwitchRow
         icon="cellphone-arrow-down"
         title={t('files.pin')}

@@ -1,16 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {undoRenewal} from '../../api/documents';
 import {useAction} from '../../hooks/useAction';
-import {useSave} from '../../hooks/useSave';
+import {useMoveToBin, useSave} from '../../hooks/useSave';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {changing, deleting} from '../../sync/edits';
+import {useWrite} from '../../hooks/useWrite';
+import {changing} from '../../sync/edits';
 
 /** The header action for archiving and deleting, or null if neither is allowed. */
 export function useDocumentMenu(document) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {can, canEdit} = useWorkspace();
+  const {can, canEdit, me} = useWorkspace();
+  const moveToBin = useMoveToBin();
+  const write = useWrite();
   const sheets = useSheets();
   const save = useSave();
   const {title, notRenewing} = document;
@@ -23,11 +27,31 @@ export function useDocumentMenu(document) {
     });
     if (isSure) {
       navigation.goBack();
-      await save(deleting(document), t('common.deleted'));
+      await moveToBin(document);
+    }
+  }
+
+  async function takeRenewalBack() {
+    const isSure = await sheets.confirm({
+      title: t('documents.undoRenewalTitle'),
+      text: t('documents.undoRenewalText'),
+      confirm: t('documents.undoRenewal'),
+    });
+    if (isSure) {
+      await write(undoRenewal, document.id);
+      navigation.setParams({id: document.previousVersionId});
     }
   }
 
   const actions = [
+    canEdit(document) &&
+      document.version > 1 &&
+      !document.isWaiting &&
+      (can('manageItems') || document.createdBy === me.uid) && {
+        icon: 'undo-variant',
+        title: t('documents.undoRenewal'),
+        onPress: takeRenewalBack,
+      },
     canEdit(document) &&
       can('manageItems') && {
         icon: notRenewing ? 'archive-arrow-up-outline' : 'archive-outline',

@@ -14,11 +14,11 @@ import Text from '../../components/Text';
 import {useAction} from '../../hooks/useAction';
 import {joined, useFormat} from '../../hooks/useFormat';
 import {useRecord} from '../../hooks/useRecords';
-import {useSave} from '../../hooks/useSave';
+import {useMoveToBin} from '../../hooks/useSave';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {deleting} from '../../sync/edits';
 import RecordFiles from '../files/RecordFiles';
+import HistoryRow from '../history/HistoryRow';
 import CarryForwardButton from './CarryForwardButton';
 import {useMarkPaid} from './useMarkPaid';
 import {useSeriesQuestions} from './useSeriesQuestions';
@@ -27,7 +27,7 @@ function useDelete(expense, navigation) {
   const {t} = useTranslation();
   const sheets = useSheets();
   const {askScope} = useSeriesQuestions();
-  const save = useSave();
+  const moveToBin = useMoveToBin();
   const title = t('common.deleteNamed', {name: expense.title});
 
   return useAction(async () => {
@@ -37,7 +37,7 @@ function useDelete(expense, navigation) {
         : await askScope(title, expense);
     if (scope) {
       navigation.goBack();
-      await save(deleting(expense, scope), t('common.deleted'));
+      await moveToBin(expense, scope);
     }
   });
 }
@@ -103,6 +103,9 @@ function Expense({expense, navigation}) {
             <RecordFiles record={expense} fileKeys={[receiptKey]} />
           </Section>
         )}
+        <Card>
+          <HistoryRow record={expense} />
+        </Card>
       </Scroll>
     </Screen>
   );

@@ -41,6 +41,12 @@ export default function MoreScreen({navigation}) {
           <Row {...rowFor('Chat', 'message-outline')} badge={<UnreadTag />} />
           {can('seeReports') && <Row {...rowFor('Reports', 'chart-bar')} />}
         </Card>
+        {can('seeTeam') && (
+          <Card>
+            <Row {...rowFor('Activity', 'history')} />
+            <Row {...rowFor('Bin', 'trash-can-outline')} />
+          </Card>
+        )}
         <Card>
           <Row {...rowFor('Settings', 'cog-outline')} />
           <Row

@@ -12,6 +12,7 @@ const UNSPOKEN = [
   'fileKeys',
   'addFileKeys',
   'removeFileKeys',
+  'pastPaid',
 ];
 
 /** Gives a function that puts an edit's values into words, by field, for Facts. */
@@ -24,13 +25,14 @@ export function useFieldWords(edit) {
   const currency =
     edit.body?.currency ?? records.get(edit.id)?.currency ?? workspace.currency;
   const money = amount => format.money(amount, currency);
+  const nameOrDeleted = id => nameOf(id) ?? t('common.deleted');
   const wording = {
     amount: money,
     cost: money,
     renewalCost: money,
-    companyId: nameOf,
-    branchId: nameOf,
-    categoryId: nameOf,
+    companyId: nameOrDeleted,
+    branchId: nameOrDeleted,
+    categoryId: nameOrDeleted,
     responsibleUid: format.person,
     documentId: id => records.get(id)?.title ?? t('documents.one'),
     issueDate: format.day,
@@ -43,6 +45,7 @@ export function useFieldWords(edit) {
     recurrence: value => t(`expenses.recurrences.${value}`),
     status: value => t(`common.status.${value}`),
     receiptKey: () => t('files.count', {count: 1}),
+    role: value => t(`team.roles.${value}`),
     notRenewing: yesOrNo,
     renewalStarted: yesOrNo,
   };

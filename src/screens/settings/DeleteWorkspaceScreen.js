@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {deleteWorkspace} from '../../api/workspaces';
+import Card from '../../components/Card';
 import TypedConfirmation from '../../components/form/TypedConfirmation';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWrite} from '../../hooks/useWrite';
+import ExportRow from './ExportRow';
 
 export default function DeleteWorkspaceScreen() {
   const {t} = useTranslation();
@@ -13,7 +15,10 @@ export default function DeleteWorkspaceScreen() {
       title={t('settings.deleteWorkspace')}
       name={name}
       warning={t('settings.deleteWorkspaceText', {name})}
-      onDelete={confirmName => write(deleteWorkspace, id, confirmName)}
-    />
+      onDelete={confirmName => write(deleteWorkspace, id, confirmName)}>
+      <Card>
+        <ExportRow title={t('settings.exportFirst')} />
+      </Card>
+    </TypedConfirmation>
   );
 }

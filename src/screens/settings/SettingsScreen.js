@@ -19,6 +19,7 @@ import {
 import {timeZoneOption} from '../account/WorkspaceFields';
 import {useRemoval} from '../team/useRemoval';
 import ChannelSettings from './ChannelSettings';
+import ExportRow from './ExportRow';
 
 function LanguageRow() {
   const {t, i18n} = useTranslation();
@@ -108,7 +109,10 @@ export default function SettingsScreen({navigation}) {
               title={t('settings.defaultDays')}
               detail={joined(...days) || t('common.none')}
               {...opens('ReminderDays', can('manageDefaults'))}
-            />
+            />{' '}
+            {can('manageWorkspace') && (
+              <ExportRow title={t('settings.export')} />
+            )}
           </Card>
         </Section>
         <Section title={t('settings.account')}>
