@@ -46,6 +46,14 @@ export async function createDatabaseIfMissing(url) {
   }
 }
 
+/** Its commits need not outlive a crash of PostgreSQL, so they do not wait for the disk. */
+export async function createThrowAwayDatabase(url) {
+  await createDatabaseIfMissing(url);
+  await administer(
+    `alter database ${quotedNameIn(url)} set synchronous_commit = off`,
+  );
+}
+
 // Not `with (force)`, which only a superuser may use while autovacuum is at work.
 export async function dropDatabase(url) {
   await cutConnections(url);

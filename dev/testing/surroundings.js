@@ -3,7 +3,7 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {
-  createDatabaseIfMissing,
+  createThrowAwayDatabase,
   databaseNamed,
   dropDatabase,
 } from '../databases.js';
@@ -16,7 +16,7 @@ export async function startSurroundings({hasWhatsApp = true} = {}) {
   const databaseUrl = databaseNamed(
     `foredue_test_${randomBytes(6).toString('hex')}`,
   );
-  await createDatabaseIfMissing(databaseUrl);
+  await createThrowAwayDatabase(databaseUrl);
   const filesDir = await mkdtemp(path.join(tmpdir(), 'foredue-test-'));
   const mailbox = await startMailbox();
   const whatsApp = await startFakeWhatsApp();
