@@ -92,7 +92,7 @@ test('a form names what is wrong and keeps what was typed', async ({
 }) => {
   const phone = await openPhone(business.owner);
   await startDocument(phone, 'Trade licence');
-  await phone.type('Renewal cost', '1,200');
+  await phone.type('Renewal cost', '1.200');
   await phone.tap('Save');
 
   await expect(phone.text('Choose the expiry date, or turn on')).toBeVisible();

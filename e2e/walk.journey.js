@@ -1,6 +1,8 @@
+import {eq} from 'drizzle-orm';
 import {LOGINS} from '../dev/demo/content.js';
 import {loadDemo} from '../dev/demo/loadDemo.js';
-import {test as base, expect} from './support/fixtures.js';
+import {members} from '../server/members/tables.js';
+import {expect, test as base} from './support/fixtures.js';
 import {walkApp} from './walk/walkApp.js';
 
 const FOR_OWNERS = [
@@ -44,6 +46,10 @@ test.describe.configure({timeout: 600_000});
 for (const [role, {closed, locale}] of Object.entries(ROLES)) {
   test(`the ${role} can press every control`, async ({server, walk}) => {
     await loadDemo(server);
+    await server.services.db
+      .update(members)
+      .set({language: 'es'})
+      .where(eq(members.email, LOGINS.manager.email));
     // A reminder that fails is what opens the way to Needs attention.
     server.mailbox.unknownAddresses.add(LOGINS.member.email);
     await server.sweep();

@@ -1,14 +1,6 @@
 import {beforeEach} from 'node:test';
+import {createEmptier} from './emptying.js';
 import {shareTestServer} from './sharedServer.js';
-
-async function emptyTables({pools}) {
-  const {rows} = await pools.queries.query(
-    `select tablename from pg_tables where schemaname = 'public'`,
-  );
-  await pools.queries.query(
-    rows.map(({tablename}) => `delete from ${tablename};`).join(''),
-  );
-}
 
 /**
  * A file's shared server, which each test finds empty and with its stand-ins
@@ -16,13 +8,6 @@ async function emptyTables({pools}) {
  */
 export async function startEmptiedServer(options) {
   const server = await shareTestServer(options);
-  const {mailbox, services, whatsApp} = server;
-  const {isDown, isRenewing} = services.purchaseVerifier;
-  beforeEach(async () => {
-    await emptyTables(services);
-    mailbox.reset();
-    whatsApp.reset();
-    Object.assign(services.purchaseVerifier, {isDown, isRenewing});
-  });
+  beforeEach(createEmptier(server));
   return server;
 }

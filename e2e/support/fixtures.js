@@ -1,7 +1,8 @@
-import {test as base, expect} from '@playwright/test';
+import {expect, test as base} from '@playwright/test';
 import {preview} from 'vite';
 import {previewConfig} from '../../dev/preview/viteConfig.js';
 import {startBusiness} from '../../dev/testing/business.js';
+import {createEmptier} from '../../dev/testing/emptying.js';
 import {startTestServer} from '../../dev/testing/testServer.js';
 import {startSession} from '../../server/auth/sessions.js';
 import {BUILT_PREVIEW} from './buildPreview.js';
@@ -38,14 +39,22 @@ async function signedInState({services, clock}, origin, {email}) {
 
 export {expect};
 
-// Each journey has a server and database of its own. It is 1 March 2025, 09:00.
+// Each journey finds its worker's server empty. It is 1 March 2025, 09:00.
 export const test = base.extend({
-  serverOptions: [{}, {option: true}],
+  workerServer: [
+    // Playwright reads a fixture's needs from this pattern, so it must be there.
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, provide) => {
+      const server = await startTestServer({readsFiles: true});
+      await provide({server, empty: createEmptier(server)});
+      await server.stop();
+    },
+    {scope: 'worker'},
+  ],
 
-  async server({serverOptions}, provide) {
-    const server = await startTestServer({readsFiles: true, ...serverOptions});
+  async server({workerServer: {server, empty}}, provide) {
+    await empty();
     await provide(server);
-    await server.stop();
   },
 
   business: async ({server}, provide) => provide(await startBusiness(server)),

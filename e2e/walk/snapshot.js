@@ -16,7 +16,7 @@ const asOneStatement = statements =>
 export async function takeSnapshot({services: {pools, settings}}, folder) {
   const query = statement => pools.queries.query(statement);
   const {rows: tables} = await query(TABLES);
-  await query('create schema snapshot');
+  await query('drop schema if exists snapshot cascade; create schema snapshot');
   for (const {name} of tables) {
     await query(`create table snapshot.${name} as table public.${name}`);
   }

@@ -52,7 +52,7 @@ const REFUSED = [
     {expiryDate: '2025-01-01', issueDate: '2025-01-02'},
     'expiryBeforeIssue',
   ],
-  ['a cost of nothing', {renewalCost: '0'}, 'amountNotPositive'],
+  ['a cost of nothing', {renewalCost: '0'}, 'costNotPositive'],
   [
     'a cost that could mean two amounts',
     {renewalCost: '1,200'},

@@ -10,7 +10,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import {idColumn, instant, money} from '../core/database/columns.js';
-import {filingColumns} from '../filing/columns.js';
+import {filingColumns} from '../filing/tables.js';
 
 // A GIN index keeps new entries on a list that each look-up scans, and that one
 // unlucky write then files away. The default is 4,096 kB.

@@ -10,7 +10,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import {idColumn, money} from '../core/database/columns.js';
 import {documents} from '../documents/tables.js';
-import {filingColumns} from '../filing/columns.js';
+import {filingColumns} from '../filing/tables.js';
 
 const repeatedColumns = () => ({
   id: idColumn(),

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {setPlan} from '../../dev/people.js';
 import {startBusiness} from '../../dev/testing/business.js';
@@ -141,7 +142,7 @@ test('the branch that stays writable is the oldest of a writable company', async
   const {id, owner, company} = await startBusiness(server);
   const second = await owner.post('/companies', {name: 'Harbor Cafés'});
   for (const companyId of [second.id, company.id, company.id]) {
-    await owner.post('/branches', {name: 'Quay', companyId});
+    await owner.post('/branches', {name: randomUUID(), companyId});
   }
   await setPlan(server, id, 'free');
   assert.deepEqual(await readOnlyFlagsOf(owner, '/branches'), [

@@ -47,8 +47,27 @@ export async function tap(words) {
 
 /** Opens the picker with this label, and taps an option. */
 export async function choose(label, option) {
+  const sheetsBefore = screen.queryAllByLabelText('Close').length;
+  const untilSheets = count =>
+    until(
+      () =>
+        screen.queryAllByLabelText('Close', {includeHiddenElements: true})
+          .length === count,
+      WITHIN,
+    );
   await tap(new RegExp(`^${label}: `));
+  await untilSheets(sheetsBefore + 1);
   await tap(option);
+  await untilSheets(sheetsBefore);
+  await act(async () => {});
+}
+
+/** Presses one control after another, each once the last has had its effect. */
+export async function tapEach(...allWords) {
+  for (const words of allWords) {
+    await tap(words);
+    await act(async () => {});
+  }
 }
 
 export const typeInto = (label, text) =>

@@ -60,12 +60,9 @@ export async function startBusiness() {
     /** The record as the server has it now. */
     read: ({kind = 'document', id}) => owner.get(`/${kind}s/${id}`),
     addPerson: async role => withApi(await ask('addPerson', business.id, role)),
-    /** Sweeps until the owner has a reminder: another test's sweep can be in the way. */
-    sweep: () =>
-      until(async () => {
-        await ask('sweep');
-        return (await owner.list('/notifications')).length;
-      }),
+    /** Sweeps until it has had its effect: another test's sweep can be in the way. */
+    sweep: (isDone = async () => (await owner.list('/notifications')).length) =>
+      until(() => ask('sweep').then(isDone)),
     setPlan: planId => ask('setPlan', business.id, planId),
   };
 }
@@ -83,3 +80,6 @@ export const pushTokenOf = ({uid}) => ask('pushTokenOf', uid);
 
 /** Gives the address of a second server, which holds what release 1.0 stored. */
 export const startUpgradedServer = () => ask('startUpgradedServer');
+
+/** From now on the mail server says that there is no such person. */
+export const refuseAddress = ({email}) => ask('refuseAddress', email);

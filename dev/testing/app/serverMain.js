@@ -46,6 +46,8 @@ const ACTIONS = {
   },
   startSession: (email, now) =>
     startSession({...server.services, now: new Date(now)}, email),
+
+  refuseAddress: email => server.mailbox.unknownAddresses.add(email),
   lastCodeFor: email => server.mailbox.lastCodeFor(email),
   async pushTokenOf(uid) {
     const {db} = server.services;

@@ -2,9 +2,9 @@ import {watchActivity} from './activity.js';
 import {createControlFinder} from './controls.js';
 import {heading, isLoading, navigatorKey, textsIn} from './screen.js';
 import {
+  chosenLanguage,
   closeSystemSheets,
   createEraser,
-  hasChosenLanguage,
   setOnline,
 } from './system.js';
 import {typeInto} from './typing.js';
@@ -29,7 +29,8 @@ export function createDriver({wording, restoreServer}) {
   const erasePhone = createEraser();
   const effort = {presses: 0, restarts: 0};
   let trail = [];
-  let firstNavigator;
+  let firstSession;
+  const session = () => `${navigatorKey()} ${chosenLanguage()}`;
 
   async function settle(isReady) {
     const deadline = performance.now() + PATIENCE_MS;
@@ -70,8 +71,7 @@ export function createDriver({wording, restoreServer}) {
     hasChanged: () => activity.changes > 0,
     hasDeleted: () => activity.deletions > 0,
     /** Whether the app is now another person's, workspace's or language's. */
-    hasLeftSession: () =>
-      navigatorKey() !== firstNavigator || hasChosenLanguage(),
+    hasLeftSession: () => session() !== firstSession,
 
     async press({element, ...control}) {
       effort.presses += 1;
@@ -98,7 +98,7 @@ export function createDriver({wording, restoreServer}) {
         setOnline(false);
         await check();
       }
-      firstNavigator = navigatorKey();
+      firstSession = session();
       Object.assign(activity, {changes: 0, deletions: 0});
     },
   };

@@ -33,7 +33,8 @@ export function setOnline(value) {
   window.dispatchEvent(new Event(value ? 'online' : 'offline'));
 }
 
-export const hasChosenLanguage = () => 'preferences:language' in localStorage;
+export const chosenLanguage = () =>
+  localStorage.getItem('preferences:language');
 
 /** Gives a function that erases the phone, but for the keychain as it is now. */
 export function createEraser() {

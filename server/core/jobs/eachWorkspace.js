@@ -7,9 +7,9 @@ import {inWorkspace} from '../access/membership.js';
 const WORKSPACES_AT_ONCE = 4;
 
 /** One workspace's failure is thrown only after the others have had their turn. */
-export const forEachWorkspace = (context, workspaces, work) =>
+export const forEachWorkspace = (context, chosen, work) =>
   pMap(
-    workspaces,
+    chosen,
     workspace =>
       work(inWorkspace({...context, now: context.clock.now()}, workspace)),
     {concurrency: WORKSPACES_AT_ONCE, stopOnError: false},

@@ -13,6 +13,7 @@ export default function TypedConfirmation({
   title,
   warning,
   name,
+  confirm,
   onDelete,
   onDeleted,
   children,
@@ -28,7 +29,7 @@ export default function TypedConfirmation({
     <FormScreen
       form={form}
       title={title}
-      submit={{title: t('common.deleteForGood'), color: 'danger'}}>
+      submit={{title: confirm, color: 'danger'}}>
       <Banner tone="danger" text={warning} />
       {children}
       <TextField

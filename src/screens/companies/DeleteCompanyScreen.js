@@ -21,6 +21,7 @@ export default function DeleteCompanyScreen({navigation, route}) {
       title={t('companies.delete')}
       name={company.name}
       warning={warning}
+      confirm={t('common.delete')}
       onDelete={confirmName => write(deleteCompany, company.id, confirmName)}
       onDeleted={leave}
     />

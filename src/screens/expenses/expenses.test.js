@@ -4,6 +4,7 @@ import {
   openScreen,
   see,
   tap,
+  tapEach,
   typeInto,
 } from '../../../dev/testing/app/screens';
 import {startBusiness} from '../../../dev/testing/app/server';
@@ -110,4 +111,49 @@ test('a value saved for only one can be carried forward', async () => {
   await see('Saved');
 
   expect(await column('amount')).toEqual(Array(4).fill('120.00'));
+});
+
+test('a monthly expense has 12 instances, and paying the third leaves the rest unpaid', async () => {
+  const app = await openScreen(owner, 'ExpenseForm', {});
+  typeInto('Title', 'Office rent');
+  typeInto('Amount', '100');
+  await choose('Category', 'Rent');
+  await choose('Repeats', 'Monthly');
+  await tap('Save');
+  await see('Saved');
+
+  await app.show('Tabs', {screen: 'Expenses', params: {day: '2025-05-01'}});
+  await tap(/^Mark paid/);
+
+  await see('Office rent is paid.');
+  expect(await column('status')).toEqual([
+    'unpaid',
+    'unpaid',
+    'paid',
+    ...Array(9).fill('unpaid'),
+  ]);
+});
+
+test('marking paid can be undone', async () => {
+  await openScreen(owner, 'Expense', await business.addExpense());
+
+  await tapEach('Mark paid', 'Undo');
+
+  await see('Saved');
+  expect(await column('status')).toEqual(['unpaid']);
+});
+
+test('editing all future ones leaves the earlier ones alone', async () => {
+  await business.addExpense({
+    dueDate: '2025-02-10',
+    recurrence: 'monthly',
+    recurrenceEnd: '2025-04-30',
+  });
+  await openScreen(owner, 'ExpenseForm', {id: (await column('id'))[1]});
+
+  typeInto('Amount', '1200,50');
+  await tapEach('Save', 'This and all future ones');
+
+  await see('Saved');
+  expect(await column('amount')).toEqual(['100.00', '1200.50', '1200.50']);
 });

@@ -41,3 +41,49 @@ test.each([
     expect((await owner.get('/plan')).planId).toBe(planId);
   },
 );
+
+test('a second company on the Free plan opens the Plan screen and is not created', async () => {
+  await business.setPlan('free');
+  await openScreen(owner, 'Companies');
+
+  await tap('Add company');
+
+  await see('Your plan includes 1 company.');
+  expect(await owner.list('/companies')).toHaveLength(1);
+});
+
+test.each([
+  ['refused', /^The store refused the purchase/],
+  ['cancelled', 'The purchase was cancelled.'],
+])(
+  'a purchase that is %s leaves the plan as it was',
+  async (outcome, words) => {
+    await business.setPlan('free');
+    const app = await openScreen(owner, 'Plan');
+    app.device.billing.outcome = outcome;
+
+    await tap('Buy Pro');
+
+    await see(words);
+    expect((await owner.get('/plan')).planId).toBe('free');
+  },
+);
+
+test('a company over the limit says that it is read-only', async () => {
+  const company = await owner.post('/companies', {name: 'Northline'});
+  await business.setPlan('free');
+
+  await openScreen(owner, 'Company', company);
+
+  expect(await see(/^Read-only: Northline/)).toBeOnTheScreen();
+});
+
+test('restoring a purchase brings its plan back', async () => {
+  await business.setPlan('free');
+  const app = await openScreen(owner, 'Plan');
+  await app.device.billing.purchase('pro');
+
+  await tap('Restore purchases');
+
+  expect(await see('1 of 5')).toBeOnTheScreen();
+});

@@ -14,6 +14,7 @@ export default function DeleteWorkspaceScreen() {
     <TypedConfirmation
       title={t('settings.deleteWorkspace')}
       name={name}
+      confirm={t('common.deleteForGood')}
       warning={t('settings.deleteWorkspaceText', {name})}
       onDelete={confirmName => write(deleteWorkspace, id, confirmName)}>
       <Card>

@@ -109,7 +109,7 @@ export default function SettingsScreen({navigation}) {
               title={t('settings.defaultDays')}
               detail={joined(...days) || t('common.none')}
               {...opens('ReminderDays', can('manageDefaults'))}
-            />{' '}
+            />
             {can('manageWorkspace') && (
               <ExportRow title={t('settings.export')} />
             )}

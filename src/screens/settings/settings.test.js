@@ -1,3 +1,4 @@
+import {screen} from '@testing-library/react-native';
 import {preparePhone} from '../../../dev/testing/app/phone';
 import {
   openApp,
@@ -5,9 +6,11 @@ import {
   returnToApp,
   see,
   tap,
+  tapEach,
   typeInto,
 } from '../../../dev/testing/app/screens';
-import {startBusiness} from '../../../dev/testing/app/server';
+import {refuseAddress, startBusiness} from '../../../dev/testing/app/server';
+import {until} from '../../../dev/testing/until';
 
 let business, owner;
 
@@ -45,4 +48,65 @@ test('a phone that was signed out from another says so', async () => {
   returnToApp();
 
   expect(await see('You have been signed out')).toBeOnTheScreen();
+});
+
+test('WhatsApp can be turned off while its number stays', async () => {
+  await owner.patch(`/members/${owner.uid}`, {
+    whatsapp: '+34612345678',
+    whatsappOptIn: true,
+    channels: {whatsapp: true},
+  });
+  await openScreen(owner, 'Settings');
+
+  await tap('WhatsApp');
+
+  await until(async () => !(await saved()).channels.whatsapp);
+  expect((await saved()).whatsapp).toBe('+34612345678');
+});
+
+test('a test reminder reports how each channel did', async () => {
+  await refuseAddress(owner);
+  await openScreen(owner, 'Settings');
+
+  await tap('Send me a test reminder');
+
+  await see('Test reminder');
+  expect(
+    screen.getAllByText(/^(Sent|Failed|Off)$/).map(({props}) => props.children),
+  ).toEqual(['Sent', 'Failed', 'Off']);
+});
+
+test('denied notifications show a banner that points to the settings', async () => {
+  const phone = await preparePhone(owner);
+  phone.device.alerts.permission = async () => 'denied';
+
+  await openApp(phone);
+
+  expect(await see(/^Notifications are off/)).toBeOnTheScreen();
+});
+
+test('choosing Spanish changes the screens, and is saved for the reminders', async () => {
+  await openScreen(owner, 'Settings');
+
+  await tapEach('Language', 'Español');
+
+  await see('Ajustes');
+  expect((await saved()).language).toBe('es');
+});
+
+test('the last Owner is told why their account cannot be deleted', async () => {
+  await openScreen(owner, 'Settings');
+
+  await tapEach('Delete my account', 'Delete my account');
+
+  expect(await see(/^Harbor Group needs an Owner/)).toBeOnTheScreen();
+});
+
+test('deleting the workspace leads back to Welcome', async () => {
+  await openScreen(owner, 'DeleteWorkspace');
+
+  typeInto('Name', 'Harbor Group');
+  await tapEach('Delete for good', 'Continue');
+
+  expect(await see('Welcome')).toBeOnTheScreen();
 });
