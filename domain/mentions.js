@@ -17,12 +17,16 @@ export function splitAtMentions(text, names) {
   for (const {index} of text.matchAll(/@/g)) {
     const name = longestFirst.find(
       each =>
-        text.startsWith(each, index + 1) &&
-        !isInWord(text, index + 1 + each.length),
+        text.slice(index + 1, index + 1 + each.length).toLowerCase() ===
+          each.toLowerCase() && !isInWord(text, index + 1 + each.length),
     );
     if (name && index >= done && mayStartMention(text, index)) {
-      parts.push({text: text.slice(done, index)}, {text: `@${name}`, name});
-      done = index + 1 + name.length;
+      const end = index + 1 + name.length;
+      parts.push(
+        {text: text.slice(done, index)},
+        {text: text.slice(index, end), name},
+      );
+      done = end;
     }
   }
   return [...parts, {text: text.slice(done)}];

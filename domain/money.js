@@ -10,21 +10,17 @@ export function fromCents(cents) {
   return `${cents < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }
 
-export const sumAmounts = amounts =>
-  fromCents(amounts.reduce((sum, amount) => sum + toCents(amount), BigInt(0)));
-
 /** Totals {amount, currency} entries in one currency, with the others apart. */
 export function totalIn(currency, entries) {
-  const priced = entries.filter(entry => entry.amount !== null);
-  const totalOf = code => ({
-    currency: code,
-    amount: sumAmounts(
-      priced
-        .filter(entry => entry.currency === code)
-        .map(entry => entry.amount),
-    ),
-  });
-  const otherCurrencies = [...new Set(priced.map(entry => entry.currency))]
+  const cents = {[currency]: BigInt(0)};
+  for (const entry of entries) {
+    if (entry.amount !== null) {
+      cents[entry.currency] =
+        (cents[entry.currency] ?? BigInt(0)) + toCents(entry.amount);
+    }
+  }
+  const totalOf = code => ({currency: code, amount: fromCents(cents[code])});
+  const otherCurrencies = Object.keys(cents)
     .filter(code => code !== currency)
     .sort();
   return {...totalOf(currency), others: otherCurrencies.map(totalOf)};

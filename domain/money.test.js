@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {fromCents, sumAmounts, toCents, totalIn} from './money.js';
+import {fromCents, toCents, totalIn} from './money.js';
 import {plainAmount, readAmount} from './typedAmounts.js';
 
 const READ = [
@@ -79,7 +79,13 @@ for (const [typed, language, currency, result] of [
 test('a sum is exact where floating point is not', () => {
   const amounts = Array(1001).fill('999999999999.99');
 
-  assert.equal(sumAmounts(amounts), '1000999999999989.99');
+  assert.equal(
+    totalIn(
+      'USD',
+      amounts.map(amount => ({amount, currency: 'USD'})),
+    ).amount,
+    '1000999999999989.99',
+  );
 });
 
 test('an amount below zero keeps its sign and its cents', () => {

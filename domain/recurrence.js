@@ -89,3 +89,6 @@ export function dropsLastInstance(series, anchor) {
   }
   return isPastEnd(series, dueDateAt(anchor, lastIndex));
 }
+
+export const paidIfPast = ({today}, {dueDate}) =>
+  dueDate < today && {status: 'paid', paidAt: dueDate};

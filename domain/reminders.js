@@ -6,9 +6,6 @@ export const OFFERED_REMINDER_DAYS = [90, 60, 30, 7, 1];
 export const DEFAULT_REMINDER_DAYS = [30, 7, 1];
 export const MAX_REMINDER_DAYS = 365;
 
-// Android keeps no more than this many scheduled alerts for an app.
-export const MAX_ALERTS = 50;
-
 // Reminders for the Owner and Managers, by the days from the expiry date.
 const ESCALATIONS = {notStarted: -3, lastDay: -1, expired: 1};
 

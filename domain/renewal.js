@@ -1,5 +1,6 @@
 import {pick} from 'es-toolkit';
 import {addMonths} from './dates.js';
+import {renewalExpenseIdOf} from './derivedIds.js';
 
 /** The version that a renewal makes of a document. */
 export const renewedVersion = (document, renewal) => ({
@@ -18,3 +19,18 @@ export const renewedVersion = (document, renewal) => ({
 export const isPutOff = (before, after) =>
   Boolean(before.expiryDate) &&
   after.expiryDate >= addMonths(before.expiryDate, 1);
+
+/** The expense that a renewal adds, but for its category. */
+export const renewalExpenseOf = (version, today) => ({
+  ...pick(version, [
+    'title',
+    'currency',
+    'companyId',
+    'branchId',
+    'responsibleUid',
+  ]),
+  id: renewalExpenseIdOf(version.id),
+  amount: version.renewedFor,
+  documentId: version.id,
+  dueDate: today,
+});

@@ -58,14 +58,18 @@ export const searchTermsOf = query =>
     ...new Set([pieces.join(''), pieces.join(' ')]),
   ]);
 
-/** Gives a test of a search text. Blank finds all, and punctuation alone nothing. */
-export function searchFor(query) {
+/** Those of the records whose `searchText` has every word. Blank finds all, and punctuation alone nothing. */
+export function foundBy(query, records) {
   const terms = searchTermsOf(query);
-  return text =>
-    terms.length === 0
-      ? query.trim() === ''
-      : terms.every(spellings => spellings.some(word => text.includes(word)));
+  const narrow = (left, [joined, spaced = joined]) =>
+    left.filter(
+      ({searchText}) =>
+        searchText.includes(joined) || searchText.includes(spaced),
+    );
+  return terms.length === 0 && query.trim()
+    ? []
+    : terms.reduce(narrow, records);
 }
 
 export const matchesSearch = (document, query) =>
-  searchFor(query)(searchTextOf(document));
+  foundBy(query, [{searchText: searchTextOf(document)}]).length > 0;

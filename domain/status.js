@@ -1,6 +1,7 @@
 import {addDays} from './dates.js';
 
-export const DOCUMENT_STATUSES = ['active', 'expiring', 'expired', 'archived'];
+export const CURRENT_STATUSES = ['active', 'expiring', 'expired'];
+export const DOCUMENT_STATUSES = [...CURRENT_STATUSES, 'archived'];
 export const CHOSEN_EXPENSE_STATUSES = ['planned', 'unpaid', 'paid'];
 export const EXPENSE_STATUSES = [...CHOSEN_EXPENSE_STATUSES, 'overdue'];
 

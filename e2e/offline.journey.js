@@ -23,7 +23,7 @@ test('an expense edited offline syncs and shows on a second phone', async ({
   await expect
     .poll(() => business.owner.list('/expenses'))
     .toMatchObject([{amount: '150.00'}]);
-  await second.openTab('Expenses');
+  await second.page.clock.fastForward(15_000);
   await expect(second.button('Office rent')).toContainText('$150.00');
 });
 

@@ -30,7 +30,9 @@ const OPEN_ROUTES = [healthRoutes, signInRoutes, sharedPageRoutes, feedRoutes];
 
 const ACCOUNT_ROUTES = [accountRoutes, ownWorkspaceRoutes, invitationRoutes];
 
+// Routers are tried in order, and every open app asks the first one every 15 seconds.
 const MEMBER_ROUTES = [
+  historyRoutes,
   documentRoutes,
   dashboardRoutes,
   calendarRoutes,
@@ -47,7 +49,6 @@ const MEMBER_ROUTES = [
   memberRoutes,
   workspaceRoutes,
   planRoutes,
-  historyRoutes,
   exportRoutes,
 ];
 

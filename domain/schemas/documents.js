@@ -58,6 +58,11 @@ export const renewalFields = z.strictObject({
   number: field.orNull(field.line).optional(),
   issueDate: field.orNull(field.day).optional(),
   fileKeys: fileKeys.optional(),
+  previous: field.previous.optional(),
+});
+
+export const documentDeletion = z.strictObject({
+  previous: field.previous.optional(),
 });
 
 export const withLaterExpiryThan = (document, schema) =>

@@ -29,9 +29,15 @@ export const newExpense = withEndAfterDue(
   expenseFields.extend({id: field.id.optional()}),
 );
 
-export const expenseChanges = expenseFields
-  .extend({previous: field.previous})
-  .partial();
+const seenValues = {
+  previous: field.previous,
+  // The same for each later instance of its series, by id.
+  previousOfLater: z.record(field.id, field.previous),
+};
+
+export const expenseChanges = expenseFields.extend(seenValues).partial();
+
+export const expenseDeletion = z.strictObject(seenValues).partial();
 
 /** Whether a change is to this expense, or to it and the rest of its series. */
 export const seriesScope = z.object({

@@ -1,6 +1,7 @@
 import {addDays, monthOf} from '@foredue/domain/dates';
+import {asDocumentFilters} from '@foredue/domain/lists';
 import {totalIn} from '@foredue/domain/money';
-import {EXPENSE_STATUSES} from '@foredue/domain/status';
+import {CURRENT_STATUSES, EXPENSE_STATUSES} from '@foredue/domain/status';
 import {sum} from 'drizzle-orm';
 import {groupBy, sortBy, sumBy} from 'es-toolkit';
 import {documentsMatching, statusCounts} from '../documents/listing.js';
@@ -11,10 +12,8 @@ import {
   expensesMatching,
 } from '../expenses/listing.js';
 import {expenses} from '../expenses/tables.js';
-import {asDocumentFilters} from './items.js';
 
-const EXPIRY_STATUSES = ['expired', 'expiring', 'active'];
-const STATUSES = [...EXPIRY_STATUSES, ...EXPENSE_STATUSES];
+const STATUSES = [...CURRENT_STATUSES, ...EXPENSE_STATUSES];
 
 // A tally is one day's documents, or its expenses, in one currency.
 
@@ -63,7 +62,7 @@ function presentMonth({workspace}, [month, tallies]) {
     );
   return {
     month,
-    expiries: sumBy(EXPIRY_STATUSES, status => countIn(tallies, status)),
+    expiries: sumBy(CURRENT_STATUSES, status => countIn(tallies, status)),
     renewalCost: totalOf('cost'),
     unpaid: totalOf('owed'),
   };

@@ -1,5 +1,6 @@
 import {addDays} from '@foredue/domain/dates';
 import {formatMoney} from '@foredue/domain/format';
+import {asDocumentFilters} from '@foredue/domain/lists';
 import {and, asc, desc, eq} from 'drizzle-orm';
 import {asMember} from '../core/access/membership.js';
 import {firstOrThrow} from '../core/http/refusals.js';
@@ -13,7 +14,6 @@ import {expenses} from '../expenses/tables.js';
 import {members} from '../members/tables.js';
 import {memberWrites} from '../members/writes.js';
 import {writeCalendar} from './iCalendar.js';
-import {asDocumentFilters} from './items.js';
 
 // Calendar apps drop a feed that is too large, so it holds what is nearest.
 const MAX_COMING = 1000;

@@ -1,19 +1,11 @@
-import {FIRST_DAY} from '@foredue/domain/dates';
-import {FILING_FIELDS} from '@foredue/domain/filing';
-import {pick} from 'es-toolkit';
+import {asDocumentFilters} from '@foredue/domain/lists';
+import {byDate} from '@foredue/domain/records';
 import {dayPage, toPage} from '../core/database/paging.js';
 import {parse} from '../core/http/refusals.js';
 import {listDocuments} from '../documents/listing.js';
 import {listExpenses} from '../expenses/listing.js';
 
 const NOTHING = {items: [], nextCursor: null};
-
-/** The calendar's filters as those of the documents list. */
-export const asDocumentFilters = ({from = FIRST_DAY, to, ...filters}) => ({
-  ...pick(filters, FILING_FIELDS),
-  expiresFrom: from,
-  expiresTo: to,
-});
 
 export const asExpiry = document => ({
   ...document,
@@ -29,9 +21,6 @@ export const asPayment = expense => ({
 
 const sortValuesOf = item => [item.date, item.id];
 
-const byDateAndId = (one, other) =>
-  one.date + one.id < other.date + other.id ? -1 : 1;
-
 /** Expiries and expenses as one list. Both are paged by the same cursor. */
 export async function listCalendarItems(context, filters, query) {
   const [documents, expenses] = await Promise.all([
@@ -45,7 +34,7 @@ export async function listCalendarItems(context, filters, query) {
   const merged = [
     ...documents.items.map(asExpiry),
     ...expenses.items.map(asPayment),
-  ].sort(byDateAndId);
+  ].sort(byDate);
 
   const page = toPage(merged, parse(dayPage, query), sortValuesOf);
   // When one kind fills the page alone, only its own list knows of more.

@@ -1,3 +1,4 @@
+import {PRESETS} from '@foredue/domain/categories';
 import {isSameName} from '@foredue/domain/schemas/workspaces';
 import {eq, ne} from 'drizzle-orm';
 import {ofWorkspace, requirePermission} from '../core/access/membership.js';
@@ -10,31 +11,9 @@ import {categoryName, presentCategory} from './names.js';
 import {categories} from './tables.js';
 import {categoryWrites} from './writes.js';
 
-const PRESETS = {
-  document: [
-    'licence',
-    'permit',
-    'contract',
-    'lease',
-    'insurance',
-    'certificate',
-    'registration',
-    'other',
-  ],
-  expense: [
-    'renewal',
-    'rent',
-    'utilities',
-    'payroll',
-    'software',
-    'tax',
-    'other',
-  ],
-};
-
 export function addDefaultCategories(context) {
   const rows = Object.entries(PRESETS).flatMap(([kind, presets]) =>
-    presets.map(preset => ({kind, preset})),
+    Object.keys(presets).map(preset => ({kind, preset})),
   );
   return categoryWrites.insertAll(context, rows, QUIETLY);
 }
@@ -76,7 +55,7 @@ async function requireFreeName(context, {id, kind, name}) {
 export async function createCategory(context, input) {
   requirePermission(context, 'manageDefaults');
   await requireFreeName(context, input);
-  return categoryWrites.insert(context, input);
+  return presentCategory(context, await categoryWrites.insert(context, input));
 }
 
 export async function renameCategory(context, id, {name}) {
@@ -86,7 +65,10 @@ export async function renameCategory(context, id, {name}) {
     return category;
   }
   await requireFreeName(context, {...category, name});
-  return categoryWrites.update(context, category, {name});
+  return presentCategory(
+    context,
+    await categoryWrites.update(context, category, {name}),
+  );
 }
 
 export async function deleteCategory(context, id) {

@@ -1,9 +1,10 @@
-import {translatorFor} from '../core/locales/index.js';
+import {presetName} from '@foredue/domain/categories';
 
-export const categoryName = (language, {name, preset}) =>
-  name ?? translatorFor(language)(`categories.${preset}`);
+export const categoryName = (language, row) =>
+  row.name ?? presetName(language, row);
 
 export const presentCategory = ({language}, row) => ({
   ...row,
   name: categoryName(language, row),
+  hasPresetName: row.name === null,
 });

@@ -1,5 +1,5 @@
 import {isSameName} from '@foredue/domain/schemas/workspaces';
-import {and, eq, isNull} from 'drizzle-orm';
+import {and, eq, inArray, isNull, ne} from 'drizzle-orm';
 import {pick} from 'es-toolkit';
 import {requirePermission} from '../core/access/membership.js';
 import {
@@ -8,18 +8,41 @@ import {
   copyFromBin,
   copyToBin,
 } from '../core/database/bin.js';
+import {QUIETLY} from '../core/database/changeLog.js';
 import {findRecordOrThrow} from '../core/database/records.js';
 import {invalid} from '../core/http/refusals.js';
 import {announceChanges} from '../documents/announcements.js';
 import {moveDocumentsToBin, restoreDocumentsIn} from '../documents/deletion.js';
 import {documents} from '../documents/tables.js';
-import {expenseReplacements, restoreExpensesIn} from '../expenses/deletion.js';
+import {
+  OUT_OF_SERIES,
+  expenseReplacements,
+  restoreExpensesIn,
+} from '../expenses/deletion.js';
 import {expenseSeries, expenses} from '../expenses/tables.js';
 import {expenseWrites} from '../expenses/writes.js';
 import {requireUnused} from '../filing/usage.js';
 import {markWhatIsOverLimit, requireRoomFor} from '../plans/limits.js';
 import {branches, companies} from './tables.js';
 import {branchWrites, companyWrites} from './writes.js';
+
+/** Takes out of the company's series those instances that are filed under another. */
+const detachStrays = (context, companyId) =>
+  expenseWrites.updateWhere(
+    context,
+    and(
+      ne(expenses.companyId, companyId),
+      inArray(
+        expenses.seriesId,
+        context.db
+          .select({id: expenseSeries.id})
+          .from(expenseSeries)
+          .where(eq(expenseSeries.companyId, companyId)),
+      ),
+    ),
+    OUT_OF_SERIES,
+    QUIETLY,
+  );
 
 export async function deleteCompany(context, id, {confirmName}) {
   const {db} = context;
@@ -36,10 +59,12 @@ export async function deleteCompany(context, id, {confirmName}) {
     .from(documents)
     .where(and(isIts(documents), isNull(documents.nextVersionId)));
 
+  const strays = await detachStrays(context, id);
   const binItem = await addBinItem(context, {
     kind: 'company',
     recordId: id,
     title: company.name,
+    details: {strays},
   });
   await expenseWrites.remove(context, isIts(expenses), {binItem});
   await copyToBin(context, binItem, expenseSeries, isIts(expenseSeries));
@@ -70,6 +95,14 @@ export async function restoreCompany(context, binItem) {
     await expenseReplacements(context, binItem, expenseSeries),
   );
   await restoreExpensesIn(context, binItem);
+  for (const stray of binItem.details.strays) {
+    await expenseWrites.updateWhere(
+      context,
+      and(eq(expenses.id, stray.id), isNull(expenses.seriesId)),
+      pick(stray, Object.keys(OUT_OF_SERIES)),
+      QUIETLY,
+    );
+  }
   await markWhatIsOverLimit(context);
   return findRecordOrThrow(context, companies, binItem.recordId);
 }

@@ -1,4 +1,5 @@
-import {addDays, periodOf} from '@foredue/domain/dates';
+import {periodOf} from '@foredue/domain/dates';
+import {forecastRange} from '@foredue/domain/figures';
 import {totalIn} from '@foredue/domain/money';
 import {NEXT_DUE_COUNT, nextDueOf} from '@foredue/domain/nextDue';
 import {sum} from 'drizzle-orm';
@@ -15,11 +16,11 @@ import {listExpenses, totalExpenses} from '../expenses/listing.js';
 
 async function comingRenewalCost(context) {
   const {db, today, workspace} = context;
-  const range = {expiresFrom: today, expiresTo: addDays(today, 90)};
+
   const sums = await db
     .select({currency: documents.currency, amount: sum(documents.renewalCost)})
     .from(documents)
-    .where(documentsMatching(context, range))
+    .where(documentsMatching(context, forecastRange(today)))
     .groupBy(documents.currency);
   return totalIn(workspace.currency, sums);
 }

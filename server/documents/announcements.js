@@ -1,4 +1,5 @@
 // Some changes silence a document's reminders, so nobody makes one unnoticed.
+import {canSee} from '@foredue/domain/permissions';
 import {isPutOff} from '@foredue/domain/renewal';
 import {eq, gte, inArray, lt, ne} from 'drizzle-orm';
 import {groupBy, pick} from 'es-toolkit';
@@ -28,8 +29,8 @@ function kindOf({before, after}) {
   return isPutOff(before, after) ? 'postponed' : null;
 }
 
-function entryAbout([{before, after}, ...others]) {
-  const opensIt = after && others.length === 0;
+function entryAbout([{before, after}, ...others], reader) {
+  const opensIt = after && others.length === 0 && canSee(reader, after);
   return {
     details: {
       ...pick(before, ['lastingId', 'title']),
@@ -52,14 +53,16 @@ export async function announceChanges(context, changes) {
     eq(members.status, 'active'),
     ne(members.uid, context.uid),
   );
-  const entries = others.flatMap(({uid, role}) =>
+  const entries = others.flatMap(reader =>
     byKind.flatMap(([kind, all]) => {
+      const {uid, role} = reader;
       const theirs = all.filter(
         ({before, after}) =>
-          role === 'owner' || (after ?? before).responsibleUid === uid,
+          role === 'owner' ||
+          [before.responsibleUid, after?.responsibleUid].includes(uid),
       );
       return theirs.length > 0
-        ? {uid, kind, authorUid: context.uid, ...entryAbout(theirs)}
+        ? {uid, kind, authorUid: context.uid, ...entryAbout(theirs, reader)}
         : [];
     }),
   );
@@ -68,6 +71,7 @@ export async function announceChanges(context, changes) {
 
 export const announcementText = (t, {entry: {kind, details}, author}) =>
   t(`announcements.${kind}`, {
+    title: t('announcements.erased'),
     ...details,
     author: author || t('announcements.formerMember'),
     context: details.more > 0 ? 'several' : undefined,

@@ -70,3 +70,11 @@ test('an announced change has a line in the next Monday’s summary only', async
     [true],
   );
 });
+
+test('postponing and reassigning at once tells the person who was responsible', async () => {
+  const {member, edit} = await startWithAssignedLicence(server);
+
+  await edit({expiryDate: '2026-03-20', responsibleUid: null});
+
+  assert.match((await announcementsInInbox(member))[0], /moved the expiry/);
+});

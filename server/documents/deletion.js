@@ -1,14 +1,23 @@
+import {overwrittenBy} from '@foredue/domain/changes';
 import {and, inArray, isNull} from 'drizzle-orm';
 import {groupBy} from 'es-toolkit';
 import {ofWorkspace, requirePermission} from '../core/access/membership.js';
-import {addBinItem, copyFromBin, copyToBin} from '../core/database/bin.js';
+import {
+  addBinItem,
+  copyFromBin,
+  copyToBin,
+  updateBinned,
+} from '../core/database/bin.js';
 import {isOneOf} from '../core/database/queries.js';
 import {updateRecord} from '../core/database/records.js';
+import {expenses} from '../expenses/tables.js';
 import {relinkExpenses} from '../expenses/writes.js';
 import {keepFiles} from '../files/files.js';
+import {requireWritablePlace} from '../filing/checks.js';
 import {filingReplacements} from '../filing/restoring.js';
 import {binItems} from '../history/tables.js';
 import {messages, readMarks, threads} from '../messages/tables.js';
+import {notifications} from '../notifications/tables.js';
 import {deliveries, reminderSteps} from '../reminders/tables.js';
 import {announceChanges} from './announcements.js';
 import {findDocumentOrThrow, requireLatestVersion} from './reads.js';
@@ -42,10 +51,11 @@ function dependentsOf({db}, documentIds) {
       ),
     ],
     [readMarks, inArray(readMarks.lastingId, documentIds)],
+    [notifications, inArray(notifications.documentId, documentIds)],
   ];
 }
 
-/** Their expenses stay, unlinked. Their links and inbox entries end for good. */
+/** Their expenses stay, unlinked. Their links end for good. */
 export async function moveDocumentsToBin(context, binItem, condition) {
   const ids = context.db
     .select({id: documents.id})
@@ -59,7 +69,9 @@ export async function moveDocumentsToBin(context, binItem, condition) {
     table => inArray(table.documentId, ids),
     null,
   );
-  await updateRecord(context, binItems, binItem.id, {details: {links}});
+  await updateRecord(context, binItems, binItem.id, {
+    details: {...binItem.details, links},
+  });
   await documentWrites.remove(context, condition, {binItem});
 }
 
@@ -80,6 +92,12 @@ export async function deleteDocuments(context, latestVersions) {
   );
 }
 
+/** With `previous`, it answers with the values that went unseen. */
+export async function deleteDocument(context, document, {previous}) {
+  await deleteDocuments(context, [document]);
+  return previous && {overwritten: overwrittenBy(previous, previous, document)};
+}
+
 /** Their steps come back as they were, so one that fell due meanwhile goes late, once. */
 export async function restoreDocumentsIn(context, binItem) {
   const restored = await documentWrites.restore(
@@ -98,6 +116,12 @@ export async function restoreDocumentsIn(context, binItem) {
       table => and(isOneOf(table, links), isNull(table.documentId)),
       documentId,
     );
+    await updateBinned(
+      context,
+      expenses,
+      links.map(({id}) => id),
+      {documentId},
+    );
   }
   await keepFiles(
     context,
@@ -107,8 +131,7 @@ export async function restoreDocumentsIn(context, binItem) {
 
 export async function restoreDocument(context, binItem) {
   await restoreDocumentsIn(context, binItem);
-  return presentDocument(
-    context,
-    await findDocumentOrThrow(context, binItem.recordId),
-  );
+  const document = await findDocumentOrThrow(context, binItem.recordId);
+  await requireWritablePlace(context, document);
+  return presentDocument(context, document);
 }

@@ -1,11 +1,13 @@
 import {randomUUID} from 'node:crypto';
+import {changesTo, overwrittenBy} from '@foredue/domain/changes';
 import {todayIn} from '@foredue/domain/dates';
-import {renewedVersion} from '@foredue/domain/renewal';
+import {renewalExpenseIdOf} from '@foredue/domain/derivedIds';
+import {renewalExpenseOf, renewedVersion} from '@foredue/domain/renewal';
 import {withLaterExpiryThan} from '@foredue/domain/schemas/documents';
-import {and, eq, ne} from 'drizzle-orm';
+import {and, eq, isNotNull, ne} from 'drizzle-orm';
 import {z} from 'zod';
 import {renewalCategory} from '../categories/categories.js';
-import {requirePermission} from '../core/access/membership.js';
+import {ofWorkspace, requirePermission} from '../core/access/membership.js';
 import {QUIETLY} from '../core/database/changeLog.js';
 import {isAnyOf} from '../core/database/queries.js';
 import {findRecordOrThrow} from '../core/database/records.js';
@@ -14,8 +16,10 @@ import {expenses} from '../expenses/tables.js';
 import {expenseWrites, relinkExpenses} from '../expenses/writes.js';
 import {attachFiles} from '../files/files.js';
 import {requireMayChange} from '../filing/checks.js';
+import {changeLog} from '../history/tables.js';
 import {ifResponsible} from '../members/members.js';
 import {scheduleReminders} from '../reminders/writes.js';
+import {announceChanges} from './announcements.js';
 import {requireLatestVersion} from './reads.js';
 import {documents} from './tables.js';
 import {insertVersion, updateVersion} from './versions.js';
@@ -23,20 +27,13 @@ import {documentWrites} from './writes.js';
 
 async function addRenewalExpense(context, version) {
   await expenseWrites.insert(context, {
-    id: version.renewalExpenseId,
-    title: version.title,
-    amount: version.renewedFor,
-    currency: version.currency,
-    companyId: version.companyId,
-    branchId: version.branchId,
+    ...renewalExpenseOf(version, context.today),
     categoryId: (await renewalCategory(context)).id,
     responsibleUid: await ifResponsible(context, version.responsibleUid),
-    documentId: version.id,
-    dueDate: context.today,
   });
 }
 
-export async function renewDocument(context, document, renewal) {
+export async function renewDocument(context, document, {previous, ...renewal}) {
   await requireMayChange(context, 'document', document, {});
   requireLatestVersion(document);
   if (document.notRenewing) {
@@ -52,7 +49,7 @@ export async function renewDocument(context, document, renewal) {
       ...renewed,
       createdBy: context.uid,
       feedSequence: document.feedSequence + 1,
-      renewalExpenseId: renewed.renewedFor && randomUUID(),
+      renewalExpenseId: renewed.renewedFor && renewalExpenseIdOf(renewed.id),
     },
     {action: 'renewed', follows: document},
   );
@@ -67,7 +64,9 @@ export async function renewDocument(context, document, renewal) {
   if (version.renewalExpenseId) {
     await addRenewalExpense(context, version);
   }
-  return version;
+  const overwritten =
+    previous && overwrittenBy(changesTo(document, renewed), previous, document);
+  return {...version, overwritten};
 }
 
 /** Removes the latest version, and its expense unless that is paid. Gives the one before. */
@@ -93,12 +92,8 @@ export async function revertRenewal(context, version) {
     action: QUIETLY,
   });
   const changes = {nextVersionId: null, feedSequence: version.feedSequence + 1};
-  const current = await updateVersion(
-    context,
-    previous,
-    changes,
-    'renewalUndone',
-  );
+  const current = await updateVersion(context, previous, changes);
+  await documentWrites.note(context, version, current, 'renewalUndone');
   // A reminder whose day came while it seemed renewed goes late.
   const renewedOn = todayIn(context.workspace.timeZone, previous.updatedAt);
   await scheduleReminders({...context, today: renewedOn}, current);
@@ -107,12 +102,28 @@ export async function revertRenewal(context, version) {
 
 export async function undoRenewal(context, version) {
   await requireMayChange(context, 'document', version, {});
-  if (version.createdBy !== context.uid) {
+  const othersChanges = await context.db.$count(
+    changeLog,
+    ofWorkspace(
+      context,
+      changeLog,
+      isAnyOf(changeLog.lastingId, [
+        version.lastingId,
+        version.renewalExpenseId,
+      ]),
+      isAnyOf(changeLog.recordId, [version.id, version.renewalExpenseId]),
+      isNotNull(changeLog.action),
+      ne(changeLog.uid, context.uid),
+    ),
+  );
+  if (version.createdBy !== context.uid || othersChanges > 0) {
     requirePermission(context, 'manageItems');
   }
   requireLatestVersion(version);
   if (!version.previousVersionId) {
     throw new Refusal(409, 'not_renewed');
   }
-  return revertRenewal(context, version);
+  const current = await revertRenewal(context, version);
+  await announceChanges(context, [{before: version, after: current}]);
+  return current;
 }

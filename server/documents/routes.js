@@ -1,5 +1,6 @@
 import {
   documentChanges,
+  documentDeletion,
   documentFilters,
   newDocument,
   renewalFields,
@@ -8,7 +9,7 @@ import {Router} from 'express';
 import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
 import {parse, parseWithAmounts} from '../core/http/refusals.js';
 import {filesOf} from '../files/files.js';
-import {deleteDocuments} from './deletion.js';
+import {deleteDocument} from './deletion.js';
 import {changeDocument, createDocument} from './documents.js';
 import {countByStatus, listDocuments} from './listing.js';
 import {findDocumentOrThrow} from './reads.js';
@@ -86,9 +87,5 @@ export const documentRoutes = Router()
   )
   .delete(
     '/documents/:id',
-    write(async (context, request) =>
-      deleteDocuments(context, [
-        await findDocumentOrThrow(context, idIn(request)),
-      ]),
-    ),
+    write(onDocument(deleteDocument, documentDeletion)),
   );

@@ -53,3 +53,16 @@ test('a reminder that a mistaken renewal cancelled goes once that is undone', as
     'Trade licence expires in 5 days',
   ]);
 });
+
+test('a Member cannot undo their renewal once someone else has changed it', async () => {
+  const {owner, member, licence} = await startWithAssignedLicence(server);
+  const {id} = await member.post(`/documents/${licence.id}/renew`, {
+    expiryDate: '2026-03-20',
+  });
+
+  await owner.patch(`/documents/${id}`, {notes: 'Signed copy in the safe'});
+
+  await assert.rejects(member.post(`/documents/${id}/undo-renewal`), {
+    status: 403,
+  });
+});

@@ -1,18 +1,20 @@
-import {compact, difference} from 'es-toolkit';
+import {and, isNull, ne} from 'drizzle-orm';
+import {compact, difference, partition} from 'es-toolkit';
 import {requirePermission} from '../core/access/membership.js';
 import {addBinItem, binnedValues} from '../core/database/bin.js';
 import {isOneOf} from '../core/database/queries.js';
-import {selectRecord} from '../core/database/records.js';
-import {firstOrThrow} from '../core/http/refusals.js';
+import {findRecordOrThrow, selectRecord} from '../core/database/records.js';
 import {keepFiles} from '../files/files.js';
+import {requireWritablePlace} from '../filing/checks.js';
 import {filingReplacements} from '../filing/restoring.js';
 import {findExpenseOrThrow} from './expenses.js';
 import {latestIdOf, presentExpense} from './listing.js';
+import {overwrittenIn} from './overwriting.js';
 import {cutFromSeries, saveSeries, seriesOf} from './series.js';
 import {expenseSeries, expenses} from './tables.js';
 import {expenseWrites} from './writes.js';
 
-export async function deleteExpense(context, id, {scope}) {
+export async function deleteExpense(context, id, {scope, ...seen}) {
   const expense = await findExpenseOrThrow(context, id);
   requirePermission(context, 'manageItems');
   const endOfSeries = async () =>
@@ -26,13 +28,23 @@ export async function deleteExpense(context, id, {scope}) {
     endBefore,
     endAfter: await endOfSeries(),
   };
-  const binItem = await addBinItem(context, {
-    kind: 'expense',
-    recordId: id,
-    title: expense.title,
-    details,
-  });
-  await expenseWrites.remove(context, isOneOf(expenses, going), {binItem});
+  if (going.length > 0) {
+    const [{id: recordId, title}] = going;
+    const binItem = await addBinItem(context, {
+      kind: 'expense',
+      recordId,
+      title,
+      details,
+    });
+    await expenseWrites.remove(context, isOneOf(expenses, going), {binItem});
+  }
+  const [[named], later] = partition(going, each => each.id === id);
+  const overwritten = overwrittenIn(
+    {expense: named, later},
+    seen,
+    instance => instance,
+  );
+  return overwritten && {overwritten};
 }
 
 /** The documents of binned rows that have since been renewed or deleted. */
@@ -52,38 +64,55 @@ export const expenseReplacements = async (context, binItem, table) => ({
   documentId: await documentReplacements(context, binItem, table),
 });
 
-export async function restoreExpensesIn(context, binItem, otherReplacements) {
+export const OUT_OF_SERIES = {
+  seriesId: null,
+  recurrence: 'none',
+  recurrenceEnd: null,
+};
+
+export async function restoreExpensesIn(context, binItem) {
+  const goneSeries = {};
+  for (const id of await binnedValues(context, binItem, expenses.seriesId)) {
+    if ((await selectRecord(context, expenseSeries, id)).length === 0) {
+      goneSeries[id] = null;
+    }
+  }
   const restored = await expenseWrites.restore(context, binItem, {
     ...(await expenseReplacements(context, binItem, expenses)),
-    ...otherReplacements,
+    seriesId: goneSeries,
   });
+  await expenseWrites.updateWhere(
+    context,
+    and(
+      isOneOf(expenses, restored),
+      isNull(expenses.seriesId),
+      ne(expenses.recurrence, 'none'),
+    ),
+    OUT_OF_SERIES,
+  );
   await keepFiles(context, compact(restored.map(({receiptKey}) => receiptKey)));
-  return restored;
 }
+
+/** No end at all is the latest. */
+const laterEnd = (one, other) => one && other && (one > other ? one : other);
 
 export async function restoreExpense(context, binItem) {
   const {seriesId, endBefore, endAfter} = binItem.details;
   const [series] = seriesId
     ? await selectRecord(context, expenseSeries, seriesId)
     : [];
-  const restored = await restoreExpensesIn(
-    context,
-    binItem,
-    seriesId && !series && {seriesId: {[seriesId]: null}},
-  );
+  await restoreExpensesIn(context, binItem);
+  const indexes = await binnedValues(context, binItem, expenses.seriesIndex);
   if (series) {
     await saveSeries(context, series, {
-      deletedIndexes: difference(
-        series.deletedIndexes,
-        restored.map(({seriesIndex}) => seriesIndex),
-      ),
+      deletedIndexes: difference(series.deletedIndexes, indexes.map(Number)),
       recurrenceEnd:
-        series.recurrenceEnd === endAfter ? endBefore : series.recurrenceEnd,
+        endBefore === endAfter
+          ? series.recurrenceEnd
+          : laterEnd(endBefore, series.recurrenceEnd),
     });
   }
-  const [named] = await selectRecord(context, expenses, binItem.recordId);
-  return presentExpense(
-    context,
-    await firstOrThrow(named ? [named] : restored),
-  );
+  const expense = await findRecordOrThrow(context, expenses, binItem.recordId);
+  await requireWritablePlace(context, expense);
+  return presentExpense(context, expense);
 }

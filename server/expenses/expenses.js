@@ -1,8 +1,7 @@
-import {changesTo, overwrittenBy, touches} from '@foredue/domain/changes';
+import {changesTo, touches} from '@foredue/domain/changes';
 import {can} from '@foredue/domain/permissions';
 import {SCHEDULE_FIELDS} from '@foredue/domain/recurrence';
 import {withEndAfterDue} from '@foredue/domain/schemas/expenses';
-import {withChosenStatus} from '@foredue/domain/status';
 import {omit, pick} from 'es-toolkit';
 import {z} from 'zod';
 import {requirePermission} from '../core/access/membership.js';
@@ -12,7 +11,9 @@ import {documents} from '../documents/tables.js';
 import {attachFiles} from '../files/files.js';
 import {requireMayAdd, requireMayChange} from '../filing/checks.js';
 import {ifResponsible} from '../members/members.js';
+import {unpaidAfter} from './instances.js';
 import {latestIdOf, presentExpense} from './listing.js';
+import {overwrittenIn} from './overwriting.js';
 import {changeLaterInstances, startSeries} from './series.js';
 import {requireSoundScope} from './seriesChecks.js';
 import {expenses} from './tables.js';
@@ -99,7 +100,7 @@ const OPEN_ONCE_PAID = ['status', 'paidAt', 'receiptKey', ...SCHEDULE_FIELDS];
 export async function changeExpense(
   context,
   expense,
-  {previous, ...input},
+  {previous, previousOfLater, ...input},
   query,
 ) {
   const edit = await withLinkFollowed(context, expense, input);
@@ -126,6 +127,7 @@ export async function changeExpense(
   }
   await attachReceipt(context, changes);
 
+  const later = reachesLater ? await unpaidAfter(context, expense) : [];
   if (reachesLater) {
     await changeLaterInstances(context, expense, edit);
   }
@@ -134,7 +136,14 @@ export async function changeExpense(
     await updateExpense(context, expense, values),
     edit,
   );
-  const overwritten =
-    previous && overwrittenBy(changes, withChosenStatus(previous), expense);
+  const laterNow = reachesLater ? await unpaidAfter(context, expense) : [];
+  const overwritten = overwrittenIn(
+    {expense, later},
+    {previous, previousOfLater},
+    before => {
+      const after = [saved, ...laterNow].find(({id}) => id === before.id);
+      return after ? changesTo(before, after) : before;
+    },
+  );
   return {...presentExpense(context, saved), overwritten};
 }

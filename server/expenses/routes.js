@@ -1,5 +1,6 @@
 import {
   expenseChanges,
+  expenseDeletion,
   expenseFilters,
   newExpense,
   seriesScope,
@@ -62,6 +63,9 @@ export const expenseRoutes = Router()
   .delete(
     '/expenses/:id',
     write((context, request) =>
-      deleteExpense(context, idIn(request), parse(seriesScope, request.query)),
+      deleteExpense(context, idIn(request), {
+        ...parse(seriesScope, request.query),
+        ...parse(expenseDeletion, request.body),
+      }),
     ),
   );

@@ -1,5 +1,6 @@
 import {changesTo, touches} from '@foredue/domain/changes';
 import {monthOf, periodOf} from '@foredue/domain/dates';
+import {instanceIdOf, seriesIdOf} from '@foredue/domain/derivedIds';
 import {
   MAX_PAST_INSTANCES,
   REPEATED_FIELDS,
@@ -9,6 +10,7 @@ import {
   indexAfter,
   isInRhythm,
   isPastEnd,
+  paidIfPast,
   seriesFrom,
 } from '@foredue/domain/recurrence';
 import {partition, pick} from 'es-toolkit';
@@ -31,9 +33,6 @@ export const seriesOf = (context, expense) =>
 const repeatedStatus = ({status}) =>
   status && status !== 'paid' ? {status} : {};
 
-export const paidIfPast = ({today}, {dueDate}) =>
-  dueDate < today && {status: 'paid', paidAt: dueDate};
-
 /** Fills a series when a person saves it, which is the only way to past instances. */
 async function fillOnSave(context, series, fromDay, {pastPaid}) {
   const {today} = context;
@@ -50,6 +49,7 @@ async function fillOnSave(context, series, fromDay, {pastPaid}) {
     series,
     instances.map(each => ({
       ...each,
+      id: instanceIdOf(series.id, each.seriesIndex),
       ...(pastPaid && paidIfPast(context, each)),
     })),
   );
@@ -58,6 +58,8 @@ async function fillOnSave(context, series, fromDay, {pastPaid}) {
 /** Makes an expense the first of a new series, and gives it back as such. */
 export async function startSeries(context, expense, {pastPaid}) {
   const series = await insertRecord(context, expenseSeries, {
+    // One that was in a series before may have given that its id.
+    id: expense.seriesIndex === null ? seriesIdOf(expense) : undefined,
     ...pick(expense, REPEATED_FIELDS),
     ...repeatedStatus(expense),
     ...seriesFrom(expense),

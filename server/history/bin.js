@@ -76,7 +76,8 @@ async function erase(context, item) {
         ofWorkspace(context, changeLog, isAnyOf(changeLog.lastingId, ids)),
       );
     await db
-      .delete(notifications)
+      .update(notifications)
+      .set({details: sql`${notifications.details} - 'title'`})
       .where(
         ofWorkspace(
           context,

@@ -54,7 +54,11 @@ async function subjectsOf(context, lastingIds) {
         ofWorkspace(
           context,
           binItems,
-          isAnyOf(sql`${binnedRows.content} ->> 'id'`, lastingIds),
+          isAnyOf(
+            sql`coalesce(content ->> 'lasting_id', content ->> 'id')`,
+            lastingIds,
+          ),
+          sql`content ? 'id' and content ->> 'next_version_id' is null`,
         ),
       ),
     rowsOf(documents, documents.lastingId, isNull(documents.nextVersionId)),
@@ -66,7 +70,10 @@ async function subjectsOf(context, lastingIds) {
   const titleOf = row =>
     row.title ?? row.displayName ?? categoryName(context.language, row);
   return new Map([
-    ...binned.map(({content}) => [content.id, {title: titleOf(content)}]),
+    ...binned.map(({content}) => [
+      content.lasting_id ?? content.id,
+      {title: titleOf(content)},
+    ]),
     ...live
       .flat()
       .map(row => [

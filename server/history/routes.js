@@ -1,8 +1,10 @@
+import compression from 'compression';
 import {Router} from 'express';
 import {answer, idIn, write} from '../core/http/handlers.js';
 import {findDocumentOrThrow} from '../documents/reads.js';
 import {findExpenseOrThrow} from '../expenses/expenses.js';
 import {deleteForGood, listBin, restoreFromBin} from './bin.js';
+import {listChanges} from './changes.js';
 import {listActivity, listHistory} from './history.js';
 
 const showHistory = (kind, find) =>
@@ -19,6 +21,11 @@ const restore = kind =>
   write((context, request) => restoreFromBin(context, kind, idIn(request)));
 
 export const historyRoutes = Router()
+  .get(
+    '/changes',
+    compression(),
+    answer((context, {query}) => listChanges(context, query)),
+  )
   .get(
     '/history',
     answer((context, {query}) => listActivity(context, query)),

@@ -40,7 +40,7 @@ export const newMemberRow = ({workspace, language}, account, displayName) => ({
   channels: {inApp: true, email: true, whatsapp: false},
 });
 
-const inTeam = (context, ...conditions) =>
+export const inTeam = (context, ...conditions) =>
   ofWorkspace(context, members, ne(members.status, 'removed'), ...conditions);
 
 export const hasOpenInvitation = ({now}) =>

@@ -1,6 +1,7 @@
 import {splitAtMentions} from '@foredue/domain/mentions';
 import {ne, or} from 'drizzle-orm';
 import {ofWorkspace} from '../core/access/membership.js';
+import {binnedRecords, updateBinned} from '../core/database/bin.js';
 import {holdsText} from '../core/database/queries.js';
 import {updateRecord} from '../core/database/records.js';
 import {translatorFor} from '../core/locales/index.js';
@@ -27,21 +28,31 @@ export async function eraseMentionsOf(context, person) {
       ),
     );
 
-  for (const message of mentioning) {
+  function textWithoutThem(message) {
     const {language} =
       others.find(({uid}) => uid === message.authorUid) ?? person;
     // A namesake's mention stays.
     const isThem = ({name}) =>
       theirNames.includes(name) &&
       (message.mentions.includes(person.uid) || !otherNames.includes(name));
+    return splitAtMentions(message.text, [...theirNames, ...otherNames])
+      .map(part =>
+        isThem(part)
+          ? translatorFor(language)('messages.formerMember')
+          : part.text,
+      )
+      .join('');
+  }
+
+  for (const message of mentioning) {
     await updateRecord(context, messages, message.id, {
-      text: splitAtMentions(message.text, [...theirNames, ...otherNames])
-        .map(part =>
-          isThem(part)
-            ? translatorFor(language)('messages.formerMember')
-            : part.text,
-        )
-        .join(''),
+      text: textWithoutThem(message),
     });
+  }
+  for (const message of await binnedRecords(context, messages)) {
+    const text = textWithoutThem(message);
+    if (text !== message.text) {
+      await updateBinned(context, messages, [message.id], {text});
+    }
   }
 }

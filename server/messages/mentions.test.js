@@ -90,3 +90,11 @@ test('reading a thread marks its mentions read, and no others', async () => {
   await member.post('/threads/general/read', {position});
   assert.deepEqual(await inbox('read'), [true, false]);
 });
+
+test('a name typed in full notifies without being picked, in any letter case', async () => {
+  const {mention, inbox} = await startMentioning();
+
+  await mention({text: '@mina okafor any news?', mentions: []});
+
+  assert.deepEqual(await inbox('kind'), ['mention']);
+});

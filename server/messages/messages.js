@@ -52,7 +52,10 @@ async function takeNextPosition({db, workspace}, {id, document}) {
 export async function createMessage(context, {threadId, mentions, ...input}) {
   const thread = await findThreadOrThrow(context, threadId);
   requirePermission(context, 'writeChat');
-  const mentioned = await mentionedIn(context, thread, mentions);
+  const mentioned = await mentionedIn(context, thread, {
+    text: input.text,
+    mentions,
+  });
   const message = await insertRecord(context, messages, {
     ...input,
     threadId: thread.id,

@@ -1,12 +1,13 @@
 // An entry is put into words when it is read, so that it is in the reader's
 // language and true of the document as it is now.
+import {headlineOf} from '@foredue/domain/headlines';
 import {isEscalation} from '@foredue/domain/reminders';
 import {translatorFor} from '../core/locales/index.js';
 import {
   ANNOUNCEMENT_KINDS,
   announcementText,
 } from '../documents/announcements.js';
-import {headlineOf, summaryCounts} from '../reminders/wording.js';
+import {summaryCounts} from '../reminders/wording.js';
 
 const MAX_QUOTED = 120;
 
@@ -32,6 +33,7 @@ const TEXT_BY_KIND = {
     ANNOUNCEMENT_KINDS.map(kind => [kind, announcementText]),
   ),
   test: t => t('reminders.test.heading'),
+  restored: t => t('mail.restored.inbox'),
   summary: (t, {entry}) =>
     t('summary.inbox', {counts: summaryCounts(t, entry.details)}),
   mention: (t, {document, author, message}) =>

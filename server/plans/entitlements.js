@@ -5,6 +5,7 @@ import {addTime} from '@foredue/domain/dates';
 import {PLANS, largerPlan} from '@foredue/domain/plans';
 import {and, desc, eq, lte} from 'drizzle-orm';
 import {ofWorkspace, requirePermission} from '../core/access/membership.js';
+import {logWorkspaceChange} from '../core/database/changeLog.js';
 import {withWorkspaceLock} from '../core/database/locks.js';
 import {Refusal} from '../core/http/refusals.js';
 import {ownersOf} from '../members/members.js';
@@ -45,6 +46,7 @@ const changePlan = (context, id, change) =>
       .reduce(largerPlan, before.grantedPlanId);
     await locked.db.update(workspaces).set({planId}).where(isThisOne);
 
+    await logWorkspaceChange(locked);
     const workspace = {...before, planId};
     await markWhatIsOverLimit({...locked, workspace});
     return workspace;

@@ -1,6 +1,6 @@
 // What reminders say. The context's `member` is the person who will read them.
-import {daysBetween} from '@foredue/domain/dates';
 import {formatMoney} from '@foredue/domain/format';
+import {deadlineText, headlineOf} from '@foredue/domain/headlines';
 import {isEscalation} from '@foredue/domain/reminders';
 import {groupBy} from 'es-toolkit';
 import {openInAppUrl} from '../core/http/urls.js';
@@ -25,20 +25,6 @@ export function onePerDocument(reminders) {
   );
 }
 
-/** Says the true days left, however late the reminder is. */
-function expiryText(t, today, key, {title, expiryDate}) {
-  const daysLeft = daysBetween(today, expiryDate);
-  const tense = ['past', 'today', 'coming'][Math.sign(daysLeft) + 1];
-  return t(`reminders.${key}.${tense}`, {
-    title,
-    expiryDate,
-    count: Math.abs(daysLeft),
-  });
-}
-
-export const headlineOf = (t, today, document) =>
-  expiryText(t, today, 'headline', document);
-
 /** "1 document expired, 2 expenses overdue". */
 export const summaryCounts = (t, counts) =>
   ['expired', 'expiring', 'overdue', 'changed']
@@ -50,7 +36,7 @@ export function documentItem(context, document, lines = []) {
   const t = translatorFor(context.member.language);
   return {
     title: document.title,
-    status: expiryText(t, context.today, 'status', document),
+    status: deadlineText(t, context.today, 'status', document),
     tone: document.expiryDate > context.today ? 'warning' : 'danger',
     url: openInAppUrl(context, `documents/${document.id}`),
     lines,

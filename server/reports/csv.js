@@ -52,6 +52,7 @@ export async function* writeTable({language}, wording, columns, batches) {
       case 'amount':
         return amountCell(row[field], dialect);
       case 'name':
+      case 'word':
       case 'status':
         return textCell(wording.value(row, field));
       default:

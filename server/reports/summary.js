@@ -1,10 +1,9 @@
 // A tally is {currency, count, amount}, for some rows in one currency.
 import {totalIn} from '@foredue/domain/money';
+import {CURRENT_STATUSES} from '@foredue/domain/status';
 import {count, sql, sum} from 'drizzle-orm';
 import {groupBy} from 'es-toolkit';
 import {documentsMatching} from '../documents/listing.js';
-
-const CURRENT_STATUSES = ['active', 'expiring', 'expired'];
 
 const tallyFields = ({table, amountField}) => ({
   currency: table.currency,

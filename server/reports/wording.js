@@ -36,6 +36,11 @@ export const FIELD_TYPES = {
   currency: 'text',
   renewedFor: 'amount',
   recurrenceEnd: 'day',
+  recurrence: 'word',
+  role: 'word',
+  membership: 'word',
+  kind: 'word',
+  action: 'word',
   uid: 'name',
   createdBy: 'name',
   renewalStartedBy: 'name',
@@ -69,6 +74,7 @@ export async function fieldWordingFor(context, filters = {}) {
   const names = await loadNames(context, filters);
   // Translated once: looking one up for each row is a third of a CSV's time.
   const statuses = t('status', {returnObjects: true});
+  const words = t('words', {returnObjects: true});
   const money = ({amount, currency}) => formatMoney(amount, currency, language);
 
   const byType = {
@@ -77,6 +83,7 @@ export async function fieldWordingFor(context, filters = {}) {
     name: id => names.get(id) ?? t('unknown'),
     status: status => statuses[status],
     owed: () => statuses.owed,
+    word: word => words[word],
     days: count => t('days', {count}),
     day: day => formatDay(day, language),
     amount: (amount, {currency}) => money({amount, currency}),

@@ -1,4 +1,4 @@
-import {bigint, date, integer, pgTable, text} from 'drizzle-orm/pg-core';
+import {bigint, date, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {idColumn, instant, partOf} from '../core/database/columns.js';
 
 export const workspaces = pgTable('workspaces', {
@@ -12,6 +12,8 @@ export const workspaces = pgTable('workspaces', {
   grantedPlanId: text().notNull().default('free'),
   // The last day whose 06:00 job has run.
   dailyJobOn: date().notNull(),
+  // Replaced when a backup is restored, since positions then mean other changes.
+  logId: uuid().notNull().defaultRandom(),
   // The position of its latest entry in the change log.
   changeCount: bigint({mode: 'number'}).notNull().default(0),
   createdAt: instant().notNull(),

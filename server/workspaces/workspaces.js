@@ -8,6 +8,7 @@ import {pick} from 'es-toolkit';
 import {addDefaultCategories} from '../categories/categories.js';
 import {signedInAccount} from '../core/access/accounts.js';
 import {requirePermission} from '../core/access/membership.js';
+import {logWorkspaceChange} from '../core/database/changeLog.js';
 import {withWorkspaceLock} from '../core/database/locks.js';
 import {invalid} from '../core/http/refusals.js';
 import {documents} from '../documents/tables.js';
@@ -113,6 +114,7 @@ export async function changeWorkspace(context, changes) {
     .set({...changes, id})
     .where(eq(workspaces.id, id))
     .returning();
+  await logWorkspaceChange(context);
   return presentWorkspace(workspace);
 }
 

@@ -1,5 +1,3 @@
-import {fetchWholeList} from './client';
-
 const writesTo = url => ({
   create: (client, values) => client.post(url, values),
   change: (client, id, changes) => client.patch(`${url}/${id}`, changes),
@@ -16,6 +14,3 @@ export const deleteBranch = (client, id) => client.delete(`/branches/${id}`);
 
 export const deleteCategory = (client, id) =>
   client.delete(`/categories/${id}`);
-
-export const fetchCompanyMembers = (client, id) =>
-  fetchWholeList(client, `/companies/${id}/members`);

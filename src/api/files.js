@@ -51,10 +51,8 @@ export const thumbnailOf = fileKey => ({
   name: `${fileKey}.thumbnail.jpg`,
 });
 
-export const scannedPage = (scanId, page) => ({
-  url: `/scans/${scanId}/pages/${page}`,
-  name: `${scanId}.${page}.jpg`,
-});
+export const downloadScannedPage = (client, scanId, page, path) =>
+  client.download({url: `/scans/${scanId}/pages/${page}`, path});
 
 export const startScan = (client, fileKey) => client.post('/scans', {fileKey});
 

@@ -1,10 +1,5 @@
-import {fetchWholeList} from './client';
-
 export const fetchReminders = (client, documentId) =>
   client.get(`/documents/${documentId}/reminders`);
-
-export const fetchComingDays = client =>
-  fetchWholeList(client, '/reminders/coming');
 
 export const fetchAttention = (client, params) =>
   client.get('/reminders/attention', params);

@@ -12,6 +12,3 @@ export const downloadReport = (client, type, params, path) =>
     }),
     path,
   });
-
-export const fetchComparison = (client, params) =>
-  client.get('/reports/comparison', withUnpaidAsOwed(params));

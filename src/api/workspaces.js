@@ -11,17 +11,7 @@ export const changeWorkspace = (client, id, changes) =>
 export const deleteWorkspace = (client, id, confirmName) =>
   client.delete(`/workspaces/${id}`, {confirmName});
 
-/** The caller, the workspace, and all that its records refer to by id. */
-export async function fetchDirectory(client) {
-  const [self, companies, branches, categories, members] = await Promise.all([
-    client.get('/me'),
-    fetchWholeList(client, '/companies'),
-    fetchWholeList(client, '/branches'),
-    fetchWholeList(client, '/categories'),
-    fetchWholeList(client, '/members'),
-  ]);
-  return {...self, companies, branches, categories, members};
-}
+export const fetchSelf = client => client.get('/me');
 
 export const fetchPlan = client => client.get('/plan');
 

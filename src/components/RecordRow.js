@@ -5,7 +5,6 @@ import {joined, useFormat} from '../hooks/useFormat';
 import {useIsCramped} from '../hooks/useIsCramped';
 import {useWorkspace} from '../hooks/useWorkspace';
 import {space} from '../styles/theme';
-import {dateOf} from '../sync/lists';
 import {categoryIcon} from '../utils/categoryIcon';
 import Card from './Card';
 import Row from './Row';
@@ -20,7 +19,7 @@ export default function RecordRow({record, ...row}) {
   const {find, nameOf} = useWorkspace();
   const isCramped = useIsCramped();
   const isDocument = record.kind === 'document';
-  const date = dateOf(record);
+  const {date} = record;
 
   return (
     <Row

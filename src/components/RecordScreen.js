@@ -44,7 +44,7 @@ function Pending({kind, error}) {
 /** Makes a route of a screen that takes the `document` or `expense` with its `id`. */
 export const recordScreen = (kind, Content) =>
   function RecordScreen({navigation, route}) {
-    const query = useRecord(kind, route.params.id);
+    const query = useRecord(route.params.id);
     const isFocused = useIsFocused();
     const [record, setRecord] = useState(query.data);
     // A deleted record stays on its screen while that slides away.
@@ -63,10 +63,11 @@ export const recordScreen = (kind, Content) =>
  * The same for a form, which has no `id` when it adds. It keeps the record as
  * it first saw it: what was typed survives a change made elsewhere, and only
  * what its author changed counts as changed.
+ * With `redoing`, a refused edit, its `initialValues` are those of that edit.
  */
 export const recordForm = (kind, Content) =>
   function RecordForm({navigation, route: {params}}) {
-    const query = useRecord(kind, params.id);
+    const query = useRecord(params.id);
     const [record, setRecord] = useState(query.data);
     if (query.data && !record) {
       setRecord(query.data);

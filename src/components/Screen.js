@@ -5,13 +5,9 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import {useContext} from 'react';
-import {fetchDirectory} from '../api/workspaces';
-import {useServerQuery} from '../hooks/useServerQuery';
 import {useWorkspace} from '../hooks/useWorkspace';
 import Page from './Page';
 import SyncBanner from './SyncBanner';
-
-const DIRECTORY_FRESH_MS = 15_000;
 
 /** A Page that is a route: it has a way back, and tells of the connection. */
 export default function Screen(props) {
@@ -20,12 +16,7 @@ export default function Screen(props) {
   const isInWorkspace = Boolean(useWorkspace());
   const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const isFirst = useNavigationState(({routes}) => routes[0].key === route.key);
-  // Coming to a screen also picks up changes to the team, companies and plan.
-  useServerQuery(['directory'], fetchDirectory, {
-    enabled: isInWorkspace,
-    staleTime: DIRECTORY_FRESH_MS,
-    notifyOnChangeProps: [],
-  });
+
   return (
     <Page
       onBack={isAboveTabs || isFirst ? undefined : () => navigation.goBack()}

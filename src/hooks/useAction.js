@@ -13,8 +13,3 @@ export function useAction(action) {
     runningWith: isPending ? variables : undefined,
   };
 }
-
-/**
- * Gives `write(call, ...values)`, for the writes that need a connection. It
- * resolves once the screens have been brought up to date.
- */

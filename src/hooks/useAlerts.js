@@ -1,14 +1,18 @@
+import {alertDaysIn} from '@foredue/domain/alerts';
 import {morningOf} from '@foredue/domain/dates';
+import {headlineOf} from '@foredue/domain/headlines';
 import {useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
-import {pick} from 'es-toolkit';
-import {useEffect, useRef, useState} from 'react';
+import {identity, pick} from 'es-toolkit';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {fetchComingDays, fetchNotifications} from '../api/reminders';
+import {fetchNotifications} from '../api/reminders';
 import {openTarget} from '../navigation/targets';
 import {useOnReturn} from './useOnReturn';
+import {useFigures} from './useRecords';
 import {useServerList, useServerQuery} from './useServerQuery';
 import {useDevice, useServices} from './useServices';
+import {useSettled} from './useSettled';
 import {useWorkspace} from './useWorkspace';
 
 const INBOX_POLL_MS = 20_000;
@@ -36,31 +40,32 @@ export function useAlertPermission() {
 function useScheduledAlerts() {
   const {t} = useTranslation();
   const {alerts} = useDevice();
-  const {timeZone, name} = useWorkspace().workspace;
+  const {uid} = useWorkspace().me;
   const {isGranted} = useAlertPermission();
-  const {data: days, dataUpdatedAt} = useServerQuery(
-    ['comingDays'],
-    fetchComingDays,
-    {subscribed: true},
-  );
+  // Settled, so that a saved edit is on the screen before this work begins.
+  const records = useSettled(useFigures(identity));
 
-  // After every sync, even with the same days, since the system can drop alerts.
-  useEffect(() => {
-    if (days && isGranted) {
+  const schedule = useCallback(() => {
+    if (records && isGranted) {
+      const [{name, timeZone}] = records.workspace;
       alerts.replaceScheduled(
-        days.map(({date, count, documentId, headline}) => ({
+        alertDaysIn(records, uid).map(({date, count, mostUrgent}) => ({
           id: `reminders-${date}`,
           at: morningOf(date, timeZone).getTime(),
-          title: headline,
+          title: headlineOf(t, date, mostUrgent),
           body:
             count > 1
               ? t('reminders.alertMore', {more: count - 1, workspace: name})
               : name,
-          data: {kind: 'reminder', targetId: documentId},
+          data: {kind: 'reminder', targetId: mostUrgent.id},
         })),
       );
     }
-  }, [alerts, days, dataUpdatedAt, isGranted, name, t, timeZone]);
+  }, [alerts, isGranted, records, t, uid]);
+
+  useEffect(schedule, [schedule]);
+  // The system can drop alerts while the app is away.
+  useOnReturn(schedule);
 }
 
 /** Shows what reaches the inbox while the app is open. */

@@ -1,8 +1,11 @@
 import {addDays} from '@foredue/domain/dates';
+import {act} from '@testing-library/react-native';
+import {serverError, withMoreToCome} from '../../dev/testing/app/network';
 import {preparePhone} from '../../dev/testing/app/phone';
 import {openApp, returnToApp, see} from '../../dev/testing/app/screens';
 import {pushTokenOf, startBusiness} from '../../dev/testing/app/server';
 import {until} from '../../dev/testing/until';
+import {renewing} from '../sync/edits';
 
 let business, phone, tray;
 
@@ -19,6 +22,12 @@ const addLicence = () =>
     number: 'CR-1755',
   });
 
+async function openAndSchedule() {
+  const app = await openApp(phone);
+  await until(() => tray.scheduled.length);
+  return app;
+}
+
 async function haveReminderSent() {
   const permit = await business.addDocument({
     title: 'Fire permit',
@@ -30,8 +39,7 @@ async function haveReminderSent() {
 
 test('a reminder is scheduled for 06:00 on its day, and names its document', async () => {
   const {id} = await addLicence();
-  await openApp(phone);
-
+  await openAndSchedule();
   expect(tray.scheduled[0]).toMatchObject({
     at: Date.parse('2025-03-13T06:00:00Z'),
     title: expect.stringContaining('Trade licence'),
@@ -44,11 +52,34 @@ test('400 documents make at most 50 alerts, each on a day of its own', async () 
     expiryDate: addDays('2025-04-02', place % 100),
     reminderDays: [7],
   }));
-  await openApp(phone);
-
+  await openAndSchedule();
   expect(tray.scheduled).toHaveLength(50);
   expect(new Set(tray.scheduled.map(({at}) => at)).size).toBe(50);
   expect(new Set(tray.scheduled.map(({id}) => id)).size).toBe(50);
+});
+
+test('a renewal that waits for a signal moves the alerts at once', async () => {
+  const licence = await addLicence();
+  const app = await openAndSchedule();
+  act(phone.goOffline);
+
+  const {id} = await app.services.outbox.save(
+    renewing(licence, {expiryDate: '2026-03-20'}),
+  );
+
+  await until(() => tray.scheduled[0].data.targetId === id);
+  expect(tray.scheduled[0].at).toBe(Date.parse('2026-03-13T06:00:00Z'));
+});
+
+test('an unfinished copy leaves the scheduled alerts alone', async () => {
+  tray.scheduled = [{id: 'from before'}];
+  phone.network.treat('/changes\\?', serverError);
+  phone.network.treat('/changes$', withMoreToCome);
+
+  await openApp(phone);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(tray.scheduled).toEqual([{id: 'from before'}]);
 });
 
 describe('alerts that the system has wiped are scheduled again', () => {
@@ -56,7 +87,7 @@ describe('alerts that the system has wiped are scheduled again', () => {
 
   beforeEach(async () => {
     await addLicence();
-    app = await openApp(phone);
+    app = await openAndSchedule();
     wiped = tray.scheduled.splice(0);
   });
 
@@ -69,7 +100,7 @@ describe('alerts that the system has wiped are scheduled again', () => {
     expect(tray.scheduled).toEqual(wiped);
   });
 
-  test('at the next sync', async () => {
+  test('on the next return to the app', async () => {
     returnToApp();
     await until(() => tray.scheduled.length);
 

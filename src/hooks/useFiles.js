@@ -1,6 +1,6 @@
 import {sharedFileName, typeOf} from '@foredue/domain/files';
 import {useQuery} from '@tanstack/react-query';
-import {originalOf, thumbnailOf} from '../api/files';
+import {downloadScannedPage, originalOf, thumbnailOf} from '../api/files';
 import {isLocalKey} from '../stores/uploads';
 import {useServices} from './useServices';
 
@@ -8,13 +8,12 @@ const JPEG = 'image/jpeg';
 
 /** Each resolves to a file on this phone, {path, uri, type}, downloading it if need be. */
 export function useFiles() {
-  const {device, downloads, uploads} = useServices();
+  const {device, client, downloads, uploads} = useServices();
   const fileAt = async (path, type) => ({
     path,
     type,
     uri: await device.files.uriOf(path),
   });
-  const picture = async source => fileAt(await downloads.fetch(source), JPEG);
 
   async function original(fileKey) {
     const key = uploads.bestKeyOf(fileKey);
@@ -26,9 +25,17 @@ export function useFiles() {
 
   return {
     original,
-    picture,
-    thumbnail: fileKey =>
-      isLocalKey(fileKey) ? original(fileKey) : picture(thumbnailOf(fileKey)),
+    thumbnail: async fileKey =>
+      isLocalKey(fileKey)
+        ? original(fileKey)
+        : fileAt(await downloads.fetch(thumbnailOf(fileKey)), JPEG),
+
+    async scannedPage(scanId, page) {
+      const path = `exports/${scanId}.${page}.jpg`;
+      await downloadScannedPage(client, scanId, page, path);
+      return fileAt(path, JPEG);
+    },
+
     /** With the name under which it leaves the app. */
     named: async (document, fileKey) => ({
       ...(await original(fileKey)),

@@ -1,30 +1,24 @@
-import {useQuery} from '@tanstack/react-query';
+import {latestVersionOf} from '@foredue/domain/records';
+import {compact, uniq} from 'es-toolkit';
 import {useEffect} from 'react';
-import {useCurrentRecords} from './useRecords';
-import {useServices} from './useServices';
+import {useFinder} from './useRecords';
+import {useKept, useServices} from './useServices';
 
+const KEY = 'recent';
 const MAX_RECENT = 8;
 
-// A kept query, so the list outlives a restart and goes with the other caches.
-const RECENT = {queryKey: ['recentDocuments'], meta: {isKept: true}};
-
-export function useMarkOpened(id) {
-  const {queries} = useServices();
+export function useMarkOpened({lastingId}) {
+  const {kept} = useServices();
   useEffect(() => {
-    const earlier = queries.getQueryData(RECENT.queryKey) ?? [];
-    const queryFn = () => [...new Set([id, ...earlier])].slice(0, MAX_RECENT);
-    queries.fetchQuery({...RECENT, queryFn});
-  }, [queries, id]);
+    kept.set(
+      KEY,
+      uniq([lastingId, ...(kept.get(KEY) ?? [])]).slice(0, MAX_RECENT),
+    );
+  }, [kept, lastingId]);
 }
 
 export function useRecentDocuments() {
-  const records = useCurrentRecords();
-  const {data: ids = []} = useQuery({
-    ...RECENT,
-    queryFn: () => [],
-    staleTime: Infinity,
-  });
-  return ids
-    .map(id => records.get(id))
-    .filter(document => document && !document.nextVersionId);
+  const find = useFinder();
+  const [ids = []] = useKept(KEY);
+  return compact(ids.map(id => latestVersionOf(find, id)));
 }

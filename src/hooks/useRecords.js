@@ -1,116 +1,61 @@
-import {createContext, useContext, useMemo} from 'react';
+import {useQuery} from '@tanstack/react-query';
+import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import {ApiError} from '../api/client';
-import {fetchDocument} from '../api/documents';
-import {fetchExpense} from '../api/expenses';
-import {withWaitingEdits} from '../sync/effects';
-import {absorbPage, asOf, recordsIn} from '../sync/lists';
-import {recordsAt, shiftsBetween, where} from '../sync/tallies';
-import {IN_MEMORY_ONLY, usePages, useServerQuery} from './useServerQuery';
-import {useEdits, useIsOnline, useServices} from './useServices';
-import {useWorkspace} from './useWorkspace';
+import {useServices} from './useServices';
 
-const RecordsContext = createContext(null);
+export const useCopy = select => useStore(useServices().copy.store, select);
 
-const useSavedRecords = () => useStore(useServices().records.store);
+/** Every record on the phone, with the waiting edits made. */
+export const useRecords = (select = records => records) =>
+  useStore(useServices().outbox.shown, select);
 
-export function RecordsProvider({children}) {
-  const {today} = useWorkspace();
-  const {byId} = useSavedRecords();
-  const edits = useEdits();
-  const current = useMemo(() => {
-    const edited = withWaitingEdits(byId, edits);
-    edited.forEach((record, id) => edited.set(id, asOf(today, record)));
-    return edited;
-  }, [byId, edits, today]);
-  return <RecordsContext value={current}>{children}</RecordsContext>;
+/** Gives `find(id)`. */
+export function useFinder() {
+  const byId = useRecords(records => records.byId);
+  return id => byId.get(id);
 }
 
-/** Every record on the phone by id, with waiting edits and today's status. */
-export const useCurrentRecords = () => useContext(RecordsContext);
-
-/** {data, error} for one document or expense. It shows at once if it is here. */
-export function useRecord(kind, id) {
-  const {records} = useServices();
-  const record = useCurrentRecords().get(id);
-
-  async function fetchIntoStore(client) {
-    try {
-      const fetch = kind === 'document' ? fetchDocument : fetchExpense;
-      records.update({seen: [{...(await fetch(client, id)), kind}]});
-      return id;
-    } catch (failure) {
-      if (failure.status === 404) {
-        records.update({gone: [id]});
-      }
-      throw failure;
-    }
-  }
-
-  const {error, isFetching, isSuccess} = useServerQuery(
-    [kind, id],
-    fetchIntoStore,
-    {
-      ...IN_MEMORY_ONLY,
-      enabled: Boolean(id),
-    },
+function useWorkedOut(workOut, filters = {}) {
+  const records = useRecords();
+  // By value, so that a screen need not keep its filters the same object.
+  const json = JSON.stringify(filters);
+  return useMemo(
+    () => workOut(records, JSON.parse(json)),
+    [workOut, records, json],
   );
-  const wasDeleted = !record && isSuccess && !isFetching;
-  return {data: record, error: wasDeleted ? new ApiError('not_found') : error};
 }
 
-/**
- * {data, error, loadMore} for one of ../sync/lists. What the phone has shows at
- * once, and the server's pages then complete and correct it.
- */
-export function useRecordList(list, {limit, ...options} = {}) {
-  const {records} = useServices();
-  const {today} = useWorkspace();
-  const current = useCurrentRecords();
-  const isOnline = useIsOnline();
+/** {data, error} for one of the domain's lists. An unfinished copy cannot tell that one is empty. */
+export function useList(listIn, filters) {
+  const items = useWorkedOut(listIn, filters);
+  const isWhole = useCopy(copy => copy.isWhole);
+  const error = useCopy(copy => !copy.isWhole && copy.error);
+  return {data: isWhole || items.length > 0 ? items : undefined, error};
+}
 
-  async function fetchPage(client, previous) {
-    const {items, nextCursor} = await list.fetchPage(client, {
-      cursor: previous?.nextCursor,
-      limit,
-    });
-    const page = {items, isLast: !nextCursor, after: previous?.until};
-    return {nextCursor, until: absorbPage({records, today}, list, page)};
-  }
+/** The domain's counts or totals, or nothing while the copy is unfinished. */
+export function useFigures(figuresIn, filters) {
+  const figures = useWorkedOut(figuresIn, filters);
+  return useCopy(copy => copy.isWhole) ? figures : undefined;
+}
 
-  const {pages, error, loadMore} = usePages([...list.key, limit], fetchPage, {
-    ...IN_MEMORY_ONLY,
-    getNextPageParam: page => (page.nextCursor ? page : null),
-    ...options,
+/** {data, error} for one document or expense. One that is not here may be new, so the copy looks first. */
+export function useRecord(id) {
+  const {copy} = useServices();
+  const record = useRecords(({byId}) => byId.get(id));
+  const {error} = useQuery({
+    queryKey: ['missing', id],
+    enabled: Boolean(id) && !record,
+    gcTime: 0,
+    queryFn: () =>
+      copy
+        .pull()
+        .then(() =>
+          Promise.reject(
+            copy.store.getState().error ?? new ApiError('not_found'),
+          ),
+        ),
   });
-  // Beyond the last page there could be gaps, which only offline are better than nothing.
-  const until = isOnline ? pages?.at(-1).until : null;
-  const found = useMemo(
-    () => recordsIn(list, [...current.values()], {until}),
-    [list, current, until],
-  );
-  return {data: pages || found.length > 0 ? found : undefined, error, loadMore};
+  return {data: record, error};
 }
-
-/** {data, error, shifts} for counts or sums over a list. See ../sync/tallies. */
-export function useTally(key, fetch, list, options) {
-  const {today} = useWorkspace();
-  const saved = useSavedRecords();
-  const current = useCurrentRecords();
-  const {data, error, dataUpdatedAt} = useServerQuery(
-    key,
-    datedBy(today, fetch),
-    options,
-  );
-  const fetchedOn = data?.fetchedOn ?? today;
-  const shifts = useMemo(() => {
-    const counted = recordsAt(dataUpdatedAt, saved);
-    return shiftsBetween({counted, fetchedOn}, {current, today});
-  }, [dataUpdatedAt, saved, fetchedOn, current, today]);
-  return {data, error, shifts: list ? where(shifts, list.holds) : shifts};
-}
-
-export const datedBy = (today, fetch) => async client => ({
-  ...(await fetch(client)),
-  fetchedOn: today,
-});

@@ -9,7 +9,7 @@ export function useSavedLanguage() {
   const {device, sync} = useServices();
   const {language} = useWorkspace().me;
   useEffect(() => {
-    // Categories and the inbox come from the server in the language asked for.
+    // The inbox comes from the server in the language asked for.
     const isAnother = language !== i18next.language;
     chooseLanguage(device, language).then(() => isAnother && sync());
   }, [device, sync, language]);

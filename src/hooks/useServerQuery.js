@@ -4,14 +4,14 @@ import {useMemo} from 'react';
 import {useServices} from './useServices';
 
 /** Query options for `fetch(client)`, whose answer is kept for offline use. */
-export const serverQuery = (client, key, fetch) => ({
+const serverQuery = (client, key, fetch) => ({
   queryKey: ['server', ...key],
   queryFn: ({signal, pageParam}) =>
     fetch(client.cancelledBy(signal), pageParam),
   meta: {isKept: true},
 });
 
-/** For answers that the records store keeps, or that are too long to keep. */
+/** For answers that are too long to keep. */
 export const IN_MEMORY_ONLY = {meta: {}, gcTime: 5 * 60_000};
 
 /** A screen asks again whenever it comes back into view, and not while hidden. */

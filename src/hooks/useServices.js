@@ -10,5 +10,14 @@ export const useDevice = () => useServices().device;
 export const useIsOnline = () =>
   useStore(useServices().connection.store, state => state.isOnline);
 
+/** [value, setValue] for something that only this phone knows. It outlives a restart. */
+export function useKept(key) {
+  const {kept} = useServices();
+  return [
+    useStore(kept.store, values => values[key]),
+    value => kept.set(key, value),
+  ];
+}
+
 export const useEdits = () =>
   useStore(useServices().outbox.store, state => state.edits);

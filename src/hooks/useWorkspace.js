@@ -1,10 +1,12 @@
+import {presetName} from '@foredue/domain/categories';
 import {can} from '@foredue/domain/permissions';
+import {sortBy} from 'es-toolkit';
 import {createContext, useContext} from 'react';
 
 export const WorkspaceContext = createContext(null);
 
 /**
- * {workspace, me, today, companies, branches, categories, members, hasWhatsApp}
+ * {workspace, me, today, companies, branches, categories, members}
  * and the functions below.
  */
 export const useWorkspace = () => useContext(WorkspaceContext);
@@ -14,8 +16,22 @@ const nameIn = entry => entry?.name ?? entry?.displayName;
 const byName = entries =>
   [...entries].sort((one, other) => nameIn(one).localeCompare(nameIn(other)));
 
-export function describeWorkspace(directory, today) {
-  const {member: me, companies, branches, categories, members} = directory;
+export function describeWorkspace(directory, uid, language) {
+  const {
+    today,
+    workspace: [workspace],
+    company: companies,
+    branch: branches,
+    member: members,
+  } = directory;
+  const me = members.find(member => member.uid === uid);
+  const categories = sortBy(directory.category, ['position'])
+    .map(category => ({...category, kind: category.categoryKind}))
+    .map(category =>
+      category.hasPresetName
+        ? {...category, name: presetName(language, category)}
+        : category,
+    );
   const byId = new Map(
     [...companies, ...branches, ...categories, ...members].map(each => [
       each.id,
@@ -26,7 +42,8 @@ export function describeWorkspace(directory, today) {
     [byId.get(companyId), byId.get(branchId)].find(place => place?.readOnly);
 
   return {
-    ...directory,
+    workspace,
+    categories,
     companies: byName(companies),
     branches: byName(branches),
     members: byName(members),

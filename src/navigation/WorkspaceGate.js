@@ -1,38 +1,40 @@
-import {useQuery} from '@tanstack/react-query';
+import {pick} from 'es-toolkit';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {fetchDirectory} from '../api/workspaces';
+import {useShallow} from 'zustand/react/shallow';
 import Loaded from '../components/Loaded';
 import Page from '../components/Page';
 import Scroll from '../components/Scroll';
-import {RecordsProvider} from '../hooks/useRecords';
-import {serverQuery} from '../hooks/useServerQuery';
+import {useCopy} from '../hooks/useRecords';
 import {useServices} from '../hooks/useServices';
-import {useToday} from '../hooks/useToday';
 import {WorkspaceContext, describeWorkspace} from '../hooks/useWorkspace';
 
-function WorkspaceProvider({directory, children}) {
-  const today = useToday(directory.workspace.timeZone);
-  const workspace = useMemo(
-    () => describeWorkspace(directory, today),
-    [directory, today],
-  );
-  return (
-    <WorkspaceContext value={workspace}>
-      <RecordsProvider>{children}</RecordsProvider>
-    </WorkspaceContext>
-  );
-}
+const DIRECTORY = [
+  'today',
+  'workspace',
+  'member',
+  'company',
+  'branch',
+  'category',
+];
 
 /** Holds the screens back until the workspace is known, from disk or the server. */
 export default function WorkspaceGate({children}) {
-  const {t} = useTranslation();
-  const {client, session} = useServices();
-  const {data, error} = useQuery(
-    serverQuery(client, ['directory'], fetchDirectory),
+  const {t, i18n} = useTranslation();
+  const {session, person} = useServices();
+  const directory = useCopy(
+    useShallow(({records}) => pick(records, DIRECTORY)),
   );
-  if (data) {
-    return <WorkspaceProvider directory={data}>{children}</WorkspaceProvider>;
+  const workspace = useMemo(
+    () =>
+      directory.today &&
+      describeWorkspace(directory, person.uid, i18n.language),
+    [directory, person.uid, i18n.language],
+  );
+  const error = useCopy(copy => !workspace && copy.error);
+
+  if (workspace) {
+    return <WorkspaceContext value={workspace}>{children}</WorkspaceContext>;
   }
   return (
     <Page

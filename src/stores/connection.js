@@ -15,7 +15,10 @@ export function createConnection({serverUrl, connectivity}) {
       store.setState({isOnline: true});
       return body;
     } catch (error) {
-      if (error instanceof ApiError) {
+      if (error.code === 'unavailable') {
+        // Only this call may have failed, or a Wi-Fi sign-in page may answer them all.
+        await checkHealth();
+      } else if (error instanceof ApiError) {
         store.setState({isOnline: error.code !== 'offline'});
       }
       throw error;
@@ -23,8 +26,8 @@ export function createConnection({serverUrl, connectivity}) {
   }
 
   /**
-   * Whether the server is well. Any answer means online. No answer changes
-   * nothing, since a later check may have got through while this one hung.
+   * Whether the server is well. Any answer of its own means online. No answer
+   * changes nothing, since a later check may have got through while this one hung.
    */
   async function checkHealth() {
     const failure = await sendOverHttp({url: '/health'}).then(
@@ -32,7 +35,7 @@ export function createConnection({serverUrl, connectivity}) {
       error => error,
     );
     if (failure?.code !== 'offline') {
-      store.setState({isOnline: true});
+      store.setState({isOnline: failure?.code !== 'unavailable'});
     }
     return !failure;
   }

@@ -15,23 +15,35 @@ export const createQueries = queryCache =>
 
 /** A query client whose queries marked `meta.isKept` outlive a restart. */
 export async function openQueries(services) {
-  // No screen shows without the directory, so nothing else may push it out.
-  const directory = await openDiskCache(services, 'directory');
-  const others = await openDiskCache(services, 'queries');
+  const disk = await openDiskCache(services, 'queries');
   const queries = createQueries(
     new QueryCache({
       onSuccess(data, {meta, queryHash, queryKey}) {
         if (meta?.isKept) {
-          const disk = queryKey[1] === 'directory' ? directory : others;
           disk.write([[queryHash, {queryKey, data}]]);
         }
       },
     }),
   );
-  for (const {value, savedAt} of [...directory.stored, ...others.stored]) {
+  for (const {value, savedAt} of disk.stored) {
     queries.setQueryData(value.queryKey, value.data, {updatedAt: savedAt});
   }
-  return queries;
+
+  /** Forgets the answers about these records, or with no `ids` all answers. */
+  function forgetAnswers(ids) {
+    const filters = {
+      queryKey: ['server'],
+      predicate: ({queryKey}) => !ids || ids.includes(queryKey[2]),
+    };
+    disk.remove(
+      queries
+        .getQueryCache()
+        .findAll(filters)
+        .map(({queryHash}) => queryHash),
+    );
+    queries.resetQueries(filters);
+  }
+  return {queries, forgetAnswers};
 }
 
 /** Asks again. An answer already on its way may predate what just changed. */

@@ -49,6 +49,11 @@ export function openScopedStorage(storage, scope, name) {
       );
       return seriallyOn(storage, () => storage.setMany(values));
     },
+    erase: () =>
+      seriallyOn(storage, async () =>
+        removeKeys(storage, await keysUnder(storage, prefix)),
+      ),
+
     remove(keys) {
       const prefixed = keys.map(key => prefix + key);
       return seriallyOn(storage, () => removeKeys(storage, prefixed));
@@ -59,17 +64,21 @@ export function openScopedStorage(storage, scope, name) {
 /**
  * Scoped storage for what can be fetched again, so a full or broken disk costs only
  * the copy. Once its services close it takes nothing, as it may have been erased.
+ * Each change resolves to whether it was made.
  */
 export function openScopedCache({device, person, closing}, name) {
   const storage = openScopedStorage(device.storage.cache, person.scope, name);
+  const succeeds = change =>
+    change.then(
+      () => true,
+      () => false,
+    );
   return {
     readAll: () => storage.readAll().catch(() => []),
-    async write(entries) {
-      if (!closing.aborted) {
-        await storage.write(entries).catch(() => {});
-      }
-    },
-    remove: keys => storage.remove(keys).catch(() => {}),
+    write: async entries =>
+      !closing.aborted && succeeds(storage.write(entries)),
+    remove: keys => succeeds(storage.remove(keys)),
+    erase: () => succeeds(storage.erase()),
   };
 }
 

@@ -2,6 +2,7 @@ import {
   badGateway,
   replyLost,
   requestLost,
+  silence,
 } from '../../dev/testing/app/network';
 import {startPhone} from '../../dev/testing/app/phone';
 import {
@@ -24,6 +25,8 @@ const addWorkspace = () =>
 beforeEach(async () => {
   ({owner} = await startBusiness());
   phone = await startPhone(owner);
+  // So that only the test's own calls find a token too old.
+  phone.network.treat('/changes', silence);
 });
 
 describe('with an access token that the server finds too old', () => {
@@ -128,7 +131,7 @@ describe('with an access token that the server finds too old', () => {
 
 describe('with a fresh access token', () => {
   test('it is renewed before it runs out, so no call is refused', async () => {
-    jest.advanceTimersByTime(15 * 60_000);
+    jest.setSystemTime(Date.now() + 15 * 60_000);
     await call();
 
     expect(phone.network.calls.slice(-2)).toEqual([REFRESH, 'GET /me']);

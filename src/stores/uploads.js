@@ -1,4 +1,5 @@
 import {FILE_TYPES, MAX_FILE_BYTES, typeOf} from '@foredue/domain/files';
+import {debounce} from 'es-toolkit';
 import {v4 as uuid} from 'uuid';
 import {createStore} from 'zustand';
 import {ApiError} from '../api/client';
@@ -6,6 +7,9 @@ import {uploadFile} from '../api/files';
 import {wait} from '../utils/wait';
 
 const RETRY_DELAYS_MS = [500, 1000, 2000];
+
+// An upload that has neither moved nor been answered for this long has hung.
+const STALL_MS = 60_000;
 
 /** Until the server has given a file its key, it goes by a local one. */
 export const isLocalKey = fileKey => fileKey.startsWith('local-');
@@ -21,9 +25,14 @@ const problemWith = (extension, size) =>
  */
 export function createUploads(services) {
   const {device, person, connection, downloads, closing} = services;
-  const client = services.client.cancelledBy(closing);
+
   const store = createStore(() => ({}));
   const started = new Map();
+  // What stops each upload that is on the wire.
+  const stoppers = new Map();
+  closing.addEventListener('abort', () =>
+    stoppers.forEach(stopper => stopper.abort()),
+  );
   const folder = `outbox/${person.scope}`;
   const pathOf = localKey => `${folder}/${localKey}`;
   const find = localKey => store.getState()[localKey];
@@ -34,6 +43,30 @@ export function createUploads(services) {
   // What cannot be removed now goes with the whole folder at a later launch.
   const removePath = path => device.files.remove(path).catch(() => {});
 
+  async function transfer(localKey, part) {
+    const stopper = new AbortController();
+    const stopIfStalled = debounce(() => stopper.abort(), STALL_MS);
+    stoppers.set(localKey, stopper);
+    stopIfStalled();
+    try {
+      const {fileKey} = await uploadFile(
+        services.client.cancelledBy(stopper.signal),
+        {
+          part,
+          name: find(localKey).name,
+          onProgress(progress) {
+            stopIfStalled();
+            note(localKey, {progress});
+          },
+        },
+      );
+      return fileKey;
+    } finally {
+      stopIfStalled.cancel();
+      stoppers.delete(localKey);
+    }
+  }
+
   async function sendOnce(localKey) {
     const path = pathOf(localKey);
     const uri = await device.files.uriOf(path);
@@ -41,15 +74,14 @@ export function createUploads(services) {
       throw new ApiError('file_missing');
     }
     await connection.checkIfOffline();
-    const {fileKey} = await uploadFile(client, {
-      part: await device.files.formPart({
+    const fileKey = await transfer(
+      localKey,
+      await device.files.formPart({
         path,
         name: localKey,
         type: typeOf(localKey),
       }),
-      name: find(localKey).name,
-      onProgress: progress => note(localKey, {progress}),
-    });
+    );
     // With no room for a copy, it is downloaded when it is opened.
     await downloads.adopt(uri, fileKey).catch(() => {});
     return fileKey;
@@ -62,7 +94,12 @@ export function createUploads(services) {
       note(localKey, {fileKey, progress: null});
       return fileKey;
     } catch (error) {
-      if (error.isRefusal || !delay || closing.aborted) {
+      if (
+        error.isRefusal ||
+        !delay ||
+        closing.aborted ||
+        !started.has(localKey)
+      ) {
         started.delete(localKey);
         note(localKey, {error, progress: null});
         throw error;
@@ -72,9 +109,15 @@ export function createUploads(services) {
     }
   }
 
+  function cancel(localKey) {
+    started.delete(localKey);
+    stoppers.get(localKey)?.abort();
+  }
+
   return {
     store,
     pathOf,
+    cancel,
     find,
     note,
     /** Copies a picked file to where the system won't clear it. */
@@ -106,7 +149,10 @@ export function createUploads(services) {
     },
     /** The server's key for a file, as soon as it has one. */
     bestKeyOf: fileKey => find(fileKey)?.fileKey ?? fileKey,
-    remove: localKey => removePath(pathOf(localKey)),
+    remove(localKey) {
+      cancel(localKey);
+      return removePath(pathOf(localKey));
+    },
     removeAll: () => removePath(folder),
   };
 }

@@ -2,6 +2,7 @@ import {
   badGateway,
   replyLost,
   requestLost,
+  silence,
 } from '../../dev/testing/app/network';
 import {pdfNamed, startPhone, untilLater} from '../../dev/testing/app/phone';
 import {startBusiness} from '../../dev/testing/app/server';
@@ -17,7 +18,7 @@ beforeEach(async () => {
   business = await startBusiness();
   licence = await business.addDocument({expiryDate: '2025-03-20'});
   rent = await business.addExpense();
-  phone = await startPhone(business.owner, {records: [licence, rent]});
+  phone = await startPhone(business.owner);
 });
 
 async function attach(name = 'licence.pdf', text = pdfNamed(name)) {
@@ -158,14 +159,24 @@ describe('a slow upload', () => {
     expect(await business.read(rent)).toMatchObject({documentId});
   });
 
+  test('is started again when it has hung for a minute', async () => {
+    jest.advanceTimersByTime(60_000);
+    await untilLater(() => phone.network.count(UPLOAD) === 2);
+    await phone.untilSent();
+    expect(await fileNamesOf(licence)).toEqual(['licence.pdf']);
+  });
+
+  test('can be cancelled, which lets the next file go', async () => {
+    await attach('next.pdf');
+    await phone.app.outbox.discard(phone.edits()[0]);
+    await phone.untilSent();
+    expect(await fileNamesOf(licence)).toEqual(['next.pdf']);
+  });
+
   test('is not attached if the file was taken off meanwhile', async () => {
     await takeFilesOff();
     finishUpload();
-    await until(() =>
-      Object.values(phone.app.uploads.store.getState()).every(
-        ({fileKey}) => fileKey,
-      ),
-    );
+
     await phone.untilSent();
 
     expect(await fileNamesOf(licence)).toEqual([]);
@@ -197,9 +208,10 @@ describe('an attachment whose reply was lost before a restart', () => {
     expect(await fileNamesOf(licence)).toEqual([]);
   });
 
-  test('shows once when a list brings it too', async () => {
-    const seen = [{...(await business.read(licence)), kind: 'document'}];
-    await phone.app.records.update({seen});
+  test('shows once when the copy has it too', async () => {
+    phone.network.treat('PATCH', silence);
+    phone.goOnline();
+    await until(phone.app.copy.pull);
 
     expect(phone.shown(licence).fileKeys).toHaveLength(1);
   });

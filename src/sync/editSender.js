@@ -4,7 +4,7 @@ import {sendEdit} from '../api/edits';
 import {bodyToSend} from './attachments';
 import {nextToSend, nextToUpload} from './ordering';
 
-// An edit that keeps breaking the server is set aside, to let the rest through.
+// An edit that keeps breaking the server is set aside for its author to look at.
 const MAX_SERVER_ERRORS = 10;
 const REST_AFTER_FAILED_UPLOAD_MS = 2 * 60_000;
 
@@ -30,7 +30,7 @@ export function createEditSender(services, queue, {onAccepted, onSettled}) {
       await onAccepted(edit, {});
     } else if (error.isRefusal) {
       await setAside(edit, error);
-    } else if (error.status === 500 && (await connection.checkHealth())) {
+    } else if (canWork() && (await connection.checkHealth())) {
       const serverErrors = (edit.serverErrors ?? 0) + 1;
       await (serverErrors < MAX_SERVER_ERRORS
         ? queue.update(edit, {serverErrors})
@@ -48,11 +48,17 @@ export function createEditSender(services, queue, {onAccepted, onSettled}) {
   }
 
   async function sendWaiting() {
+    // One that fails is passed over until the next time, with those that need it.
+    const failedKeys = [];
     let hasSettledAny = false;
-    let edit = nextToSend(queue.all());
-    while (edit && canWork() && (await send(edit))) {
-      hasSettledAny = true;
-      edit = nextToSend(queue.all());
+    let edit = nextToSend(queue.all(), failedKeys);
+    while (edit && canWork()) {
+      if (await send(edit)) {
+        hasSettledAny = true;
+      } else {
+        failedKeys.push(edit.key);
+      }
+      edit = nextToSend(queue.all(), failedKeys);
     }
     if (hasSettledAny && !closing.aborted) {
       onSettled();

@@ -1,26 +1,45 @@
-// An edit is one write, as it waits in the outbox:
-//   kind    'document', 'expense' or 'message'
-//   action  'create', 'change', 'renew', 'delete' or 'restore'
-//   id      the record that it is about
-//   title   what to call it when it is listed
-//   body    what is sent
-//   scope   'future' when it reaches the rest of an expense's series
-//   file    {localKey, name, fileKey} when it attaches one: see ./attachments
 import {changesTo} from '@foredue/domain/changes';
-import {difference, pick} from 'es-toolkit';
+import {renewalExpenseIdOf, seriesIdOf} from '@foredue/domain/derivedIds';
+import {documentFields} from '@foredue/domain/schemas/documents';
+import {expenseFields} from '@foredue/domain/schemas/expenses';
+import {difference, omit, pick, without} from 'es-toolkit';
 import {v4 as uuid} from 'uuid';
 
-export const about = ({kind, id, title}, action) => ({kind, id, title, action});
+// An edit is one write, as it waits in the outbox:
+//   kind      'document', 'expense' or 'message'
+//   action    'create', 'change', 'renew', 'delete' or 'restore'
+//   id        the record that it is about
+//   seriesId  that record's series
+//   makes     the ids of the records and series that it brings about
+//   title     what to call it when it is listed
+//   body      what is sent. Its `previous` has the values that its author saw
+//   scope     'future' when it reaches the rest of an expense's series
+//   file      {localKey, name, fileKey} when it attaches one: see ./attachments
 
-export function creating(kind, values, title = values.title) {
-  const id = uuid();
-  return {...about({kind, id, title}, 'create'), body: {...values, id}};
-}
+export const about = ({kind, id, seriesId, title}, action) => ({
+  kind,
+  id,
+  seriesId,
+  title,
+  action,
+});
 
-/** Only the fields that differ are sent, with the values that their author saw. */
+const seriesStartedBy = (record, {recurrence = 'none'}) =>
+  recurrence !== 'none' && !record.seriesId ? [seriesIdOf(record)] : [];
+
+export const creating = (
+  kind,
+  {id = uuid(), ...values},
+  title = values.title,
+) => ({
+  ...about({kind, id, title}, 'create'),
+  makes: [id, ...seriesStartedBy({id}, values)],
+  body: {...values, id},
+});
+
+/** Only the fields that differ are sent. */
 export function changing(record, {fileKeys, ...values}, scope) {
   const changes = changesTo(record, values);
-
   const fileChanges = fileKeys && {
     addFileKeys: difference(fileKeys, record.fileKeys),
     removeFileKeys: difference(record.fileKeys, fileKeys),
@@ -28,19 +47,61 @@ export function changing(record, {fileKeys, ...values}, scope) {
   const previous = pick(record, Object.keys(changes));
   return {
     ...about(record, 'change'),
+    makes: seriesStartedBy(record, changes),
     scope,
     body: {...changes, ...fileChanges, previous},
   };
 }
 
-export const renewing = (document, values) => ({
+/** A number or cost that was left as it stood is not sent, so a colleague's correction stays. */
+export const renewing = (
+  document,
+  {
+    id = uuid(),
+    number = document.number,
+    cost = document.renewalCost,
+    ...values
+  },
+) => ({
   ...about(document, 'renew'),
-  body: {...values, id: uuid()},
+  makes: [id, renewalExpenseIdOf(id)],
+  body: {
+    ...values,
+    ...changesTo(
+      {number: document.number, cost: document.renewalCost},
+      {number, cost},
+    ),
+    id,
+    previous: pick(document, [
+      'expiryDate',
+      'number',
+      'renewalCost',
+      'notRenewing',
+    ]),
+  },
 });
+
+const WATCHED_FIELDS = {
+  document: [...Object.keys(documentFields.shape), 'fileKeys', 'notRenewing'],
+  // A renewal moves the link, and cutting a series short moves its end.
+  expense: without(
+    Object.keys(expenseFields.shape),
+    'documentId',
+    'recurrenceEnd',
+  ),
+};
+
+/** The values that a colleague could change. A file that is only here has no key to compare. */
+export const seenValuesOf = record =>
+  omit(
+    pick(record, WATCHED_FIELDS[record.kind]),
+    record.isWaiting ? ['fileKeys', 'receiptKey'] : [],
+  );
 
 export const deleting = (record, scope) => ({
   ...about(record, 'delete'),
   scope,
+  body: {previous: seenValuesOf(record)},
 });
 
 /** The id of the record that an edit leaves behind: a renewal's is new. */

@@ -1,44 +1,31 @@
-// What an edit will do to the records, so that it can be shown at once.
+// What an edit will do to the records, so that it can be shown at once. An effect
+// is {seen, gone}: the records as they become, and those that go. The copy may
+// already hold an edit's result, so making one twice changes nothing.
 import {changeFileKeys} from '@foredue/domain/files';
-import {renewedVersion} from '@foredue/domain/renewal';
-import {omit} from 'es-toolkit';
+import {recordOf, versionsOf, withChanges} from '@foredue/domain/records';
+import {renewalExpenseOf, renewedVersion} from '@foredue/domain/renewal';
+import {compact, omit} from 'es-toolkit';
+import {bodyToSend} from './attachments';
+import {laterEffectOf, unpaidAfter, withItsSeries} from './seriesEffects';
 
-const NEW_RECORDS = {
-  document: id => ({lastingId: id, version: 1, fileKeys: [], reminderDays: []}),
-  expense: () => ({status: 'unpaid', recurrence: 'none'}),
-};
+const BLANK_EXPENSE = {kind: 'expense', status: 'unpaid', recurrence: 'none'};
 
-// The parts of a change that tell the server what to do, and are no fields.
+// The parts of a body that tell the server what to do, and are no fields.
 const INSTRUCTIONS = [
   'previous',
+  'previousOfLater',
   'addFileKeys',
   'removeFileKeys',
   'renewalStarted',
   'pastPaid',
 ];
 
-// The server works out the later dates and statuses of a series.
-const OWN_TO_AN_INSTANCE = ['dueDate', 'status', 'paidAt', 'receiptKey'];
-
-const laterInSeries = (byId, record, {scope}) =>
-  scope === 'future' && record.seriesId
-    ? [...byId.values()].filter(
-        other =>
-          other.seriesId === record.seriesId &&
-          other.seriesIndex > record.seriesIndex &&
-          other.status !== 'paid',
-      )
-    : [];
-
-const versionsOf = (byId, {lastingId}) =>
-  [...byId.values()].filter(other => other.lastingId === lastingId);
-
-function changed(record, {body, madeAt, authorUid}) {
+function changed(record, {body, madeAt, authorUid}, {today}) {
   const next = {...record, ...omit(body, INSTRUCTIONS)};
   if (record.kind === 'document') {
-    next.fileKeys = changeFileKeys(record.fileKeys, body);
-  } else if (next.status !== 'paid') {
-    next.paidAt = null;
+    next.fileKeys = changeFileKeys(next.fileKeys, body);
+  } else {
+    next.paidAt = next.status === 'paid' ? (next.paidAt ?? today) : null;
   }
   if (body.renewalStarted !== undefined) {
     next.renewalStartedAt = body.renewalStarted ? madeAt : null;
@@ -47,74 +34,137 @@ function changed(record, {body, madeAt, authorUid}) {
   return next;
 }
 
-/** Gives {seen, gone}: the records as they become, and the ids that go. */
-function effectOf(edit, byId) {
-  const {kind, action, id, body, file} = edit;
-  const record = byId.get(id);
-  if (action === 'create') {
-    return {
-      seen: NEW_RECORDS[kind]
-        ? [{...NEW_RECORDS[kind](id), ...body, kind}]
-        : [],
+function created(edit, view) {
+  const {currency, defaultReminderDays: reminderDays} = view.workspace;
+  return edit.kind === 'expense'
+    ? withItsSeries(
+        changed({...BLANK_EXPENSE, currency}, edit, view),
+        edit,
+        view,
+      )
+    : [
+        changed(
+          {
+            kind: 'document',
+            lastingId: edit.id,
+            version: 1,
+            fileKeys: [],
+            currency,
+            reminderDays,
+          },
+          edit,
+          view,
+        ),
+      ];
+}
+
+const reachesLater = (record, {scope}) =>
+  scope === 'future' && Boolean(record.seriesId);
+
+const staysPaid = (record, edit) =>
+  reachesLater(record, edit) && record.status === 'paid' && !edit.body?.status;
+
+const EFFECTS = {
+  change(record, edit, view) {
+    if (edit.file && record.fileKeys?.includes(edit.file.fileKey)) {
+      return {seen: [record]};
+    }
+    const next = changed(record, edit, view);
+    if (!reachesLater(record, edit)) {
+      return {
+        seen:
+          record.kind === 'expense' ? withItsSeries(next, edit, view) : [next],
+      };
+    }
+    const {seen, gone} = laterEffectOf(next, edit, view);
+    return {seen: [staysPaid(record, edit) ? record : next, ...seen], gone};
+  },
+
+  renew(record, {body}, view) {
+    if (record.nextVersionId) {
+      return {};
+    }
+    const version = renewedVersion(record, body);
+    const expense = version.renewedFor && {
+      ...BLANK_EXPENSE,
+      ...renewalExpenseOf(version, view.today),
+      categoryId: view.renewalCategory.id,
     };
-  }
-  if (!record || action === 'restore') {
-    return {};
-  }
-  const later = laterInSeries(byId, record, edit);
-  const staysPaid =
-    edit.scope === 'future' && record.status === 'paid' && !body?.status;
-  if (action === 'delete') {
-    const going =
-      kind === 'document'
-        ? versionsOf(byId, record)
-        : [...(staysPaid ? [] : [record]), ...later];
-    return {gone: going.map(each => each.id)};
-  }
-  if (action === 'renew') {
-    const version = {...renewedVersion(record, body), nextVersionId: null};
-    return {seen: [{...record, nextVersionId: version.id}, version]};
-  }
-  // When only its reply was lost, a list can bring the file while it still waits.
-  if (file && record.fileKeys?.includes(file.fileKey)) {
-    return {seen: [record]};
-  }
-  const repeated = omit(body, [...INSTRUCTIONS, ...OWN_TO_AN_INSTANCE]);
-  return {
-    seen: [
-      staysPaid ? record : changed(record, edit),
-      ...later.map(each => ({...each, ...repeated})),
+    return {
+      seen: compact([{...record, nextVersionId: version.id}, version, expense]),
+    };
+  },
+
+  delete: (record, edit, view) => ({
+    gone: [
+      ...(staysPaid(record, edit) ? [] : versionsOf(view.find, record.id)),
+      ...(reachesLater(record, edit)
+        ? unpaidAfter(record, view.instancesOf(record))
+        : []),
     ],
-  };
+  }),
+
+  restore: () => ({}),
+  create: () => ({}),
+};
+
+function effectOf(edit, view) {
+  const record = view.find(edit.id);
+  if (record) {
+    return EFFECTS[edit.action](record, edit, view);
+  }
+  return edit.action === 'create' ? {seen: created(edit, view)} : {};
 }
 
-/** The same for an edit that the server has taken, with the record that it gave. */
-export function confirmedEffectOf(edit, saved, byId) {
-  const {seen = [], gone} = effectOf(edit, byId);
-  const isRecord = Boolean(saved.id) && edit.kind in NEW_RECORDS;
-  return {
-    seen: [
-      ...(isRecord ? [{...saved, kind: edit.kind}] : []),
-      ...seen.filter(({id}) => id !== saved.id),
-    ],
-    gone,
-  };
-}
+/** The records as the edits so far have left them. */
+const viewOf = (records, changes) => ({
+  today: records.today,
+  workspace: records.workspace[0],
+  renewalCategory: records.category.find(({preset}) => preset === 'renewal'),
+  find: id => (changes.has(id) ? changes : records.byId).get(id),
+  instancesOf: ({seriesId}) => [
+    ...records.expense.filter(
+      each => each.seriesId === seriesId && !changes.has(each.id),
+    ),
+    ...[...changes.values()].filter(each => each?.seriesId === seriesId),
+  ],
+});
 
-/** The records as they will be once every waiting edit has been sent. */
-export function withWaitingEdits(byId, edits) {
-  const result = new Map(byId);
-  const waiting = edits.filter(({state}) => state === 'waiting');
-  const isUndone = ({action, id, order}) =>
+/** The records as they will be once the copy has the result of every edit. */
+export function withEdits(records, allEdits) {
+  const edits = allEdits.filter(
+    ({kind, state}) =>
+      kind !== 'message' && (state === 'waiting' || state === 'sent'),
+  );
+  const isUndone = ({action, id, seriesId, order}) =>
     action === 'delete' &&
-    waiting.some(
+    edits.some(
       other =>
-        other.action === 'restore' && other.id === id && other.order > order,
+        other.action === 'restore' &&
+        (other.id === id || (seriesId && other.seriesId === seriesId)) &&
+        other.order > order,
     );
-  for (const edit of waiting.filter(each => !isUndone(each))) {
-    const {seen = [], gone = []} = effectOf(edit, result);
-    seen.forEach(record => result.set(record.id, {...record, isWaiting: true}));
-    gone.forEach(id => result.delete(id));
+  const changes = new Map();
+  const view = viewOf(records, changes);
+
+  for (const edit of view.workspace
+    ? edits.filter(each => !isUndone(each))
+    : []) {
+    const isWaiting = edit.state === 'waiting';
+    const {seen = [], gone = []} = effectOf(
+      isWaiting ? edit : {...edit, body: bodyToSend(edit)},
+      view,
+    );
+    seen.forEach(record =>
+      changes.set(
+        record.id,
+        recordOf(record.kind, {
+          ...record,
+          isWaiting: isWaiting || record.isWaiting,
+        }),
+      ),
+    );
+    gone.forEach(({id}) => changes.set(id, null));
   }
-  return result;
+  return withChanges(records, changes);
 }

@@ -18,7 +18,7 @@ const unsent = () => [
   ...phone.filesIn('outbox'),
 ];
 
-// The manager has a pinned licence and an alert, and an edit and a file waiting.
+// The manager has a licence's file and an alert, and an edit and a file waiting.
 beforeEach(async () => {
   business = await startBusiness();
   manager = await business.addPerson('manager');
@@ -26,7 +26,7 @@ beforeEach(async () => {
     fileKeys: [await uploadAs(business.owner)],
   });
   phone = await startPhone(manager);
-  await phone.app.downloads.pin(licence);
+  await phone.app.downloads.fetch(originalOf(licence.fileKeys[0]));
   await phone.device.alerts.replaceScheduled([{title: licence.title}]);
   phone.goOffline();
   const fileKeys = [...licence.fileKeys, await phone.pick('new.pdf')];

@@ -1,5 +1,6 @@
 // Edits are sent in the order in which they were made. One that cannot go yet
 // is passed over, along with the edits that need it.
+import {compact, intersection} from 'es-toolkit';
 import {undoes} from './attachments';
 
 const isWaiting = edit => edit.state === 'waiting';
@@ -11,12 +12,19 @@ const isUndone = (attachment, edits) =>
 
 /** Whether the edit is about a record that the earlier one makes, or is its file. */
 const buildsOn = (edit, earlier) =>
-  earlier.body?.id === edit.id ||
+  [edit.id, edit.seriesId].some(id => earlier.makes.includes(id)) ||
   (earlier.batch === edit.batch && !earlier.file);
 
 /** As an expense or a message may refer to a document that is still to be made. */
-const refersTo = ({body = {}}, {body: {id} = {}}) =>
-  Boolean(id) && [body.documentId, body.threadId].includes(id);
+const refersTo = ({body = {}}, {makes}) =>
+  [body.documentId, body.threadId].some(id => makes.includes(id));
+
+/** The edits to one series keep their order, as do the messages of one thread. */
+const subjectsOf = ({id, seriesId, body}) =>
+  compact([id, seriesId, body?.threadId && `thread ${body.threadId}`]);
+
+const sharesSubject = (edit, earlier) =>
+  intersection(subjectsOf(edit), subjectsOf(earlier)).length > 0;
 
 // Files keep their order, and a renewed version takes no more of them. Any other
 // edit may overtake a file.
@@ -30,18 +38,19 @@ function mustFollow(edit, earlier) {
   return (
     buildsOn(edit, earlier) ||
     refersTo(edit, earlier) ||
-    (earlier.id === edit.id && !mayOvertake(edit, earlier))
+    (sharesSubject(edit, earlier) && !mayOvertake(edit, earlier))
   );
 }
 
 const stillWanted = edits =>
   edits.filter(edit => !edit.file || !isUndone(edit, edits));
 
-export const nextToSend = edits =>
+export const nextToSend = (edits, failedKeys) =>
   stillWanted(edits).find(
     (edit, place, wanted) =>
       isWaiting(edit) &&
       isUploaded(edit) &&
+      !failedKeys.includes(edit.key) &&
       !wanted.slice(0, place).some(earlier => mustFollow(edit, earlier)),
   );
 

@@ -1,11 +1,14 @@
 // The one path that writes to documents, expenses and messages take: an edit is
-// stored, shown as waiting, sent, and dropped once the records hold its result.
+// stored, shown as waiting, sent, and dropped once the copy holds its result.
+import {partition} from 'es-toolkit';
+import {createStore} from 'zustand';
 import {ApiError} from '../api/client';
-import {openEditQueue} from '../stores/editQueue';
+import {isUnsent, openEditQueue} from '../stores/editQueue';
 import {splitOffFiles, undoes} from './attachments';
-import {resultIdOf} from './edits';
 import {createEditSender} from './editSender';
-import {confirmedEffectOf} from './effects';
+import {resultIdOf, seenValuesOf} from './edits';
+import {withEdits} from './effects';
+import {unpaidAfter} from './seriesEffects';
 
 // How long a form stays open for the server's word before its edit just waits.
 const PATIENCE_MS = 4000;
@@ -21,9 +24,18 @@ const waitAtMost = (ms, work) =>
 
 /** `onSettled` is called when the server has answered a run of edits. */
 export async function openOutbox(services, onSettled) {
-  const {connection, session, person, queries, records, uploads} = services;
+  const {connection, session, person, copy, uploads} = services;
   const queue = await openEditQueue(services);
   const flush = createEditSender(services, queue, {onAccepted, onSettled});
+  const editedCopy = () =>
+    withEdits(copy.store.getState().records, queue.all());
+  const shown = createStore(editedCopy);
+  const showAgain = () => shown.setState(editedCopy(), true);
+  queue.store.subscribe(showAgain);
+  copy.store.subscribe(
+    (now, before) => now.records !== before.records && showAgain(),
+  );
+
   const queuedFiles = () => queue.all().flatMap(edit => edit.file ?? []);
 
   queuedFiles().forEach(({localKey, ...file}) => uploads.note(localKey, file));
@@ -42,25 +54,56 @@ export async function openOutbox(services, onSettled) {
     }
   }
 
-  async function onAccepted(edit, {overwritten = [], ...saved}) {
-    // An answer that is still on its way may predate the edit, and would undo it.
-    queries.cancelQueries({queryKey: ['server']});
-    const {byId} = records.store.getState();
-    await records.updateByOwnEdit(confirmedEffectOf(edit, saved, byId));
+  async function onAccepted(edit, {overwritten = []}) {
     await drop(queue.all().filter(attachment => undoes(edit, attachment)));
-    await (overwritten.length > 0
-      ? queue.update(edit, {state: 'overwrote', overwritten})
-      : drop([edit]));
+    await (edit.kind === 'message'
+      ? drop([edit])
+      : queue.update(edit, {state: 'sent', overwritten}));
   }
+
+  /** Lets go of the edits that had been sent when a pull began, once that has succeeded. */
+  async function settleSentBy(pull) {
+    const sent = queue.all().filter(({state}) => state === 'sent');
+    if ((await pull()) && sent.length > 0) {
+      const [toReview, done] = partition(
+        sent,
+        edit => edit.overwritten.length > 0,
+      );
+      await Promise.all([
+        drop(done),
+        ...toReview.map(edit => queue.update(edit, {state: 'overwrote'})),
+      ]);
+    }
+  }
+
+  /** An edit for "all future ones" also says what its author saw of those. */
+  function withLaterSeen(draft) {
+    const {byId, expense} = shown.getState();
+    if (draft.scope !== 'future' || !byId.has(draft.id)) {
+      return draft;
+    }
+    const previousOfLater = Object.fromEntries(
+      unpaidAfter(byId.get(draft.id), expense).map(each => [
+        each.id,
+        seenValuesOf(each),
+      ]),
+    );
+    return {...draft, body: {previous: {}, ...draft.body, previousOfLater}};
+  }
+
+  const unsentWith = edit =>
+    queue.all().filter(each => isUnsent(each) && each.batch === edit.batch);
 
   /**
    * Stores the edit, then sends it if it can. Resolves to {id, isWaiting},
    * or rejects with the server's refusal, which leaves nothing in the queue.
+   * It can take the place of a refused one, which it is `redoing`.
    */
-  async function save(draft) {
-    const batch = await queue.add(splitOffFiles(draft, uploads));
-    // After a restart, a waiting edit shows only on top of its record.
-    await records.touch(draft.id);
+  async function save(draft, redoing) {
+    const batch = await queue.add(
+      splitOffFiles(withLaterSeen(draft), uploads),
+      redoing,
+    );
     if (connection.isOnline()) {
       await waitAtMost(PATIENCE_MS, flush());
     }
@@ -71,7 +114,15 @@ export async function openOutbox(services, onSettled) {
       await queue.remove(batch);
       throw new ApiError(refusal.code, refusal);
     }
-    return {id: resultIdOf(draft), isWaiting: state === 'waiting'};
+    if (redoing) {
+      await drop(unsentWith(redoing));
+      flush();
+    }
+    return {
+      id: resultIdOf(draft),
+      isWaiting: state === 'waiting',
+      filesLeft: unsentWith(batch[0]).filter(({file}) => file).length,
+    };
   }
 
   async function retry(edit) {
@@ -96,7 +147,16 @@ export async function openOutbox(services, onSettled) {
     flush();
   }
 
-  const unsent = () => queue.all().filter(({state}) => state !== 'overwrote');
-
-  return {store: queue.store, unsent, flush, save, retry, discard};
+  return {
+    store: queue.store,
+    /** A store of the copy's records with the edits made, which is what screens show. */
+    shown,
+    unsent: () => queue.all().filter(isUnsent),
+    unsentWith,
+    flush,
+    save,
+    retry,
+    discard,
+    settleSentBy,
+  };
 }

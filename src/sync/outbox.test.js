@@ -1,3 +1,4 @@
+import {expensesIn} from '@foredue/domain/lists';
 import {
   badGateway,
   replyLost,
@@ -18,7 +19,7 @@ beforeEach(async () => {
     reminderDays: [7],
   });
   rent = await business.addExpense();
-  phone = await startPhone(business.owner, {records: [licence, rent]});
+  phone = await startPhone(business.owner);
 });
 
 const NEXT_YEAR = {expiryDate: '2026-03-20', cost: '500.00'};
@@ -57,7 +58,8 @@ describe('with no signal', () => {
     await business.addExpense({dueDate: '2025-04-01', recurrence: 'quarterly'});
     const series = await business.owner.list('/expenses', {from: '2025-04-01'});
     const seen = series.map(each => ({...each, kind: 'expense'}));
-    await phone.app.records.update({seen});
+    await phone.reconnect();
+    phone.goOffline();
     await phone.save(changing(seen[2], {amount: '120.00'}, 'future'));
 
     expect(seen.map(each => phone.shown(each).amount)).toEqual([
@@ -67,6 +69,58 @@ describe('with no signal', () => {
       '120.00',
     ]);
   });
+
+  test('a renewal’s expense shows, and can be paid before either is sent', async () => {
+    await phone.save(renewing(licence, NEXT_YEAR));
+    const [expense] = expensesIn(phone.records(), {documentId: licence.id});
+
+    await phone.save(changing(expense, PAID));
+    await phone.reconnect();
+
+    expect(await business.read(expense)).toMatchObject({
+      ...PAID,
+      amount: '500.00',
+    });
+  });
+
+  test('a new series’ later month can be paid before the series is sent', async () => {
+    await phone.save(
+      creating('expense', business.expenseWith({recurrence: 'monthly'})),
+    );
+    const [may] = expensesIn(phone.records(), {from: '2025-05-01'});
+
+    await phone.save(changing(may, PAID));
+    await phone.reconnect();
+
+    expect(await business.read(may)).toMatchObject({
+      ...PAID,
+      dueDate: '2025-05-10',
+    });
+  });
+
+  test.each([
+    [{}],
+    [{recurrenceEnd: '2025-06-30'}],
+    [{recurrenceEnd: null}],
+    [{recurrence: 'quarterly'}],
+    [{recurrence: 'none'}],
+    [{dueDate: '2025-03-31'}],
+  ])(
+    'a series changed by %j shows the months that the server then has',
+    async changes => {
+      const instances = () =>
+        phone.records().expense.map(({id, dueDate}) => [id, dueDate]);
+      await phone.save(
+        changing(rent, {recurrence: 'monthly', recurrenceEnd: '2025-10-31'}),
+      );
+      await phone.save(changing(phone.shown(rent), changes, 'future'));
+      const shownOffline = instances();
+
+      await phone.reconnect();
+
+      expect(shownOffline).toEqual(instances());
+    },
+  );
 
   test('an edit that was called saved survives a killed app', async () => {
     await phone.save(changing(rent, PAID));
@@ -173,7 +227,7 @@ describe('with a server that never answers', () => {
   test('a form is let go after four seconds, with its edit waiting', async () => {
     jest.advanceTimersByTime(4000);
 
-    expect(await saving).toEqual({id: rent.id, isWaiting: true});
+    expect(await saving).toMatchObject({id: rent.id, isWaiting: true});
   });
 
   test('the phone counts as offline', async () => {
@@ -203,6 +257,15 @@ test.each([
   await phone.save(changing(rent, PAID));
   jest.advanceTimersByTime(30_000);
   await phone.reconnect();
+
+  expect(await business.read(rent)).toMatchObject(PAID);
+});
+
+test('an edit that fails holds up no unrelated one', async () => {
+  phone.network.treat('PATCH /documents', serverError);
+  await phone.save(changing(licence, {notes: 'In the safe'}));
+
+  await phone.save(changing(rent, PAID));
 
   expect(await business.read(rent)).toMatchObject(PAID);
 });

@@ -30,13 +30,12 @@ async function openServices(base) {
 }
 
 /** What to tell a person who did not choose to leave these services. */
-function farewellTo({session, queries, outbox}) {
+function farewellTo({session, copy, outbox}) {
   const {endedBecause: reason} = session.store.getState();
   return (
     reason && {
       reason,
-      workspaceName: queries.getQueryData(['server', 'directory'])?.workspace
-        .name,
+      workspaceName: copy?.store.getState().records.workspace[0]?.name,
       unsent: outbox?.unsent() ?? [],
     }
   );

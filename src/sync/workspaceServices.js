@@ -1,10 +1,13 @@
 import {openDownloads} from '../stores/downloads';
+import {openKeptValues} from '../stores/keptValues';
 import {openQueries, refetch} from '../stores/queries';
-import {openRecords} from '../stores/records';
 import {createUploads} from '../stores/uploads';
+import {openCopy} from './copy';
+import {createFileKeeper} from './fileKeeper';
 import {openOutbox} from './outbox';
+import {upgradeCaches} from './upgrade';
 
-const RESEND_EVERY_MS = 30_000;
+const PULL_EVERY_MS = 15_000;
 
 // What failed is asked for again too, such as a file that was opened offline.
 const isWorthAskingAgain = ({queryKey, state}) =>
@@ -17,29 +20,49 @@ const isWorthAskingAgain = ({queryKey, state}) =>
 export async function openWorkspaceServices(base) {
   const closer = new AbortController();
   const services = {...base, closing: closer.signal};
-  services.queries = await openQueries(services);
-  services.records = await openRecords(services);
+  services.kept = await openKeptValues(services);
+  await upgradeCaches(services);
+  const {queries, forgetAnswers} = await openQueries(services);
+  services.copy = await openCopy(services, forgetAnswers);
   services.downloads = await openDownloads(services);
   services.uploads = createUploads(services);
-  services.outbox = await openOutbox(services, fetchChanges);
-  const {connection, queries, downloads, outbox} = services;
+  services.outbox = await openOutbox(services, refresh);
+  const {connection, copy, outbox} = services;
+  const keepFiles = createFileKeeper(services);
+  const askAgain = () => refetch(queries, {predicate: isWorthAskingAgain});
 
-  function fetchChanges() {
-    downloads.followRenewals();
-    return refetch(queries, {predicate: isWorthAskingAgain});
+  /** Gives whether anything has changed. */
+  async function pull() {
+    const {records} = copy.store.getState();
+    await outbox.settleSentBy(copy.pull);
+    return copy.store.getState().records !== records;
+  }
+
+  async function refresh() {
+    await Promise.all([pull(), askAgain()]);
+    keepFiles();
   }
 
   /** Sends what waits here, and fetches what changed elsewhere. */
   async function sync() {
+    copy.followTheDay();
     await connection.checkIfOffline();
     outbox.flush();
-    await fetchChanges();
+    await refresh();
   }
 
-  const timer = setInterval(outbox.flush, RESEND_EVERY_MS);
+  async function poll() {
+    outbox.flush();
+    if (await pull()) {
+      askAgain();
+      keepFiles();
+    }
+  }
+
+  const timer = setInterval(poll, PULL_EVERY_MS);
   const unsubscribe = connection.onReconnect(sync);
   outbox.flush();
-  downloads.followRenewals();
+  pull().then(keepFiles);
 
   function close() {
     clearInterval(timer);
@@ -47,5 +70,6 @@ export async function openWorkspaceServices(base) {
     closer.abort();
     return queries.cancelQueries();
   }
-  return {...services, sync, close};
+
+  return {...services, queries, keepFiles, sync, close};
 }

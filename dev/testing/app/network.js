@@ -5,7 +5,7 @@ import {buffer} from 'node:stream/consumers';
 async function forward(serverUrl, {method, url, headers}, body) {
   const request = http.request(serverUrl + url, {
     method,
-    headers,
+    headers: {...headers, 'accept-encoding': 'identity'},
     agent: false,
   });
   const [reply] = await once(request.end(body), 'response');
@@ -34,6 +34,15 @@ export const serverError = () => ({
   type: 'application/json',
   body: JSON.stringify({error: {code: 'server_error', message: 'It broke.'}}),
 });
+
+/** Makes a page of GET /changes say that it is not the last. */
+export async function withMoreToCome(deliver) {
+  const reply = await deliver();
+  return {
+    ...reply,
+    body: JSON.stringify({...JSON.parse(reply.body), hasMore: true}),
+  };
+}
 
 /**
  * A loopback proxy between one phone and the server. `calls` lists what it has

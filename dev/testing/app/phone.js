@@ -1,12 +1,11 @@
 // A phone that runs the app's services against the real server, with no screens.
 import {afterEach, beforeEach, jest} from '@jest/globals';
 import {startLanguage} from '../../../src/locales';
-import {withWaitingEdits} from '../../../src/sync/effects';
 import {startServices} from '../../../src/sync/startServices';
+import {until} from '../until';
 import {createMemoryDevice} from './memoryDevice';
 import {startNetwork} from './network';
 import {SERVER_NOW, SERVER_URL, lastCodeFor, tokensFor} from './server';
-import {until} from '../until';
 
 const cleanUps = [];
 
@@ -87,8 +86,8 @@ function deviceDuring(run, device) {
 
 export const pdfNamed = name => `%PDF-1.7 ${name}`;
 
-/** The app, running. `records` are those that it has already seen. */
-export async function startPhone(person, {records = [], prepared} = {}) {
+/** The app, running, and with its copy made if it has a signal. */
+export async function startPhone(person, {prepared} = {}) {
   const hardware = prepared ?? (await preparePhone(person));
   const {device, disk} = hardware;
   let run;
@@ -110,12 +109,13 @@ export async function startPhone(person, {records = [], prepared} = {}) {
   const untilSent = async () => {
     await until(() => edits().every(({state}) => state !== 'waiting'));
     await app().outbox.flush();
+    await app().sync();
   };
   const untilPerson = isWanted => until(() => isWanted(app().person));
 
   afterTheTest(kill);
   await launch();
-  await app().records.update({seen: records});
+  await app().copy.pull();
   // The launch's own call is over before the test starts to tamper with calls.
   await until(() => hardware.network.isQuiet() || !app().connection.isOnline());
 
@@ -127,10 +127,17 @@ export async function startPhone(person, {records = [], prepared} = {}) {
     },
     edits,
     states: () => edits().map(edit => edit.state),
-    save: edit => app().outbox.save(edit),
+    async save(edit) {
+      const saved = await app().outbox.save(edit);
+      if (!saved.isWaiting) {
+        await app().outbox.settleSentBy(app().copy.pull);
+      }
+      return saved;
+    },
+    copy: () => app().copy.store.getState(),
+    records: () => app().outbox.shown.getState(),
     /** The record as the screens get it, with the waiting edits made. */
-    shown: ({id}) =>
-      withWaitingEdits(app().records.store.getState().byId, edits()).get(id),
+    shown: ({id}) => app().outbox.shown.getState().byId.get(id),
     filesIn: folder =>
       [...disk.keys()].filter(path => path.startsWith(`${folder}/`)),
     /** Gives the local key of a PDF that was picked in a form. */

@@ -89,7 +89,7 @@ beforeEach(() => {
 });
 
 /** Resolves when the first screen has loaded. `routes` can start it elsewhere. */
-export async function openApp({device}, routes) {
+export async function openApp({device}, routes, {settles = true} = {}) {
   const navigation = createNavigationContainerRef();
   const container = {ref: navigation, ...(routes && {initialState: {routes}})};
   const {unmount} = render(
@@ -99,7 +99,11 @@ export async function openApp({device}, routes) {
   await until(() => navigation.isReady(), WITHIN);
   const {store} = screen.UNSAFE_root.find(({props}) => props.store).props;
   const services = store.getState();
-  const {queries} = services;
+  const {queries, copy} = services;
+  await until(
+    () => !copy || copy.store.getState().isWhole || copy.store.getState().error,
+    WITHIN,
+  );
 
   /** Waits until nothing is being fetched, and what was has been rendered. */
   const settle = () =>
@@ -108,8 +112,9 @@ export async function openApp({device}, routes) {
       await act(() => jest.advanceTimersByTimeAsync(1));
       return wasIdle && !queries.isFetching();
     }, WITHIN);
-
-  await settle();
+  if (settles) {
+    await settle();
+  }
   return {
     navigation,
     services,

@@ -82,6 +82,8 @@ export const renewal = body({
   cost: '500',
   number: 'L-2',
 });
+export const seenTitle = body({previous: {title: 'Old'}});
+export const changesCursor = query({after: `${randomUUID()}_owner_1`});
 export const linkDays = body({days: 7});
 
 export const expenseFilters = team => ({

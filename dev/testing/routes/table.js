@@ -74,10 +74,10 @@ const ROWS = [
   ['GET /documents/:id/reminders', READERS, a('document')],
   ['GET /documents/:id/links', READERS, a('document')],
   ['PATCH /documents/:id', EDITORS, a('document'), good.documentFields, good.documentChanges],
-  ['POST /documents/:id/renew', EDITORS, a('document'), good.ownId, good.renewal, good.withFiles],
+  ['POST /documents/:id/renew', EDITORS, a('document'), good.ownId, good.renewal, good.seenTitle, good.withFiles],
   ['POST /documents/:id/links', EDITORS, a('document'), good.linkDays],
   ['DELETE /links/:id', EDITORS, a('link')],
-  ['DELETE /documents/:id', DELETERS, a('document')],
+  ['DELETE /documents/:id', DELETERS, a('document'), good.seenTitle],
 
   ['POST /files', ANY_EDITOR, good.upload],
   ['GET /files/:key', READERS, good.theFile],
@@ -91,7 +91,7 @@ const ROWS = [
   ['POST /expenses', FILING_LEADS, good.ownId, good.expenseFields, good.schedule],
   ['GET /expenses/:id', READERS, a('expense')],
   ['PATCH /expenses/:id', EDITORS, a('expense'), good.scope, good.expenseFields, good.expenseChanges],
-  ['DELETE /expenses/:id', DELETERS, a('expense'), good.scope],
+  ['DELETE /expenses/:id', DELETERS, a('expense'), good.scope, good.seenTitle],
 
   ['GET /dashboard', ANY_ROLE],
   ['GET /calendar', ANY_ROLE, good.calendarFilters],
@@ -150,6 +150,7 @@ const ROWS = [
   ['POST /invitations/:id/accept', ADDRESSEE, a('invitation')],
   ['POST /invitations/:id/decline', ADDRESSEE, a('invitation')],
 
+  ['GET /changes', ANY_ROLE, good.changesCursor],
   ['GET /history', ANY_LEAD, good.newestPage],
   ['GET /documents/:id/history', READERS, a('document'), good.newestPage],
   ['GET /expenses/:id/history', READERS, a('expense'), good.newestPage],

@@ -1,13 +1,21 @@
 import {DAYS_IN_BIN} from '@foredue/domain/bin';
 import {addTime} from '@foredue/domain/dates';
 import {roleAllows} from '@foredue/domain/permissions';
-import {and, eq, getTableColumns, getTableName, gt, sql} from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  getTableName,
+  gt,
+  inArray,
+  sql,
+} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
-import {compact} from 'es-toolkit';
+import {camelCase, compact, mapKeys} from 'es-toolkit';
 import {binItems, binnedRows} from '../../history/tables.js';
 import {ofWorkspace} from '../access/membership.js';
 import {firstOrThrow} from '../http/refusals.js';
-import {matching} from './queries.js';
+import {isAnyOf, matching} from './queries.js';
 import {insertRecord} from './records.js';
 
 export const isStillInBin = ({now}) =>
@@ -93,3 +101,39 @@ export async function copyFromBin(context, item, table, replacements = {}) {
     where ${isBinnedFrom(item, table)}`);
   return table.id ? binnedValues(context, item, table.id) : [];
 }
+
+const isInWorkspaceBin = (context, table) =>
+  and(
+    eq(binnedRows.tableName, getTableName(table)),
+    inArray(
+      binnedRows.itemId,
+      context.db
+        .select({id: binItems.id})
+        .from(binItems)
+        .where(ofWorkspace(context, binItems)),
+    ),
+  );
+
+/** A table's rows in any of the workspace's bin items. */
+export async function binnedRecords(context, table) {
+  const rows = await context.db
+    .select()
+    .from(binnedRows)
+    .where(isInWorkspaceBin(context, table));
+  return rows.map(({content}) =>
+    mapKeys(content, (_, name) => camelCase(name)),
+  );
+}
+
+export const updateBinned = (context, table, ids, values) =>
+  context.db
+    .update(binnedRows)
+    .set({
+      content: sql`${binnedRows.content} || ${JSON.stringify(mapKeys(values, (_, field) => toSnakeCase(field)))}::jsonb`,
+    })
+    .where(
+      and(
+        isInWorkspaceBin(context, table),
+        isAnyOf(sql`${binnedRows.content} ->> 'id'`, ids),
+      ),
+    );

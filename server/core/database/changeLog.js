@@ -38,6 +38,14 @@ async function append(
 /** As an `action`: phones hear of the write, and history does not show it. */
 export const QUIETLY = null;
 
+/** Lets phones know that the workspace's own settings or plan have changed. */
+export function logWorkspaceChange(context) {
+  const {id} = context.workspace;
+  return append(context, {kind: 'workspace', action: QUIETLY}, [
+    {place: 1, recordId: id, lastingId: id, responsibleUids: [], changes: []},
+  ]);
+}
+
 /**
  * The writes to one table, each of which also appends to the change log. They
  * need the workspace's lock. `personalFields(row)` gives the values that history shows.
@@ -114,6 +122,10 @@ export function loggedWrites({kind, table, key = 'id', personalFields}) {
       );
       return after;
     },
+
+    /** Shows in history how one row differs from another, and writes to neither. */
+    note: (context, before, after, action) =>
+      log(context, [{before, after}], action),
 
     async updateWhere(context, condition, values, action = 'changed') {
       const where = ofWorkspace(context, table, condition);

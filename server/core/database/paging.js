@@ -53,7 +53,8 @@ export function toPage(rows, page, sortValuesOf, present = row => row) {
   };
 }
 
-async function pageOf(db, list, sortFields, page) {
+/** `page` is {limit, cursor?}, with the cursor as a list of sort values. */
+export async function pageOf(db, list, sortFields, page) {
   const sortValuesOf = row => sortFields.map(name => row[name]);
   const rows = await rowsAfter(db, list, sortValuesOf(list.table), page);
   return toPage(rows, page, sortValuesOf, list.present);

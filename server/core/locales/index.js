@@ -1,11 +1,16 @@
 import {readFileSync, readdirSync} from 'node:fs';
 import path from 'node:path';
 import {LANGUAGES, formatDay} from '@foredue/domain/format';
-import en from '@foredue/domain/locales/en';
-import es from '@foredue/domain/locales/es';
+import enDeadlines from '@foredue/domain/locales/deadlines/en';
+import esDeadlines from '@foredue/domain/locales/deadlines/es';
+import enProblems from '@foredue/domain/locales/en';
+import esProblems from '@foredue/domain/locales/es';
 import {createInstance} from 'i18next';
 
-const FIELD_PROBLEMS = {en, es};
+const SHARED_WITH_PHONE = {
+  en: {problems: enProblems, deadlines: enDeadlines},
+  es: {problems: esProblems, deadlines: esDeadlines},
+};
 
 /** Each file of a language's folder holds the keys that start with its name. */
 export function wordingOf(language) {
@@ -14,7 +19,7 @@ export function wordingOf(language) {
     path.basename(file, '.json'),
     JSON.parse(readFileSync(path.join(folder, file), 'utf8')),
   ]);
-  return {...Object.fromEntries(files), problems: FIELD_PROBLEMS[language]};
+  return {...Object.fromEntries(files), ...SHARED_WITH_PHONE[language]};
 }
 
 const i18n = createInstance();

@@ -1,4 +1,5 @@
 import problems from '@foredue/domain/locales/en';
+import deadlines from '@foredue/domain/locales/deadlines/en';
 import account from './account.json';
 import calendar from './calendar.json';
 import changes from './changes.json';
@@ -25,6 +26,7 @@ export default {
   common,
   companies,
   dashboard,
+  deadlines,
   documents,
   expenses,
   files,

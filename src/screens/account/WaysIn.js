@@ -6,18 +6,21 @@ import Icon from '../../components/Icon';
 import Loaded from '../../components/Loaded';
 import Row from '../../components/Row';
 import {useAction} from '../../hooks/useAction';
+import {joined} from '../../hooks/useFormat';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useServices} from '../../hooks/useServices';
 import {useInvitations} from './useInvitations';
+import {useSwitchWorkspace, useUnsentCounts} from './useUnsent';
 
 /** The person's workspaces, and the two ways into another. */
 export default function WaysIn() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {session, person} = useServices();
+  const {person} = useServices();
+  const unsent = useUnsentCounts();
   const workspaces = useServerQuery(['workspaces'], fetchWorkspaces);
   const {data: invitations = []} = useInvitations();
-  const enter = useAction(id => session.switchWorkspace(id));
+  const enter = useAction(useSwitchWorkspace());
 
   return (
     <>
@@ -29,7 +32,10 @@ export default function WaysIn() {
                 key={id}
                 icon="briefcase-outline"
                 title={name}
-                detail={t(`team.roles.${role}`)}
+                detail={joined(
+                  t(`team.roles.${role}`),
+                  unsent[id] > 0 && t('changes.waiting', {count: unsent[id]}),
+                )}
                 end={id === person.workspaceId && <Icon name="check" />}
                 aria-selected={id === person.workspaceId}
                 onPress={() => enter.run(id)}

@@ -1,3 +1,4 @@
+import {sum} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {
   changeMember,
@@ -7,15 +8,18 @@ import {
 import {useAction} from '../../hooks/useAction';
 import {useServices} from '../../hooks/useServices';
 import {useSheets} from '../../hooks/useSheets';
+import {countUnsent} from '../../stores/editQueue';
 import {eraseWorkspaces} from '../../sync/erasing';
 
 export function useSignOut() {
   const {t} = useTranslation();
-  const {device, session, client, person, outbox} = useServices();
+  const {device, session, client, person} = useServices();
   const sheets = useSheets();
 
   return useAction(async () => {
-    const count = outbox?.unsent().length ?? 0;
+    const count = sum(
+      Object.values(await countUnsent({device, person}).catch(() => ({}))),
+    );
     const isSure =
       count === 0 ||
       (await sheets.confirm({

@@ -1,15 +1,14 @@
 import {yearOf} from '@foredue/domain/dates';
-import {useMemo} from 'react';
+import {calendarItemsIn} from '@foredue/domain/lists';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import List from '../../components/List';
 import Section from '../../components/Section';
 import {useAdding} from '../../hooks/useAdding';
 import {useFormat} from '../../hooks/useFormat';
-import {useRecordList} from '../../hooks/useRecords';
+import {useList} from '../../hooks/useRecords';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {space} from '../../styles/theme';
-import {calendarList, dateOf} from '../../sync/lists';
 import ActionableRow from './ActionableRow';
 import OverdueBanner from './OverdueBanner';
 
@@ -17,15 +16,13 @@ export default function AgendaView({filters}) {
   const {t} = useTranslation();
   const format = useFormat();
   const {today} = useWorkspace();
-  const list = useRecordList(
-    useMemo(() => calendarList({...filters, from: today}), [filters, today]),
-  );
+  const list = useList(calendarItemsIn, {...filters, from: today});
 
   function renderItem({item, index}) {
-    const day = dateOf(item);
+    const day = item.date;
     const above = list.data[index - 1];
     const row = <ActionableRow record={item} />;
-    if (above && dateOf(above) === day) {
+    if (above?.date === day) {
       return row;
     }
     return (

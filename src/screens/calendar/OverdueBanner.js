@@ -1,10 +1,10 @@
 import {addDays} from '@foredue/domain/dates';
+import {overdueCountsIn} from '@foredue/domain/figures';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {fetchOverdueCounts} from '../../api/calendar';
 import Banner from '../../components/Banner';
 import {joined} from '../../hooks/useFormat';
-import {useServerQuery} from '../../hooks/useServerQuery';
+import {useFigures} from '../../hooks/useRecords';
 import {useWorkspace} from '../../hooks/useWorkspace';
 
 /** What expired or fell due before the days on show, and is still open. */
@@ -16,10 +16,7 @@ export default function OverdueBanner({before, filters}) {
     ...filters,
     to: addDays(before < today ? before : today, -1),
   };
-  const {data: {documents, expenses} = {}} = useServerQuery(
-    ['overdue', earlier],
-    client => fetchOverdueCounts(client, earlier),
-  );
+  const {documents, expenses} = useFigures(overdueCountsIn, earlier) ?? {};
   const counts = joined(
     documents > 0 && t('calendar.expiredCount', {count: documents}),
     expenses > 0 && t('calendar.overdueCount', {count: expenses}),

@@ -1,17 +1,14 @@
-import {useMemo} from 'react';
+import {overdueIn} from '@foredue/domain/figures';
 import {useTranslation} from 'react-i18next';
 import List from '../../components/List';
 import Screen from '../../components/Screen';
-import {useRecordList} from '../../hooks/useRecords';
-import {calendarList} from '../../sync/lists';
+import {useList} from '../../hooks/useRecords';
 import {renderActionableRow} from './ActionableRow';
 
 export default function OverdueScreen({route}) {
   const {t} = useTranslation();
   const {filters} = route.params;
-  const list = useRecordList(
-    useMemo(() => calendarList({...filters, owed: true}), [filters]),
-  );
+  const list = useList(overdueIn, filters);
   return (
     <Screen title={t('calendar.overdue')}>
       <List

@@ -1,4 +1,5 @@
-import {addMonths, firstDaysOf, monthOf, yearOf} from '@foredue/domain/dates';
+import {addMonths, monthOf, periodOf, yearOf} from '@foredue/domain/dates';
+import {monthsIn} from '@foredue/domain/figures';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Card from '../../components/Card';
@@ -10,9 +11,9 @@ import Text from '../../components/Text';
 import Tiles from '../../components/Tiles';
 import Touchable from '../../components/Touchable';
 import {useFormat} from '../../hooks/useFormat';
+import {useFigures} from '../../hooks/useRecords';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {space, themed} from '../../styles/theme';
-import {useCalendar} from './useCalendar';
 
 /** Its bar is full for the year's most crowded month. */
 function MonthTile({first, expiries, renewalCost, most, onPress}) {
@@ -52,7 +53,10 @@ function MonthTile({first, expiries, renewalCost, most, onPress}) {
 }
 
 export default function YearView({day, filters, onChoose, onOpenMonth}) {
-  const calendar = useCalendar(day, 'year', filters);
+  const data = useFigures(monthsIn, {
+    ...filters,
+    first: periodOf(day, 'year').from,
+  });
   return (
     <Scroll>
       <Card>
@@ -62,12 +66,8 @@ export default function YearView({day, filters, onChoose, onOpenMonth}) {
           onStep={step => onChoose(addMonths(day, step * 12))}
         />
       </Card>
-      <Loaded query={calendar}>
-        {({sumsOf}) => {
-          const months = firstDaysOf(yearOf(day)).map(first => ({
-            first,
-            ...sumsOf(monthOf(first)),
-          }));
+      <Loaded query={{data}}>
+        {months => {
           const most = Math.max(1, ...months.map(month => month.expiries));
           return (
             <Tiles>

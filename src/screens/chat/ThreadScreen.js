@@ -57,7 +57,7 @@ function headingsOf(t, threadId, title) {
 export default function ThreadScreen({navigation, route}) {
   const {threadId, landsOn} = route.params;
   const {t} = useTranslation();
-  const {me, can} = useWorkspace();
+  const {me, can, members: team} = useWorkspace();
   const list = useRef(null);
   const thread = useThread(threadId);
   const history = useMessages(threadId, thread, landsOn);
@@ -67,7 +67,8 @@ export default function ThreadScreen({navigation, route}) {
     () => [...fetched].reverse().concat(outgoing),
     [fetched, outgoing],
   );
-  const {title, documentId, members = NOTHING} = thread.data ?? {};
+  // With no signal anyone is offered, and the server leaves out who cannot see the thread.
+  const {title, documentId, members = team} = thread.data ?? {};
 
   if (thread.error?.status === 404) {
     return (

@@ -1,18 +1,15 @@
-import {create} from 'zustand';
-import {useServices} from '../../hooks/useServices';
+import {compact} from 'es-toolkit';
+import {useKept, useServices} from '../../hooks/useServices';
 
-const useDrafts = create(() => ({}));
-
-/** What is typed and not yet sent, which is still there on coming back. */
+/** What is typed and not yet sent, which is still there after a restart. */
 export function useDraft(threadId) {
-  const key = `${useServices().person.scope} ${threadId}`;
+  const {kept} = useServices();
+  const key = `draft ${threadId}`;
+  const [text = '', setText] = useKept(key);
   return {
-    text: useDrafts(drafts => drafts[key] ?? ''),
-    setText: text => useDrafts.setState({[key]: text}),
+    text,
+    setText,
     /** Puts a refused message back, before whatever was typed since. */
-    restore: text =>
-      useDrafts.setState(drafts => ({
-        [key]: [text, drafts[key]].filter(Boolean).join('\n'),
-      })),
+    restore: refused => setText(compact([refused, kept.get(key)]).join('\n')),
   };
 }

@@ -1,38 +1,35 @@
 import {periodOf} from '@foredue/domain/dates';
-import {useMemo, useState} from 'react';
+import {openCountsIn} from '@foredue/domain/figures';
+import {documentsIn, expensesIn} from '@foredue/domain/lists';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {deleteCompany, fetchCompanyMembers} from '../../api/companies';
+import {deleteCompany} from '../../api/companies';
 import Card from '../../components/Card';
 import Chip, {ChipGroup} from '../../components/Chip';
-import MonthStepper from '../../components/dates/MonthStepper';
 import Facts from '../../components/Facts';
 import List from '../../components/List';
 import {ReadOnlyBanner} from '../../components/RecordBanners';
 import {renderRecordCard} from '../../components/RecordRow';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
+import MonthStepper from '../../components/dates/MonthStepper';
 import {showError} from '../../components/toasts';
 import {useAdding} from '../../hooks/useAdding';
-import {useRecordList} from '../../hooks/useRecords';
-import {useServerQuery} from '../../hooks/useServerQuery';
+import {useFigures, useList} from '../../hooks/useRecords';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {space} from '../../styles/theme';
-import {documentList, expenseList} from '../../sync/lists';
 import {itemCounts} from '../team/itemCounts';
 import Branches from './Branches';
 import {useDeleteAction, useRestoreCompany} from './useDeleteAction';
 
 function useTabs(companyId, day) {
   const {t} = useTranslation();
-  const documents = useMemo(() => documentList({companyId}), [companyId]);
-  const expenses = useMemo(
-    () => expenseList({companyId, ...periodOf(day, 'month')}),
-    [companyId, day],
-  );
+  const {members} = useWorkspace();
+  const countsOf = useFigures(openCountsIn, {by: 'responsibleUid', companyId});
   return {
     documents: {
-      list: useRecordList(documents),
+      list: useList(documentsIn, {companyId}),
       renderItem: renderRecordCard,
       empty: {
         icon: 'file-document-outline',
@@ -41,7 +38,7 @@ function useTabs(companyId, day) {
       },
     },
     expenses: {
-      list: useRecordList(expenses),
+      list: useList(expensesIn, {companyId, ...periodOf(day, 'month')}),
       renderItem: renderRecordCard,
       empty: {
         icon: 'wallet-outline',
@@ -50,16 +47,16 @@ function useTabs(companyId, day) {
       },
     },
     members: {
-      list: useServerQuery(['companyMembers', companyId], client =>
-        fetchCompanyMembers(client, companyId),
-      ),
-      keyExtractor: ({uid}) => uid,
+      list: {
+        data:
+          countsOf && members.filter(({uid}) => itemCounts(t, countsOf(uid))),
+      },
       renderItem: ({item}) => (
         <Card>
           <Row
             icon="account-outline"
             title={item.displayName}
-            detail={itemCounts(t, item)}
+            detail={itemCounts(t, countsOf(item.uid))}
           />
         </Card>
       ),

@@ -6,11 +6,10 @@ import RecordRow from '../../components/RecordRow';
 import Screen from '../../components/Screen';
 import {useServerList} from '../../hooks/useServerQuery';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {asOf} from '../../sync/lists';
 
 export default function AttentionScreen() {
   const {t} = useTranslation();
-  const {today, nameOf} = useWorkspace();
+  const {nameOf} = useWorkspace();
   return (
     <Screen title={t('dashboard.attentionTitle')}>
       <List
@@ -18,7 +17,7 @@ export default function AttentionScreen() {
         renderItem={({item}) => (
           <Card>
             <RecordRow
-              record={asOf(today, {...item, kind: 'document'})}
+              record={{...item, kind: 'document', date: item.expiryDate}}
               detail={t(`dashboard.reasons.${item.reason}`, {
                 name: nameOf(item.responsibleUid),
               })}

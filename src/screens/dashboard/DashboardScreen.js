@@ -1,3 +1,8 @@
+import {
+  dashboardFiguresIn,
+  forecastRange,
+  nextDueIn,
+} from '@foredue/domain/figures';
 import {useTranslation} from 'react-i18next';
 import {fetchAttention} from '../../api/reminders';
 import Banner from '../../components/Banner';
@@ -14,13 +19,14 @@ import SideBySide from '../../components/SideBySide';
 import {useAdding} from '../../hooks/useAdding';
 import {useInbox} from '../../hooks/useAlerts';
 import {useFormat} from '../../hooks/useFormat';
+import {useFigures, useList} from '../../hooks/useRecords';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useNoCompanies} from '../companies/useNoCompanies';
 import AlertsOffBanner from './AlertsOffBanner';
 import InvitationBanner from './InvitationBanner';
 import StatusCounts from './StatusCounts';
-import {next90Days, useDashboard} from './useDashboard';
+import UnsentElsewhereBanner from './UnsentElsewhereBanner';
 
 function AttentionBanner({onPress}) {
   const {t} = useTranslation();
@@ -58,7 +64,8 @@ export default function DashboardScreen({navigation}) {
   const {t} = useTranslation();
   const format = useFormat();
   const {workspace, today, can} = useWorkspace();
-  const dashboard = useDashboard();
+  const figures = useFigures(dashboardFiguresIn);
+  const due = useList(nextDueIn);
   const hasUnread = useInbox().data?.some(entry => !entry.read);
   const showDocuments = filters =>
     navigation.navigate('Documents', {filters, openedAt: Date.now()});
@@ -75,16 +82,16 @@ export default function DashboardScreen({navigation}) {
         },
       ]}
       overlap={
-        <StatusCounts counts={dashboard.data?.counts} onPress={showDocuments} />
+        <StatusCounts counts={figures?.counts} onPress={showDocuments} />
       }>
       <Scroll>
-        <Loaded query={dashboard}>
-          {({unpaid, renewalCost, nextDue}) => (
+        <Loaded query={due}>
+          {nextDue => (
             <>
               <SideBySide>
                 <Figure
                   label={t('dashboard.unpaid')}
-                  total={unpaid}
+                  total={figures?.unpaidThisMonth}
                   onPress={() =>
                     navigation.navigate('Expenses', {
                       day: today,
@@ -94,11 +101,12 @@ export default function DashboardScreen({navigation}) {
                 />
                 <Figure
                   label={t('dashboard.renewals')}
-                  total={renewalCost}
-                  onPress={() => showDocuments(next90Days(today))}
+                  total={figures?.renewalCost90Days}
+                  onPress={() => showDocuments(forecastRange(today))}
                 />
               </SideBySide>
               <InvitationBanner />
+              <UnsentElsewhereBanner />
               <AlertsOffBanner />
               <ReadOnlyBanner />
               {can('seeTeam') && (

@@ -85,10 +85,10 @@ function ExpiryFields() {
   );
 }
 
-function DocumentForm({document, initialValues, navigation}) {
+function DocumentForm({document, initialValues, redoing, navigation}) {
   const {t} = useTranslation();
   const {workspace} = useWorkspace();
-  const save = useSave();
+  const save = useSave(redoing);
   const confirmPast = useConfirmPastExpiry();
   const blank = {
     ...useNewFiling(),
@@ -105,14 +105,16 @@ function DocumentForm({document, initialValues, navigation}) {
   const form = useScreenForm({
     schema,
     defaultValues: pick(
-      {...blank, ...initialValues, ...document},
+      {...blank, ...document, ...initialValues},
       Object.keys(blank),
     ),
     onSubmit: async values =>
       (values.expiryDate === document?.expiryDate ||
         (await confirmPast(values.expiryDate))) &&
       save(
-        document ? changing(document, values) : creating('document', values),
+        document
+          ? changing(document, values)
+          : creating('document', {...values, id: redoing?.body.id}),
       ),
     onSaved: id =>
       id &&

@@ -29,7 +29,7 @@ function Document({document, navigation}) {
     canEdit(document) &&
     Boolean(document.expiryDate) &&
     (!document.notRenewing || can('manageItems'));
-  useMarkOpened(id);
+  useMarkOpened(document);
 
   return (
     <Screen

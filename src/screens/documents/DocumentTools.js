@@ -1,25 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
+import {xor} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import SwitchRow from '../../components/SwitchRow';
-import {useAction} from '../../hooks/useAction';
-import {useServices} from '../../hooks/useServices';
+import {useKept, useServices} from '../../hooks/useServices';
+import {PINNED} from '../../sync/fileKeeper';
 import {UnreadTag} from '../chat';
 import HistoryRow from '../history/HistoryRow';
 
 export default function DocumentTools({document}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {downloads} = useServices();
+  const {keepFiles} = useServices();
   const {id, title, lastingId} = document;
-  const isPinned = useStore(downloads.store, state =>
-    state.pinnedIds.includes(lastingId),
-  );
-  const setPinned = useAction(pin =>
-    pin ? downloads.pin(document) : downloads.unpin(document),
-  );
+  const [pinned = [], setPinned] = useKept(PINNED);
 
   return (
     <Card>
@@ -40,10 +35,9 @@ export default function DocumentTools({document}) {
       <SwitchRow
         icon="cellphone-arrow-down"
         title={t('files.pin')}
-        detail={t(setPinned.isRunning ? 'files.pinning' : 'files.pinText')}
-        value={isPinned}
-        disabled={setPinned.isRunning}
-        onChange={setPinned.run}
+        detail={t('files.pinText')}
+        value={pinned.includes(lastingId)}
+        onChange={() => setPinned(xor(pinned, [lastingId])).then(keepFiles)}
       />
     </Card>
   );

@@ -1,3 +1,4 @@
+import {documentsIn} from '@foredue/domain/lists';
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -10,11 +11,10 @@ import SearchField from '../../components/SearchField';
 import Text from '../../components/Text';
 import {useAdding} from '../../hooks/useAdding';
 import {useRecentDocuments} from '../../hooks/useRecentDocuments';
-import {useRecordList} from '../../hooks/useRecords';
+import {useList} from '../../hooks/useRecords';
 import {useSettled} from '../../hooks/useSettled';
 import {useSheets} from '../../hooks/useSheets';
 import {radius, space, themed} from '../../styles/theme';
-import {documentList} from '../../sync/lists';
 import SelectableDocument from './SelectableDocument';
 import ShareSelection from './ShareSelection';
 import StatusChips from './StatusChips';
@@ -49,9 +49,7 @@ export default function DocumentsScreen({navigation, route}) {
     () => ({...filters, q: query || undefined}),
     [filters, query],
   );
-  const list = useRecordList(
-    useMemo(() => documentList({...wanted, order}), [wanted, order]),
-  );
+  const list = useList(documentsIn, {...wanted, order});
   // Settled, so that a tap which takes the focus away still lands on its row.
   const showsRecent = useSettled(isSearching) && !query && recent.length > 0;
   const isNarrowed = Object.values(wanted).some(Boolean);

@@ -5,15 +5,16 @@ import {
   withExpiryAfterIssue,
   withLaterExpiryThan,
 } from '@foredue/domain/schemas/documents';
+import {omit} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import Button from '../../components/Button';
 import Chip, {ChipGroup} from '../../components/Chip';
+import {recordForm} from '../../components/RecordScreen';
 import FormScreen from '../../components/form/FormScreen';
 import {DayField, DayPicker} from '../../components/form/Pickers';
 import TextField, {AS_AMOUNT, AS_CODE} from '../../components/form/TextField';
 import {useField} from '../../components/form/useField';
-import {recordForm} from '../../components/RecordScreen';
 import {useFormat} from '../../hooks/useFormat';
 import {useSave} from '../../hooks/useSave';
 import {useScreenForm} from '../../hooks/useScreenForm';
@@ -84,9 +85,9 @@ function KeepFilesButton({fileKeys}) {
   );
 }
 
-function Renew({document, navigation}) {
+function Renew({document, initialValues = {}, redoing, navigation}) {
   const {t} = useTranslation();
-  const save = useSave();
+  const save = useSave(redoing);
   const {today} = useWorkspace();
   const confirmPast = useConfirmPastExpiry();
   const form = useScreenForm({
@@ -98,6 +99,7 @@ function Renew({document, navigation}) {
       number: document.number,
       issueDate: null,
       fileKeys: [],
+      ...omit(initialValues, ['previous', 'addFileKeys']),
     },
     onSubmit: async values =>
       (await confirmPast(values.expiryDate)) &&

@@ -1,27 +1,11 @@
+import {versionsOf} from '@foredue/domain/records';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {fetchVersions} from '../../api/documents';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import {joined, useFormat} from '../../hooks/useFormat';
-import {useCurrentRecords} from '../../hooks/useRecords';
-import {useServerQuery} from '../../hooks/useServerQuery';
-import {useServices} from '../../hooks/useServices';
-
-function useVersions({id, lastingId}) {
-  const {records} = useServices();
-  useServerQuery(['versions', id], async client => {
-    const versions = await fetchVersions(client, id);
-    records.update({
-      seen: versions.map(version => ({...version, kind: 'document'})),
-    });
-    return versions.length;
-  });
-  return [...useCurrentRecords().values()]
-    .filter(record => record.lastingId === lastingId)
-    .sort((one, other) => other.version - one.version);
-}
+import {useFinder} from '../../hooks/useRecords';
 
 export default function RenewalHistory({document}) {
   const {t} = useTranslation();
@@ -41,23 +25,25 @@ export default function RenewalHistory({document}) {
   return (
     <Section title={t('documents.history')}>
       <Card>
-        {useVersions(document).map(({id, version, nextVersionId, ...each}) => (
-          <Row
-            key={id}
-            icon={nextVersionId ? 'history' : 'check-decagram-outline'}
-            title={joined(
-              t('documents.version', {version}),
-              !nextVersionId && t('documents.current'),
-            )}
-            detail={joined(
-              termOf(each),
-              format.money(each.renewedFor, each.currency),
-            )}
-            {...(id !== document.id && {
-              onPress: () => navigation.push('Document', {id}),
-            })}
-          />
-        ))}
+        {versionsOf(useFinder(), document.id).map(
+          ({id, version, nextVersionId, ...each}) => (
+            <Row
+              key={id}
+              icon={nextVersionId ? 'history' : 'check-decagram-outline'}
+              title={joined(
+                t('documents.version', {version}),
+                !nextVersionId && t('documents.current'),
+              )}
+              detail={joined(
+                termOf(each),
+                format.money(each.renewedFor, each.currency),
+              )}
+              {...(id !== document.id && {
+                onPress: () => navigation.push('Document', {id}),
+              })}
+            />
+          ),
+        )}
       </Card>
     </Section>
   );

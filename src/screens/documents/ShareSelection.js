@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import SideBySide from '../../components/SideBySide';
-import {useCurrentRecords} from '../../hooks/useRecords';
+import {useFinder} from '../../hooks/useRecords';
 import {useShareFiles} from '../files/useShareFiles';
 
 export default function ShareSelection({selection}) {
   const {t} = useTranslation();
-  const records = useCurrentRecords();
+  const find = useFinder();
   const share = useShareFiles();
   return (
     <SideBySide>
@@ -19,9 +19,7 @@ export default function ShareSelection({selection}) {
         icon="share-variant-outline"
         title={t('files.share')}
         isBusy={share.isRunning}
-        onPress={() =>
-          share.run(selection.ids.flatMap(id => records.get(id) ?? []))
-        }
+        onPress={() => share.run(selection.ids.flatMap(id => find(id) ?? []))}
       />
     </SideBySide>
   );

@@ -1,12 +1,9 @@
-import {keepPreviousData} from '@tanstack/react-query';
+import {documentCountsIn} from '@foredue/domain/figures';
 import {omit} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
-import {fetchDocumentCounts} from '../../api/documents';
 import Chip, {ChipBar} from '../../components/Chip';
-import {useTally} from '../../hooks/useRecords';
+import {useFigures} from '../../hooks/useRecords';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {documentList} from '../../sync/lists';
-import {shiftCounts} from '../../sync/tallies';
 
 const STATUSES = ['expiring', 'expired', 'active'];
 
@@ -14,14 +11,7 @@ export default function StatusChips({filters, query, onChange}) {
   const {t} = useTranslation();
   const {me, can} = useWorkspace();
   const anyStatus = omit(filters, ['status']);
-  const counted = {...anyStatus, q: query};
-  const {data, shifts} = useTally(
-    ['documentCounts', counted],
-    client => fetchDocumentCounts(client, counted),
-    documentList(counted),
-    {placeholderData: keepPreviousData},
-  );
-  const counts = data && shiftCounts(data, shifts);
+  const counts = useFigures(documentCountsIn, {...anyStatus, q: query});
   const withCount = (title, statuses) =>
     counts
       ? `${title} ${statuses.reduce((all, status) => all + counts[status], 0)}`

@@ -110,10 +110,10 @@ function ReceiptField() {
   );
 }
 
-function ExpenseForm({expense, initialValues, navigation}) {
+function ExpenseForm({expense, initialValues, redoing, navigation}) {
   const {t} = useTranslation();
   const {today} = useWorkspace();
-  const save = useSave();
+  const save = useSave(redoing);
   const {askScope, askAboutPast} = useSeriesQuestions();
   const before = expense && withChosenStatus(expense);
   const isInSeries = Boolean(expense) && expense.recurrence !== 'none';
@@ -153,7 +153,9 @@ function ExpenseForm({expense, initialValues, navigation}) {
   }
 
   async function onSubmit(values) {
-    const edit = expense ? await editOf(values) : creating('expense', values);
+    const edit = expense
+      ? await editOf(values)
+      : creating('expense', {...values, id: redoing?.body.id});
     const past = edit && (await askAboutPast(before, values));
     return past && save({...edit, body: {...edit.body, ...past}});
   }
@@ -161,7 +163,7 @@ function ExpenseForm({expense, initialValues, navigation}) {
   const form = useScreenForm({
     schema,
     defaultValues: pick(
-      {...blank, ...initialValues, ...before},
+      {...blank, ...before, ...initialValues},
       Object.keys(blank),
     ),
     onSubmit,

@@ -1,3 +1,4 @@
+import {latestVersionOf} from '@foredue/domain/records';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
@@ -13,7 +14,7 @@ import {StatusTag} from '../../components/Tag';
 import Text from '../../components/Text';
 import {useAction} from '../../hooks/useAction';
 import {joined, useFormat} from '../../hooks/useFormat';
-import {useRecord} from '../../hooks/useRecords';
+import {useFinder} from '../../hooks/useRecords';
 import {useMoveToBin} from '../../hooks/useSave';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
@@ -48,7 +49,7 @@ function Expense({expense, navigation}) {
   const {can, canEdit, nameOf} = useWorkspace();
   const markPaid = useMarkPaid(expense);
   const remove = useDelete(expense, navigation);
-  const {data: document} = useRecord('document', expense.documentId);
+  const document = latestVersionOf(useFinder(), expense.documentId);
   const {id, dueDate, paidAt, recurrenceEnd, receiptKey} = expense;
 
   return (

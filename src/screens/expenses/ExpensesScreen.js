@@ -1,26 +1,24 @@
 import {monthOf, periodOf} from '@foredue/domain/dates';
+import {expenseTotalsIn} from '@foredue/domain/figures';
+import {expensesIn} from '@foredue/domain/lists';
 import {isZero} from '@foredue/domain/money';
-import {withChosenStatus, withUnpaidAsOwed} from '@foredue/domain/status';
+import {withUnpaidAsOwed} from '@foredue/domain/status';
 import {omit} from 'es-toolkit';
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {fetchExpenseTotals} from '../../api/expenses';
 import AddButton from '../../components/AddButton';
 import Card from '../../components/Card';
-import MonthStepper from '../../components/dates/MonthStepper';
 import Figure from '../../components/Figure';
 import {ActiveFilters} from '../../components/Filters';
 import List from '../../components/List';
 import Screen from '../../components/Screen';
 import SideBySide from '../../components/SideBySide';
+import MonthStepper from '../../components/dates/MonthStepper';
 import {useAdding} from '../../hooks/useAdding';
 import {useFilterAction} from '../../hooks/useFilterAction';
-import {useRecordList, useTally} from '../../hooks/useRecords';
+import {useFigures, useList} from '../../hooks/useRecords';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {space} from '../../styles/theme';
-import {expenseList} from '../../sync/lists';
-import {shiftTotal, where} from '../../sync/tallies';
 import {renderActionableRow} from '../calendar/ActionableRow';
 
 const NO_FILTERS = {};
@@ -29,22 +27,14 @@ const FILTERS = ['status', 'companyId', 'branchId', 'categoryId'];
 function Totals({day, filters, onChange}) {
   const {t} = useTranslation();
   const anyStatus = omit(filters, ['status']);
-  const summed = {...anyStatus, ...periodOf(day, 'month')};
-  const {data, shifts} = useTally(
-    ['expenseTotals', summed],
-    client => fetchExpenseTotals(client, summed),
-    expenseList(summed),
-  );
-  const totalOf = status =>
-    data &&
-    shiftTotal(
-      data[status],
-      where(shifts, each => withChosenStatus(each).status === status),
-    );
+  const totals = useFigures(expenseTotalsIn, {
+    ...anyStatus,
+    ...periodOf(day, 'month'),
+  });
   const figureFor = status => (
     <Figure
       label={t(`common.status.${status}`)}
-      total={totalOf(status)}
+      total={totals?.[status]}
       onPress={() => onChange({...anyStatus, status})}
     />
   );
@@ -54,7 +44,7 @@ function Totals({day, filters, onChange}) {
         {figureFor('unpaid')}
         {figureFor('paid')}
       </SideBySide>
-      {data && !isZero(totalOf('planned')) && figureFor('planned')}
+      {totals && !isZero(totals.planned) && figureFor('planned')}
     </View>
   );
 }
@@ -65,13 +55,10 @@ export default function ExpensesScreen({navigation, route}) {
   // The month and filters live in the route, so that the Dashboard can set them.
   const {day = today, filters = NO_FILTERS} = route.params ?? {};
   const setFilters = next => navigation.setParams({filters: next});
-  const list = useRecordList(
-    useMemo(
-      () =>
-        expenseList({...withUnpaidAsOwed(filters), ...periodOf(day, 'month')}),
-      [filters, day],
-    ),
-  );
+  const list = useList(expensesIn, {
+    ...withUnpaidAsOwed(filters),
+    ...periodOf(day, 'month'),
+  });
   const add = useAdding('expense', {
     dueDate: monthOf(day) === monthOf(today) ? today : day,
   });

@@ -1,18 +1,19 @@
+import {documentsIn} from '@foredue/domain/lists';
+import {latestVersionOf} from '@foredue/domain/records';
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
-import {Picker} from '../../components/form/Pickers';
-import {useField} from '../../components/form/useField';
 import Loaded from '../../components/Loaded';
 import RecordRow from '../../components/RecordRow';
 import Row from '../../components/Row';
 import SearchField from '../../components/SearchField';
+import {Picker} from '../../components/form/Pickers';
+import {useField} from '../../components/form/useField';
 import Sheet from '../../components/sheets/Sheet';
-import {useRecord, useRecordList} from '../../hooks/useRecords';
+import {useFinder, useList} from '../../hooks/useRecords';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {documentList} from '../../sync/lists';
 
 const MAX_SHOWN = 30;
 
@@ -20,10 +21,7 @@ const MAX_SHOWN = 30;
 function DocumentSheet({title, onClose}) {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
-  const list = useRecordList(
-    useMemo(() => documentList({q: query || undefined}), [query]),
-    {limit: MAX_SHOWN},
-  );
+  const list = useList(documentsIn, {q: query});
   return (
     <Sheet isTall title={title} onClose={onClose}>
       <SearchField
@@ -59,7 +57,7 @@ export default function LinkedDocumentField() {
   const {can} = useWorkspace();
   const field = useField('documentId');
   const responsible = useField('responsibleUid');
-  const {data: linked} = useRecord('document', field.value);
+  const linked = latestVersionOf(useFinder(), field.value);
 
   function link(document) {
     field.onChange(document?.id ?? null);

@@ -1,7 +1,9 @@
+import {without} from 'es-toolkit';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Field from '../../components/form/Field';
 import {useAction} from '../../hooks/useAction';
+import {useServices} from '../../hooks/useServices';
 import FileRow from './FileRow';
 import {usePickFiles, useStartUpload} from './usePickFiles';
 
@@ -14,6 +16,7 @@ export default function FileList({
   addTitle,
   ...field
 }) {
+  const {uploads} = useServices();
   const pickFiles = usePickFiles();
   const startUpload = useStartUpload();
   const add = useAction(async () => {
@@ -24,6 +27,11 @@ export default function FileList({
     onChange([...value, ...picked]);
   });
 
+  function remove(fileKey) {
+    uploads.cancel(fileKey);
+    onChange(without(value, fileKey));
+  }
+
   return (
     <Field {...field}>
       <Card>
@@ -33,7 +41,7 @@ export default function FileList({
             fileKey={fileKey}
             name={names?.find(file => file.fileKey === fileKey)?.name}
             onRetry={() => startUpload(fileKey)}
-            onRemove={() => onChange(value.filter(each => each !== fileKey))}
+            onRemove={() => remove(fileKey)}
           />
         ))}
       </Card>

@@ -28,7 +28,9 @@ export default function FileRow({
 
   function describe() {
     if (isUploading) {
-      return t('files.uploading', {percent: Math.round(upload.progress * 100)});
+      return t(upload.progress < 1 ? 'files.uploading' : 'files.finishing', {
+        percent: Math.round(upload.progress * 100),
+      });
     }
     if (hasFailed) {
       return canRetry ? t('files.uploadFailed') : upload.error.message;

@@ -25,6 +25,7 @@ export default function RecordFiles({record: {id, title}, fileKeys}) {
               fileKey={edit.file.localKey}
               hasFailedBefore={edit.uploadFailed}
               onRetry={() => outbox.retry(edit)}
+              onRemove={() => outbox.discard(edit)}
             />
           ))}
         </Card>

@@ -17,11 +17,14 @@ const ICONS = {
   restored: 'delete-restore',
 };
 
-function Change({record, field, from, to}) {
+export const currencyChangeIn = ({changes}) =>
+  changes.find(({field}) => field === 'currency');
+
+function Change({recordId, currencies, field, from, to}) {
   const {t} = useTranslation();
-  const wordsFor = useFieldWords(record);
-  const inWords = value =>
-    wordsFor({[field]: value}, t('changes.empty'))[field];
+  const wordsFor = useFieldWords(recordId);
+  const inWords = (value, currency) =>
+    wordsFor({currency, [field]: value}, t('changes.empty'))[field];
   const fileCount = (key, keys, others) => {
     const count = difference(keys, others).length;
     return count > 0 && t(key, {count});
@@ -37,7 +40,10 @@ function Change({record, field, from, to}) {
               fileCount('history.filesAdded', to, from),
               fileCount('history.filesRemoved', from, to),
             )
-          : t('history.fromTo', {from: inWords(from), to: inWords(to)})}
+          : t('history.fromTo', {
+              from: inWords(from, currencies.from),
+              to: inWords(to, currencies.to),
+            })}
       </Text>
     </View>
   );
@@ -47,11 +53,16 @@ function Change({record, field, from, to}) {
 export default function Entry({
   entry: {at, uid, action, changes},
   recordId,
+  currency,
   subject,
   ...row
 }) {
   const {t} = useTranslation();
   const format = useFormat();
+  const currencies = currencyChangeIn({changes}) ?? {
+    from: currency,
+    to: currency,
+  };
   return (
     <Card>
       <Row
@@ -66,7 +77,12 @@ export default function Entry({
       {changes.length > 0 && (
         <View style={styles.changes}>
           {changes.map(change => (
-            <Change key={change.field} record={{id: recordId}} {...change} />
+            <Change
+              key={change.field}
+              recordId={recordId}
+              currencies={currencies}
+              {...change}
+            />
           ))}
         </View>
       )}

@@ -1,3 +1,4 @@
+import {groupBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
@@ -10,11 +11,14 @@ import SideBySide from '../../components/SideBySide';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import {useAction} from '../../hooks/useAction';
+import {useSave} from '../../hooks/useSave';
 import {useEdits, useServices} from '../../hooks/useServices';
 import {useSheets} from '../../hooks/useSheets';
+import {about} from '../../sync/edits';
 import FileRow from '../files/FileRow';
 import RecordFiles from '../files/RecordFiles';
 import {useFieldWords} from './useFieldWords';
+import {useRedo} from './useRedo';
 
 const describe = (t, {kind, action, file}) =>
   file
@@ -37,6 +41,7 @@ function Waiting({edit}) {
           fileKey={edit.file.localKey}
           hasFailedBefore={edit.uploadFailed}
           onRetry={() => outbox.retry(edit)}
+          onRemove={() => outbox.discard(edit)}
         />
       )}
     </Card>
@@ -47,9 +52,10 @@ function Refused({edit}) {
   const {t} = useTranslation();
   const {outbox} = useServices();
   const sheets = useSheets();
-  const wordsFor = useFieldWords(edit);
+  const wordsFor = useFieldWords(edit.id);
   const {message, fields = {}} = edit.refusal;
   const retry = useAction(() => outbox.retry(edit));
+  const redo = useRedo(edit);
   const discard = useAction(async () => {
     const isSure = await sheets.confirm({
       title: t('changes.discardTitle'),
@@ -87,11 +93,19 @@ function Refused({edit}) {
           onPress={discard.run}
         />
         <Button
+          look={redo ? 'outlined' : 'filled'}
           title={t('common.retry')}
           isBusy={retry.isRunning}
           onPress={retry.run}
         />
       </SideBySide>
+      {redo && (
+        <Button
+          icon="pencil-outline"
+          title={t('changes.redo')}
+          onPress={redo}
+        />
+      )}
     </Card>
   );
 }
@@ -99,15 +113,41 @@ function Refused({edit}) {
 function Overwrote({edit}) {
   const {t} = useTranslation();
   const {outbox} = useServices();
-  const wordsFor = useFieldWords(edit);
-  const replaced = Object.fromEntries(
-    edit.overwritten.map(({field, value}) => [field, value]),
+  const wordsFor = useFieldWords(edit.id);
+  const save = useSave();
+  const wasDeleted = edit.action === 'delete';
+  // The later instances of a series are told apart by their due dates.
+  const replaced = Object.values(
+    groupBy(edit.overwritten, ({dueDate}) => dueDate),
+  ).map(values => ({
+    dueDate: values[0].dueDate,
+    ...Object.fromEntries(values.map(({field, value}) => [field, value])),
+  }));
+  const restore = useAction(() =>
+    save(about(edit, 'restore'), t('history.restored')).then(() =>
+      outbox.discard(edit),
+    ),
   );
   return (
     <Card isPadded>
       <Text variant="strong">{edit.title}</Text>
-      <Banner text={t('changes.overwrote')} />
-      <Facts facts={wordsFor(replaced, t('changes.empty'))} />
+      <Banner
+        text={t(wasDeleted ? 'changes.deletedChanged' : 'changes.overwrote')}
+      />
+      {replaced.map((values, place) => (
+        <Facts
+          key={place}
+          facts={{
+            ...wordsFor(values, t('changes.empty')),
+            fileKeys:
+              values.fileKeys &&
+              t('files.count', {count: values.fileKeys.length}),
+          }}
+        />
+      ))}
+      {wasDeleted && (
+        <Button title={t('history.restore')} onPress={restore.run} />
+      )}
       <Button
         look="outlined"
         title={t('changes.understood')}

@@ -1,12 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
-import {useCurrentRecords} from '../../hooks/useRecords';
+import {useFinder} from '../../hooks/useRecords';
 import {useWorkspace} from '../../hooks/useWorkspace';
 
 // These parts of an edit mean nothing to the person who made it.
 const UNSPOKEN = [
   'id',
   'previous',
+  'previousOfLater',
   'threadId',
   'mentions',
   'fileKeys',
@@ -15,16 +16,17 @@ const UNSPOKEN = [
   'pastPaid',
 ];
 
-/** Gives a function that puts an edit's values into words, by field, for Facts. */
-export function useFieldWords(edit) {
+/** Gives a function that puts values into words, by field, for Facts. */
+export function useFieldWords(recordId) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {nameOf, workspace} = useWorkspace();
-  const records = useCurrentRecords();
+  const {nameOf} = useWorkspace();
+  const find = useFinder();
   const yesOrNo = value => t(value ? 'common.yes' : 'common.no');
-  const currency =
-    edit.body?.currency ?? records.get(edit.id)?.currency ?? workspace.currency;
-  const money = amount => format.money(amount, currency);
+  // A record that has gone has taken its currency with it.
+  const money = (amount, {currency = find(recordId)?.currency}) =>
+    currency ? format.money(amount, currency) : amount;
+  const day = value => format.day(value);
   const nameOrDeleted = id => nameOf(id) ?? t('common.deleted');
   const wording = {
     amount: money,
@@ -34,12 +36,12 @@ export function useFieldWords(edit) {
     branchId: nameOrDeleted,
     categoryId: nameOrDeleted,
     responsibleUid: format.person,
-    documentId: id => records.get(id)?.title ?? t('documents.one'),
-    issueDate: format.day,
-    expiryDate: format.day,
-    dueDate: format.day,
-    paidAt: format.day,
-    recurrenceEnd: format.day,
+    documentId: id => find(id)?.title ?? t('documents.one'),
+    issueDate: day,
+    expiryDate: day,
+    dueDate: day,
+    paidAt: day,
+    recurrenceEnd: day,
     reminderDays: days =>
       days.map(count => t('common.days', {count})).join(', '),
     recurrence: value => t(`expenses.recurrences.${value}`),
@@ -58,7 +60,8 @@ export function useFieldWords(edit) {
         )
         .map(([field, value]) => [
           field,
-          (value !== null && (wording[field] ?? String)(value)) || whenEmpty,
+          (value !== null && (wording[field] ?? String)(value, values)) ||
+            whenEmpty,
         ]),
     );
 }

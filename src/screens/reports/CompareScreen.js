@@ -1,8 +1,9 @@
 import {addDays, periodOf} from '@foredue/domain/dates';
+import {comparisonIn} from '@foredue/domain/figures';
 import {formatPeriod} from '@foredue/domain/reports';
+import {withUnpaidAsOwed} from '@foredue/domain/status';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {fetchComparison} from '../../api/reports';
 import EmptyState from '../../components/EmptyState';
 import {ActiveFilters} from '../../components/Filters';
 import Loaded from '../../components/Loaded';
@@ -10,7 +11,7 @@ import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import SideBySide from '../../components/SideBySide';
 import {useFilterAction} from '../../hooks/useFilterAction';
-import {useServerQuery} from '../../hooks/useServerQuery';
+import {useFigures} from '../../hooks/useRecords';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {PeriodChips} from './ChoiceChips';
 import Comparison from './Comparison';
@@ -37,10 +38,10 @@ export default function CompareScreen() {
     onChange: setFilters,
   };
   const filterAction = useFilterAction(filtering);
-  const params = {...chosen, ...filters};
-  const query = useServerQuery(['comparison', params], client =>
-    fetchComparison(client, params),
-  );
+  const data = useFigures(comparisonIn, {
+    ...chosen,
+    ...withUnpaidAsOwed(filters),
+  });
   const {period, previous, current} = chosen;
   const nameOf = from => formatPeriod({period, from}, i18n.language);
   const names = {previous: nameOf(previous), current: nameOf(current)};
@@ -64,7 +65,7 @@ export default function CompareScreen() {
             />
           ))}
         </SideBySide>
-        <Loaded query={query}>
+        <Loaded query={{data}}>
           {comparison =>
             comparison.categories.length + comparison.others.length > 0 ? (
               <Comparison {...comparison} names={names} />

@@ -130,7 +130,7 @@ function ChangeTable({title, names, rows}) {
   );
 }
 
-/** The server's comparison. `names` has the `previous` and `current` period's. */
+/** The domain's comparison. `names` has the `previous` and `current` period's. */
 export default function Comparison({
   currency,
   total,

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
-import {scannedPage} from '../../api/files';
 import {useFileQuery, useFiles} from '../../hooks/useFiles';
 import {radius, space, themed} from '../../styles/theme';
 
@@ -40,7 +39,7 @@ export default function ScanPage({scan, reading: {page, box}}) {
   const files = useFiles();
   const [frameWidth, setFrameWidth] = useState(0);
   const {data: picture} = useFileQuery(['scanned', scan.id, page], () =>
-    files.picture(scannedPage(scan.id, page)),
+    files.scannedPage(scan.id, page),
   );
   const size = scan.pages.find(each => each.page === page);
   const {width, height, x, y} = placeFor(box, size, frameWidth);

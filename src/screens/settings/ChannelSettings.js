@@ -2,14 +2,16 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {changeMember} from '../../api/members';
 import {sendTestReminder} from '../../api/reminders';
+import {fetchSelf} from '../../api/workspaces';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
-import Sheet from '../../components/sheets/Sheet';
 import SwitchRow from '../../components/SwitchRow';
 import Tag from '../../components/Tag';
+import Sheet from '../../components/sheets/Sheet';
 import {useAction} from '../../hooks/useAction';
+import {useServerQuery} from '../../hooks/useServerQuery';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWrite} from '../../hooks/useWrite';
@@ -40,12 +42,16 @@ function OutcomesSheet({outcomes, onClose}) {
   );
 }
 
+const useServerHasWhatsApp = () =>
+  useServerQuery(['self'], fetchSelf).data?.hasWhatsApp ?? true;
+
 export default function ChannelSettings() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const sheets = useSheets();
   const write = useWrite();
-  const {me, hasWhatsApp} = useWorkspace();
+  const {me} = useWorkspace();
+  const hasWhatsApp = useServerHasWhatsApp();
   const change = useAction(channels => write(changeMember, me.uid, {channels}));
   const test = useAction(async () => {
     const {items} = await write(sendTestReminder);

@@ -13,9 +13,12 @@ export default function ExportRow({title}) {
   const {workspace, today} = useWorkspace();
   const exporting = useAction(async () => {
     const path = 'exports/everything.zip';
+    // The copy that was last handed to another app is as large as this one.
+    await device.files.remove('exports');
     await downloadExport(client, path);
     const name = exportFileName(safeFileName(workspace.name), today, 'zip');
     await device.share.files([{path, name, type: 'application/zip'}]);
+    await device.files.remove(path);
   });
   return (
     <Row

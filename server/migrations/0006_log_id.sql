@@ -1,0 +1,1 @@
+ALTER TABLE "workspaces" ADD COLUMN "log_id" uuid DEFAULT gen_random_uuid() NOT NULL;

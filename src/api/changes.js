@@ -1,0 +1,1 @@
+export const fetchChanges = (client, after) => client.get('/changes', {after});

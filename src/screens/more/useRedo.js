@@ -1,0 +1,44 @@
+import {changeFileKeys} from '@foredue/domain/files';
+import {FILING_FIELDS} from '@foredue/domain/filing';
+import {latestVersionOf} from '@foredue/domain/records';
+import {useNavigation} from '@react-navigation/native';
+import {useFinder} from '../../hooks/useRecords';
+import {useServices} from '../../hooks/useServices';
+import {useWorkspace} from '../../hooks/useWorkspace';
+
+const FORMS = {document: 'DocumentForm', expense: 'ExpenseForm'};
+
+/** A function that reopens a refused edit in its form, on the newest version. Null if it has no form. */
+export function useRedo(edit) {
+  const navigation = useNavigation();
+  const {outbox} = useServices();
+  const {can, find: findInDirectory} = useWorkspace();
+  const record = latestVersionOf(useFinder(), edit.id);
+  const form = edit.action === 'renew' && record ? 'Renew' : FORMS[edit.kind];
+
+  function initialValues() {
+    const bodies = outbox.unsentWith(edit).map(({body}) => body);
+    const values = Object.assign(record ? {} : {title: edit.title}, ...bodies);
+    const goneFiling = FILING_FIELDS.filter(
+      field => values[field] && !findInDirectory(values[field]),
+    );
+    return {
+      ...values,
+      ...Object.fromEntries(goneFiling.map(field => [field, null])),
+      fileKeys: bodies.reduce(
+        changeFileKeys,
+        edit.body.fileKeys ?? record?.fileKeys ?? [],
+      ),
+    };
+  }
+
+  const hasForm = form && ['create', 'change', 'renew'].includes(edit.action);
+  return hasForm && can(record ? 'editItems' : 'manageItems')
+    ? () =>
+        navigation.navigate(form, {
+          id: record?.id,
+          initialValues: initialValues(),
+          redoing: edit,
+        })
+    : null;
+}
