@@ -21,8 +21,8 @@ const SERVER_LAYERS = [
   'plans',
   'filing',
   'files',
-  'categories',
   'documents',
+  'categories',
   'expenses',
   'companies',
   'links',
@@ -64,7 +64,7 @@ const serverBorders = [
   // Any subject may import these two, so they call no subject's logic.
   forbidImports(
     ['server/*/{tables,writes}.js'],
-    ['src', 'dev', ...forbidAllBut('tables', SERVER_LAYERS.slice(1))],
+    ['src', 'dev', ...forbidAllBut('tables|writes', SERVER_LAYERS.slice(1))],
   ),
 ];
 

@@ -1,8 +1,11 @@
-import {compact} from 'es-toolkit';
+import {compact, takeWhile} from 'es-toolkit';
 import {LAST_DAY, addDays} from './dates.js';
-import {documentsIn} from './lists.js';
+import {distinctNameOf} from './filing.js';
+import {deadlinesIn, expensesIn} from './lists.js';
+import {merged} from './records.js';
 import {
   MAX_REMINDER_DAYS,
+  PAYMENT_REMINDER_DAYS,
   channelsOf,
   plannedSteps,
   recipientsOf,
@@ -11,26 +14,46 @@ import {
 // Android keeps no more than this many scheduled alerts for an app.
 export const MAX_ALERTS = 50;
 
-/** The documents whose steps up to a day reach the member, by the step's day. */
+/** The items whose steps up to a day reach the member, by the step's day. */
 function remindedBy(lastDay, records, member) {
   const {today, byId} = records;
+  const lastDeadline = addDays(lastDay, MAX_REMINDER_DAYS);
+  const items = merged(
+    takeWhile(
+      deadlinesIn(records, {expiresFrom: addDays(today, -1)}),
+      ({date}) => date <= lastDeadline,
+    ),
+    expensesIn(records, {
+      owed: true,
+      from: today,
+      to: addDays(lastDay, PAYMENT_REMINDER_DAYS[0]),
+    }),
+  );
   const byDay = {};
-  for (const document of documentsIn(records, {
-    expiresFrom: addDays(today, -1),
-    expiresTo: addDays(lastDay, MAX_REMINDER_DAYS),
-  })) {
-    const team = compact([member, byId.get(document.responsibleUid)]);
-    for (const {kind, fireDate} of plannedSteps(document, today)) {
+  for (const item of items) {
+    const team = compact([member, byId.get(item.responsibleUid)]);
+    for (const {kind, fireDate} of plannedSteps(item, today)) {
       if (
         fireDate <= lastDay &&
-        recipientsOf(kind, document, team).includes(member)
+        recipientsOf(kind, item, team).includes(member)
       ) {
-        (byDay[fireDate] ??= new Set()).add(document);
+        (byDay[fireDate] ??= new Set()).add(item);
       }
     }
   }
   return byDay;
 }
+
+const named = (records, item) => ({
+  ...item,
+  name: distinctNameOf(
+    item,
+    records[item.kind].filter(
+      ({title, status}) => title === item.title && status !== 'archived',
+    ),
+    id => records.byId.get(id)?.name,
+  ),
+});
 
 /** The next days on which a member will be reminded, as {date, count, mostUrgent}. */
 export function alertDaysIn(records, uid) {
@@ -54,6 +77,6 @@ export function alertDaysIn(records, uid) {
     .map(date => ({
       date,
       count: byDay[date].size,
-      mostUrgent: [...byDay[date]][0],
+      mostUrgent: named(records, [...byDay[date]][0]),
     }));
 }

@@ -8,6 +8,13 @@ export const PRESETS = {
     insurance: {en: 'Insurance', es: 'Seguro'},
     certificate: {en: 'Certificate', es: 'Certificado'},
     registration: {en: 'Registration', es: 'Registro'},
+    passport: {en: 'Passport', es: 'Pasaporte', reminderDays: [180, 90, 30]},
+    visa: {
+      en: 'Visa or residence permit',
+      es: 'Visado o permiso de residencia',
+      reminderDays: [90, 30, 7],
+    },
+    vehicle: {en: 'Vehicle', es: 'Vehículo'},
     other: {en: 'Other', es: 'Otros'},
   },
   expense: {
@@ -23,3 +30,17 @@ export const PRESETS = {
 
 export const presetName = (language, {kind, preset}) =>
   PRESETS[kind][preset][language];
+
+// prettier-ignore
+export const CATEGORY_ICONS = [
+  'file-document-outline', 'certificate-outline', 'file-sign', 'shield-check-outline',
+  'card-account-details-outline', 'passport', 'car-outline', 'truck-outline',
+  'home-city-outline', 'fire-extinguisher', 'medical-bag', 'silverware-fork-knife',
+  'wrench-outline', 'school-outline', 'web', 'laptop', 'cash-multiple', 'flash-outline',
+];
+
+/** What a new document starts with: its category's choice, or else the workspace's. */
+export const documentDefaultsOf = (category, workspace) => ({
+  reminderDays: category?.reminderDays ?? workspace.defaultReminderDays,
+  responsibleUid: category?.responsibleUid ?? null,
+});

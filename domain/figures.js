@@ -1,8 +1,14 @@
 // The server's counts and totals, worked out from ./records.
 import {countBy, groupBy, range} from 'es-toolkit';
 import {compareSpending} from './comparison.js';
-import {addDays, monthOf, periodOf, stepMonth} from './dates.js';
-import {calendarItemsIn, documentsIn, expensesIn} from './lists.js';
+import {FIRST_DAY, addDays, monthOf, periodOf, stepMonth} from './dates.js';
+import {outcomeOf} from './deadlines.js';
+import {
+  calendarItemsIn,
+  deadlinesIn,
+  documentsIn,
+  expensesIn,
+} from './lists.js';
 import {totalIn} from './money.js';
 import {NEXT_DUE_COUNT, nextDueOf} from './nextDue.js';
 import {merged} from './records.js';
@@ -20,10 +26,12 @@ const currencyOf = records => records.workspace[0].currency;
 export const totalOf = (records, expenses) =>
   totalIn(currencyOf(records), expenses);
 
+const isToBeRenewed = document => outcomeOf(document) !== 'ends';
+
 export const renewalCostOf = (records, documents) =>
   totalOf(
     records,
-    documents.map(({renewalCost, currency}) => ({
+    documents.filter(isToBeRenewed).map(({renewalCost, currency}) => ({
       amount: renewalCost ?? null,
       currency,
     })),
@@ -59,6 +67,18 @@ export const forecastRange = today => ({
   expiresTo: addDays(today, FORECAST_DAYS),
 });
 
+/** What renewing the documents will cost, and how many of them have no cost to count. */
+export function forecastIn(records, filters) {
+  const documents = documentsIn(records, {
+    expiresFrom: FIRST_DAY,
+    ...filters,
+  }).filter(isToBeRenewed);
+  return {
+    total: renewalCostOf(records, documents),
+    withoutCost: documents.filter(({renewalCost}) => !renewalCost).length,
+  };
+}
+
 export function nextDueIn(records) {
   const {today} = records;
   const first = list => list.slice(0, NEXT_DUE_COUNT);
@@ -72,7 +92,7 @@ export function nextDueIn(records) {
     ),
     overdue: first(expensesIn(records, {to: today, status: 'overdue'})),
     coming: merged(
-      first(documentsIn(records, {expiresFrom: today})),
+      first(deadlinesIn(records, {expiresFrom: today})),
       first(expensesIn(records, {from: today, owed: true})),
     ),
   });
@@ -90,7 +110,9 @@ export const dashboardFiguresIn = records => ({
 
 /** {expiries, renewalCost, unpaid} of some of the calendar's items. */
 export function sumsOf(records, items) {
-  const documents = items.filter(({kind}) => kind === 'document');
+  const documents = items.filter(
+    ({kind, deadline}) => kind === 'document' && deadline !== 'notice',
+  );
   return {
     expiries: documents.length,
     renewalCost: renewalCostOf(records, documents),

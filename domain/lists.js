@@ -1,10 +1,10 @@
 // The server's lists, worked out from ./records. They take the API's filters.
 import {pick} from 'es-toolkit';
 import {FIRST_DAY, LAST_DAY} from './dates.js';
-import {FILING_FIELDS} from './filing.js';
-import {merged, placeIn} from './records.js';
+import {FILING_FIELDS, NOBODY} from './filing.js';
+import {byDate, merged, placeIn} from './records.js';
 import {foundBy} from './search.js';
-import {isOwed} from './status.js';
+import {isNotStarted, isOwed} from './status.js';
 
 /** What has no date is in no range. */
 function between(list, from, to) {
@@ -22,18 +22,21 @@ function between(list, from, to) {
 
 const filedUnder = (list, filters) =>
   FILING_FIELDS.filter(field => filters[field]).reduce(
-    (left, field) => left.filter(record => record[field] === filters[field]),
+    (left, field) =>
+      left.filter(record => (record[field] ?? NOBODY) === filters[field]),
     list,
   );
 
 export function documentsIn(records, filters = {}) {
-  const {q, status, expiresFrom, expiresTo, order} = filters;
+  const {q, status, notStarted, expiresFrom, expiresTo, order} = filters;
   const filed = filedUnder(
     between(records.document, expiresFrom, expiresTo),
     filters,
   );
-  const found = (q ? foundBy(q, filed) : filed).filter(document =>
-    status ? document.status === status : document.status !== 'archived',
+  const found = (q ? foundBy(q, filed) : filed).filter(
+    document =>
+      (status ? document.status === status : document.status !== 'archived') &&
+      (!notStarted || isNotStarted(document, records.today)),
   );
   return order === 'desc' ? found.reverse() : found;
 }
@@ -57,10 +60,40 @@ export const asDocumentFilters = ({from = FIRST_DAY, to, ...filters}) => ({
   expiresTo: to,
 });
 
+const noticesOf = documents =>
+  documents
+    .filter(({openNotice}) => openNotice)
+    .map(document => ({
+      ...document,
+      deadline: 'notice',
+      date: document.openNotice,
+    }))
+    .sort(byDate);
+
+/** The same documents, each at its next deadline. */
+export function deadlinesIn(records, {order, ...filters}) {
+  const documents = documentsIn(records, filters);
+  const ordered = merged(
+    documents.filter(({openNotice}) => !openNotice),
+    noticesOf(documents),
+  );
+  return order === 'desc' ? ordered.reverse() : ordered;
+}
+
+/** A document is on the calendar at its expiry, and also at an open day for notice. */
+const calendarDocumentsIn = (records, filters) =>
+  merged(
+    documentsIn(records, asDocumentFilters(filters)).map(document =>
+      document.openNotice ? {...document, deadline: 'expiry'} : document,
+    ),
+    filedUnder(
+      between(noticesOf(records.document), filters.from, filters.to),
+      filters,
+    ),
+  );
+
 export const calendarItemsIn = (records, filters) =>
   merged(
-    filters.kind === 'expense'
-      ? []
-      : documentsIn(records, asDocumentFilters(filters)),
+    filters.kind === 'expense' ? [] : calendarDocumentsIn(records, filters),
     filters.kind === 'document' ? [] : expensesIn(records, filters),
   );

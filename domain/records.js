@@ -2,8 +2,9 @@
 // in the order of dates. They are never changed, only replaced.
 import {mapValues} from 'es-toolkit';
 import {LAST_DAY} from './dates.js';
+import {noticeByOf, openNoticeOf} from './deadlines.js';
 import {searchTextOf} from './search.js';
-import {documentStatus, expenseStatus} from './status.js';
+import {documentStatus, expenseStatus, isArchived} from './status.js';
 
 const KINDS = [
   'workspace',
@@ -38,11 +39,17 @@ function asOf(today, record) {
         ...record,
         status: documentStatus(record, today),
         date: record.expiryDate,
+        noticeBy: noticeByOf(record),
+        openNotice: isArchived(record) ? null : openNoticeOf(record, today),
       };
     case 'expense':
       return {
         ...record,
-        status: expenseStatus(record, today),
+        // The server marks it paid on its day, but the phone may not have heard.
+        status:
+          record.paidAutomatically && expenseStatus(record, today) === 'overdue'
+            ? 'paid'
+            : expenseStatus(record, today),
         date: record.dueDate,
       };
     default:

@@ -14,6 +14,7 @@ export const REPEATED_FIELDS = [
   'title',
   'amount',
   'currency',
+  'paidAutomatically',
 ];
 
 /** These belong to a series as a whole. */

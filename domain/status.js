@@ -1,4 +1,5 @@
 import {addDays} from './dates.js';
+import {openNoticeOf, outcomeOf} from './deadlines.js';
 
 export const CURRENT_STATUSES = ['active', 'expiring', 'expired'];
 export const DOCUMENT_STATUSES = [...CURRENT_STATUSES, 'archived'];
@@ -7,15 +8,15 @@ export const EXPENSE_STATUSES = [...CHOSEN_EXPENSE_STATUSES, 'overdue'];
 
 const DEFAULT_WINDOW_DAYS = 30;
 
-/** The first day on which a document counts as expiring. */
-export function expiringFrom({expiryDate, reminderDays}) {
-  if (!expiryDate) {
+/** The first day on which one of its deadlines makes a document count as expiring. */
+export function expiringFrom(deadline, {reminderDays}) {
+  if (!deadline) {
     return null;
   }
   const windowDays = reminderDays.length
     ? Math.max(...reminderDays)
     : DEFAULT_WINDOW_DAYS;
-  return addDays(expiryDate, -windowDays);
+  return addDays(deadline, -windowDays);
 }
 
 export const isArchived = document =>
@@ -31,8 +32,15 @@ export function documentStatus(document, today) {
   if (document.expiryDate < today) {
     return 'expired';
   }
-  return expiringFrom(document) <= today ? 'expiring' : 'active';
+  const next = openNoticeOf(document, today) ?? document.expiryDate;
+  return expiringFrom(next, document) <= today ? 'expiring' : 'active';
 }
+
+/** Of a document with its `status`: it needs someone to act, and nobody has. */
+export const isNotStarted = (document, today) =>
+  (document.status === 'expiring' || document.status === 'expired') &&
+  !document.renewalStartedAt &&
+  (outcomeOf(document) === 'expires' || Boolean(openNoticeOf(document, today)));
 
 export const isOwed = ({status}) => status === 'unpaid' || status === 'overdue';
 

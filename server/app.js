@@ -19,6 +19,7 @@ import {linkRoutes, sharedPageRoutes} from './links/routes.js';
 import {messageRoutes} from './messages/routes.js';
 import {notificationRoutes} from './notifications/routes.js';
 import {planRoutes} from './plans/routes.js';
+import {reminderLinkRoutes} from './reminders/linkRoutes.js';
 import {reminderRoutes} from './reminders/routes.js';
 import {reportRoutes} from './reports/routes.js';
 import {scanRoutes} from './scans/routes.js';
@@ -26,7 +27,13 @@ import {invitationRoutes, memberRoutes} from './team/routes.js';
 import {whatsAppRoutes} from './whatsapp/routes.js';
 import {ownWorkspaceRoutes, workspaceRoutes} from './workspaces/routes.js';
 
-const OPEN_ROUTES = [healthRoutes, signInRoutes, sharedPageRoutes, feedRoutes];
+const OPEN_ROUTES = [
+  healthRoutes,
+  signInRoutes,
+  sharedPageRoutes,
+  reminderLinkRoutes,
+  feedRoutes,
+];
 
 const ACCOUNT_ROUTES = [accountRoutes, ownWorkspaceRoutes, invitationRoutes];
 

@@ -90,11 +90,13 @@ async function addDocument(demo, {daysLeft, wasRenewed, wasDeleted, ...entry}) {
   }
 }
 
-async function addExpense(demo, {firstDue, isLate, ...entry}) {
+async function addExpense(demo, {firstDue, isLate, about, ...entry}) {
   const {owner, today} = demo;
+  const [document] = about ? await owner.list('/documents', {q: about}) : [];
   await owner.post('/expenses', {
     ...filed(demo, 'expense', entry),
     dueDate: addDays(today, firstDue),
+    documentId: document?.id,
   });
   const {items: overdue} = await owner.get('/expenses?status=overdue');
   const toPay = isLate

@@ -11,7 +11,7 @@ export const documentIdsIn = ({text}) => [
 ];
 
 export const isReminder = message =>
-  !isSummary(message) && documentIdsIn(message).length > 0;
+  !isSummary(message) && /\/open\/(documents|expenses)\//.test(message.text);
 
 export const reminderEmailsTo = ({mailbox}, {email}) =>
   mailbox.to(email).filter(isReminder);

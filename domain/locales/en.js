@@ -49,4 +49,9 @@ export default {
   thisOnePaid:
     'This one is paid. To move to another month, edit the next unpaid one.',
   monthTaken: 'The series already has a payment in that month.',
+  noticePeriod: 'Enter a whole number: up to 730 days, or 24 months.',
+  termMonths: 'Enter a whole number of months from 1 to 120.',
+  daysOrMonths: 'Give the notice period in days or in months, not both.',
+  nothingToDecide: 'This has no notice period, and does not renew by itself.',
+  tooManySelected: 'Select at most 1,000 documents at a time.',
 };

@@ -50,4 +50,9 @@ export default {
   thisOnePaid:
     'Este ya está pagado. Para cambiar de mes, edita el siguiente pendiente.',
   monthTaken: 'La serie ya tiene un pago en ese mes.',
+  noticePeriod: 'Escribe un número entero: hasta 730 días o 24 meses.',
+  termMonths: 'Escribe un número entero de meses, de 1 a 120.',
+  daysOrMonths: 'Indica el preaviso en días o en meses, no en ambos.',
+  nothingToDecide: 'No tiene preaviso ni se renueva automáticamente.',
+  tooManySelected: 'Selecciona como máximo 1000 documentos a la vez.',
 };

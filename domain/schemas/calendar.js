@@ -11,7 +11,7 @@ const filters = z
     kind: z.enum(['document', 'expense']),
     companyId: field.id,
     branchId: field.id,
-    responsibleUid: field.id,
+    responsibleUid: field.responsibleFilter,
     // Leaves out the expenses that are paid or only planned.
     owed: z.stringbool(),
   })

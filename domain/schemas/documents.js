@@ -1,5 +1,13 @@
+import {pick} from 'es-toolkit';
 import {z} from 'zod';
+import {
+  MAX_NOTICE_DAYS,
+  MAX_NOTICE_MONTHS,
+  MAX_TERM_MONTHS,
+  takesDecision,
+} from '../deadlines.js';
 import {MAX_FILES} from '../files.js';
+import {FILING_FIELDS} from '../filing.js';
 import {DOCUMENT_STATUSES} from '../status.js';
 import * as field from './fields.js';
 
@@ -24,6 +32,15 @@ export const documentFields = z.strictObject({
   renewalCost: field.cost.optional(),
   currency: field.currency.optional(),
   notes: field.notes.optional(),
+  noticeDays: field
+    .orNull(field.wholeNumberUpTo(MAX_NOTICE_DAYS, 'noticePeriod'))
+    .optional(),
+  noticeMonths: field
+    .orNull(field.wholeNumberUpTo(MAX_NOTICE_MONTHS, 'noticePeriod'))
+    .optional(),
+  autoRenewMonths: field
+    .orNull(field.wholeNumberUpTo(MAX_TERM_MONTHS, 'termMonths'))
+    .optional(),
 });
 
 export const withExpiryAfterIssue = schema =>
@@ -34,11 +51,22 @@ export const withExpiryAfterIssue = schema =>
   );
 
 /** The rules that hold for a document as a whole, after any change to it. */
-export const wholeDocument = withExpiryAfterIssue(z.looseObject({fileKeys}));
+export const wholeDocument = withExpiryAfterIssue(z.looseObject({fileKeys}))
+  .refine(({noticeDays, noticeMonths}) => !(noticeDays && noticeMonths), {
+    path: ['noticeDays'],
+    message: 'daysOrMonths',
+  })
+  .refine(document => !document.noticeDecision || takesDecision(document), {
+    path: ['noticeDecision'],
+    message: 'nothingToDecide',
+  });
+
+const noticeDecision = z.enum(['renew', 'given']).nullable();
 
 export const newDocument = documentFields.extend({
   id: field.id.optional(),
   fileKeys: fileKeys.default([]),
+  noticeDecision: noticeDecision.optional(),
 });
 
 export const documentChanges = documentFields
@@ -47,14 +75,35 @@ export const documentChanges = documentFields
     removeFileKeys: fileKeys,
     notRenewing: z.boolean(),
     renewalStarted: z.boolean(),
+    noticeDecision,
     previous: field.previous,
   })
   .partial();
+
+export const MAX_SELECTED = 1000;
+
+export const selection = z.strictObject({
+  ids: z
+    .array(field.id)
+    .min(1, 'required')
+    .max(MAX_SELECTED, 'tooManySelected'),
+});
+
+export const selectionChanges = selection.extend(
+  pick(documentChanges.shape, [
+    ...FILING_FIELDS,
+    'reminderDays',
+    'notRenewing',
+  ]),
+);
 
 export const renewalFields = z.strictObject({
   id: field.id.optional(),
   expiryDate: field.day,
   cost: field.cost.optional(),
+  alreadyPaid: z.boolean().optional(),
+  dueDate: field.day.optional(),
+  noExpense: z.boolean().optional(),
   number: field.orNull(field.line).optional(),
   issueDate: field.orNull(field.day).optional(),
   fileKeys: fileKeys.optional(),
@@ -80,7 +129,8 @@ export const documentFilters = z
     companyId: field.id,
     branchId: field.id,
     categoryId: field.id,
-    responsibleUid: field.id,
+    responsibleUid: field.responsibleFilter,
+    notStarted: z.stringbool(),
     order: z.enum(['asc', 'desc']),
   })
   .partial();

@@ -19,6 +19,7 @@ export const expenseFields = z.strictObject({
   responsibleUid: field.orNull(field.id).optional(),
   status: z.enum(CHOSEN_EXPENSE_STATUSES).optional(),
   paidAt: field.orNull(field.day).optional(),
+  paidAutomatically: z.boolean().optional(),
   receiptKey: field.orNull(field.fileKey).optional(),
 });
 
@@ -54,7 +55,7 @@ export const expenseFilters = z
     companyId: field.id,
     branchId: field.id,
     categoryId: field.id,
-    responsibleUid: field.id,
+    responsibleUid: field.responsibleFilter,
     documentId: field.id,
   })
   .partial();

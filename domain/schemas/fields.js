@@ -4,6 +4,7 @@ import {z} from 'zod';
 import {withoutInvisibles} from '../characters.js';
 import {FIRST_DAY, LAST_DAY} from '../dates.js';
 import {FILE_TYPES} from '../files.js';
+import {NOBODY} from '../filing.js';
 import {CURRENCIES} from '../money.js';
 import {MAX_REMINDER_DAYS} from '../reminders.js';
 import {plainAmount, readAmount} from '../typedAmounts.js';
@@ -109,6 +110,12 @@ export const reminderDay = z
   .int('reminderDay')
   .min(1, 'reminderDay')
   .max(MAX_REMINDER_DAYS, 'reminderDay');
+
+export const wholeNumberUpTo = (most, problem) =>
+  z.int(problem).min(1, problem).max(most, problem);
+
+/** A member's uid, or nobody. */
+export const responsibleFilter = z.union([z.literal(NOBODY), id]);
 
 export const reminderDays = z
   .array(reminderDay)

@@ -38,6 +38,7 @@ export const ownSettings = z
       .partial(),
     whatsapp: field.orNull(whatsappNumber),
     whatsappOptIn: z.boolean(),
+    paymentReminders: z.boolean(),
     pushToken: field.orNull(field.longText),
   })
   .partial();

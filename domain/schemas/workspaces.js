@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {CATEGORY_ICONS} from '../categories.js';
 import {isTimeZone} from '../dates.js';
 import * as field from './fields.js';
 
@@ -48,7 +49,17 @@ export const branchFilters = z.object({companyId: field.id.optional()});
 
 const categoryKind = z.enum(['document', 'expense']);
 
-export const categoryFields = z.strictObject({name: field.line});
+export const categoryFields = z.strictObject({
+  name: field.line,
+  icon: z.enum(CATEGORY_ICONS).nullish(),
+  // What its new documents start with.
+  reminderDays: field.reminderDays.nullish(),
+  responsibleUid: field.orNull(field.id).optional(),
+});
+
+export const categoryChanges = categoryFields
+  .extend({applyToExisting: z.boolean()})
+  .partial();
 
 export const newCategory = categoryFields.extend({
   id: field.id.optional(),

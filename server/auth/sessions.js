@@ -1,11 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {addTime} from '@foredue/domain/dates';
-import {and, eq, gt, isNotNull, lt, or} from 'drizzle-orm';
+import {and, eq, gt, lt, or} from 'drizzle-orm';
 import {accountWithEmail} from '../core/access/accounts.js';
 import {Refusal, notFound} from '../core/http/refusals.js';
 import {hashOf} from '../core/secrets.js';
 import {forEachMembership} from '../members/members.js';
-import {members} from '../members/tables.js';
 import {memberWrites} from '../members/writes.js';
 import {workspacesOf} from '../workspaces/workspaces.js';
 import {isCurrentToken, newRefreshToken, sessionIdIn} from './refreshTokens.js';
@@ -106,10 +105,11 @@ export async function endSession({db}, request) {
 
 export async function endAllSessions(context) {
   await context.db.delete(sessions).where(eq(sessions.uid, context.uid));
-  await forEachMembership(
-    context,
-    isNotNull(members.pushToken),
-    (locked, member) => memberWrites.update(locked, member, {pushToken: null}),
+  await forEachMembership(context, undefined, (locked, member) =>
+    memberWrites.update(locked, member, {
+      pushToken: null,
+      linkKey: randomUUID(),
+    }),
   );
 }
 

@@ -2,9 +2,14 @@ import {addDays, monthOf} from '@foredue/domain/dates';
 import {asDocumentFilters} from '@foredue/domain/lists';
 import {totalIn} from '@foredue/domain/money';
 import {CURRENT_STATUSES, EXPENSE_STATUSES} from '@foredue/domain/status';
-import {sum} from 'drizzle-orm';
+import {count} from 'drizzle-orm';
 import {groupBy, sortBy, sumBy} from 'es-toolkit';
-import {documentsMatching, statusCounts} from '../documents/listing.js';
+import {
+  costToRenew,
+  documentsMatching,
+  noticesMatching,
+  statusCounts,
+} from '../documents/listing.js';
 import {documents} from '../documents/tables.js';
 import {
   amountOwed,
@@ -22,12 +27,20 @@ const tallyDocuments = (context, filters) =>
     .select({
       date: documents.sortDate,
       currency: documents.currency,
-      cost: sum(documents.renewalCost),
+      cost: costToRenew,
+      expiries: count(),
       ...statusCounts(context.today),
     })
     .from(documents)
     .where(documentsMatching(context, asDocumentFilters(filters)))
     .groupBy(documents.sortDate, documents.currency);
+
+const tallyNotices = (context, filters) =>
+  context.db
+    .select({date: documents.noticeBy, ...statusCounts(context.today)})
+    .from(documents)
+    .where(noticesMatching(context, filters))
+    .groupBy(documents.noticeBy);
 
 const tallyExpenses = (context, filters) =>
   context.db
@@ -62,7 +75,7 @@ function presentMonth({workspace}, [month, tallies]) {
     );
   return {
     month,
-    expiries: sumBy(CURRENT_STATUSES, status => countIn(tallies, status)),
+    expiries: countIn(tallies, 'expiries'),
     renewalCost: totalOf('cost'),
     unpaid: totalOf('owed'),
   };
@@ -72,6 +85,7 @@ function presentMonth({workspace}, [month, tallies]) {
 export async function countCalendar(context, filters) {
   const ofEachKind = await Promise.all([
     filters.kind === 'expense' ? [] : tallyDocuments(context, filters),
+    filters.kind === 'expense' ? [] : tallyNotices(context, filters),
     filters.kind === 'document' ? [] : tallyExpenses(context, filters),
   ]);
   const tallies = sortBy(ofEachKind.flat(), ['date']);

@@ -1,7 +1,10 @@
-import {addDays} from '@foredue/domain/dates';
+import {FIRST_DAY, addDays} from '@foredue/domain/dates';
+import {deadlinesOf, outcomeOf} from '@foredue/domain/deadlines';
 import {formatMoney} from '@foredue/domain/format';
+import {sentencesOf} from '@foredue/domain/headlines';
 import {asDocumentFilters} from '@foredue/domain/lists';
 import {and, asc, desc, eq} from 'drizzle-orm';
+import {compact} from 'es-toolkit';
 import {asMember} from '../core/access/membership.js';
 import {firstOrThrow} from '../core/http/refusals.js';
 import {openInAppUrl} from '../core/http/urls.js';
@@ -46,14 +49,28 @@ async function expiryEvents(context, t) {
   const rows = await nearest(context, documents, documents.sortDate, range =>
     documentsMatching(context, asDocumentFilters(range)),
   );
-  return rows.map(document => ({
-    // The lasting id makes a renewal move the event, not add another.
-    id: `document-${document.lastingId}`,
-    day: document.expiryDate,
-    sequence: document.feedSequence,
-    summary: t('calendar.expiry', {title: document.title}),
-    url: openInAppUrl(context, `documents/${document.id}`),
-  }));
+  return rows.flatMap(document => {
+    const {notice, expiry} = deadlinesOf(document);
+    const event = {
+      sequence: document.feedSequence,
+      url: openInAppUrl(context, `documents/${document.id}`),
+    };
+    // The lasting id makes a renewal move the events, not add others.
+    return compact([
+      notice && {
+        ...event,
+        id: `notice-${document.lastingId}`,
+        day: notice,
+        summary: sentencesOf(t, FIRST_DAY, document),
+      },
+      {
+        ...event,
+        id: `document-${document.lastingId}`,
+        day: expiry,
+        summary: t(`calendar.${outcomeOf(document)}`, {title: document.title}),
+      },
+    ]);
+  });
 }
 
 async function expenseEvents(context, t) {

@@ -1,5 +1,5 @@
 import {
-  categoryFields,
+  categoryChanges,
   categoryFilters,
   newCategory,
 } from '@foredue/domain/schemas/workspaces';
@@ -8,10 +8,10 @@ import {listRecords} from '../core/database/records.js';
 import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
 import {parse} from '../core/http/refusals.js';
 import {
+  changeCategory,
   createCategory,
   deleteCategory,
   findCategoryOrThrow,
-  renameCategory,
 } from './categories.js';
 import {presentCategory} from './names.js';
 import {categories} from './tables.js';
@@ -46,10 +46,10 @@ export const categoryRoutes = Router()
   .patch(
     '/categories/:id',
     write((context, request) =>
-      renameCategory(
+      changeCategory(
         context,
         idIn(request),
-        parse(categoryFields.partial(), request.body),
+        parse(categoryChanges, request.body),
       ),
     ),
   )

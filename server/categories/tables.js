@@ -1,4 +1,4 @@
-import {index, pgTable, text} from 'drizzle-orm/pg-core';
+import {index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {idColumn, positionColumn} from '../core/database/columns.js';
 import {workspaceIdColumn} from '../workspaces/tables.js';
 
@@ -13,6 +13,10 @@ export const categories = pgTable(
     kind: text().notNull(),
     // Which default category this began as, whatever it is now called.
     preset: text(),
+    icon: text(),
+    // What its new documents start with, where it is set.
+    reminderDays: integer().array(),
+    responsibleUid: uuid(),
   },
   table => [index().on(table.workspaceId, table.position)],
 );

@@ -17,6 +17,7 @@ import {documents} from '../documents/tables.js';
 import {
   OUT_OF_SERIES,
   expenseReplacements,
+  moveExpensesToBin,
   restoreExpensesIn,
 } from '../expenses/deletion.js';
 import {expenseSeries, expenses} from '../expenses/tables.js';
@@ -66,7 +67,7 @@ export async function deleteCompany(context, id, {confirmName}) {
     title: company.name,
     details: {strays},
   });
-  await expenseWrites.remove(context, isIts(expenses), {binItem});
+  await moveExpensesToBin(context, binItem, isIts(expenses));
   await copyToBin(context, binItem, expenseSeries, isIts(expenseSeries));
   await db.delete(expenseSeries).where(isIts(expenseSeries));
   await moveDocumentsToBin(context, binItem, isIts(documents));

@@ -2,11 +2,12 @@ import {periodOf} from '@foredue/domain/dates';
 import {forecastRange} from '@foredue/domain/figures';
 import {totalIn} from '@foredue/domain/money';
 import {NEXT_DUE_COUNT, nextDueOf} from '@foredue/domain/nextDue';
-import {sum} from 'drizzle-orm';
+import {uniqBy} from 'es-toolkit';
 import {Router} from 'express';
 import {asExpiry, asPayment, listCalendarItems} from '../calendar/items.js';
 import {answer} from '../core/http/handlers.js';
 import {
+  costToRenew,
   countByStatus,
   documentsMatching,
   listDocuments,
@@ -18,7 +19,7 @@ async function comingRenewalCost(context) {
   const {db, today, workspace} = context;
 
   const sums = await db
-    .select({currency: documents.currency, amount: sum(documents.renewalCost)})
+    .select({currency: documents.currency, amount: costToRenew})
     .from(documents)
     .where(documentsMatching(context, forecastRange(today)))
     .groupBy(documents.currency);
@@ -30,12 +31,17 @@ async function listNextDue(context) {
   const [expired, overdue, coming] = await Promise.all([
     listDocuments(context, {status: 'expired', order: 'desc'}, page),
     listExpenses(context, {status: 'overdue'}, page),
-    listCalendarItems(context, {owed: true, from: context.today}, page),
+    listCalendarItems(
+      context,
+      {owed: true, from: context.today},
+      {limit: 2 * NEXT_DUE_COUNT},
+    ),
   ]);
   return nextDueOf({
     expired: expired.items.map(asExpiry),
     overdue: overdue.items.map(asPayment),
-    coming: coming.items,
+    // A document with a day for notice is on the calendar twice.
+    coming: uniqBy(coming.items, ({id}) => id),
   });
 }
 

@@ -1,33 +1,48 @@
 // Some changes silence a document's reminders, so nobody makes one unnoticed.
+import {LAST_DAY} from '@foredue/domain/dates';
+import {noticeByOf} from '@foredue/domain/deadlines';
 import {canSee} from '@foredue/domain/permissions';
 import {isPutOff} from '@foredue/domain/renewal';
 import {eq, gte, inArray, lt, ne} from 'drizzle-orm';
-import {groupBy, pick} from 'es-toolkit';
+import {compact, groupBy, pick} from 'es-toolkit';
 import {ofWorkspace} from '../core/access/membership.js';
 import {teamOf} from '../members/members.js';
 import {members} from '../members/tables.js';
 import {notifications} from '../notifications/tables.js';
-import {notify} from '../notifications/writes.js';
+import {announceAssignments, notify} from '../notifications/writes.js';
 
 export const ANNOUNCEMENT_KINDS = [
   'postponed',
   'expiryRemoved',
   'archived',
   'deleted',
+  'noticeGiven',
+  'noticeShortened',
+  'autoRenewalSet',
 ];
 
-function kindOf({before, after}) {
-  if (!after) {
-    return 'deleted';
-  }
-  if (after.notRenewing && !before.notRenewing) {
-    return 'archived';
-  }
-  if (before.expiryDate && !after.expiryDate) {
-    return 'expiryRemoved';
-  }
-  return isPutOff(before, after) ? 'postponed' : null;
+function hasShorterNotice({before, after}) {
+  const withOldPeriod = noticeByOf({...before, expiryDate: after.expiryDate});
+  return (
+    Boolean(withOldPeriod) && (noticeByOf(after) ?? LAST_DAY) > withOldPeriod
+  );
 }
+
+const kindsOf = ({before, after}) =>
+  after
+    ? compact([
+        after.notRenewing && !before.notRenewing && 'archived',
+        before.expiryDate && !after.expiryDate && 'expiryRemoved',
+        isPutOff(before, after) && 'postponed',
+        after.noticeDecision === 'given' &&
+          before.noticeDecision !== 'given' &&
+          'noticeGiven',
+        hasShorterNotice({before, after}) && 'noticeShortened',
+        after.autoRenewMonths &&
+          after.autoRenewMonths !== before.autoRenewMonths &&
+          'autoRenewalSet',
+      ])
+    : ['deleted'];
 
 function entryAbout([{before, after}, ...others], reader) {
   const opensIt = after && others.length === 0 && canSee(reader, after);
@@ -44,7 +59,15 @@ function entryAbout([{before, after}, ...others], reader) {
 
 /** Tells the Owners and those responsible of each {before, after}, with one entry a kind. */
 export async function announceChanges(context, changes) {
-  const byKind = Object.entries(groupBy(changes.filter(kindOf), kindOf));
+  await announceAssignments(context, changes);
+  const byKind = Object.entries(
+    groupBy(
+      changes.flatMap(change =>
+        kindsOf(change).map(kind => ({...change, kind})),
+      ),
+      ({kind}) => kind,
+    ),
+  );
   if (byKind.length === 0) {
     return;
   }
@@ -68,6 +91,18 @@ export async function announceChanges(context, changes) {
   );
   await notify(context, entries);
 }
+
+const UNSET = {
+  responsibleUid: null,
+  autoRenewMonths: null,
+  noticeDecision: null,
+};
+
+export const announceAdditions = (context, added) =>
+  announceChanges(
+    context,
+    added.map(after => ({before: {...after, ...UNSET}, after})),
+  );
 
 export const announcementText = (t, {entry: {kind, details}, author}) =>
   t(`announcements.${kind}`, {

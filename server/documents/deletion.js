@@ -2,12 +2,7 @@ import {overwrittenBy} from '@foredue/domain/changes';
 import {and, inArray, isNull} from 'drizzle-orm';
 import {groupBy} from 'es-toolkit';
 import {ofWorkspace, requirePermission} from '../core/access/membership.js';
-import {
-  addBinItem,
-  copyFromBin,
-  copyToBin,
-  updateBinned,
-} from '../core/database/bin.js';
+import {addBinItem, copyToBin, updateBinned} from '../core/database/bin.js';
 import {isOneOf} from '../core/database/queries.js';
 import {updateRecord} from '../core/database/records.js';
 import {expenses} from '../expenses/tables.js';
@@ -17,8 +12,7 @@ import {requireWritablePlace} from '../filing/checks.js';
 import {filingReplacements} from '../filing/restoring.js';
 import {binItems} from '../history/tables.js';
 import {messages, readMarks, threads} from '../messages/tables.js';
-import {notifications} from '../notifications/tables.js';
-import {deliveries, reminderSteps} from '../reminders/tables.js';
+import {copyRemindersToBin} from '../reminders/writes.js';
 import {announceChanges} from './announcements.js';
 import {findDocumentOrThrow, requireLatestVersion} from './reads.js';
 import {presentDocument} from './rows.js';
@@ -26,33 +20,25 @@ import {documents} from './tables.js';
 import {isVersionOf} from './versions.js';
 import {documentWrites} from './writes.js';
 
-/** Each table that hangs on documents, parents first, with its rows for those ids. */
-function dependentsOf({db}, documentIds) {
-  const isTheirStep = inArray(reminderSteps.documentId, documentIds);
-  const isTheirThread = inArray(threads.lastingId, documentIds);
-  return [
-    [reminderSteps, isTheirStep],
-    [
-      deliveries,
-      inArray(
-        deliveries.stepId,
-        db
-          .select({id: reminderSteps.id})
-          .from(reminderSteps)
-          .where(isTheirStep),
-      ),
-    ],
-    [threads, isTheirThread],
-    [
-      messages,
-      inArray(
-        messages.threadId,
-        db.select({id: threads.threadId}).from(threads).where(isTheirThread),
-      ),
-    ],
-    [readMarks, inArray(readMarks.lastingId, documentIds)],
-    [notifications, inArray(notifications.documentId, documentIds)],
-  ];
+async function copyThreadsToBin(context, binItem, documentIds) {
+  const isTheirs = inArray(threads.lastingId, documentIds);
+  const threadIds = context.db
+    .select({id: threads.threadId})
+    .from(threads)
+    .where(isTheirs);
+  await copyToBin(context, binItem, threads, isTheirs);
+  await copyToBin(
+    context,
+    binItem,
+    messages,
+    inArray(messages.threadId, threadIds),
+  );
+  await copyToBin(
+    context,
+    binItem,
+    readMarks,
+    inArray(readMarks.lastingId, documentIds),
+  );
 }
 
 /** Their expenses stay, unlinked. Their links end for good. */
@@ -61,9 +47,8 @@ export async function moveDocumentsToBin(context, binItem, condition) {
     .select({id: documents.id})
     .from(documents)
     .where(ofWorkspace(context, documents, condition));
-  for (const [table, isDependent] of dependentsOf(context, ids)) {
-    await copyToBin(context, binItem, table, isDependent);
-  }
+  await copyThreadsToBin(context, binItem, ids);
+  await copyRemindersToBin(context, binItem, 'documentId', ids);
   const links = await relinkExpenses(
     context,
     table => inArray(table.documentId, ids),
@@ -98,16 +83,13 @@ export async function deleteDocument(context, document, {previous}) {
   return previous && {overwritten: overwrittenBy(previous, previous, document)};
 }
 
-/** Their steps come back as they were, so one that fell due meanwhile goes late, once. */
 export async function restoreDocumentsIn(context, binItem) {
   const restored = await documentWrites.restore(
     context,
     binItem,
     await filingReplacements(context, binItem, documents, 'document'),
   );
-  for (const [table] of dependentsOf(context, [])) {
-    await copyFromBin(context, binItem, table);
-  }
+
   for (const [documentId, links] of Object.entries(
     groupBy(binItem.details.links, link => link.documentId),
   )) {

@@ -1,11 +1,8 @@
-import {addDays} from '@foredue/domain/dates';
 import {FILING_FIELDS} from '@foredue/domain/filing';
-import {MAX_REMINDER_DAYS} from '@foredue/domain/reminders';
 import {searchTermsOf} from '@foredue/domain/search';
 import {
   and,
   eq,
-  gt,
   gte,
   isNotNull,
   isNull,
@@ -16,7 +13,7 @@ import {
   or,
   sql,
 } from 'drizzle-orm';
-import {mapValues} from 'es-toolkit';
+import {mapValues, pick} from 'es-toolkit';
 import {visible} from '../core/access/membership.js';
 import {pageByDay} from '../core/database/paging.js';
 import {countWhere, first, matching, within} from '../core/database/queries.js';
@@ -27,20 +24,52 @@ import {documentWrites} from './writes.js';
 export const expiresWithin = (from, to) =>
   and(isNotNull(documents.expiringFrom), within(documents.sortDate, from, to));
 
+/** The domain's openNoticeOf, as a condition, for a day in a range. */
+export const hasOpenNotice = (today, from, to) =>
+  and(
+    isNotNull(documents.noticeFrom),
+    gte(documents.noticeBy, today),
+    within(documents.noticeBy, from, to),
+  );
+
+export const nextDeadline = today =>
+  sql`case when ${hasOpenNotice(today)} then ${documents.noticeBy} else ${documents.sortDate} end`;
+
+export const hasDeadlineWithin = (today, to) =>
+  or(expiresWithin(today, to), hasOpenNotice(today, today, to));
+
+const isEnding = sql`${documents.noticeDecision} is not distinct from 'given'`;
+
+export const isToBeRenewed = sql`not (${isEnding})`;
+
+const isNearDeadline = today =>
+  or(
+    lte(documents.expiringFrom, today),
+    and(lte(documents.noticeFrom, today), gte(documents.noticeBy, today)),
+  );
+
 // The domain's documentStatus, as conditions that an index can answer.
 const STATUS_BY_DATE = {
   expired: today => lt(documents.sortDate, today),
-  expiring: today =>
-    and(
-      within(documents.sortDate, today, addDays(today, MAX_REMINDER_DAYS)),
-      lte(documents.expiringFrom, today),
-    ),
+  expiring: today => and(gte(documents.sortDate, today), isNearDeadline(today)),
   active: today =>
     and(
       gte(documents.sortDate, today),
-      or(isNull(documents.expiringFrom), gt(documents.expiringFrom, today)),
+      sql`${isNearDeadline(today)} is not true`,
     ),
 };
+
+// The domain's isNotStarted.
+const needsStarting = today =>
+  and(
+    isCurrent,
+    isNearDeadline(today),
+    isNull(documents.renewalStartedAt),
+    or(
+      and(isToBeRenewed, isNull(documents.autoRenewMonths)),
+      hasOpenNotice(today),
+    ),
+  );
 
 const hasStatus = (status, today) =>
   status === 'archived'
@@ -65,6 +94,7 @@ export function documentsMatching(context, filters) {
       ? expiresWithin(expiresFrom, expiresTo)
       : undefined,
     q ? isFoundBy(q) : undefined,
+    filters.notStarted ? needsStarting(context.today) : undefined,
   );
 }
 
@@ -82,6 +112,27 @@ export const listDocuments = (context, filters, query) =>
     },
     query,
   );
+
+/** The documents whose open day for notice is in the calendar's range. */
+export const noticesMatching = (context, {from, to, ...filters}) =>
+  and(
+    documentsMatching(context, pick(filters, FILING_FIELDS)),
+    hasOpenNotice(context.today, from, to),
+  );
+
+export const listNotices = (context, filters, query) =>
+  pageByDay(
+    context.db,
+    'noticeBy',
+    {
+      table: documents,
+      where: noticesMatching(context, filters),
+      present: row => presentDocument(context, row),
+    },
+    query,
+  );
+
+export const costToRenew = sql`sum(${documents.renewalCost}) filter (where ${isToBeRenewed})`;
 
 /** A select list that counts current documents by status. */
 export const statusCounts = today =>

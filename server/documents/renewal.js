@@ -1,19 +1,23 @@
 import {randomUUID} from 'node:crypto';
 import {changesTo, overwrittenBy} from '@foredue/domain/changes';
 import {todayIn} from '@foredue/domain/dates';
-import {renewalExpenseIdOf} from '@foredue/domain/derivedIds';
+import {outcomeOf} from '@foredue/domain/deadlines';
 import {renewalExpenseOf, renewedVersion} from '@foredue/domain/renewal';
 import {withLaterExpiryThan} from '@foredue/domain/schemas/documents';
 import {and, eq, isNotNull, ne} from 'drizzle-orm';
 import {z} from 'zod';
-import {renewalCategory} from '../categories/categories.js';
+import {renewalCategory} from '../categories/writes.js';
 import {ofWorkspace, requirePermission} from '../core/access/membership.js';
 import {QUIETLY} from '../core/database/changeLog.js';
 import {isAnyOf} from '../core/database/queries.js';
 import {findRecordOrThrow} from '../core/database/records.js';
 import {Refusal, parse} from '../core/http/refusals.js';
 import {expenses} from '../expenses/tables.js';
-import {expenseWrites, relinkExpenses} from '../expenses/writes.js';
+import {
+  expenseWrites,
+  insertExpense,
+  relinkExpenses,
+} from '../expenses/writes.js';
 import {attachFiles} from '../files/files.js';
 import {requireMayChange} from '../filing/checks.js';
 import {changeLog} from '../history/tables.js';
@@ -25,47 +29,48 @@ import {documents} from './tables.js';
 import {insertVersion, updateVersion} from './versions.js';
 import {documentWrites} from './writes.js';
 
-async function addRenewalExpense(context, version) {
-  await expenseWrites.insert(context, {
-    ...renewalExpenseOf(version, context.today),
-    categoryId: (await renewalCategory(context)).id,
-    responsibleUid: await ifResponsible(context, version.responsibleUid),
-  });
-}
-
-export async function renewDocument(context, document, {previous, ...renewal}) {
-  await requireMayChange(context, 'document', document, {});
-  requireLatestVersion(document);
-  if (document.notRenewing) {
-    requirePermission(context, 'manageItems');
-  }
-  parse(withLaterExpiryThan(document, z.looseObject({})), renewal);
-  await attachFiles(context, renewal.fileKeys, 'fileKeys');
-
+/** Makes the next version, with its expense. It checks nobody's rights. */
+export async function addVersion(context, document, renewal) {
   const renewed = renewedVersion(document, {id: randomUUID(), ...renewal});
+  const expense = renewalExpenseOf(renewed, renewal, context.today);
   const version = await insertVersion(
     context,
     {
       ...renewed,
-      createdBy: context.uid,
+      createdBy: context.uid ?? document.createdBy,
       feedSequence: document.feedSequence + 1,
-      renewalExpenseId: renewed.renewedFor && renewalExpenseIdOf(renewed.id),
+      renewalExpenseId: expense?.id ?? null,
     },
     {action: 'renewed', follows: document},
   );
   await updateVersion(context, document, {nextVersionId: version.id});
-
   // Expenses belong to the document, whatever its version.
   await relinkExpenses(
     context,
     table => eq(table.documentId, document.id),
     version.id,
   );
-  if (version.renewalExpenseId) {
-    await addRenewalExpense(context, version);
+  if (expense) {
+    await insertExpense(context, {
+      ...expense,
+      categoryId: (await renewalCategory(context)).id,
+      responsibleUid: await ifResponsible(context, version.responsibleUid),
+    });
   }
+  return version;
+}
+
+export async function renewDocument(context, document, {previous, ...renewal}) {
+  await requireMayChange(context, 'document', document, {});
+  requireLatestVersion(document);
+  if (document.notRenewing || outcomeOf(document) === 'ends') {
+    requirePermission(context, 'manageItems');
+  }
+  parse(withLaterExpiryThan(document, z.looseObject({})), renewal);
+  await attachFiles(context, renewal.fileKeys, 'fileKeys');
+  const version = await addVersion(context, document, renewal);
   const overwritten =
-    previous && overwrittenBy(changesTo(document, renewed), previous, document);
+    previous && overwrittenBy(changesTo(document, version), previous, document);
   return {...version, overwritten};
 }
 
@@ -93,10 +98,10 @@ export async function revertRenewal(context, version) {
   });
   const changes = {nextVersionId: null, feedSequence: version.feedSequence + 1};
   const current = await updateVersion(context, previous, changes);
-  await documentWrites.note(context, version, current, 'renewalUndone');
+
   // A reminder whose day came while it seemed renewed goes late.
   const renewedOn = todayIn(context.workspace.timeZone, previous.updatedAt);
-  await scheduleReminders({...context, today: renewedOn}, current);
+  await scheduleReminders({...context, today: renewedOn}, [current]);
   return current;
 }
 
@@ -124,6 +129,7 @@ export async function undoRenewal(context, version) {
     throw new Refusal(409, 'not_renewed');
   }
   const current = await revertRenewal(context, version);
+  await documentWrites.note(context, version, current, 'renewalUndone');
   await announceChanges(context, [{before: version, after: current}]);
   return current;
 }

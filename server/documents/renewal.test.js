@@ -222,3 +222,28 @@ test('what a renewal cost becomes the new version’s renewal cost', async () =>
 
   assert.equal(renewed.renewalCost, '500.00');
 });
+
+for (const [choice, expected] of [
+  [{alreadyPaid: true}, [['paid', '2025-03-01']]],
+  [{dueDate: '2025-04-15'}, [['unpaid', '2025-04-15']]],
+  [{noExpense: true}, []],
+]) {
+  test(`a renewal with ${JSON.stringify(choice)} adds its expense accordingly`, async () => {
+    const {owner, addDocument} = await startBusiness(server);
+    const {id} = await addDocument({expiryDate: '2025-03-20'});
+
+    await owner.post(`/documents/${id}/renew`, {
+      expiryDate: '2026-03-20',
+      cost: '500',
+      ...choice,
+    });
+
+    assert.deepEqual(
+      (await owner.list('/expenses')).map(({status, dueDate}) => [
+        status,
+        dueDate,
+      ]),
+      expected,
+    );
+  });
+}

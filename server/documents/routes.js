@@ -4,6 +4,8 @@ import {
   documentFilters,
   newDocument,
   renewalFields,
+  selection,
+  selectionChanges,
 } from '@foredue/domain/schemas/documents';
 import {Router} from 'express';
 import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
@@ -15,6 +17,7 @@ import {countByStatus, listDocuments} from './listing.js';
 import {findDocumentOrThrow} from './reads.js';
 import {renewDocument, undoRenewal} from './renewal.js';
 import {presentDocument} from './rows.js';
+import {changeSelected, deleteSelected} from './selections.js';
 import {listVersions} from './versions.js';
 
 const onDocument = (work, schema) => async (context, request) => {
@@ -59,6 +62,16 @@ export const documentRoutes = Router()
         ),
       CREATED,
     ),
+  )
+  .patch(
+    '/documents',
+    write((context, {body}) =>
+      changeSelected(context, parse(selectionChanges, body)),
+    ),
+  )
+  .delete(
+    '/documents',
+    write((context, {body}) => deleteSelected(context, parse(selection, body))),
   )
   .get(
     '/documents/:id',

@@ -1,20 +1,23 @@
 // Between a document as it is stored and as the API shows it.
+import {deadlinesOf, noticeByOf} from '@foredue/domain/deadlines';
 import {searchTextOf} from '@foredue/domain/search';
 import {documentStatus, expiringFrom} from '@foredue/domain/status';
 import {getTableColumns} from 'drizzle-orm';
-import {pick} from 'es-toolkit';
+import {pick, without} from 'es-toolkit';
 import {documents} from './tables.js';
 
-const DERIVED_FIELDS = [
+export const DERIVED_FIELDS = [
   'status',
   'expiringFrom',
+  'noticeFrom',
   'searchText',
-  'sortDate',
   'feedSequence',
 ];
 
-const SHOWN_FIELDS = Object.keys(getTableColumns(documents)).filter(
-  field => !DERIVED_FIELDS.includes(field),
+const SHOWN_FIELDS = without(
+  Object.keys(getTableColumns(documents)),
+  'sortDate',
+  ...DERIVED_FIELDS,
 );
 
 export const SHOWN_COLUMNS = pick(documents, [...SHOWN_FIELDS, 'sortDate']);
@@ -22,7 +25,9 @@ export const SHOWN_COLUMNS = pick(documents, [...SHOWN_FIELDS, 'sortDate']);
 export const withDerivedColumns = ({today, now}, document) => ({
   ...document,
   status: documentStatus(document, today),
-  expiringFrom: expiringFrom(document),
+  expiringFrom: expiringFrom(document.expiryDate, document),
+  noticeBy: noticeByOf(document),
+  noticeFrom: expiringFrom(deadlinesOf(document).notice, document),
   searchText: searchTextOf(document),
   // PostgreSQL works this one out, and refuses to be given it.
   sortDate: undefined,

@@ -16,6 +16,12 @@ import {filingColumns} from '../filing/tables.js';
 // unlucky write then files away. The default is 4,096 kB.
 const SHORT_BACKLOG = {gin_pending_list_limit: 256};
 
+const statusColumns = table => [
+  table.expiringFrom,
+  table.noticeFrom,
+  table.noticeBy,
+];
+
 export const documents = pgTable(
   'documents',
   {
@@ -27,6 +33,11 @@ export const documents = pgTable(
     issueDate: date(),
     expiryDate: date(),
     reminderDays: integer().array().notNull(),
+    noticeDays: integer(),
+    noticeMonths: integer(),
+    autoRenewMonths: integer(),
+    // 'renew' or 'given'.
+    noticeDecision: text(),
     renewalCost: money(),
     currency: text().notNull(),
     notes: text().notNull().default(''),
@@ -48,6 +59,9 @@ export const documents = pgTable(
     // Worked out from the fields above, and stored so that indexes can serve.
     status: text().notNull(),
     expiringFrom: date(),
+    noticeBy: date(),
+    // The same as expiringFrom, for a day of notice on which nobody has decided.
+    noticeFrom: date(),
     searchText: text().notNull(),
     sortDate: date()
       .notNull()
@@ -64,15 +78,16 @@ export const documents = pgTable(
       table.searchText,
     ),
     index('documents_counts')
-      .on(table.workspaceId, table.sortDate, table.expiringFrom)
+      .on(table.workspaceId, table.sortDate, ...statusColumns(table))
       .where(sql`status <> 'archived'`),
     index('documents_costs')
       .on(
         table.workspaceId,
         table.sortDate,
         table.currency,
-        table.expiringFrom,
+        ...statusColumns(table),
         table.renewalCost,
+        table.noticeDecision,
       )
       .where(sql`status <> 'archived'`),
     index('documents_by_responsible').on(
@@ -80,16 +95,25 @@ export const documents = pgTable(
       table.workspaceId,
       table.sortDate,
       table.status,
-      table.expiringFrom,
+      ...statusColumns(table),
     ),
     index('documents_by_company').on(
       table.companyId,
       table.workspaceId,
       table.sortDate,
       table.status,
-      table.expiringFrom,
+      ...statusColumns(table),
       table.responsibleUid,
     ),
+    index('documents_by_notice')
+      .on(table.workspaceId, table.noticeBy, table.id)
+      .where(sql`notice_from is not null`),
+    index('documents_settled_by_time')
+      .on(table.expiryDate)
+      .where(
+        sql`status <> 'archived' and (auto_renew_months is not null or notice_decision = 'given')`,
+      ),
+    index('documents_by_title').on(table.workspaceId, table.title),
     index().on(table.branchId, table.sortDate),
     index().on(table.categoryId, table.sortDate),
     index('documents_search')

@@ -1,18 +1,24 @@
 import {touches} from '@foredue/domain/changes';
 import {wholeDocument} from '@foredue/domain/schemas/documents';
 import {desc, eq} from 'drizzle-orm';
+import {uniq} from 'es-toolkit';
 import {ofWorkspace} from '../core/access/membership.js';
 import {parse} from '../core/http/refusals.js';
-import {withdrawFalseAlarms} from '../notifications/writes.js';
-import {
-  hasSamePlan,
-  planReminders,
-  scheduleReminders,
-} from '../reminders/writes.js';
+import {followPlans, scheduleReminders} from '../reminders/writes.js';
 import {findDocumentOrThrow} from './reads.js';
-import {presentDocument, withDerivedColumns} from './rows.js';
+import {DERIVED_FIELDS, presentDocument, withDerivedColumns} from './rows.js';
 import {documents} from './tables.js';
 import {documentWrites} from './writes.js';
+
+const SHOWN_IN_FEED = [
+  'title',
+  'expiryDate',
+  'notRenewing',
+  'noticeDays',
+  'noticeMonths',
+  'autoRenewMonths',
+  'noticeDecision',
+];
 
 export const isVersionOf = (context, document) =>
   ofWorkspace(context, documents, eq(documents.lastingId, document.lastingId));
@@ -31,20 +37,29 @@ export async function insertVersion(context, version, history) {
   parse(wholeDocument, version);
   const values = withDerivedColumns(context, version);
   const row = await documentWrites.insert(context, values, history);
-  await scheduleReminders(context, row);
+  await scheduleReminders(context, [row]);
   return presentDocument(context, row);
 }
 
-export async function updateVersion(context, document, changes, action) {
-  const changed = parse(wholeDocument, {...document, ...changes});
-  if (touches(changes, ['title', 'expiryDate', 'notRenewing'])) {
-    changed.feedSequence += 1;
-  }
-  const values = withDerivedColumns(context, changed);
-  const row = await documentWrites.update(context, document, values, action);
-  if (!hasSamePlan(document, row)) {
-    await planReminders(context, row);
-    await withdrawFalseAlarms(context, row);
-  }
-  return presentDocument(context, row);
+/** Stores each {before, changes}, and gives each {before, after}. */
+export async function updateVersions(context, edits, action) {
+  const pairs = edits.map(({before, changes}) => {
+    const changed = parse(wholeDocument, {...before, ...changes});
+    changed.feedSequence += touches(changes, SHOWN_IN_FEED) ? 1 : 0;
+    return {before, after: withDerivedColumns(context, changed)};
+  });
+  const fields = uniq([
+    ...edits.flatMap(({changes}) => Object.keys(changes)),
+    ...DERIVED_FIELDS,
+    'noticeBy',
+    'updatedAt',
+  ]);
+  await documentWrites.updateEach(context, pairs, fields, action);
+  await followPlans(context, pairs);
+  return pairs;
+}
+
+export async function updateVersion(context, before, changes, action) {
+  const [{after}] = await updateVersions(context, [{before, changes}], action);
+  return presentDocument(context, after);
 }

@@ -7,12 +7,22 @@ import {findRecordOrThrow, selectRecord} from '../core/database/records.js';
 import {keepFiles} from '../files/files.js';
 import {requireWritablePlace} from '../filing/checks.js';
 import {filingReplacements} from '../filing/restoring.js';
+import {copyRemindersToBin} from '../reminders/writes.js';
 import {findExpenseOrThrow} from './expenses.js';
 import {latestIdOf, presentExpense} from './listing.js';
 import {overwrittenIn} from './overwriting.js';
 import {cutFromSeries, saveSeries, seriesOf} from './series.js';
 import {expenseSeries, expenses} from './tables.js';
 import {expenseWrites} from './writes.js';
+
+export async function moveExpensesToBin(context, binItem, condition) {
+  const ids = context.db
+    .select({id: expenses.id})
+    .from(expenses)
+    .where(condition);
+  await copyRemindersToBin(context, binItem, 'expenseId', ids);
+  await expenseWrites.remove(context, condition, {binItem});
+}
 
 export async function deleteExpense(context, id, {scope, ...seen}) {
   const expense = await findExpenseOrThrow(context, id);
@@ -36,7 +46,7 @@ export async function deleteExpense(context, id, {scope, ...seen}) {
       title,
       details,
     });
-    await expenseWrites.remove(context, isOneOf(expenses, going), {binItem});
+    await moveExpensesToBin(context, binItem, isOneOf(expenses, going));
   }
   const [[named], later] = partition(going, each => each.id === id);
   const overwritten = overwrittenIn(

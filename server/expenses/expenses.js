@@ -11,13 +11,14 @@ import {documents} from '../documents/tables.js';
 import {attachFiles} from '../files/files.js';
 import {requireMayAdd, requireMayChange} from '../filing/checks.js';
 import {ifResponsible} from '../members/members.js';
+import {announceAssignments} from '../notifications/writes.js';
 import {unpaidAfter} from './instances.js';
 import {latestIdOf, presentExpense} from './listing.js';
 import {overwrittenIn} from './overwriting.js';
 import {changeLaterInstances, startSeries} from './series.js';
 import {requireSoundScope} from './seriesChecks.js';
 import {expenses} from './tables.js';
-import {expenseWrites, updateExpense} from './writes.js';
+import {insertExpense, updateExpense} from './writes.js';
 
 const wholeExpense = withEndAfterDue(z.looseObject({}));
 
@@ -60,10 +61,11 @@ export async function createExpense(context, input) {
     ...input,
     documentId: document?.id,
   };
-  const expense = await expenseWrites.insert(context, {
+  const expense = await insertExpense(context, {
     ...values,
     ...dependentFields(context, values),
   });
+  await announceAssignments(context, [{after: expense}]);
   return presentExpense(context, await withItsSeries(context, expense, input));
 }
 
@@ -114,6 +116,10 @@ export async function changeExpense(
   const values = {
     ...(staysPaid ? pick(changes, OPEN_ONCE_PAID) : changes),
     ...dependentFields(context, {...expense, ...changes}),
+    // A debit that is set back to unpaid has failed, and must not be marked paid again.
+    ...(expense.status === 'paid' &&
+      changes.status === 'unpaid' &&
+      expense.dueDate <= context.today && {paidAutomatically: false}),
   };
 
   await requireMayChange(context, 'expense', expense, changes);
@@ -136,6 +142,9 @@ export async function changeExpense(
     await updateExpense(context, expense, values),
     edit,
   );
+  await announceAssignments(context, [
+    {before: expense, after: {...saved, ...changes}},
+  ]);
   const laterNow = reachesLater ? await unpaidAfter(context, expense) : [];
   const overwritten = overwrittenIn(
     {expense, later},

@@ -13,7 +13,7 @@ import {QUIETLY, selectDoneAfter} from '../core/database/changeLog.js';
 import {isOneOf} from '../core/database/queries.js';
 import {findRecordOrThrow, updateRecord} from '../core/database/records.js';
 import {expenseSeries, expenses} from './tables.js';
-import {expenseWrites} from './writes.js';
+import {expenseWrites, insertInstances} from './writes.js';
 
 export const instancesOf = ({db}, seriesId, ...conditions) =>
   db
@@ -50,7 +50,7 @@ export async function addInstances(context, series, instances) {
   const rows = instances
     .filter(({seriesIndex}) => !series.deletedIndexes.includes(seriesIndex))
     .map(instance => ({...copied, ...instance, seriesId: series.id}));
-  await expenseWrites.insertAll(context, rows);
+  await insertInstances(context, rows);
   await updateRecord(context, expenseSeries, series.id, {
     nextIndex: indexAfter(series, instances.at(-1).seriesIndex),
   });

@@ -1,5 +1,6 @@
-import {and, eq, exists, gt, isNull, or} from 'drizzle-orm';
+import {and, eq, exists, gt, isNull, or, sql} from 'drizzle-orm';
 import {
+  boolean,
   date,
   index,
   integer,
@@ -21,6 +22,7 @@ const repeatedColumns = () => ({
   currency: text().notNull(),
   recurrence: text().notNull().default('none'),
   recurrenceEnd: date(),
+  paidAutomatically: boolean().notNull().default(false),
   // Never 'overdue', which is worked out from the due date.
   status: text().notNull().default('unpaid'),
 });
@@ -50,6 +52,8 @@ export const expenses = pgTable(
     ...repeatedColumns(),
     dueDate: date().notNull(),
     paidAt: date(),
+    // It has no reminder on that day.
+    enteredOn: date(),
     receiptKey: text(),
     seriesId: uuid().references(() => expenseSeries.id, {onDelete: 'set null'}),
     seriesIndex: integer(),
@@ -89,6 +93,10 @@ export const expenses = pgTable(
     index().on(table.categoryId, table.dueDate),
     index().on(table.documentId),
     index().on(table.receiptKey),
+    index('expenses_by_title').on(table.workspaceId, table.title),
+    index('expenses_to_debit')
+      .on(table.dueDate)
+      .where(sql`paid_automatically and status = 'unpaid'`),
   ],
 );
 

@@ -3,6 +3,7 @@ import {expenseFields} from '@foredue/domain/schemas/expenses';
 import {pick} from 'es-toolkit';
 import {ofWorkspace} from '../core/access/membership.js';
 import {QUIETLY, loggedWrites} from '../core/database/changeLog.js';
+import {followPlans, scheduleReminders} from '../reminders/writes.js';
 import {expenseSeries, expenses} from './tables.js';
 
 export const expenseWrites = loggedWrites({
@@ -13,14 +14,34 @@ export const expenseWrites = loggedWrites({
 
 const SHOWN_IN_FEED = ['title', 'dueDate', 'amount', 'currency', 'status'];
 
-export function updateExpense(context, expense, changes, action) {
-  const movesEvent = touches(changesTo(expense, changes), SHOWN_IN_FEED);
-  return expenseWrites.update(
+export async function insertExpense(context, values) {
+  const expense = await expenseWrites.insert(context, {
+    ...values,
+    enteredOn: context.today,
+  });
+  await scheduleReminders(context, [expense]);
+  return expense;
+}
+
+export async function insertInstances(context, rows) {
+  const entered = rows.map(row => ({...row, enteredOn: context.today}));
+  await scheduleReminders(
     context,
-    expense,
-    {...changes, feedSequence: expense.feedSequence + (movesEvent ? 1 : 0)},
+    await expenseWrites.insertAll(context, entered),
+  );
+}
+
+export async function updateExpense(context, before, changes, action) {
+  const movesEvent = touches(changesTo(before, changes), SHOWN_IN_FEED);
+  const feedSequence = before.feedSequence + (movesEvent ? 1 : 0);
+  const after = await expenseWrites.update(
+    context,
+    before,
+    {...changes, feedSequence},
     action,
   );
+  await followPlans(context, [{before, after}]);
+  return after;
 }
 
 /**

@@ -15,6 +15,7 @@ import {expenses} from '../expenses/tables.js';
 import {changeLog} from '../history/tables.js';
 import {members} from '../members/tables.js';
 import {messages} from '../messages/tables.js';
+import {NOTICE_COLUMNS} from '../reports/csv.js';
 
 const allOf = (table, order, present) => context =>
   inBatches(context.db, {
@@ -63,6 +64,7 @@ export const SHEETS = {
       'expiryDate',
       'status',
       'reminderDays',
+      ...NOTICE_COLUMNS,
       'renewalCost',
       'currency',
       'notes',
@@ -90,6 +92,7 @@ export const SHEETS = {
       'dueDate',
       'status',
       'paidAt',
+      'paidAutomatically',
       'amount',
       'currency',
       'recurrence',
@@ -110,7 +113,7 @@ export const SHEETS = {
     rows: allOf(branches, [branches.position]),
   },
   categories: {
-    columns: ['name', 'kind', 'id'],
+    columns: ['name', 'kind', 'reminderDays', 'responsibleUid', 'id'],
     rows: allOf(categories, [categories.position], presentCategory),
   },
   members: {

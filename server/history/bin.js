@@ -8,6 +8,7 @@ import {branches, companies} from '../companies/tables.js';
 import {ofWorkspace, requirePermission} from '../core/access/membership.js';
 import {
   binnedValues,
+  copyFromBin,
   findBinItemOrThrow,
   isStillInBin,
 } from '../core/database/bin.js';
@@ -21,7 +22,9 @@ import {restoreDocument} from '../documents/deletion.js';
 import {documents} from '../documents/tables.js';
 import {restoreExpense} from '../expenses/deletion.js';
 import {expenses} from '../expenses/tables.js';
+import {messages, readMarks, threads} from '../messages/tables.js';
 import {notifications} from '../notifications/tables.js';
+import {deliveries, reminderSteps} from '../reminders/tables.js';
 import {binItems, changeLog} from './tables.js';
 
 const RESTORE_BY_KIND = {
@@ -29,6 +32,17 @@ const RESTORE_BY_KIND = {
   expense: restoreExpense,
   company: restoreCompany,
 };
+
+// What hangs on documents and expenses, parents first. Steps come back as they
+// were, so one that fell due meanwhile goes late, once.
+const DEPENDENTS = [
+  reminderSteps,
+  deliveries,
+  notifications,
+  threads,
+  messages,
+  readMarks,
+];
 
 export function listBin(context, query) {
   requirePermission(context, 'seeTeam');
@@ -60,6 +74,9 @@ export async function restoreFromBin(context, kind, recordId) {
   const item = await findBinItemOrThrow(context, recordId, kind);
   requirePermission(context, PERMISSION_TO_DELETE[kind]);
   const record = await RESTORE_BY_KIND[kind](context, item);
+  for (const table of DEPENDENTS) {
+    await copyFromBin(context, item, table);
+  }
   await deleteRecord(context, binItems, item.id);
   return record;
 }

@@ -36,6 +36,7 @@ async function startAfresh(context) {
   await memberWrites.updateWhere(context, undefined, {
     feedTokenHash: null,
     pushToken: null,
+    linkKey: randomUUID(),
   });
   const owners = await ownersOf(context);
   await notify(

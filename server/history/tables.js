@@ -46,6 +46,9 @@ export const changeLog = pgTable(
     primaryKey({columns: [table.workspaceId, table.position]}),
     index().on(table.lastingId),
     index().on(table.batchId, table.kind, table.action),
+    index('change_log_by_itself')
+      .on(table.at)
+      .where(sql`uid is null and action is not null`),
     index('change_log_activity')
       .on(table.workspaceId, table.position)
       .where(sql`is_first`),

@@ -20,6 +20,7 @@ const KNOWN_TO_LEADS = [
   'channels',
   'whatsapp',
   'whatsappOptIn',
+  'paymentReminders',
   'invitationExpiresAt',
 ];
 

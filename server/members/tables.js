@@ -28,7 +28,10 @@ export const members = pgTable(
     channels: jsonb().notNull(),
     whatsapp: text(),
     whatsappOptIn: boolean().notNull().default(false),
+    paymentReminders: boolean().notNull().default(true),
     pushToken: text(),
+    // Part of what signs the links in their reminders, so a new one ends them all.
+    linkKey: uuid().notNull().defaultRandom(),
     feedTokenHash: text(),
     invitationId: uuid(),
     invitedBy: uuid(),

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {startWithAssignedLicence} from '../../dev/testing/assignedLicence.js';
-import {valuesOf} from '../../dev/testing/business.js';
 import {shareTestServer} from '../../dev/testing/sharedServer.js';
 
 const server = await shareTestServer();
@@ -19,7 +18,10 @@ async function startMentioning() {
         mentions: [member.uid],
         ...fields,
       }),
-    inbox: async field => valuesOf(await member.get('/notifications'), field),
+    inbox: async field =>
+      (await member.list('/notifications'))
+        .filter(({kind}) => kind !== 'assigned')
+        .map(entry => entry[field]),
   };
 }
 

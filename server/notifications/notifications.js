@@ -5,23 +5,30 @@ import {pageByPosition} from '../core/database/paging.js';
 import {isAnyOf} from '../core/database/queries.js';
 import {firstOrThrow} from '../core/http/refusals.js';
 import {documents, isLatestVersionOf} from '../documents/tables.js';
+import {expenses} from '../expenses/tables.js';
+import {withNamedItems} from '../filing/names.js';
 import {members} from '../members/tables.js';
 import {messages} from '../messages/tables.js';
 import {notifications} from './tables.js';
 import {inboxText} from './wording.js';
 
 function inInbox(context, ...conditions) {
-  const itsDocument = context.db
-    .select({id: documents.id})
-    .from(documents)
-    .where(
-      visible(context, documents, eq(documents.id, notifications.documentId)),
+  const seesIts = (table, id) =>
+    or(
+      isNull(id),
+      exists(
+        context.db
+          .select({id: table.id})
+          .from(table)
+          .where(visible(context, table, eq(table.id, id))),
+      ),
     );
   return ofWorkspace(
     context,
     notifications,
     eq(notifications.uid, context.uid),
-    or(isNull(notifications.documentId), exists(itsDocument)),
+    seesIts(documents, notifications.documentId),
+    seesIts(expenses, notifications.expenseId),
     ...conditions,
   );
 }
@@ -31,11 +38,13 @@ async function selectEntries(context, condition) {
     .select({
       entry: notifications,
       document: documents,
+      expense: expenses,
       author: members.displayName,
       message: messages.text,
     })
     .from(notifications)
     .leftJoin(documents, isLatestVersionOf(notifications.documentId))
+    .leftJoin(expenses, eq(expenses.id, notifications.expenseId))
     .leftJoin(
       members,
       ofWorkspace(context, members, eq(members.uid, notifications.authorUid)),
@@ -51,7 +60,11 @@ async function selectEntries(context, condition) {
     )
     .where(condition)
     .orderBy(desc(notifications.position));
-  return rows.map(row => ({
+  const named = await withNamedItems(
+    context,
+    rows.map(row => ({...row, item: row.document ?? row.expense})),
+  );
+  return named.map(row => ({
     ...omit(row.entry, ['details']),
     text: inboxText(context, row),
     ...(row.document && !row.message && {targetId: row.document.id}),

@@ -13,7 +13,10 @@ async function startWithTwoEntries() {
   await server.sweep();
   const visa = await business.addAssigned({expiryDate: '2025-03-08'});
   await server.sweep();
-  const inbox = async () => (await business.member.get('/notifications')).items;
+  const inbox = async () =>
+    (await business.member.list('/notifications')).filter(
+      ({kind}) => kind === 'reminder',
+    );
   const fieldOfEach = async field => (await inbox()).map(entry => entry[field]);
   const [{id}] = await inbox();
   return {...business, visa, fieldOfEach, newest: `/notifications/${id}`};

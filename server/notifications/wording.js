@@ -1,6 +1,12 @@
 // An entry is put into words when it is read, so that it is in the reader's
 // language and true of the document as it is now.
-import {headlineOf} from '@foredue/domain/headlines';
+import {outcomeOf} from '@foredue/domain/deadlines';
+import {formatMoney} from '@foredue/domain/format';
+import {
+  headlineOf,
+  otherwiseText,
+  sentencesOf,
+} from '@foredue/domain/headlines';
 import {isEscalation} from '@foredue/domain/reminders';
 import {translatorFor} from '../core/locales/index.js';
 import {
@@ -20,18 +26,36 @@ function quoteFrom(message) {
   return firstLeftOut ? `${line.slice(0, firstLeftOut.index)}…` : line;
 }
 
-function reminderText(t, {entry, document}, today) {
-  const isUnattended = isEscalation(entry) && !document.renewalStartedAt;
-  return t(isUnattended ? 'reminders.inboxNotStarted' : 'reminders.inbox', {
-    headline: headlineOf(t, today, document),
-    expiryDate: document.expiryDate,
-  });
+function reminderText(t, {entry, item}, {today, language}) {
+  const values = {
+    headline: headlineOf(t, today, item),
+    otherwise: otherwiseText(t, today, item),
+    expiryDate: item.expiryDate,
+  };
+  if (item.amount) {
+    return t('reminders.inboxPayment', {
+      ...values,
+      amount: formatMoney(item.amount, item.currency, language),
+    });
+  }
+  if (values.otherwise || outcomeOf(item) !== 'expires') {
+    return sentencesOf(t, today, item);
+  }
+  const isUnattended = isEscalation(entry) && !item.renewalStartedAt;
+  return t(
+    isUnattended ? 'reminders.inboxNotStarted' : 'reminders.inbox',
+    values,
+  );
 }
 
 const TEXT_BY_KIND = {
   ...Object.fromEntries(
-    ANNOUNCEMENT_KINDS.map(kind => [kind, announcementText]),
+    [...ANNOUNCEMENT_KINDS, 'assigned', 'handedOver'].map(kind => [
+      kind,
+      announcementText,
+    ]),
   ),
+  renewed: (t, {item}) => `${t('reminders.renewed', item)}.`,
   test: t => t('reminders.test.heading'),
   restored: t => t('mail.restored.inbox'),
   summary: (t, {entry}) =>
@@ -44,9 +68,9 @@ const TEXT_BY_KIND = {
     }),
 };
 
-export const inboxText = ({language, today}, row) =>
+export const inboxText = (context, row) =>
   (TEXT_BY_KIND[row.entry.kind] ?? reminderText)(
-    translatorFor(language),
+    translatorFor(context.language),
     row,
-    today,
+    context,
   );

@@ -1,7 +1,8 @@
 import {STEP_KINDS} from '@foredue/domain/reminders';
-import {eq, inArray} from 'drizzle-orm';
+import {inArray, or} from 'drizzle-orm';
+import {groupBy, partition} from 'es-toolkit';
 import {ofWorkspace} from '../core/access/membership.js';
-import {insertAll} from '../core/database/queries.js';
+import {insertAll, isAnyOf} from '../core/database/queries.js';
 import {notifications} from './tables.js';
 
 /** Each entry is {uid, kind, details?, targetId?, documentId?, authorUid?}. */
@@ -16,6 +17,26 @@ export const notify = ({db, workspace, now}, entries) =>
     })),
   );
 
+/** The part of an entry that makes it open a document or an expense, and show only while that does. */
+export const openingOf = ({id, lastingId}) => ({
+  targetId: id,
+  ...(lastingId ? {documentId: lastingId} : {expenseId: id}),
+});
+
+export function isAbout(items) {
+  const [papers, payments] = partition(items, ({lastingId}) => lastingId);
+  return or(
+    isAnyOf(
+      notifications.documentId,
+      papers.map(({lastingId}) => lastingId),
+    ),
+    isAnyOf(
+      notifications.expenseId,
+      payments.map(({id}) => id),
+    ),
+  );
+}
+
 export const removeReminderEntries = (context, condition) =>
   context.db
     .delete(notifications)
@@ -28,12 +49,29 @@ export const removeReminderEntries = (context, condition) =>
       ),
     );
 
-/** Once a document is renewed, archived or no longer near its expiry. */
-export async function withdrawFalseAlarms(context, {status, lastingId}) {
-  if (status === 'active' || status === 'archived') {
-    await removeReminderEntries(
-      context,
-      eq(notifications.documentId, lastingId),
-    );
-  }
+/** Tells each person once of what someone else has made them responsible for. */
+export function announceAssignments(context, pairs) {
+  const assigned = pairs
+    .filter(
+      ({before, after}) =>
+        after?.responsibleUid &&
+        ![before?.responsibleUid, context.uid].includes(after.responsibleUid),
+    )
+    .map(({after}) => after);
+  return notify(
+    context,
+    Object.values(groupBy(assigned, item => item.responsibleUid)).map(
+      ([item, ...others]) => ({
+        uid: item.responsibleUid,
+        kind: 'assigned',
+        authorUid: context.uid,
+        details: {
+          lastingId: item.lastingId,
+          title: item.title,
+          more: others.length,
+        },
+        ...(others.length === 0 && openingOf(item)),
+      }),
+    ),
+  );
 }

@@ -24,7 +24,7 @@ async function withLastReminderFailed(context, team) {
   );
   return failed
     .filter(reminder => isStillTheirs(context, team, reminder))
-    .map(({document}) => document.id);
+    .map(({item}) => item.id);
 }
 
 const isReachable = (context, member) =>

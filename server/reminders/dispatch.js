@@ -6,38 +6,33 @@ import {ofWorkspace} from '../core/access/membership.js';
 import {withWorkspaceLock} from '../core/database/locks.js';
 import {isAnyOf} from '../core/database/queries.js';
 import {forEachWorkspace} from '../core/jobs/eachWorkspace.js';
-import {documents} from '../documents/tables.js';
 import {teamOf} from '../members/members.js';
 import {workspaces} from '../workspaces/tables.js';
-import {
-  channelsFor,
-  insertDeliveries,
-  newDelivery,
-  remindedFields,
-} from './deliveries.js';
+import {channelsFor, insertDeliveries, newDelivery} from './deliveries.js';
 import {putInInbox} from './inbox.js';
+import {ITEM_FIELDS, joinItems, withItems} from './items.js';
 import {deliveries, isScheduled, reminderSteps} from './tables.js';
 
-/** Rows of {step, document}. */
-export const selectSteps = (context, ...conditions) =>
-  context.db
-    .select({step: reminderSteps, document: remindedFields})
-    .from(reminderSteps)
-    .innerJoin(documents, eq(documents.id, reminderSteps.documentId))
-    .where(ofWorkspace(context, reminderSteps, ...conditions));
+/** A query for withItems. */
+export const stepsWhere = (context, ...conditions) =>
+  joinItems(
+    context.db
+      .select({step: reminderSteps, ...ITEM_FIELDS})
+      .from(reminderSteps),
+  ).where(ofWorkspace(context, reminderSteps, ...conditions));
 
 /** A step once for each person and channel, as the team stands now. */
-export const addressed = (context, team, {step, document}) =>
-  recipientsOf(step.kind, document, team).flatMap(member =>
+export const addressed = (context, team, {step, item}) =>
+  recipientsOf(step.kind, item, team).flatMap(member =>
     channelsFor(context, member).map(channel => ({
       step,
-      document,
+      item,
       member,
       channel,
     })),
   );
 
-/** Records each {step, document, member, channel} that has no delivery yet. */
+/** Records each {step, item, member, channel} that has no delivery yet. */
 export async function deliverOnce(context, reminders) {
   const stepIds = [...new Set(reminders.map(({step}) => step.id))];
   const earlier = await context.db
@@ -71,7 +66,7 @@ async function dispatchWorkspace(context) {
     isScheduled(reminderSteps),
     lte(reminderSteps.fireDate, morning),
   );
-  const due = await selectSteps(context, isDue);
+  const due = withItems(await stepsWhere(context, isDue));
   const team = await teamOf(context);
   await deliverOnce(
     context,

@@ -3,15 +3,11 @@ import {eq, gte, sql} from 'drizzle-orm';
 import {ofWorkspace} from '../core/access/membership.js';
 import {updateDeliveries} from './deliveries.js';
 import {deliverOnce} from './dispatch.js';
+import {isStillTrue} from './items.js';
 import {deliverSummary} from './summary.js';
 import {deliveries, isSummary} from './tables.js';
 
 const LONGEST_WAIT_MINUTES = 60;
-
-/** WhatsApp can report a failure after the document has been dealt with. */
-export const isStillTrue = ({step, document}) =>
-  !step ||
-  (document.status !== 'archived' && document.expiryDate === step.expiryDate);
 
 const hasSummaryInInbox = (context, {recipientUid, usefulUntil}) =>
   context.db.$count(

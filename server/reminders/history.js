@@ -4,7 +4,8 @@ import {ofWorkspace} from '../core/access/membership.js';
 import {findDocumentOrThrow} from '../documents/reads.js';
 import {members} from '../members/tables.js';
 import {selectReminders} from './deliveries.js';
-import {addressed, selectSteps} from './dispatch.js';
+import {addressed, stepsWhere} from './dispatch.js';
+import {withItems} from './items.js';
 import {reminderSteps} from './tables.js';
 
 const reminderOf = (step, recipient, delivery) => ({
@@ -30,7 +31,9 @@ export async function listReminders(context, documentId) {
   const [everyone, delivered, notDone] = await Promise.all([
     context.db.select().from(members).where(ofWorkspace(context, members)),
     selectReminders(context, isItsStep),
-    selectSteps(context, isItsStep, ne(reminderSteps.state, 'done')),
+    stepsWhere(context, isItsStep, ne(reminderSteps.state, 'done')).then(
+      withItems,
+    ),
   ]);
 
   const past = delivered.map(({step, delivery}) => {

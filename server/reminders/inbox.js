@@ -1,32 +1,32 @@
 import {and, eq, or} from 'drizzle-orm';
 import {groupBy} from 'es-toolkit';
-import {isAnyOf} from '../core/database/queries.js';
 import {notifications} from '../notifications/tables.js';
-import {notify, removeReminderEntries} from '../notifications/writes.js';
-import {onePerDocument} from './wording.js';
+import {
+  isAbout,
+  notify,
+  openingOf,
+  removeReminderEntries,
+} from '../notifications/writes.js';
+import {onePerItem} from './wording.js';
 
-const entryFor = ({member, step, document}) => ({
+const entryFor = ({member, step, item}) => ({
   uid: member.uid,
   kind: step.kind,
-  targetId: document.id,
-  documentId: document.lastingId,
+  ...openingOf(item),
 });
 
 const isAboutTheSame = theirs =>
   and(
     eq(notifications.uid, theirs[0].member.uid),
-    isAnyOf(
-      notifications.documentId,
-      theirs.map(({document}) => document.lastingId),
-    ),
+    isAbout(theirs.map(({item}) => item)),
   );
 
-/** A person has one entry a document: the newest takes the last one's place. */
+/** A person has one reminder an item: the newest takes the last one's place. */
 export async function putInInbox(context, reminders) {
   if (reminders.length === 0) {
     return;
   }
   const byPerson = Object.values(groupBy(reminders, ({member}) => member.uid));
   await removeReminderEntries(context, or(...byPerson.map(isAboutTheSame)));
-  await notify(context, byPerson.flatMap(onePerDocument).map(entryFor));
+  await notify(context, byPerson.flatMap(onePerItem).map(entryFor));
 }

@@ -15,19 +15,19 @@ import {
   updateDeliveries,
 } from './deliveries.js';
 import {addressed, deliverOnce} from './dispatch.js';
-import {isStillTrue} from './failures.js';
+import {isStillTrue} from './items.js';
 import {deliveries, isSummary} from './tables.js';
 
 export const recipientIn = (team, {delivery}) =>
   team.find(({uid}) => uid === delivery.recipientUid);
 
 export function isStillTheirs(context, team, reminder) {
-  const {delivery, step, document} = reminder;
+  const {delivery, step, item} = reminder;
   const member = recipientIn(team, reminder);
   return (
     member?.status === 'active' &&
     channelsFor(context, member).includes(delivery.channel) &&
-    (!step || recipientsOf(step.kind, document, team).includes(member))
+    (!step || recipientsOf(step.kind, item, team).includes(member))
   );
 }
 

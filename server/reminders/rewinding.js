@@ -1,13 +1,14 @@
 import {STEP_KINDS} from '@foredue/domain/reminders';
-import {and, eq, gt, inArray, ne, or} from 'drizzle-orm';
+import {and, eq, gt, gte, inArray, ne, or} from 'drizzle-orm';
 import {ofWorkspace} from '../core/access/membership.js';
 import {isAnyOf} from '../core/database/queries.js';
 import {documents} from '../documents/tables.js';
+import {expenses} from '../expenses/tables.js';
 import {teamOf} from '../members/members.js';
 import {notifications} from '../notifications/tables.js';
 import {selectReminders} from './deliveries.js';
-import {isStillTrue} from './failures.js';
 import {putInInbox} from './inbox.js';
+import {isStillTrue} from './items.js';
 import {recipientIn} from './readdressing.js';
 import {deliveries, isDoneAfter, isSummary, reminderSteps} from './tables.js';
 import {planReminders} from './writes.js';
@@ -20,7 +21,7 @@ async function rewindInboxes(context, future) {
       ofWorkspace(
         context,
         notifications,
-        inArray(notifications.kind, [...STEP_KINDS, 'summary']),
+        inArray(notifications.kind, [...STEP_KINDS, 'renewed', 'summary']),
         gt(notifications.createdAt, future),
       ),
     )
@@ -29,15 +30,23 @@ async function rewindInboxes(context, future) {
   const standing = await selectReminders(
     context,
     eq(deliveries.channel, 'inApp'),
-    isAnyOf(
-      documents.lastingId,
-      removed.map(({documentId}) => documentId),
+    inArray(reminderSteps.kind, STEP_KINDS),
+    or(
+      isAnyOf(
+        documents.lastingId,
+        removed.map(({documentId}) => documentId),
+      ),
+      isAnyOf(
+        expenses.id,
+        removed.map(({expenseId}) => expenseId),
+      ),
     ),
   );
-  const wasReplaced = ({delivery, document}) =>
+  const wasReplaced = ({delivery, item}) =>
     removed.some(
-      ({uid, documentId}) =>
-        uid === delivery.recipientUid && documentId === document.lastingId,
+      ({uid, documentId, expenseId}) =>
+        uid === delivery.recipientUid &&
+        (documentId ?? expenseId) === (item.lastingId ?? item.id),
     );
   await putInInbox(
     context,
@@ -92,7 +101,14 @@ export async function rewindReminders(context, future) {
     .select()
     .from(documents)
     .where(ofWorkspace(context, documents, gt(documents.updatedAt, future)));
-  for (const document of savedThen) {
-    await planReminders(context, document);
-  }
+  await planReminders(context, savedThen);
+  await planReminders(
+    context,
+    await db
+      .select()
+      .from(expenses)
+      .where(
+        ofWorkspace(context, expenses, gte(expenses.dueDate, context.today)),
+      ),
+  );
 }

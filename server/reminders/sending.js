@@ -8,6 +8,7 @@ import {forEachWorkspace, workspacesWith} from '../core/jobs/eachWorkspace.js';
 import {withLockIfFree} from '../core/jobs/exclusive.js';
 import {SendFailure, failureOf} from '../core/mail/sendFailure.js';
 import {hashOf} from '../core/secrets.js';
+import {withNamedItems} from '../filing/names.js';
 import {workspaces} from '../workspaces/tables.js';
 import {SEND_BY_CHANNEL} from './channels.js';
 import {isDeliveryOf, selectReminders, updateDeliveries} from './deliveries.js';
@@ -89,10 +90,15 @@ async function hasChanged({db, workspace: {id, changeCount}}) {
   return current?.changeCount !== changeCount;
 }
 
+async function readyToSend(context, condition) {
+  const {team, current} = await readdress(context, condition);
+  return {team, current: await withNamedItems(context, current)};
+}
+
 /** Sending can be slow, so a bundle is checked just before it goes, and again after. */
 async function sendBundle(context, bundle) {
   const {team, current: reminders} = (await hasChanged(context))
-    ? await readdress(context, isStillWaiting(bundle.current))
+    ? await readyToSend(context, isStillWaiting(bundle.current))
     : bundle;
   if (reminders.length === 0) {
     return;
@@ -112,7 +118,7 @@ async function sendBundle(context, bundle) {
 }
 
 async function sendInWorkspace(context, isWaiting) {
-  const {team, current: waiting} = await readdress(context, isWaiting);
+  const {team, current: waiting} = await readyToSend(context, isWaiting);
 
   // When anything is due for a person, all that waits for them goes with it.
   // A bundle that may have arrived goes again as it was.

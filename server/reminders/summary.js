@@ -6,8 +6,7 @@ import {
   morningOf,
   todayIn,
 } from '@foredue/domain/dates';
-import {formatMoney} from '@foredue/domain/format';
-import {eq} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 import {ofWorkspace} from '../core/access/membership.js';
 import {openInAppUrl} from '../core/http/urls.js';
 import {translatorFor} from '../core/locales/index.js';
@@ -15,43 +14,35 @@ import {
   announcementText,
   selectAnnouncements,
 } from '../documents/announcements.js';
-import {documentsMatching, listDocuments} from '../documents/listing.js';
+import {
+  documentsMatching,
+  hasDeadlineWithin,
+  nextDeadline,
+} from '../documents/listing.js';
 import {documents} from '../documents/tables.js';
-import {expensesMatching, listExpenses} from '../expenses/listing.js';
+import {expensesMatching} from '../expenses/listing.js';
 import {expenses} from '../expenses/tables.js';
+import {withNamedItems} from '../filing/names.js';
 import {teamOf} from '../members/members.js';
 import {members} from '../members/tables.js';
 import {notify} from '../notifications/writes.js';
 import {channelsFor, insertDeliveries, newDelivery} from './deliveries.js';
 import {deliveries, isScheduled, isSummary} from './tables.js';
-import {documentItem, moreText, summaryCounts} from './wording.js';
+import {letterItemOf, moreText, summaryCounts} from './wording.js';
 
-const LISTED = {limit: 100};
+const MAX_LISTED = 100;
 
-async function documentsPart(context, filters) {
-  const {items, nextCursor} = await listDocuments(context, filters, LISTED);
+async function itemsPart(context, table, where, day) {
+  const rows = await context.db
+    .select({item: table, count: sql`count(*) over ()`.mapWith(Number)})
+    .from(table)
+    .where(where)
+    .orderBy(day, table.id)
+    .limit(MAX_LISTED);
+  const named = await withNamedItems(context, rows);
   return {
-    count: nextCursor
-      ? await context.db.$count(documents, documentsMatching(context, filters))
-      : items.length,
-    items: items.map(document => documentItem(context, document)),
-  };
-}
-
-async function overduePart(context, t) {
-  const filters = {status: 'overdue'};
-  const {items, nextCursor} = await listExpenses(context, filters, LISTED);
-  return {
-    count: nextCursor
-      ? await context.db.$count(expenses, expensesMatching(context, filters))
-      : items.length,
-    items: items.map(({id, title, amount, currency, dueDate}) => ({
-      title,
-      status: t('summary.wasDue', {dueDate}),
-      tone: 'danger',
-      url: openInAppUrl(context, `expenses/${id}`),
-      lines: [formatMoney(amount, currency, context.member.language)],
-    })),
+    count: rows[0]?.count,
+    items: named.map(({item}) => letterItemOf(context, item)),
   };
 }
 
@@ -65,7 +56,7 @@ async function changedPart(context, t) {
   );
   return {
     count: rows.length,
-    items: rows.slice(0, LISTED.limit).map(row => ({
+    items: rows.slice(0, MAX_LISTED).map(row => ({
       title: announcementText(t, row),
       status: t('summary.changedOn', {
         day: todayIn(timeZone, row.entry.createdAt),
@@ -81,11 +72,24 @@ async function changedPart(context, t) {
 export async function summaryMessage(context) {
   const {member, today, workspace} = context;
   const t = translatorFor(member.language);
-  const soon = {expiresFrom: today, expiresTo: addDays(today, 30)};
+  const isSoon = and(
+    documentsMatching(context, {}),
+    hasDeadlineWithin(today, addDays(today, 30)),
+  );
   const parts = Object.entries({
-    expired: await documentsPart(context, {status: 'expired'}),
-    expiring: await documentsPart(context, soon),
-    overdue: await overduePart(context, t),
+    expired: await itemsPart(
+      context,
+      documents,
+      documentsMatching(context, {status: 'expired'}),
+      documents.sortDate,
+    ),
+    expiring: await itemsPart(context, documents, isSoon, nextDeadline(today)),
+    overdue: await itemsPart(
+      context,
+      expenses,
+      expensesMatching(context, {status: 'overdue'}),
+      expenses.dueDate,
+    ),
     changed: await changedPart(context, t),
   }).filter(([, part]) => part.items.length > 0);
   if (parts.length === 0) {

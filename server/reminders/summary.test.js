@@ -18,7 +18,7 @@ const MONDAY = '2025-03-03T06:00Z';
 const documentsSummarisedFor = person =>
   summaryEmailsTo(server, person).map(documentIdsIn);
 
-test('the summary lists what is expired, what expires within 30 days and overdue expenses', async () => {
+test('the summary lists what is expired, what is due within 30 days and overdue expenses', async () => {
   const {owner, licence, addDocument, addExpense} =
     await startWithAssignedLicence(server, {expiryDate: '2025-04-02'});
   const expired = await addDocument({expiryDate: '2025-02-01'});
@@ -30,7 +30,7 @@ test('the summary lists what is expired, what expires within 30 days and overdue
 
   assert.deepEqual(documentsSummarisedFor(owner), [[expired.id, licence.id]]);
   assert.deepEqual(await summariesInInbox(owner), [
-    'Weekly summary: 1 document expired, 1 document expires within 30 days, 1 expense overdue.',
+    'Weekly summary: 1 document expired, 1 document is due within 30 days, 1 expense overdue.',
   ]);
 });
 
@@ -66,7 +66,7 @@ test("a member's summary holds only what is assigned to them", async () => {
 
   assert.deepEqual(documentsSummarisedFor(member), [[licence.id]]);
   assert.deepEqual(await summariesInInbox(member), [
-    'Weekly summary: 1 document expires within 30 days.',
+    'Weekly summary: 1 document is due within 30 days.',
   ]);
 });
 
@@ -78,7 +78,7 @@ test('a long summary lists 100 items of a kind, and counts the rest', async () =
   await server.sweepAt(MONDAY);
 
   const [{subject, text}] = summaryEmailsTo(server, member);
-  assert.match(subject, /102 documents expire within 30 days/);
+  assert.match(subject, /102 documents are due within 30 days/);
   assert.match(text, /And 2 more in the app/);
 });
 

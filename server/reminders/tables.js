@@ -8,8 +8,9 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import {idColumn, instant, partOf} from '../core/database/columns.js';
+import {idColumn, instant} from '../core/database/columns.js';
 import {documents} from '../documents/tables.js';
+import {expenses} from '../expenses/tables.js';
 import {workspaceIdColumn} from '../workspaces/tables.js';
 
 /** A planned day. Who hears of it, and how, is settled when the day comes. */
@@ -18,8 +19,10 @@ export const reminderSteps = pgTable(
   {
     id: idColumn(),
     workspaceId: workspaceIdColumn(),
-    documentId: partOf(() => documents.id),
-    // A step is done for one expiry date, so a corrected date gets its own.
+    // It has one of these two.
+    documentId: uuid().references(() => documents.id, {onDelete: 'cascade'}),
+    expenseId: uuid().references(() => expenses.id, {onDelete: 'cascade'}),
+    // A step is done for one expiry or due date, so a corrected date gets its own.
     expiryDate: date().notNull(),
     kind: text().notNull(),
     fireDate: date().notNull(),
@@ -34,6 +37,9 @@ export const reminderSteps = pgTable(
       table.kind,
       table.fireDate,
     ),
+    uniqueIndex('payment_steps_once')
+      .on(table.expenseId, table.expiryDate, table.fireDate)
+      .where(sql`expense_id is not null`),
     index().on(table.workspaceId),
     index('reminder_steps_done')
       .on(table.doneAt)

@@ -1,27 +1,45 @@
 // What reminders say. The context's `member` is the person who will read them.
+import {addDays} from '@foredue/domain/dates';
+import {openNoticeOf, takesDecision} from '@foredue/domain/deadlines';
 import {formatMoney} from '@foredue/domain/format';
-import {deadlineText, headlineOf} from '@foredue/domain/headlines';
+import {
+  deadlineText,
+  headlineOf,
+  otherwiseText,
+} from '@foredue/domain/headlines';
 import {isEscalation} from '@foredue/domain/reminders';
-import {groupBy} from 'es-toolkit';
+import {compact, uniqBy} from 'es-toolkit';
 import {openInAppUrl} from '../core/http/urls.js';
 import {translatorFor} from '../core/locales/index.js';
+import {pathOf} from './items.js';
+import {reminderUrl} from './links.js';
 
 // Past this an email grows so large that mail servers begin to refuse it.
 const MAX_LISTED = 500;
 
 const compare = (one, other) => Number(one > other) - Number(one < other);
 
-/** The latest step of each document, with the most urgent document first. */
-export function onePerDocument(reminders) {
-  const sorted = [...reminders].sort(
-    (one, other) =>
-      compare(one.document.expiryDate, other.document.expiryDate) ||
-      compare(one.document.title, other.document.title) ||
-      compare(other.step.fireDate, one.step.fireDate) ||
-      compare(isEscalation(other.step), isEscalation(one.step)),
-  );
-  return Object.values(groupBy(sorted, ({document}) => document.id)).map(
-    ([latest]) => latest,
+const deadlineOf = ({step, item}) =>
+  item.dueDate ??
+  openNoticeOf(item, addDays(step.fireDate, -1)) ??
+  item.expiryDate;
+
+const tellsOfRenewal = ({step}) => step.kind === 'renewed';
+
+/** The latest step of each item, the most urgent first. Word of a renewal stands apart. */
+export function onePerItem(reminders) {
+  const sorted = reminders
+    .map(reminder => ({...reminder, deadline: deadlineOf(reminder)}))
+    .sort(
+      (one, other) =>
+        compare(one.deadline, other.deadline) ||
+        compare(one.item.title, other.item.title) ||
+        compare(other.step.fireDate, one.step.fireDate) ||
+        compare(isEscalation(other.step), isEscalation(one.step)),
+    );
+  return uniqBy(
+    sorted,
+    reminder => `${reminder.item.id} ${tellsOfRenewal(reminder)}`,
   );
 }
 
@@ -32,36 +50,56 @@ export const summaryCounts = (t, counts) =>
     .map(part => t(`summary.${part}`, {count: counts[part]}))
     .join(', ');
 
-export function documentItem(context, document, lines = []) {
-  const t = translatorFor(context.member.language);
+export function letterItemOf(context, item) {
+  const {member, today} = context;
+  const t = translatorFor(member.language);
   return {
-    title: document.title,
-    status: deadlineText(t, context.today, 'status', document),
-    tone: document.expiryDate > context.today ? 'warning' : 'danger',
-    url: openInAppUrl(context, `documents/${document.id}`),
-    lines,
+    title: item.title,
+    status: deadlineText(t, today, 'status', item),
+    tone:
+      (item.dueDate ?? openNoticeOf(item, today) ?? item.expiryDate) > today
+        ? 'warning'
+        : 'danger',
+    url: openInAppUrl(context, pathOf(item)),
+    lines: compact([
+      otherwiseText(t, today, item),
+      item.place,
+      item.amount && formatMoney(item.amount, item.currency, member.language),
+    ]),
   };
 }
 
-function detailsOf({member}, team, {step, document, place}) {
+function detailsOf({member}, team, {step, item}) {
   const t = translatorFor(member.language);
-  const {renewalCost, currency, renewalStartedAt} = document;
-  const responsible = team.find(({uid}) => uid === document.responsibleUid);
-  const joined = (...parts) => parts.filter(Boolean).join(' · ');
-  return [
-    joined(place.company, place.branch),
-    joined(document.number, document.issuer),
+  const {renewalCost, currency, renewalStartedAt} = item;
+  const responsible = team.find(({uid}) => uid === item.responsibleUid);
+  return compact([
+    compact([item.number, item.issuer]).join(' · '),
     renewalCost &&
       t('reminders.cost', {
         amount: formatMoney(renewalCost, currency, member.language),
       }),
     responsible
       ? t('reminders.responsible', {name: responsible.displayName})
-      : t('reminders.nobodyResponsible'),
+      : team.length > 1 && t('reminders.nobodyResponsible'),
     renewalStartedAt
       ? t('reminders.started')
       : isEscalation(step) && t('reminders.notStarted'),
-  ].filter(Boolean);
+  ]);
+}
+
+function reminderItem(context, team, reminder) {
+  const t = translatorFor(context.member.language);
+  const {lines, ...plain} = letterItemOf(context, reminder.item);
+  return {
+    ...plain,
+    url: reminderUrl(context, reminder),
+    lines: [...lines, ...detailsOf(context, team, reminder)],
+    ...(tellsOfRenewal(reminder) && {
+      status: t('reminders.renewedUntil', reminder.item),
+      lines: [reminder.item.place, ...detailsOf(context, team, reminder)],
+    }),
+  };
 }
 
 /**
@@ -71,29 +109,34 @@ function detailsOf({member}, team, {step, document, place}) {
 export function remindersMessage(context, team, allReminders) {
   const {language} = context.member;
   const t = translatorFor(language);
-  const reminders = onePerDocument(allReminders);
+  const reminders = onePerItem(allReminders);
   const count = reminders.length;
-  const mostUrgent = headlineOf(t, context.today, reminders[0].document);
-  const values = {workspace: context.workspace.name, count};
+  const [{item: first}] = reminders;
+  const headline = tellsOfRenewal(reminders[0])
+    ? t('reminders.renewed', first)
+    : headlineOf(t, context.today, first);
+  const otherwise =
+    !tellsOfRenewal(reminders[0]) && otherwiseText(t, context.today, first);
+  const isRenewal = ({item}) => !item.dueDate && !takesDecision(item);
+  const values = {
+    workspace: context.workspace.name,
+    count,
+    context: reminders.every(isRenewal) ? undefined : 'mixed',
+  };
   const items = reminders
     .slice(0, MAX_LISTED)
-    .map(each =>
-      documentItem(context, each.document, detailsOf(context, team, each)),
-    );
+    .map(each => reminderItem(context, team, each));
   const isAlone = count === 1;
 
   return {
     count,
-    mostUrgent,
+    mostUrgent: otherwise ? `${headline}. ${otherwise.slice(0, -1)}` : headline,
     letter: {
       language,
       subject: isAlone
-        ? mostUrgent
-        : t('reminders.subjectAndMore', {
-            headline: mostUrgent,
-            more: count - 1,
-          }),
-      heading: isAlone ? mostUrgent : t('reminders.heading', values),
+        ? headline
+        : t('reminders.subjectAndMore', {...values, headline, more: count - 1}),
+      heading: isAlone ? headline : t('reminders.heading', values),
       intro: t('reminders.intro', values),
       sections: [{items, more: moreText(t, count, items)}],
       action: {

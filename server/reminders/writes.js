@@ -1,26 +1,51 @@
+// An item is a document or an expense.
 import {FIRST_DAY} from '@foredue/domain/dates';
 import {plannedSteps} from '@foredue/domain/reminders';
-import {and, eq} from 'drizzle-orm';
+import {isArchived} from '@foredue/domain/status';
+import {and, inArray, sql} from 'drizzle-orm';
 import {isEqual} from 'es-toolkit';
-import {isAnyOf} from '../core/database/queries.js';
+import {copyToBin} from '../core/database/bin.js';
+import {insertionOf, isAnyOf, isOneOf} from '../core/database/queries.js';
+import {notifications} from '../notifications/tables.js';
+import {isAbout, removeReminderEntries} from '../notifications/writes.js';
 import {deliveries, isScheduled, reminderSteps} from './tables.js';
 
-const stepsFrom = (day, document) =>
-  plannedSteps(document, day).map(step => ({
-    ...step,
-    workspaceId: document.workspaceId,
-    documentId: document.id,
-    expiryDate: document.expiryDate,
-  }));
+const STEP_FIELDS = [
+  'workspaceId',
+  'documentId',
+  'expenseId',
+  'expiryDate',
+  'kind',
+  'fireDate',
+];
 
-const wholePlanOf = document => stepsFrom(FIRST_DAY, document);
+const stepOf = (item, step) => ({
+  ...step,
+  workspaceId: item.workspaceId,
+  [item.dueDate ? 'expenseId' : 'documentId']: item.id,
+  expiryDate: item.dueDate ?? item.expiryDate,
+});
 
-const isSameStep = (one, other) =>
-  ['expiryDate', 'kind', 'fireDate'].every(
-    field => one[field] === other[field],
+const stepsFrom = (day, items) =>
+  items.flatMap(item =>
+    plannedSteps(item, day).map(step => stepOf(item, step)),
   );
 
-const idsOf = steps => steps.map(({id}) => id);
+const keyOf = step =>
+  [
+    step.documentId ?? step.expenseId,
+    step.expiryDate,
+    step.kind,
+    step.fireDate,
+  ].join();
+
+const idsOf = rows => rows.map(({id}) => id);
+
+const isStepOf = items =>
+  isAnyOf(
+    items[0].dueDate ? reminderSteps.expenseId : reminderSteps.documentId,
+    idsOf(items),
+  );
 
 async function cancel({db}, steps) {
   const cancelIn = (table, stepId) =>
@@ -36,38 +61,86 @@ async function cancel({db}, steps) {
   await db
     .update(reminderSteps)
     .set({state: 'cancelled'})
-    .where(isAnyOf(reminderSteps.id, idsOf(cutShort)));
+    .where(isOneOf(reminderSteps, cutShort));
 }
 
-/** A step that is already done for this expiry date is left done. */
-export async function scheduleReminders({db, today}, document) {
-  const steps = stepsFrom(today, document);
-  const {documentId, expiryDate, kind, fireDate, state} = reminderSteps;
+/** For items of one kind. A step that is already done for its date is left done. */
+export async function scheduleReminders({db, today}, items) {
+  const steps = stepsFrom(today, items);
   if (steps.length > 0) {
-    await db
-      .insert(reminderSteps)
-      .values(steps)
-      .onConflictDoUpdate({
-        target: [documentId, expiryDate, kind, fireDate],
-        set: {state: 'scheduled'},
-        setWhere: eq(state, 'cancelled'),
-      });
+    const sameStep = items[0].dueDate
+      ? sql`(expense_id, expiry_date, fire_date) where expense_id is not null`
+      : sql`(document_id, expiry_date, kind, fire_date)`;
+    await db.execute(sql`
+      ${insertionOf(reminderSteps, STEP_FIELDS, steps)} on conflict ${sameStep}
+      do update set state = 'scheduled' where reminder_steps.state = 'cancelled'`);
   }
 }
 
-export const hasSamePlan = (one, other) =>
-  isEqual(wholePlanOf(one), wholePlanOf(other));
-
 /** Brings the stored steps in line. One that was missed and still fits goes late. */
-export async function planReminders(context, document) {
-  const plan = wholePlanOf(document);
+export async function planReminders(context, items) {
+  if (items.length === 0) {
+    return;
+  }
+  const planned = new Set(stepsFrom(FIRST_DAY, items).map(keyOf));
+  const expiries = new Map(
+    items.map(item => [item.id, !isArchived(item) && item.expiryDate]),
+  );
+  const isStale = step =>
+    step.kind === 'renewed'
+      ? expiries.get(step.documentId) !== step.expiryDate
+      : !planned.has(keyOf(step));
   const stored = await context.db
     .select()
     .from(reminderSteps)
-    .where(eq(reminderSteps.documentId, document.id));
-  await cancel(
+    .where(isStepOf(items));
+  await cancel(context, stored.filter(isStale));
+  await scheduleReminders(context, items);
+}
+
+/** Plans again for each {before, after} that needs it, and withdraws the inbox entries that are no longer true. */
+export async function followPlans(context, pairs) {
+  const wholePlanOf = item => stepsFrom(FIRST_DAY, [item]);
+  const replanned = pairs
+    .filter(
+      ({before, after}) =>
+        !isEqual(wholePlanOf(before), wholePlanOf(after)) ||
+        isArchived(before) !== isArchived(after),
+    )
+    .map(({after}) => after);
+  if (replanned.length > 0) {
+    await planReminders(context, replanned);
+    const isCalm = item =>
+      item.status === 'active' ||
+      wholePlanOf(item).every(({fireDate}) => fireDate > context.today);
+    await removeReminderEntries(context, isAbout(replanned.filter(isCalm)));
+  }
+}
+
+/** Word of an automatic renewal goes as a reminder does, and with that day's others. */
+export const tellOfRenewal = (context, version) =>
+  context.db
+    .insert(reminderSteps)
+    .values(stepOf(version, {kind: 'renewed', fireDate: context.today}));
+
+/** `field` is 'documentId' or 'expenseId', and `ids` selects its values. */
+export async function copyRemindersToBin(context, binItem, field, ids) {
+  const isTheirs = inArray(reminderSteps[field], ids);
+  const stepIds = context.db
+    .select({id: reminderSteps.id})
+    .from(reminderSteps)
+    .where(isTheirs);
+  await copyToBin(context, binItem, reminderSteps, isTheirs);
+  await copyToBin(
     context,
-    stored.filter(step => !plan.some(planned => isSameStep(planned, step))),
+    binItem,
+    deliveries,
+    inArray(deliveries.stepId, stepIds),
   );
-  await scheduleReminders(context, document);
+  await copyToBin(
+    context,
+    binItem,
+    notifications,
+    inArray(notifications[field], ids),
+  );
 }

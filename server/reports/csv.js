@@ -3,6 +3,14 @@ import {allRows} from './rows.js';
 import {amountCell, csvText, dialectFor, textCell} from './spreadsheet.js';
 import {FIELD_TYPES} from './wording.js';
 
+export const NOTICE_COLUMNS = [
+  'noticeBy',
+  'noticeDays',
+  'noticeMonths',
+  'autoRenewMonths',
+  'noticeDecision',
+];
+
 const COLUMNS = {
   document: [
     'title',
@@ -14,6 +22,7 @@ const COLUMNS = {
     'status',
     'renewalCost',
     'currency',
+    ...NOTICE_COLUMNS,
   ],
   expense: [
     'title',

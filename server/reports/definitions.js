@@ -10,7 +10,12 @@ import {
 import {and, isNotNull} from 'drizzle-orm';
 import {requirePermission} from '../core/access/membership.js';
 import {parse} from '../core/http/refusals.js';
-import {documentsMatching, expiresWithin} from '../documents/listing.js';
+import {
+  documentsMatching,
+  hasDeadlineWithin,
+  isToBeRenewed,
+  nextDeadline,
+} from '../documents/listing.js';
 import {documents} from '../documents/tables.js';
 import {expensesMatching} from '../expenses/listing.js';
 import {SOURCES} from './rows.js';
@@ -28,8 +33,9 @@ const DEFINITIONS = {
     where: (context, filters) =>
       and(
         documentsMatching(context, filters),
-        expiresWithin(context.today, addDays(context.today, filters.days)),
+        hasDeadlineWithin(context.today, addDays(context.today, filters.days)),
       ),
+    chartedDay: ({today}) => nextDeadline(today),
     groupedBy: ({days}) => (days <= MAX_DAYS_BY_WEEK ? 'week' : 'month'),
   },
   'renewal-costs': {
@@ -39,6 +45,7 @@ const DEFINITIONS = {
         documentsMatching(context, filters),
         isNotNull(documents.expiringFrom),
         isNotNull(documents.renewalCost),
+        isToBeRenewed,
       ),
     groupedBy: ({period}) => period,
   },
@@ -52,7 +59,7 @@ const DEFINITIONS = {
 /** The one description of a report from which its screen and exports are made. */
 export function defineReport(context, type, query) {
   requirePermission(context, 'seeReports');
-  const {schema, where, groupedBy} = DEFINITIONS[type];
+  const {schema, where, groupedBy, chartedDay} = DEFINITIONS[type];
   const filters = parse(schema, query);
   return {
     ...REPORTS[type],
@@ -61,6 +68,7 @@ export function defineReport(context, type, query) {
     source: SOURCES[REPORTS[type].kind],
     where: where(context, filters),
     groupedBy: groupedBy(filters),
+    chartedDay: chartedDay?.(context),
     descending: filters.order === 'desc',
   };
 }

@@ -38,7 +38,10 @@ function chartTable(groups, {report, wording}) {
 }
 
 function recordsTable(rows, {report, wording}) {
-  const shares = COLUMNS[report.type];
+  const shares = {
+    ...COLUMNS[report.type],
+    ...(rows.some(row => row.noticeBy) && {noticeBy: 9}),
+  };
   const fields = Object.keys(shares);
   return {
     columns: fields.map(field => ({

@@ -10,7 +10,14 @@ import {expenses} from '../expenses/tables.js';
 const SHARED_FIELDS = ['id', 'title', ...FILING_FIELDS, 'currency'];
 
 // With the expiry date, these decide a document's status.
-const STATUS_FIELDS = ['reminderDays', 'nextVersionId', 'notRenewing'];
+const STATUS_FIELDS = [
+  'reminderDays',
+  'nextVersionId',
+  'notRenewing',
+  'noticeDays',
+  'noticeMonths',
+  'noticeDecision',
+];
 
 export const SOURCES = {
   document: {
@@ -27,6 +34,8 @@ export const SOURCES = {
       'expiryDate',
       'sortDate',
       'renewalCost',
+      'noticeBy',
+      'autoRenewMonths',
     ]),
   },
   expense: {

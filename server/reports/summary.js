@@ -25,10 +25,13 @@ function tallyByStatus(context, {source, filters}) {
   );
 }
 
-async function tallyByPeriod({db}, {source, where, groupedBy: period}) {
+async function tallyByPeriod(
+  {db},
+  {source, where, chartedDay, groupedBy: period},
+) {
   const {table, dayField} = source;
   // As a plain timestamp, the day never passes through a time zone.
-  const day = sql`${table[dayField]}::timestamp`;
+  const day = sql`(${chartedDay ?? table[dayField]})::timestamp`;
   const from = sql`date_trunc(${period}, ${day})::date`.as('first_day');
   const all = await db
     .select({from, ...tallyFields(source)})

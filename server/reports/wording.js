@@ -1,3 +1,4 @@
+import {NOBODY} from '@foredue/domain/filing';
 import {formatDay, formatMoney} from '@foredue/domain/format';
 import {formatPeriod} from '@foredue/domain/reports';
 import {presentCategory} from '../categories/names.js';
@@ -24,6 +25,9 @@ export const FIELD_TYPES = {
   owed: 'owed',
   days: 'days',
   issueDate: 'day',
+  noticeBy: 'day',
+  noticeDecision: 'word',
+  notStarted: 'flag',
   expiryDate: 'day',
   expiresFrom: 'day',
   expiresTo: 'day',
@@ -79,8 +83,9 @@ export async function fieldWordingFor(context, filters = {}) {
 
   const byType = {
     text: text => text,
-    search: words => words.replace(/\s+/g, ' '),
-    name: id => names.get(id) ?? t('unknown'),
+    search: query => query.replace(/\s+/g, ' '),
+    name: id => names.get(id) ?? t(id === NOBODY ? 'nobody' : 'unknown'),
+    flag: () => t('yes'),
     status: status => statuses[status],
     owed: () => statuses.owed,
     word: word => words[word],

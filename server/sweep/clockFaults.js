@@ -9,11 +9,18 @@ import {
 } from '@foredue/domain/dates';
 import {eq, gte} from 'drizzle-orm';
 import {uniqBy} from 'es-toolkit';
+import {
+  forgetDoneAfter,
+  isDoneByItselfAfter,
+} from '../core/database/changeLog.js';
 import {withWorkspaceLock} from '../core/database/locks.js';
 import {forEachWorkspace, workspacesWith} from '../core/jobs/eachWorkspace.js';
 import {beat, lastBeat} from '../core/jobs/heartbeats.js';
+import {rewindEndedTerms} from '../documents/endedTerms.js';
 import {refreshStatuses} from '../documents/listing.js';
+import {rewindDirectDebits} from '../expenses/directDebits.js';
 import {rewindSeries} from '../expenses/instances.js';
+import {changeLog} from '../history/tables.js';
 import {rewindReminders} from '../reminders/rewinding.js';
 import {isDoneAfter, reminderSteps} from '../reminders/tables.js';
 import {workspaces} from '../workspaces/tables.js';
@@ -32,8 +39,11 @@ async function rewindWorkspace(context) {
       addTime(now, SLACK_HOURS, 'hours'),
     ),
   );
+  await rewindDirectDebits(context, future);
+  await rewindEndedTerms(context, future);
   await rewindReminders(context, future);
   await rewindSeries(context, future);
+  await forgetDoneAfter(context, future);
   if (workspace.dailyJobOn > today) {
     await db
       .update(workspaces)
@@ -51,6 +61,7 @@ export async function undoWorkDoneEarly(context) {
     return;
   }
   const ahead = [
+    ...(await workspacesWith(context, changeLog, isDoneByItselfAfter(soon))),
     ...(await workspacesWith(context, reminderSteps, isDoneAfter(soon))),
     ...(await db
       .select()

@@ -4,12 +4,15 @@ import {forgetExpiredSessions} from '../auth/sessions.js';
 import {forgetSpentLimits} from '../core/access/rateLimits.js';
 import {forgetOldWrites} from '../core/http/idempotency.js';
 import {beat} from '../core/jobs/heartbeats.js';
+import {settleEndedTerms} from '../documents/endedTerms.js';
+import {payDirectDebits} from '../expenses/directDebits.js';
 import {removeUnusedFiles} from '../files/cleanup.js';
 import {queueLostThumbnails} from '../files/thumbnails.js';
 import {emptyOldBinItems} from '../history/bin.js';
 import {forgetExpiredLinks} from '../links/links.js';
 import {reviewEndedPurchases} from '../plans/entitlements.js';
 import {dispatchDueReminders} from '../reminders/dispatch.js';
+import {planEarlierPayments} from '../reminders/earlierPayments.js';
 import {readdressFailedReminders} from '../reminders/readdressing.js';
 import {
   sendWaitingDeliveries,
@@ -43,6 +46,9 @@ async function cleanUp(context) {
 
 const STEPS = [
   undoWorkDoneEarly,
+  settleEndedTerms,
+  payDirectDebits,
+  planEarlierPayments,
   dispatchDueReminders,
   readdressFailedReminders,
   sendWaitingReminders,

@@ -1,6 +1,8 @@
 import {rolesManagedBy} from '@foredue/domain/permissions';
 import {and, eq, inArray, isNotNull, isNull, ne, or} from 'drizzle-orm';
 import {difference} from 'es-toolkit';
+import {categories} from '../categories/tables.js';
+import {categoryWrites} from '../categories/writes.js';
 import {ofWorkspace, requirePermission} from '../core/access/membership.js';
 import {QUIETLY} from '../core/database/changeLog.js';
 import {Refusal} from '../core/http/refusals.js';
@@ -18,6 +20,7 @@ import {
 import {members} from '../members/tables.js';
 import {memberWrites} from '../members/writes.js';
 import {notifications} from '../notifications/tables.js';
+import {notify} from '../notifications/writes.js';
 import {markWhatIsOverLimit} from '../plans/limits.js';
 
 const assignedTo = (context, uid, table, ...conditions) =>
@@ -65,15 +68,32 @@ async function handOver(context, uid, successorUid) {
     and(isOldVersion, inArray(documents.lastingId, current)),
     QUIETLY,
   );
-  await assign(documentWrites, documents, successorUid, isCurrent);
+  const handedDocuments = await assign(
+    documentWrites,
+    documents,
+    successorUid,
+    isCurrent,
+  );
   await assign(documentWrites, documents, null, isOldVersion, QUIETLY);
   await assign(documentWrites, documents, null);
-  await assign(
+  const handedExpenses = await assign(
     expenseWrites,
     expenses,
     successorUid,
     ne(expenses.status, 'paid'),
   );
+  await assign(categoryWrites, categories, successorUid);
+  const count = handedDocuments.length + handedExpenses.length;
+  if (successorUid && successorUid !== context.uid && count > 0) {
+    await notify(context, [
+      {
+        uid: successorUid,
+        kind: 'handedOver',
+        authorUid: context.uid,
+        details: {count},
+      },
+    ]);
+  }
   await db
     .update(expenseSeries)
     .set({responsibleUid: successorUid})

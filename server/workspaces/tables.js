@@ -1,4 +1,12 @@
-import {bigint, date, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  date,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {idColumn, instant, partOf} from '../core/database/columns.js';
 
 export const workspaces = pgTable('workspaces', {
@@ -12,6 +20,8 @@ export const workspaces = pgTable('workspaces', {
   grantedPlanId: text().notNull().default('free'),
   // The last day whose 06:00 job has run.
   dailyJobOn: date().notNull(),
+  // Set by the migration from release 1.0, whose expenses had no reminders.
+  hasUnplannedPayments: boolean().notNull().default(false),
   // Replaced when a backup is restored, since positions then mean other changes.
   logId: uuid().notNull().defaultRandom(),
   // The position of its latest entry in the change log.

@@ -1,5 +1,6 @@
 // Filters are an object of the API's parameters. A screen says which of them it
 // offers, as `names`, and for which `kind` of record.
+import {NOBODY} from '@foredue/domain/filing';
 import {DOCUMENT_STATUSES, EXPENSE_STATUSES} from '@foredue/domain/status';
 import {omit} from 'es-toolkit';
 import {useState} from 'react';
@@ -9,9 +10,9 @@ import {useOptions} from '../hooks/useOptions';
 import {useWorkspace} from '../hooks/useWorkspace';
 import Button from './Button';
 import Chip, {ChipBar} from './Chip';
+import SideBySide from './SideBySide';
 import {DayPicker, Select} from './form/Pickers';
 import Sheet from './sheets/Sheet';
-import SideBySide from './SideBySide';
 
 const DAY_FILTERS = ['expiresFrom', 'expiresTo', 'from', 'to'];
 
@@ -32,11 +33,13 @@ function useFilterOptions(kind, filters) {
       'status',
       kind === 'expense' ? EXPENSE_STATUSES : DOCUMENT_STATUSES,
     ),
+    notStarted: [{value: true, title: t('documents.notStarted')}],
     companyId: options.companies,
     branchId: options.branchesOf(filters.companyId),
     categoryId: options.categoriesOf(kind),
     responsibleUid: [
       {value: me.uid, title: t('common.mine')},
+      {value: NOBODY, title: t('common.nobodyResponsible')},
       ...options.responsibles.filter(({value}) => value !== me.uid),
     ],
   };

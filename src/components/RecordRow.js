@@ -1,3 +1,4 @@
+import {outcomeOf} from '@foredue/domain/deadlines';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -19,7 +20,19 @@ export default function RecordRow({record, ...row}) {
   const {find, nameOf} = useWorkspace();
   const isCramped = useIsCramped();
   const isDocument = record.kind === 'document';
-  const {date} = record;
+  // On the calendar a document has a row for each of its deadlines.
+  const isNotice = Boolean(record.openNotice) && record.deadline !== 'expiry';
+  const date = isNotice ? record.openNotice : record.date;
+
+  function noteOn() {
+    if (isNotice) {
+      return t('notice.by', {date: format.day(date, 'dayAndMonth')});
+    }
+    return (
+      outcomeOf(record) !== 'expires' &&
+      t(`notice.outcomes.${outcomeOf(record)}`)
+    );
+  }
 
   return (
     <Row
@@ -27,7 +40,7 @@ export default function RecordRow({record, ...row}) {
       title={record.title}
       detail={
         isDocument
-          ? format.place(record)
+          ? joined(noteOn(), format.place(record))
           : joined(
               format.money(record.amount, record.currency),
               nameOf(record.companyId),

@@ -1,9 +1,9 @@
 import {alertDaysIn} from '@foredue/domain/alerts';
 import {morningOf} from '@foredue/domain/dates';
-import {headlineOf} from '@foredue/domain/headlines';
+import {headlineOf, otherwiseText} from '@foredue/domain/headlines';
 import {useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
-import {identity, pick} from 'es-toolkit';
+import {compact, identity, pick} from 'es-toolkit';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {fetchNotifications} from '../api/reminders';
@@ -53,11 +53,17 @@ function useScheduledAlerts() {
           id: `reminders-${date}`,
           at: morningOf(date, timeZone).getTime(),
           title: headlineOf(t, date, mostUrgent),
-          body:
+          body: compact([
+            otherwiseText(t, date, mostUrgent),
             count > 1
               ? t('reminders.alertMore', {more: count - 1, workspace: name})
               : name,
-          data: {kind: 'reminder', targetId: mostUrgent.id},
+          ]).join('\n'),
+          data: {
+            kind: 'reminder',
+            targetId: mostUrgent.id,
+            expenseId: mostUrgent.dueDate && mostUrgent.id,
+          },
         })),
       );
     }
@@ -95,7 +101,7 @@ function useInboxAlerts() {
         id,
         title: name,
         body: text,
-        data: pick(entry, ['kind', 'targetId', 'messagePosition']),
+        data: pick(entry, ['kind', 'targetId', 'expenseId', 'messagePosition']),
       });
     }
     if (fresh.length > 0) {

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {showError, showToast} from '../components/toasts';
-import {about, deleting} from '../sync/edits';
+import {deleting, restoring} from '../sync/edits';
 import {unpaidAfter} from '../sync/seriesEffects';
 import {useRecords} from './useRecords';
 import {useServices} from './useServices';
@@ -30,15 +30,14 @@ export function useMoveToBin() {
       scope === 'future' && record.status === 'paid'
         ? unpaidAfter(record, expenses)[0]
         : record;
+    const deletion = deleting(record, scope, firstGoing?.id);
     return save(
-      deleting(record, scope),
+      deletion,
       t('history.binned'),
       firstGoing && {
         title: t('common.undo'),
         onPress: () =>
-          save(about(firstGoing, 'restore'), t('history.restored')).catch(
-            showError,
-          ),
+          save(restoring(deletion), t('history.restored')).catch(showError),
       },
     );
   };

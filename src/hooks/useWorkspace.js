@@ -49,6 +49,8 @@ export function describeWorkspace(directory, uid, language) {
     members: byName(members),
     me,
     today,
+    /** With nobody else, there is no team to speak of. */
+    isAlone: members.length === 1,
     /** A company, branch, category or member. */
     find: id => byId.get(id),
     nameOf: id => nameIn(byId.get(id)),

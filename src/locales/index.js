@@ -1,6 +1,6 @@
 // Hermes has no plural rules of its own, and i18next needs them.
 import 'intl-pluralrules';
-import {LANGUAGES} from '@foredue/domain/format';
+import {LANGUAGES, formatDay} from '@foredue/domain/format';
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import en from './en';
@@ -22,6 +22,9 @@ export async function startLanguage({storage, locale}) {
     resources: {en: {translation: en}, es: {translation: es}},
     interpolation: {escapeValue: false},
   });
+  i18next.services.formatter.add('day', (day, language) =>
+    formatDay(day, language, 'long'),
+  );
 }
 
 export async function chooseLanguage({storage}, language) {

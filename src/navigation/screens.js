@@ -14,9 +14,11 @@ import CompanyForm from '../screens/companies/CompanyFormScreen';
 import Company from '../screens/companies/CompanyScreen';
 import DeleteCompany from '../screens/companies/DeleteCompanyScreen';
 import Attention from '../screens/dashboard/AttentionScreen';
+import Forecast from '../screens/dashboard/ForecastScreen';
 import Inbox from '../screens/dashboard/InboxScreen';
 import DocumentForm from '../screens/documents/DocumentFormScreen';
 import Document from '../screens/documents/DocumentScreen';
+import Payments from '../screens/documents/PaymentsScreen';
 import Reminders from '../screens/documents/RemindersScreen';
 import Renew from '../screens/documents/RenewScreen';
 import ExpenseForm from '../screens/expenses/ExpenseFormScreen';
@@ -62,6 +64,7 @@ export const WORKSPACE_SCREENS = {
   DocumentForm,
   Expense,
   ExpenseForm,
+  Forecast,
   History,
   Inbox,
   Invitations,
@@ -69,6 +72,7 @@ export const WORKSPACE_SCREENS = {
   Name,
   NewWorkspace,
   Overdue,
+  Payments,
   Plan,
   ReminderDays,
   Reminders,

@@ -77,6 +77,8 @@ const WORKSPACE = {
   DocumentForm: ['licence.pdf', () => ({id: licence.id})],
   Expense: ['$100.00', () => ({id: rent.id})],
   ExpenseForm: ['Rent', () => ({id: rent.id})],
+  Forecast: ['Trade licence'],
+  Payments: ['No payments yet', () => licence],
   Inbox: [/Fire permit/],
   Invitations: ['No invitations'],
   Invite: ['Email'],

@@ -2,14 +2,19 @@ export const showTab = (navigation, screen, params) =>
   navigation.navigate('Tabs', {screen, params}, {pop: true});
 
 /** Opens what an inbox entry or an alert is about. */
-export function openTarget(navigation, {kind, targetId, messagePosition}) {
+export function openTarget(
+  navigation,
+  {kind, targetId, expenseId, messagePosition},
+) {
   if (kind === 'mention') {
     navigation.push('Thread', {
       threadId: targetId,
       landsOn: Number(messagePosition),
     });
   } else if (targetId) {
-    navigation.push('Document', {id: targetId});
+    navigation.push(expenseId ? 'Expense' : 'Document', {id: targetId});
+  } else if (kind === 'restored') {
+    navigation.navigate('Team');
   } else {
     showTab(navigation, 'Dashboard');
   }

@@ -4,6 +4,9 @@ import {openDiskCache} from './diskCache';
 // The connection store decides what offline means, so queries never pause.
 const OPTIONS = {networkMode: 'always', retry: false};
 
+// Lists that can speak of any record.
+const ABOUT_MANY = ['threads', 'inbox'];
+
 export const createQueries = queryCache =>
   new QueryClient({
     queryCache,
@@ -33,7 +36,10 @@ export async function openQueries(services) {
   function forgetAnswers(ids) {
     const filters = {
       queryKey: ['server'],
-      predicate: ({queryKey}) => !ids || ids.includes(queryKey[2]),
+      predicate: ({queryKey}) =>
+        !ids ||
+        ids.includes(queryKey[2]) ||
+        (ids.length > 0 && ABOUT_MANY.includes(queryKey[1])),
     };
     disk.remove(
       queries

@@ -7,7 +7,7 @@ import {
 import {pdfNamed, startPhone, untilLater} from '../../dev/testing/app/phone';
 import {startBusiness} from '../../dev/testing/app/server';
 import {until} from '../../dev/testing/until';
-import {changing, creating, deleting, renewing} from './edits';
+import {changing, creating, deleting, renewing, restoring} from './edits';
 
 const UPLOAD = 'POST /files';
 const NEXT_YEAR = {expiryDate: '2026-03-20', fileKeys: []};
@@ -286,4 +286,16 @@ test('a file that was picked but never saved goes at the next launch', async () 
   await phone.restart();
 
   expect(phone.filesIn('outbox')).toEqual([]);
+});
+
+test('a file outlives a deletion of its document that is undone before either is sent', async () => {
+  phone.goOffline();
+  await attach();
+  const deletion = deleting(phone.shown(licence));
+  await phone.save(deletion);
+  await phone.save(restoring(deletion));
+
+  await phone.reconnect();
+
+  expect(await fileNamesOf(licence)).toEqual(['licence.pdf']);
 });

@@ -273,3 +273,15 @@ test.each([
     ]);
   },
 );
+
+test('deleting all future ones from one that has gone is set aside, not called done', async () => {
+  const first = await business.addExpense({recurrence: 'quarterly'});
+  await phone.app.sync();
+  phone.goOffline();
+  await phone.save(deleting(first, 'future'));
+  await owner.delete(`/expenses/${first.id}`);
+
+  await phone.reconnect();
+
+  expect(phone.states()).toEqual(['refused']);
+});

@@ -8,6 +8,10 @@ import {nextToSend, nextToUpload} from './ordering';
 const MAX_SERVER_ERRORS = 10;
 const REST_AFTER_FAILED_UPLOAD_MS = 2 * 60_000;
 
+/** Then nothing is left to do if that record has gone. */
+const deletesOnlyItsRecord = ({action, scope, id, lastingId = id}) =>
+  action === 'delete' && scope !== 'future' && lastingId === id;
+
 /**
  * Gives `flush()`, which sends all that can go and resolves when that is done.
  * Files upload alongside, and each is attached when it has arrived.
@@ -26,7 +30,7 @@ export function createEditSender(services, queue, {onAccepted, onSettled}) {
     });
 
   async function noteFailure(edit, error) {
-    if (edit.action === 'delete' && error.status === 404) {
+    if (error.status === 404 && deletesOnlyItsRecord(edit)) {
       await onAccepted(edit, {});
     } else if (error.isRefusal) {
       await setAside(edit, error);
@@ -47,18 +51,25 @@ export function createEditSender(services, queue, {onAccepted, onSettled}) {
     return queue.find(edit)?.state !== 'waiting';
   }
 
+  // These go last, since one that hangs ends a run by looking like a lost signal.
+  const failedBefore = new Set();
+  const nextBesides = failedKeys =>
+    nextToSend(queue.all(), [...failedBefore]) ??
+    nextToSend(queue.all(), failedKeys);
+
   async function sendWaiting() {
     // One that fails is passed over until the next time, with those that need it.
     const failedKeys = [];
     let hasSettledAny = false;
-    let edit = nextToSend(queue.all(), failedKeys);
+    let edit = nextBesides(failedKeys);
     while (edit && canWork()) {
       if (await send(edit)) {
         hasSettledAny = true;
       } else {
         failedKeys.push(edit.key);
+        failedBefore.add(edit.key);
       }
-      edit = nextToSend(queue.all(), failedKeys);
+      edit = nextBesides(failedKeys);
     }
     if (hasSettledAny && !closing.aborted) {
       onSettled();

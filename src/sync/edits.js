@@ -2,23 +2,28 @@ import {changesTo} from '@foredue/domain/changes';
 import {renewalExpenseIdOf, seriesIdOf} from '@foredue/domain/derivedIds';
 import {documentFields} from '@foredue/domain/schemas/documents';
 import {expenseFields} from '@foredue/domain/schemas/expenses';
-import {difference, omit, pick, without} from 'es-toolkit';
+import {compact, difference, omit, pick, without} from 'es-toolkit';
 import {v4 as uuid} from 'uuid';
+import {isLocalKey} from '../stores/uploads';
 
 // An edit is one write, as it waits in the outbox:
 //   kind      'document', 'expense' or 'message'
-//   action    'create', 'change', 'renew', 'delete' or 'restore'
+//   action    'create', 'change', 'renew', 'delete' or 'restore'. 'changeMany'
+//             and 'deleteMany' are about the documents in `body.ids`
 //   id        the record that it is about
+//   lastingId that record's first version
 //   seriesId  that record's series
+//   binnedId  the first record that a deletion takes, by which it is restored
 //   makes     the ids of the records and series that it brings about
 //   title     what to call it when it is listed
 //   body      what is sent. Its `previous` has the values that its author saw
 //   scope     'future' when it reaches the rest of an expense's series
 //   file      {localKey, name, fileKey} when it attaches one: see ./attachments
 
-export const about = ({kind, id, seriesId, title}, action) => ({
+export const about = ({kind, id, lastingId, seriesId, title}, action) => ({
   kind,
   id,
+  lastingId,
   seriesId,
   title,
   action,
@@ -77,12 +82,18 @@ export const renewing = (
       'number',
       'renewalCost',
       'notRenewing',
+      'noticeDecision',
     ]),
   },
 });
 
 const WATCHED_FIELDS = {
-  document: [...Object.keys(documentFields.shape), 'fileKeys', 'notRenewing'],
+  document: [
+    ...Object.keys(documentFields.shape),
+    'fileKeys',
+    'notRenewing',
+    'noticeDecision',
+  ],
   // A renewal moves the link, and cutting a series short moves its end.
   expense: without(
     Object.keys(expenseFields.shape),
@@ -95,14 +106,33 @@ const WATCHED_FIELDS = {
 export const seenValuesOf = record =>
   omit(
     pick(record, WATCHED_FIELDS[record.kind]),
-    record.isWaiting ? ['fileKeys', 'receiptKey'] : [],
+    compact(record.fileKeys ?? [record.receiptKey]).some(isLocalKey)
+      ? ['fileKeys', 'receiptKey']
+      : [],
   );
 
-export const deleting = (record, scope) => ({
+export const deleting = (record, scope, binnedId = record.id) => ({
   ...about(record, 'delete'),
+  binnedId,
   scope,
   body: {previous: seenValuesOf(record)},
 });
+
+export const restoring = deletion =>
+  about({...deletion, id: deletion.binnedId}, 'restore');
+
+export const aboutMany = (action, title, body) => ({
+  ...about({kind: 'document', id: uuid(), title}, action),
+  body,
+});
+
+/** Whether the edit is a deletion that a later one takes back. */
+export const isTakenBack = (edit, edits) =>
+  edit.action === 'delete' &&
+  edits.some(
+    ({action, id, order}) =>
+      action === 'restore' && id === edit.binnedId && order > edit.order,
+  );
 
 /** The id of the record that an edit leaves behind: a renewal's is new. */
 export const resultIdOf = edit => edit.body?.id ?? edit.id;

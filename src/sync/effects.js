@@ -3,9 +3,14 @@
 // already hold an edit's result, so making one twice changes nothing.
 import {changeFileKeys} from '@foredue/domain/files';
 import {recordOf, versionsOf, withChanges} from '@foredue/domain/records';
-import {renewalExpenseOf, renewedVersion} from '@foredue/domain/renewal';
+import {
+  renewalExpenseOf,
+  renewedVersion,
+  withConsequences,
+} from '@foredue/domain/renewal';
 import {compact, omit} from 'es-toolkit';
 import {bodyToSend} from './attachments';
+import {isTakenBack} from './edits';
 import {laterEffectOf, unpaidAfter, withItsSeries} from './seriesEffects';
 
 const BLANK_EXPENSE = {kind: 'expense', status: 'unpaid', recurrence: 'none'};
@@ -21,8 +26,10 @@ const INSTRUCTIONS = [
 ];
 
 function changed(record, {body, madeAt, authorUid}, {today}) {
-  const next = {...record, ...omit(body, INSTRUCTIONS)};
+  const values = omit(body, INSTRUCTIONS);
+  const next = {...record, ...values};
   if (record.kind === 'document') {
+    Object.assign(next, withConsequences(record, values));
     next.fileKeys = changeFileKeys(next.fileKeys, body);
   } else {
     next.paidAt = next.status === 'paid' ? (next.paidAt ?? today) : null;
@@ -38,7 +45,11 @@ function created(edit, view) {
   const {currency, defaultReminderDays: reminderDays} = view.workspace;
   return edit.kind === 'expense'
     ? withItsSeries(
-        changed({...BLANK_EXPENSE, currency}, edit, view),
+        changed(
+          {...BLANK_EXPENSE, currency, enteredOn: view.today},
+          edit,
+          view,
+        ),
         edit,
         view,
       )
@@ -58,8 +69,8 @@ function created(edit, view) {
       ];
 }
 
-const reachesLater = (record, {scope}) =>
-  scope === 'future' && Boolean(record.seriesId);
+const reachesLater = (record, {scope, body}) =>
+  Boolean(record.seriesId) && (scope === 'future' || Boolean(body?.recurrence));
 
 const staysPaid = (record, edit) =>
   reachesLater(record, edit) && record.status === 'paid' && !edit.body?.status;
@@ -85,9 +96,11 @@ const EFFECTS = {
       return {};
     }
     const version = renewedVersion(record, body);
-    const expense = version.renewedFor && {
+    const cost = renewalExpenseOf(version, body, view.today);
+    const expense = cost && {
       ...BLANK_EXPENSE,
-      ...renewalExpenseOf(version, view.today),
+      ...cost,
+      enteredOn: view.today,
       categoryId: view.renewalCategory.id,
     };
     return {
@@ -130,25 +143,26 @@ const viewOf = (records, changes) => ({
   ],
 });
 
+function asSingleEdits(edit) {
+  const {ids, ...body} = edit.body ?? {};
+  const action = edit.action.replace('Many', '');
+  return ids?.map(id => ({...edit, action, id, binnedId: id, body})) ?? edit;
+}
+
 /** The records as they will be once the copy has the result of every edit. */
 export function withEdits(records, allEdits) {
-  const edits = allEdits.filter(
-    ({kind, state}) =>
-      kind !== 'message' && (state === 'waiting' || state === 'sent'),
-  );
-  const isUndone = ({action, id, seriesId, order}) =>
-    action === 'delete' &&
-    edits.some(
-      other =>
-        other.action === 'restore' &&
-        (other.id === id || (seriesId && other.seriesId === seriesId)) &&
-        other.order > order,
-    );
+  const edits = allEdits
+    .filter(
+      ({kind, state}) =>
+        kind !== 'message' && (state === 'waiting' || state === 'sent'),
+    )
+    .flatMap(asSingleEdits);
+  const restores = edits.filter(({action}) => action === 'restore');
   const changes = new Map();
   const view = viewOf(records, changes);
 
   for (const edit of view.workspace
-    ? edits.filter(each => !isUndone(each))
+    ? edits.filter(each => !isTakenBack(each, restores))
     : []) {
     const isWaiting = edit.state === 'waiting';
     const {seen = [], gone = []} = effectOf(

@@ -2,13 +2,17 @@
 // is passed over, along with the edits that need it.
 import {compact, intersection} from 'es-toolkit';
 import {undoes} from './attachments';
+import {isTakenBack} from './edits';
 
 const isWaiting = edit => edit.state === 'waiting';
 
 const isUploaded = ({file}) => !file || Boolean(file.fileKey);
 
 const isUndone = (attachment, edits) =>
-  edits.some(edit => isWaiting(edit) && undoes(edit, attachment));
+  edits.some(
+    edit =>
+      isWaiting(edit) && undoes(edit, attachment) && !isTakenBack(edit, edits),
+  );
 
 /** Whether the edit is about a record that the earlier one makes, or is its file. */
 const buildsOn = (edit, earlier) =>
@@ -17,19 +21,28 @@ const buildsOn = (edit, earlier) =>
 
 /** As an expense or a message may refer to a document that is still to be made. */
 const refersTo = ({body = {}}, {makes}) =>
-  [body.documentId, body.threadId].some(id => makes.includes(id));
+  [body.documentId, body.threadId, ...(body.ids ?? [])].some(id =>
+    makes.includes(id),
+  );
 
 /** The edits to one series keep their order, as do the messages of one thread. */
 const subjectsOf = ({id, seriesId, body}) =>
-  compact([id, seriesId, body?.threadId && `thread ${body.threadId}`]);
+  compact([
+    id,
+    seriesId,
+    ...(body?.ids ?? []),
+    body?.threadId && `thread ${body.threadId}`,
+  ]);
 
 const sharesSubject = (edit, earlier) =>
   intersection(subjectsOf(edit), subjectsOf(earlier)).length > 0;
 
-// Files keep their order, and a renewed version takes no more of them. Any other
-// edit may overtake a file.
+// Files keep their order, and a renewed or deleted version takes no more of them.
+// Any other edit may overtake a file.
 const mayOvertake = (edit, earlier) =>
-  Boolean(earlier.file) && !edit.file && edit.action !== 'renew';
+  Boolean(earlier.file) &&
+  !edit.file &&
+  !['renew', 'delete', 'deleteMany'].includes(edit.action);
 
 function mustFollow(edit, earlier) {
   if (!isWaiting(earlier)) {

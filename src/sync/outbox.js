@@ -1,5 +1,6 @@
 // The one path that writes to documents, expenses and messages take: an edit is
 // stored, shown as waiting, sent, and dropped once the copy holds its result.
+import {latestVersionOf} from '@foredue/domain/records';
 import {partition} from 'es-toolkit';
 import {createStore} from 'zustand';
 import {ApiError} from '../api/client';
@@ -102,7 +103,8 @@ export async function openOutbox(services, onSettled) {
   async function save(draft, redoing) {
     const batch = await queue.add(
       splitOffFiles(withLaterSeen(draft), uploads),
-      redoing,
+      // The edits that wait for what it makes must still come after it.
+      redoing?.makes.length > 0 ? redoing : undefined,
     );
     if (connection.isOnline()) {
       await waitAtMost(PATIENCE_MS, flush());
@@ -131,7 +133,11 @@ export async function openOutbox(services, onSettled) {
       // The server removes a file that has stayed unattached for long.
       uploads.forgetUpload(file.localKey);
     }
+    const newest =
+      edit.action !== 'renew' &&
+      latestVersionOf(id => shown.getState().byId.get(id), edit.lastingId);
     await queue.update(edit, {
+      id: newest ? newest.id : edit.id,
       state: 'waiting',
       serverErrors: 0,
       retryAt: 0,

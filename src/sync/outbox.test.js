@@ -2,10 +2,11 @@ import {expensesIn} from '@foredue/domain/lists';
 import {
   badGateway,
   replyLost,
+  requestLost,
   serverError,
   silence,
 } from '../../dev/testing/app/network';
-import {startPhone} from '../../dev/testing/app/phone';
+import {startPhone, untilLater} from '../../dev/testing/app/phone';
 import {startBusiness} from '../../dev/testing/app/server';
 import {until} from '../../dev/testing/until';
 import {changing, creating, deleting, renewing} from './edits';
@@ -289,4 +290,14 @@ describe('after a dozen server errors', () => {
 
     expect(phone.states()).toEqual(['waiting', 'waiting']);
   });
+});
+
+test('an edit whose line is always cut holds up no unrelated one', async () => {
+  phone.network.treat('PATCH /documents', requestLost);
+  await phone.save(changing(licence, {notes: 'In the safe'}));
+  await phone.save(changing(rent, PAID));
+
+  await untilLater(() => phone.network.count('PATCH /expenses'));
+
+  expect(phone.edits()[0]).toMatchObject({id: licence.id, state: 'waiting'});
 });

@@ -112,7 +112,7 @@ function heldOnPhone(phone) {
   const {document, expense, company, member} = phone.copy().records;
   return keyBy(
     [...document, ...expense, ...company, ...member].map(record =>
-      omit(record, ['kind', 'date', 'searchText']),
+      omit(record, ['kind', 'date', 'openNotice', 'searchText']),
     ),
     ({id}) => id,
   );

@@ -36,6 +36,19 @@ const DOCUMENTS = [
   },
   {title: 'Lease', expiryDate: '2026-01-01', companyId},
   {title: 'Deed'},
+  {
+    title: 'Depot',
+    expiryDate: '2025-04-30',
+    noticeDays: 50,
+    renewalCost: '900',
+  },
+  {
+    title: 'Copier',
+    expiryDate: '2025-04-02',
+    autoRenewMonths: 12,
+    noticeDecision: 'given',
+    renewalCost: '70',
+  },
 ];
 
 const EXPENSES = [
@@ -84,6 +97,8 @@ test.each([
   ['/documents', {q: 'cr2024'}],
   ['/documents', {q: 'hall fire-safety'}],
   ['/documents', {companyId}],
+  ['/documents', {notStarted: true}],
+  ['/documents', {responsibleUid: 'nobody'}],
   ['/expenses', MARCH],
   ['/expenses', {status: 'unpaid'}],
   ['/expenses', {status: 'overdue'}],

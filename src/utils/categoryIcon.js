@@ -6,6 +6,9 @@ const PRESET_ICONS = {
   insurance: 'shield-check-outline',
   certificate: 'seal-variant',
   registration: 'bank-outline',
+  passport: 'passport',
+  visa: 'card-account-details-outline',
+  vehicle: 'car-outline',
   renewal: 'autorenew',
   rent: 'cash-sync',
   utilities: 'flash-outline',
@@ -20,4 +23,4 @@ const KIND_ICONS = {
 };
 
 export const categoryIcon = (category, kind) =>
-  PRESET_ICONS[category?.preset] ?? KIND_ICONS[kind];
+  category?.icon ?? PRESET_ICONS[category?.preset] ?? KIND_ICONS[kind];

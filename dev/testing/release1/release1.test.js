@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {readFile} from 'node:fs/promises';
 import {test} from 'node:test';
-import {monthOf} from '@foredue/domain/dates';
+import {addDays, monthOf} from '@foredue/domain/dates';
 import {pick} from 'es-toolkit';
 import {clientFor, createApiClient} from '../../apiClient.js';
 import {valuesOf} from '../business.js';
@@ -137,5 +137,21 @@ test('a series that the release had stopped resumes with each month once', async
   assert.deepEqual(
     (await parking()).map(({dueDate}) => monthOf(dueDate)),
     ['2025-02', '2025-03', '2025-04', '2025-05'],
+  );
+});
+
+test('an expense from the release is reminded when its day comes', async () => {
+  const {title, dueDate} = (
+    await owner.list('/expenses', {from: '2025-03-20', status: 'unpaid'})
+  )[0];
+  await server.sweepAt(`${addDays(dueDate, -1)}T06:00Z`);
+  server.mailbox.reset();
+
+  await server.sweepAt(`${dueDate}T06:00Z`);
+
+  assert.ok(
+    server.mailbox.messages.some(({text}) =>
+      text.includes(`${title}\nDue today`),
+    ),
   );
 });

@@ -58,6 +58,7 @@ export const documentFields = team => ({
     issueDate: DAY,
     expiryDate: LATER,
     reminderDays: [7],
+    noticeDays: 14,
     renewalCost: '500',
     currency: 'EUR',
     notes: 'Keys',
@@ -82,6 +83,25 @@ export const renewal = body({
   cost: '500',
   number: 'L-2',
 });
+export const selection = async ({fresh}) => ({
+  body: {ids: [(await fresh.document()).id]},
+});
+export const sharedValues = body({reminderDays: [14], notRenewing: true});
+export const categoryDefaults = body({
+  icon: 'passport',
+  reminderDays: [90],
+  applyToExisting: true,
+});
+
+export const reminderLink =
+  kind =>
+  async ({fresh}) => {
+    const [id, secret] = (await fresh.reminderUrl(await fresh[kind]()))
+      .split('/')
+      .slice(-2);
+    return {params: {id, secret}};
+  };
+
 export const seenTitle = body({previous: {title: 'Old'}});
 export const changesCursor = query({after: `${randomUUID()}_owner_1`});
 export const linkDays = body({days: 7});

@@ -65,6 +65,13 @@ const ROWS = [
   ['GET /open/documents/:id', PUBLIC, a('document')],
   ['GET /open/expenses/:id', PUBLIC, a('expense')],
 
+  ['GET /open/documents/:id/:secret', PUBLIC, good.reminderLink('document')],
+  ['POST /open/documents/:id/:secret', PUBLIC, good.reminderLink('document')],
+  ['GET /open/expenses/:id/:secret', PUBLIC, good.reminderLink('expense')],
+  ['POST /open/expenses/:id/:secret', PUBLIC, good.reminderLink('expense')],
+
+  ['PATCH /documents', ANY_LEAD, good.selection, good.sharedValues],
+  ['DELETE /documents', ANY_LEAD, good.selection],
   ['GET /documents', ANY_ROLE, good.documentFilters, good.dayPage],
   ['GET /documents/counts', ANY_ROLE, good.documentFilters],
   ['POST /documents', FILING_LEADS, good.ownId, good.documentFields, good.withFiles],
@@ -135,7 +142,7 @@ const ROWS = [
   ['GET /categories', ANY_ROLE, good.ofKind, good.page],
   ['POST /categories', ANY_LEAD, good.ownId, good.categoryName, good.categoryKind],
   ['GET /categories/:id', TEAM, a('category')],
-  ['PATCH /categories/:id', TEAM_LEADS, a('category'), good.categoryName],
+  ['PATCH /categories/:id', TEAM_LEADS, a('category'), good.categoryName, good.categoryDefaults],
   ['DELETE /categories/:id', TEAM_LEADS, a('category')],
 
   ['GET /me', ANY_ROLE],

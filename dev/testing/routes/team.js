@@ -1,5 +1,14 @@
 import {randomUUID} from 'node:crypto';
+import {eq, or} from 'drizzle-orm';
+import {asMember} from '../../../server/core/access/membership.js';
+import {insertRecord} from '../../../server/core/database/records.js';
+import {documents} from '../../../server/documents/tables.js';
+import {expenses} from '../../../server/expenses/tables.js';
 import {notify} from '../../../server/notifications/writes.js';
+import {newDelivery} from '../../../server/reminders/deliveries.js';
+import {stepsWhere} from '../../../server/reminders/dispatch.js';
+import {reminderUrl} from '../../../server/reminders/links.js';
+import {deliveries} from '../../../server/reminders/tables.js';
 import {createApiClient} from '../../apiClient.js';
 import {certificatePdf} from '../../sampleDocuments/certificate.js';
 import {startBusiness} from '../business.js';
@@ -63,6 +72,23 @@ export async function startTeam(server) {
       };
       await notify(context, [{uid: member.uid, kind: 'test'}]);
       return (await member.get('/notifications')).items[0];
+    },
+    /** As if the member had just been sent the item's first reminder. */
+    async reminderUrl(item) {
+      const context = await asMember(
+        {...server.services, uid: member.uid, now: server.clock.now()},
+        id,
+      );
+      const [{step}] = await stepsWhere(
+        context,
+        or(eq(documents.id, item.id), eq(expenses.id, item.id)),
+      );
+      const delivery = await insertRecord(
+        context,
+        deliveries,
+        newDelivery(context, {member, channel: 'inApp', step}),
+      );
+      return reminderUrl(context, {delivery, item});
     },
     async invitation() {
       const inviter = await startBusiness(server);

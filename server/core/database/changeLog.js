@@ -1,11 +1,11 @@
 import {changesTo} from '@foredue/domain/changes';
-import {eq, gt, isNull, sql} from 'drizzle-orm';
+import {and, eq, gt, sql} from 'drizzle-orm';
 import {chunk, compact, partition, pick, uniq} from 'es-toolkit';
 import {changeLog} from '../../history/tables.js';
 import {workspaces} from '../../workspaces/tables.js';
 import {ofWorkspace} from '../access/membership.js';
 import {copyFromBin, copyToBin} from './bin.js';
-import {ROWS_PER_INSERT, isAnyOf} from './queries.js';
+import {ROWS_PER_INSERT, columnsNamed, givenRows, isAnyOf} from './queries.js';
 import {insertRecord} from './records.js';
 
 /** The entries go as one parameter, since there can be tens of thousands. */
@@ -90,8 +90,9 @@ export function loggedWrites({kind, table, key = 'id', personalFields}) {
       return after;
     },
 
-    /** Skips a row that would break a unique index. */
+    /** Gives the new rows. It skips one that would break a unique index. */
     async insertAll(context, rows, action = 'created') {
+      const all = [];
       for (const part of chunk(rows, ROWS_PER_INSERT)) {
         const inserted = await context.db
           .insert(table)
@@ -99,13 +100,28 @@ export function loggedWrites({kind, table, key = 'id', personalFields}) {
             part.map(row => ({...row, workspaceId: context.workspace.id})),
           )
           .onConflictDoNothing()
-          .returning(identity);
+          .returning();
+        all.push(...inserted);
         await log(
           context,
           inserted.map(after => ({after})),
           action,
         );
       }
+      return all;
+    },
+
+    /** Stores some fields of many {before, after} rows in one statement. */
+    async updateEach(context, pairs, fields, action = 'changed') {
+      const rows = pairs.map(({after}) => after);
+      const settings = columnsNamed(fields).map(
+        column => sql`${column} = given.${column}`,
+      );
+      await context.db.execute(sql`
+        update ${table} set ${sql.join(settings, sql`, `)}
+        from ${givenRows(table, ['id', ...fields], rows)}
+        where ${ofWorkspace(context, table, sql`${table.id} = given.id`)}`);
+      await log(context, pairs, action);
     },
 
     async update(context, before, values, action = 'changed') {
@@ -195,9 +211,18 @@ export const selectDoneAfter = (context, instant, {kind, action}) =>
       ofWorkspace(
         context,
         changeLog,
-        gt(changeLog.at, instant),
-        isNull(changeLog.uid),
+        isDoneByItselfAfter(instant),
         eq(changeLog.kind, kind),
         eq(changeLog.action, action),
       ),
     );
+
+export const isDoneByItselfAfter = instant =>
+  and(gt(changeLog.at, instant), sql`uid is null and action is not null`);
+
+/** What has been undone leaves history, and is not undone again when it is truly done. */
+export const forgetDoneAfter = (context, instant) =>
+  context.db
+    .update(changeLog)
+    .set({action: QUIETLY, isFirst: false})
+    .where(ofWorkspace(context, changeLog, isDoneByItselfAfter(instant)));

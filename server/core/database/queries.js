@@ -1,4 +1,7 @@
-import {and, eq, gte, lte, sql} from 'drizzle-orm';
+import {NOBODY} from '@foredue/domain/filing';
+import {and, eq, gte, isNull, lte, sql} from 'drizzle-orm';
+import {toSnakeCase} from 'drizzle-orm/casing';
+import {zipObject} from 'es-toolkit';
 
 // PostgreSQL takes at most 65,535 parameters in a statement.
 export const ROWS_PER_INSERT = 1000;
@@ -13,9 +16,14 @@ export async function insertAll(db, table, rows) {
 export const isAnyOf = (column, values) =>
   sql`${column} = any(${sql.param(values)})`;
 
+const equals = (column, value) =>
+  value === NOBODY ? isNull(column) : eq(column, value);
+
 /** Each named filter that was given must equal the column of the same name. */
 export const matching = (table, filters, names) =>
-  and(...names.map(name => filters[name] && eq(table[name], filters[name])));
+  and(
+    ...names.map(name => filters[name] && equals(table[name], filters[name])),
+  );
 
 /** Both ends are inclusive, and either may be left open. */
 export const within = (column, from, to) =>
@@ -34,3 +42,21 @@ export const isOneOf = (table, rows) =>
     table.id,
     rows.map(({id}) => id),
   );
+
+export const columnsNamed = fields =>
+  fields.map(field => sql.identifier(toSnakeCase(field)));
+
+/** Rows of a table as one parameter, to select from. Drizzle's value-by-value way is slow for thousands. */
+export function givenRows(table, fields, rows) {
+  const names = fields.map(toSnakeCase);
+  const records = rows.map(row =>
+    zipObject(
+      names,
+      fields.map(field => row[field]),
+    ),
+  );
+  return sql`json_populate_recordset(null::${table}, ${JSON.stringify(records)}) given`;
+}
+
+export const insertionOf = (table, fields, rows) =>
+  sql`insert into ${table} ${columnsNamed(fields)} select ${sql.join(columnsNamed(fields), sql`, `)} from ${givenRows(table, fields, rows)}`;

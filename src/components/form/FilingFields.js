@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useOptions} from '../../hooks/useOptions';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {Select, SelectField} from './Pickers';
+import CategoryPicker from './CategoryPicker';
+import {Select} from './Pickers';
 import {useField} from './useField';
 
 /** What a new document or expense starts with. One company needs no choosing. */
@@ -17,7 +18,7 @@ export function useNewFiling() {
 }
 
 /** Category, company and branch. */
-export function FilingFields({kind}) {
+export function FilingFields({kind, onCategory}) {
   const {t} = useTranslation();
   const options = useOptions();
   const {find} = useWorkspace();
@@ -27,9 +28,15 @@ export function FilingFields({kind}) {
         ? {...option, disabled: true, detail: t('plan.readOnly')}
         : option,
     );
+  const category = useField('categoryId');
   const company = useField('companyId');
   const branch = useField('branchId');
   const branches = company.value ? options.branchesOf(company.value) : [];
+
+  function changeCategory(categoryId) {
+    onCategory?.(category.value, categoryId);
+    category.onChange(categoryId);
+  }
 
   function changeCompany(companyId) {
     if (companyId !== company.value) {
@@ -40,7 +47,7 @@ export function FilingFields({kind}) {
 
   return (
     <>
-      <SelectField name="categoryId" options={options.categoriesOf(kind)} />
+      <CategoryPicker {...category} kind={kind} onChange={changeCategory} />
       <Select
         {...company}
         options={writableOnly(options.companies)}

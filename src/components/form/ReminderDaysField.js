@@ -1,6 +1,5 @@
 import {OFFERED_REMINDER_DAYS} from '@foredue/domain/reminders';
 import {reminderDay} from '@foredue/domain/schemas/fields';
-import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSheets} from '../../hooks/useSheets';
@@ -8,12 +7,10 @@ import Button from '../Button';
 import Chip, {ChipGroup} from '../Chip';
 import Sheet from '../sheets/Sheet';
 import Field from './Field';
-import {TextBox} from './TextField';
+import {TextBox, renderInSheet} from './TextField';
 import {asField} from './useField';
 
 const longestFirst = days => [...new Set(days)].sort((a, b) => b - a);
-
-const renderInSheet = props => <BottomSheetTextInput {...props} />;
 
 function OtherDaysSheet({onClose}) {
   const {t} = useTranslation();
@@ -43,7 +40,7 @@ function OtherDaysSheet({onClose}) {
   );
 }
 
-function ReminderDays({value, onChange, label, error}) {
+export function ReminderDaysPicker({value, onChange, label, error}) {
   const {t} = useTranslation();
   const sheets = useSheets();
   const add = days => days && onChange(longestFirst([...value, days]));
@@ -71,4 +68,4 @@ function ReminderDays({value, onChange, label, error}) {
   );
 }
 
-export default asField(ReminderDays);
+export default asField(ReminderDaysPicker);

@@ -1,3 +1,5 @@
+import {withPlainDigits} from '@foredue/domain/characters';
+import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import {StyleSheet} from 'react-native';
 import {TextInput} from 'react-native-paper';
 import {radius, space} from '../../styles/theme';
@@ -42,6 +44,22 @@ export function TextBox({
 }
 
 export default asField(TextBox);
+
+/** Gives a whole number as one, and anything else as typed, for the schema to refuse. */
+export function NumberBox({value, onChange, ...box}) {
+  const numberIn = typed => (/^\d+$/.test(typed) ? Number(typed) : typed);
+  return (
+    <TextBox
+      inputMode="numeric"
+      value={String(value ?? '')}
+      onChange={typed => onChange(numberIn(withPlainDigits(typed).trim()))}
+      {...box}
+    />
+  );
+}
+
+/** The `render` of a box that is in a sheet, which then stays above the keyboard. */
+export const renderInSheet = props => <BottomSheetTextInput {...props} />;
 
 const styles = StyleSheet.create({
   outline: {borderRadius: radius.card},

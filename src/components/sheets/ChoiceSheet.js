@@ -9,7 +9,7 @@ import SearchField from '../SearchField';
 import Text from '../Text';
 import Sheet from './Sheet';
 
-const SEARCHABLE_FROM = 12;
+const SEARCHABLE_FROM = 15;
 const MAX_SHOWN = 40;
 
 /** Closes with the value of an option: {value, title, detail?, icon?, disabled?}. */

@@ -11,6 +11,7 @@ import documents from './documents.json';
 import expenses from './expenses.json';
 import files from './files.json';
 import history from './history.json';
+import notice from './notice.json';
 import plan from './plan.json';
 import reminders from './reminders.json';
 import reports from './reports.json';
@@ -31,6 +32,7 @@ export default {
   expenses,
   files,
   history,
+  notice,
   plan,
   problems,
   reminders,

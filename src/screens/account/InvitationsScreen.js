@@ -12,10 +12,12 @@ import {useSheets} from '../../hooks/useSheets';
 import {useWrite} from '../../hooks/useWrite';
 import {space} from '../../styles/theme';
 import {useInvitations} from './useInvitations';
+import {useSwitchWorkspace} from './useUnsent';
 
 export default function InvitationsScreen() {
   const {t} = useTranslation();
-  const {client, session, person, sync} = useServices();
+  const {client, person, sync} = useServices();
+  const switchTo = useSwitchWorkspace();
   const sheets = useSheets();
   const write = useWrite();
   const decline = useAction(async ({id, workspaceName: name}) => {
@@ -27,7 +29,7 @@ export default function InvitationsScreen() {
   });
   const join = useAction(async ({id, workspaceId}) => {
     await acceptInvitation(client, id);
-    await session.switchWorkspace(workspaceId);
+    await switchTo(workspaceId);
   });
 
   return (

@@ -1,8 +1,4 @@
-import {
-  dashboardFiguresIn,
-  forecastRange,
-  nextDueIn,
-} from '@foredue/domain/figures';
+import {dashboardFiguresIn, nextDueIn} from '@foredue/domain/figures';
 import {useTranslation} from 'react-i18next';
 import {fetchAttention} from '../../api/reminders';
 import Banner from '../../components/Banner';
@@ -102,7 +98,7 @@ export default function DashboardScreen({navigation}) {
                 <Figure
                   label={t('dashboard.renewals')}
                   total={figures?.renewalCost90Days}
-                  onPress={() => showDocuments(forecastRange(today))}
+                  onPress={() => navigation.navigate('Forecast')}
                 />
               </SideBySide>
               <InvitationBanner />

@@ -17,6 +17,10 @@ const ICONS = {
   test: 'bell-check-outline',
   summary: 'calendar-week-outline',
   mention: 'at',
+  payment: 'cash-clock',
+  renewed: 'autorenew',
+  assigned: 'account-arrow-left-outline',
+  handedOver: 'account-arrow-left-outline',
 };
 
 export default function InboxScreen({navigation}) {

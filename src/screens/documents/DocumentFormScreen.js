@@ -1,12 +1,17 @@
+import {documentDefaultsOf} from '@foredue/domain/categories';
 import {
   documentFields,
   withExpiryAfterIssue,
 } from '@foredue/domain/schemas/documents';
-import {pick} from 'es-toolkit';
+import {isEqual, pick} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import Card from '../../components/Card';
+import {recordForm} from '../../components/RecordScreen';
+import Section from '../../components/Section';
+import SideBySide from '../../components/SideBySide';
+import SwitchRow from '../../components/SwitchRow';
 import CurrencyField from '../../components/form/CurrencyField';
 import {
   FilingFields,
@@ -18,16 +23,13 @@ import {DayField, DayPicker} from '../../components/form/Pickers';
 import ReminderDaysField from '../../components/form/ReminderDaysField';
 import TextField, {AS_AMOUNT, AS_CODE} from '../../components/form/TextField';
 import {useField} from '../../components/form/useField';
-import {recordForm} from '../../components/RecordScreen';
-import Section from '../../components/Section';
-import SideBySide from '../../components/SideBySide';
-import SwitchRow from '../../components/SwitchRow';
 import {useSave} from '../../hooks/useSave';
 import {useScreenForm} from '../../hooks/useScreenForm';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {changing, creating} from '../../sync/edits';
 import ScanButton from '../scan/ScanButton';
 import FilesField from './FilesField';
+import NoticeFields from './NoticeFields';
 import {useConfirmPastExpiry} from './usePastExpiry';
 
 // null means "Does not expire", so a blank expiry is never an oversight.
@@ -80,14 +82,15 @@ function ExpiryFields() {
           onChange={toggle}
         />
       </Card>
-      {expires && <ReminderDaysField name="reminderDays" />}
+      {expires && <ReminderDaysField name="reminderDays" />}{' '}
+      {expires && <NoticeFields />}
     </>
   );
 }
 
 function DocumentForm({document, initialValues, redoing, navigation}) {
   const {t} = useTranslation();
-  const {workspace} = useWorkspace();
+  const {workspace, find} = useWorkspace();
   const save = useSave(redoing);
   const confirmPast = useConfirmPastExpiry();
   const blank = {
@@ -98,6 +101,9 @@ function DocumentForm({document, initialValues, redoing, navigation}) {
     issueDate: null,
     expiryDate: NOT_CHOSEN,
     reminderDays: workspace.defaultReminderDays,
+    noticeDays: null,
+    noticeMonths: null,
+    autoRenewMonths: null,
     renewalCost: '',
     notes: '',
     fileKeys: [],
@@ -121,13 +127,28 @@ function DocumentForm({document, initialValues, redoing, navigation}) {
       (document ? navigation.goBack() : navigation.replace('Document', {id})),
   });
 
+  /** A new document takes its category's defaults, but for what its author has set. */
+  function followCategory(...ids) {
+    const [before, after] = ids.map(id =>
+      documentDefaultsOf(find(id), workspace),
+    );
+    for (const field of Object.keys(after)) {
+      if (isEqual(form.getValues(field), before[field])) {
+        form.setValue(field, after[field]);
+      }
+    }
+  }
+
   return (
     <FormScreen
       form={form}
       title={t(document ? 'documents.edit' : 'documents.add')}>
       <ScanButton form={form} fields={SCANNED_FIELDS} />
       <TextField name="title" />
-      <FilingFields kind="document" />
+      <FilingFields
+        kind="document"
+        onCategory={document ? undefined : followCategory}
+      />
       <Section title={t('documents.expirySection')} />
       <ExpiryFields />
       <ResponsibleField hint={t('documents.responsibleHint')} />

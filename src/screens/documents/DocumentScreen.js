@@ -1,34 +1,30 @@
 import {useTranslation} from 'react-i18next';
 import Banner from '../../components/Banner';
-import Button from '../../components/Button';
 import Facts from '../../components/Facts';
 import RecordBanners from '../../components/RecordBanners';
 import {recordScreen} from '../../components/RecordScreen';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
-import SideBySide from '../../components/SideBySide';
 import {useFormat} from '../../hooks/useFormat';
 import {useMarkOpened} from '../../hooks/useRecentDocuments';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import RecordFiles from '../files/RecordFiles';
+import DeadlineCard from './DeadlineCard';
+import DocumentActions from './DocumentActions';
 import DocumentTools from './DocumentTools';
-import ExpiryCard from './ExpiryCard';
 import RenewalHistory from './RenewalHistory';
 import ShareLinks from './ShareLinks';
+import {useAttach} from './useAttach';
 import {useDocumentMenu} from './useDocumentMenu';
-import {useShareMenu} from './useShareMenu';
 
 function Document({document, navigation}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {can, canEdit, nameOf} = useWorkspace();
+  const {canEdit, nameOf} = useWorkspace();
   const menu = useDocumentMenu(document);
-  const share = useShareMenu(document);
+  const attach = useAttach(document);
   const {id} = document;
-  const mayRenew =
-    canEdit(document) &&
-    Boolean(document.expiryDate) &&
-    (!document.notRenewing || can('manageItems'));
+
   useMarkOpened(document);
 
   return (
@@ -42,24 +38,7 @@ function Document({document, navigation}) {
         },
         menu,
       ]}
-      footer={
-        <SideBySide>
-          <Button
-            look="outlined"
-            icon="share-variant-outline"
-            title={t('files.share')}
-            isBusy={share.isRunning}
-            onPress={share.open}
-          />
-          {mayRenew && (
-            <Button
-              icon="autorenew"
-              title={t('documents.renew')}
-              onPress={() => navigation.navigate('Renew', {id})}
-            />
-          )}
-        </SideBySide>
-      }>
+      footer={<DocumentActions document={document} />}>
       <Scroll>
         {Boolean(document.nextVersionId) && (
           <Banner
@@ -70,8 +49,15 @@ function Document({document, navigation}) {
           />
         )}
         <RecordBanners record={document} />
+        <DeadlineCard document={document} />
+        {attach && document.version > 1 && document.fileKeys.length === 0 && (
+          <Banner
+            icon="file-upload-outline"
+            text={t('documents.addNewPaper')}
+            onPress={attach.onPress}
+          />
+        )}
         <RecordFiles record={document} fileKeys={document.fileKeys} />
-        <ExpiryCard document={document} />
         <Facts
           facts={{
             title: document.title,

@@ -16,13 +16,14 @@ import {useSettled} from '../../hooks/useSettled';
 import {useSheets} from '../../hooks/useSheets';
 import {radius, space, themed} from '../../styles/theme';
 import SelectableDocument from './SelectableDocument';
-import ShareSelection from './ShareSelection';
+import SelectionActions from './SelectionActions';
 import StatusChips from './StatusChips';
 import {useSelection} from './useSelection';
 
 const NO_FILTERS = {};
 const FILTERS = [
   'status',
+  'notStarted',
   'expiresFrom',
   'expiresTo',
   'companyId',
@@ -67,18 +68,35 @@ export default function DocumentsScreen({navigation, route}) {
           ? t('documents.selected', {count: selection.ids.length})
           : t('common.screens.Documents')
       }
-      actions={[
-        {
-          icon:
-            order === 'asc'
-              ? 'sort-calendar-ascending'
-              : 'sort-calendar-descending',
-          label: t(
-            order === 'asc' ? 'documents.sortLatest' : 'documents.sortSoonest',
-          ),
-          onPress: () => setOrder(order === 'asc' ? 'desc' : 'asc'),
-        },
-      ]}
+      actions={
+        selection.isOn
+          ? [
+              {
+                title: t('common.all'),
+                label: t('documents.selectAll'),
+                onPress: () => selection.select(list.data.map(({id}) => id)),
+              },
+              {title: t('common.cancel'), onPress: selection.clear},
+            ]
+          : [
+              list.data?.length > 1 && {
+                title: t('documents.select'),
+                onPress: () => selection.select([]),
+              },
+              {
+                icon:
+                  order === 'asc'
+                    ? 'sort-calendar-ascending'
+                    : 'sort-calendar-descending',
+                label: t(
+                  order === 'asc'
+                    ? 'documents.sortLatest'
+                    : 'documents.sortSoonest',
+                ),
+                onPress: () => setOrder(order === 'asc' ? 'desc' : 'asc'),
+              },
+            ]
+      }
       overlap={
         <View style={styles.tools}>
           <View style={styles.search}>
@@ -100,7 +118,7 @@ export default function DocumentsScreen({navigation, route}) {
           />
         </View>
       }
-      footer={selection.isOn && <ShareSelection selection={selection} />}>
+      footer={selection.isOn && <SelectionActions selection={selection} />}>
       {showsRecent ? (
         <Text variant="heading" role="heading" style={styles.recent}>
           {t('documents.recent')}

@@ -7,6 +7,7 @@ import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWrite} from '../../hooks/useWrite';
 import {changing} from '../../sync/edits';
+import {awaitsDecision, useDecisions} from './useDecisions';
 
 /** The header action for archiving and deleting, or null if neither is allowed. */
 export function useDocumentMenu(document) {
@@ -18,6 +19,7 @@ export function useDocumentMenu(document) {
   const sheets = useSheets();
   const save = useSave();
   const {title, notRenewing} = document;
+  const {renew, letRenew, giveNotice} = useDecisions(document);
 
   async function remove() {
     const isSure = await sheets.confirm({
@@ -43,7 +45,16 @@ export function useDocumentMenu(document) {
     }
   }
 
+  // The foot of the screen has whichever of these is the thing to do now.
+  const decisions = awaitsDecision(document)
+    ? [renew]
+    : [
+        letRenew && {...letRenew, icon: 'calendar-refresh-outline'},
+        giveNotice && {...giveNotice, icon: 'email-fast-outline'},
+      ];
+
   const actions = [
+    ...decisions,
     canEdit(document) &&
       document.version > 1 &&
       !document.isWaiting &&

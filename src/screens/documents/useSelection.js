@@ -1,19 +1,19 @@
+import {MAX_SELECTED} from '@foredue/domain/schemas/documents';
 import {useIsFocused} from '@react-navigation/native';
+import {xor} from 'es-toolkit';
 import {useMemo, useState} from 'react';
 import {useBackButton} from '../../hooks/useBackButton';
 
 /** The ids of the rows that are picked out. Android's back button ends it. */
 export function useSelection() {
-  const [ids, setIds] = useState([]);
+  const [ids, setIds] = useState(null);
   const selection = useMemo(
     () => ({
-      ids,
-      isOn: ids.length > 0,
-      toggle: id =>
-        setIds(
-          ids.includes(id) ? ids.filter(each => each !== id) : [...ids, id],
-        ),
-      clear: () => setIds([]),
+      ids: ids ?? [],
+      isOn: ids !== null,
+      select: chosen => setIds(chosen.slice(0, MAX_SELECTED)),
+      toggle: id => setIds(xor(ids ?? [], [id])),
+      clear: () => setIds(null),
     }),
     [ids],
   );

@@ -12,6 +12,10 @@ import {
 import {pick} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
+import Card from '../../components/Card';
+import {recordForm} from '../../components/RecordScreen';
+import SideBySide from '../../components/SideBySide';
+import SwitchRow from '../../components/SwitchRow';
 import CurrencyField from '../../components/form/CurrencyField';
 import {
   FilingFields,
@@ -22,8 +26,6 @@ import FormScreen from '../../components/form/FormScreen';
 import {DayField, DayPicker, Select} from '../../components/form/Pickers';
 import TextField, {AS_AMOUNT} from '../../components/form/TextField';
 import {useField} from '../../components/form/useField';
-import {recordForm} from '../../components/RecordScreen';
-import SideBySide from '../../components/SideBySide';
 import {useSave} from '../../hooks/useSave';
 import {useScreenForm} from '../../hooks/useScreenForm';
 import {useWorkspace} from '../../hooks/useWorkspace';
@@ -75,6 +77,7 @@ function StatusFields() {
   const {today} = useWorkspace();
   const status = useField('status');
   const paidAt = useField('paidAt');
+  const automatic = useField('paidAutomatically');
 
   function change(value) {
     status.onChange(value);
@@ -91,7 +94,15 @@ function StatusFields() {
         }))}
         onChange={change}
       />
-      {status.value === 'paid' && <DayPicker {...paidAt} />}
+      {status.value === 'paid' && <DayPicker {...paidAt} />}{' '}
+      <Card>
+        <SwitchRow
+          title={automatic.label}
+          detail={t('expenses.automaticHint')}
+          value={automatic.value}
+          onChange={automatic.onChange}
+        />
+      </Card>
     </>
   );
 }
@@ -126,6 +137,7 @@ function ExpenseForm({expense, initialValues, redoing, navigation}) {
     recurrenceEnd: null,
     status: 'unpaid',
     paidAt: null,
+    paidAutomatically: false,
     documentId: null,
     receiptKey: null,
   };

@@ -84,6 +84,7 @@ function Expense({expense, navigation}) {
               !paidAt && format.distance(dueDate),
             ),
             paidAt: paidAt && format.day(paidAt),
+            paidAutomatically: expense.paidAutomatically && t('common.yes'),
             recurrence: t(`expenses.recurrences.${expense.recurrence}`),
             recurrenceEnd: recurrenceEnd && format.day(recurrenceEnd),
             categoryId: nameOf(expense.categoryId),

@@ -14,6 +14,8 @@ const ICONS = {
   renewed: 'autorenew',
   renewalUndone: 'undo-variant',
   deleted: 'trash-can-outline',
+  ended: 'archive-outline',
+  debited: 'bank-check',
   restored: 'delete-restore',
 };
 

@@ -14,7 +14,7 @@ import {useAction} from '../../hooks/useAction';
 import {useSave} from '../../hooks/useSave';
 import {useEdits, useServices} from '../../hooks/useServices';
 import {useSheets} from '../../hooks/useSheets';
-import {about} from '../../sync/edits';
+import {restoring} from '../../sync/edits';
 import FileRow from '../files/FileRow';
 import RecordFiles from '../files/RecordFiles';
 import {useFieldWords} from './useFieldWords';
@@ -124,7 +124,7 @@ function Overwrote({edit}) {
     ...Object.fromEntries(values.map(({field, value}) => [field, value])),
   }));
   const restore = useAction(() =>
-    save(about(edit, 'restore'), t('history.restored')).then(() =>
+    save(restoring(edit), t('history.restored')).then(() =>
       outbox.discard(edit),
     ),
   );

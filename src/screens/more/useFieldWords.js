@@ -6,6 +6,9 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 // These parts of an edit mean nothing to the person who made it.
 const UNSPOKEN = [
   'id',
+  'ids',
+  'alreadyPaid',
+  'noExpense',
   'previous',
   'previousOfLater',
   'threadId',
@@ -49,6 +52,10 @@ export function useFieldWords(recordId) {
     receiptKey: () => t('files.count', {count: 1}),
     role: value => t(`team.roles.${value}`),
     notRenewing: yesOrNo,
+    paidAutomatically: yesOrNo,
+    noticeDays: count => t('common.days', {count}),
+    noticeMonths: count => t('common.months', {count}),
+    noticeDecision: value => t(`notice.decided.${value}`),
     renewalStarted: yesOrNo,
   };
 

@@ -1,7 +1,9 @@
+import {touches} from '@foredue/domain/changes';
 import {changeFileKeys} from '@foredue/domain/files';
 import {FILING_FIELDS} from '@foredue/domain/filing';
 import {latestVersionOf} from '@foredue/domain/records';
 import {useNavigation} from '@react-navigation/native';
+import {isNil, omitBy, pick} from 'es-toolkit';
 import {useFinder} from '../../hooks/useRecords';
 import {useServices} from '../../hooks/useServices';
 import {useWorkspace} from '../../hooks/useWorkspace';
@@ -14,7 +16,10 @@ export function useRedo(edit) {
   const {outbox} = useServices();
   const {can, find: findInDirectory} = useWorkspace();
   const record = latestVersionOf(useFinder(), edit.id);
-  const form = edit.action === 'renew' && record ? 'Renew' : FORMS[edit.kind];
+  // If a colleague has renewed it as far, only the paper and its details are left to add.
+  const isRenewal =
+    edit.action === 'renew' && edit.body.expiryDate > record?.expiryDate;
+  const form = isRenewal ? 'Renew' : FORMS[edit.kind];
 
   function initialValues() {
     const bodies = outbox.unsentWith(edit).map(({body}) => body);
@@ -23,16 +28,21 @@ export function useRedo(edit) {
       field => values[field] && !findInDirectory(values[field]),
     );
     return {
-      ...values,
+      ...(edit.action === 'renew' && record && !isRenewal
+        ? omitBy(pick(values, ['number', 'issueDate']), isNil)
+        : values),
       ...Object.fromEntries(goneFiling.map(field => [field, null])),
       fileKeys: bodies.reduce(
         changeFileKeys,
-        edit.body.fileKeys ?? record?.fileKeys ?? [],
+        (record && !isRenewal ? record : edit.body).fileKeys ?? [],
       ),
     };
   }
 
-  const hasForm = form && ['create', 'change', 'renew'].includes(edit.action);
+  const hasForm =
+    form &&
+    ['create', 'change', 'renew'].includes(edit.action) &&
+    !touches(edit.body, ['notRenewing', 'renewalStarted', 'noticeDecision']);
   return hasForm && can(record ? 'editItems' : 'manageItems')
     ? () =>
         navigation.navigate(form, {

@@ -1,5 +1,6 @@
 // The table's rows are the items of a long list, so each draws its own piece of
 // the card around them.
+import {openNoticeOf} from '@foredue/domain/deadlines';
 import {REPORTS} from '@foredue/domain/reports';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
@@ -7,7 +8,8 @@ import {StyleSheet, View} from 'react-native';
 import {StatusTag} from '../../components/Tag';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import {useFormat} from '../../hooks/useFormat';
+import {joined, useFormat} from '../../hooks/useFormat';
+import {useWorkspace} from '../../hooks/useWorkspace';
 import {radius, space, themed} from '../../styles/theme';
 
 const KINDS = {
@@ -44,6 +46,7 @@ export function TableRow({type, row, isLast}) {
   const navigation = useNavigation();
   const {kind, measure} = REPORTS[type];
   const {screen, day, amount} = KINDS[kind];
+  const notice = openNoticeOf(row, useWorkspace().today);
   return (
     <Touchable
       style={[styles.row, isLast && styles.foot]}
@@ -53,7 +56,10 @@ export function TableRow({type, row, isLast}) {
           {row.title}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={2}>
-          {format.place(row)}
+          {joined(
+            notice && t('notice.by', {date: format.day(notice)}),
+            format.place(row),
+          )}
         </Text>
       </View>
       <Text variant="caption" style={styles.day} maxFontSizeMultiplier={1.5}>

@@ -1,10 +1,12 @@
 import {touches} from '@foredue/domain/changes';
+import {forecastIn} from '@foredue/domain/figures';
 import {REPORTS} from '@foredue/domain/reports';
 import {omit} from 'es-toolkit';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {fetchReport} from '../../api/reports';
+import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import {ActiveFilters} from '../../components/Filters';
 import Icon from '../../components/Icon';
@@ -13,6 +15,7 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import {useAdding} from '../../hooks/useAdding';
 import {useFilterAction} from '../../hooks/useFilterAction';
+import {useFigures} from '../../hooks/useRecords';
 import {IN_MEMORY_ONLY, usePages} from '../../hooks/useServerQuery';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
@@ -77,6 +80,16 @@ function useEmptyState(type, {names, kind, filters, onChange}) {
   };
 }
 
+function WithoutCost({filters}) {
+  const {t} = useTranslation();
+  const count = useFigures(forecastIn, filters)?.withoutCost;
+  return (
+    count > 0 && (
+      <Banner tone="neutral" text={t('dashboard.withoutCost', {count})} />
+    )
+  );
+}
+
 export default function ReportsScreen({navigation}) {
   const {t} = useTranslation();
   const {today} = useWorkspace();
@@ -130,6 +143,7 @@ export default function ReportsScreen({navigation}) {
             {'days' in params && <DaysChips {...choiceOf('days')} />}
             {'period' in params && <PeriodChips {...choiceOf('period')} />}
             {hasRows && <ReportChart type={type} summary={report.summary} />}
+            {type === 'renewal-costs' && <WithoutCost filters={params} />}
             {hasRows && <TableHead type={type} />}
           </View>
         }

@@ -53,6 +53,9 @@ export default function ChannelSettings() {
   const {me} = useWorkspace();
   const hasWhatsApp = useServerHasWhatsApp();
   const change = useAction(channels => write(changeMember, me.uid, {channels}));
+  const setPayments = useAction(paymentReminders =>
+    write(changeMember, me.uid, {paymentReminders}),
+  );
   const test = useAction(async () => {
     const {items} = await write(sendTestReminder);
     sheets.open(OutcomesSheet, {outcomes: items});
@@ -89,6 +92,15 @@ export default function ChannelSettings() {
         ) : (
           <Row {...rowFor('whatsapp')} detail={t('settings.noWhatsApp')} />
         )}
+      </Card>
+      <Card>
+        <SwitchRow
+          icon="cash-clock"
+          title={t('settings.paymentReminders')}
+          detail={t('settings.paymentRemindersText')}
+          value={setPayments.runningWith ?? me.paymentReminders}
+          onChange={setPayments.run}
+        />
       </Card>
       <Button
         look="outlined"

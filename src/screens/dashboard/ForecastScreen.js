@@ -1,0 +1,68 @@
+import {outcomeOf} from '@foredue/domain/deadlines';
+import {forecastIn, forecastRange} from '@foredue/domain/figures';
+import {documentsIn} from '@foredue/domain/lists';
+import {useTranslation} from 'react-i18next';
+import Card from '../../components/Card';
+import List from '../../components/List';
+import RecordRow from '../../components/RecordRow';
+import Screen from '../../components/Screen';
+import Tag from '../../components/Tag';
+import Text from '../../components/Text';
+import {joined, useFormat} from '../../hooks/useFormat';
+import {useFigures, useList} from '../../hooks/useRecords';
+import {useWorkspace} from '../../hooks/useWorkspace';
+
+/** The amounts behind "Renewals, 90 days". */
+export default function ForecastScreen() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const filters = forecastRange(useWorkspace().today);
+  const forecast = useFigures(forecastIn, filters);
+
+  function costOf(document) {
+    if (outcomeOf(document) === 'ends') {
+      return <Tag title={t('notice.outcomes.ends')} />;
+    }
+    return document.renewalCost ? (
+      <Text variant="strong">
+        {format.money(document.renewalCost, document.currency)}
+      </Text>
+    ) : (
+      <Tag title={t('dashboard.noCost')} />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('dashboard.renewals')}
+      overlap={
+        forecast && (
+          <Card isPadded>
+            <Text variant="title">{format.total(forecast.total)}</Text>
+            {forecast.withoutCost > 0 && (
+              <Text variant="small" color="muted">
+                {t('dashboard.withoutCost', {count: forecast.withoutCost})}
+              </Text>
+            )}
+          </Card>
+        )
+      }>
+      <List
+        list={useList(documentsIn, filters)}
+        renderItem={({item}) => (
+          <Card>
+            <RecordRow
+              record={item}
+              detail={joined(format.day(item.expiryDate), format.place(item))}
+              end={costOf(item)}
+            />
+          </Card>
+        )}
+        empty={{
+          icon: 'calendar-check-outline',
+          title: t('dashboard.noRenewals'),
+        }}
+      />
+    </Screen>
+  );
+}
