@@ -1,7 +1,8 @@
 import {createAccessTokens} from './core/access/accessTokens.js';
 import {closeDatabase, connectDatabase} from './core/database/connect.js';
 import {createMailer} from './core/mail/mailer.js';
-import {createFolderStore} from './files/folderStore.js';
+import {createFileStore} from './files/fileStore.js';
+import {createStoreCheck} from './files/storeCheck.js';
 import {createReader} from './reader/reader.js';
 import {createWhatsApp} from './whatsapp/client.js';
 
@@ -14,7 +15,8 @@ export const createServices = (settings, log) => ({
   accessTokens: createAccessTokens(settings.JWT_SECRET),
   mailer: createMailer(settings),
   whatsApp: settings.WHATSAPP_TOKEN ? createWhatsApp(settings) : null,
-  fileStore: createFolderStore(settings.FILES_DIR),
+  fileStore: createFileStore(settings),
+  checkFileStore: createStoreCheck(),
   reader: createReader(),
   // No store is bound, so every purchase is refused.
   purchaseVerifier: null,

@@ -18,7 +18,8 @@ const serverSettings = z.object({
   FILES_DIR: text.transform(folder => path.resolve(folder)),
   HOST: text.optional(),
   PORT: wholeNumber.max(65535, 'must be at most 65535').default(3000),
-  TRUSTED_PROXIES: wholeNumber.default(0),
+  // The server speaks plain HTTP, so a proxy with TLS stands in front of it.
+  TRUSTED_PROXIES: wholeNumber.default(1),
 });
 
 const whatsAppSettings = z.object({
@@ -30,14 +31,27 @@ const whatsAppSettings = z.object({
   WHATSAPP_API_URL: webAddress.default('https://graph.facebook.com/v26.0'),
 });
 
+const bucketSettings = z.object({
+  S3_BUCKET: text,
+  S3_ACCESS_KEY_ID: text,
+  S3_SECRET_ACCESS_KEY: text,
+  S3_REGION: text.default('us-east-1'),
+  S3_ENDPOINT: webAddress.optional(),
+});
+
+// Each of these comes all together or not at all.
+const OPTIONAL_GROUPS = [whatsAppSettings, bucketSettings];
+
 export class SettingsError extends Error {}
 
-/** The settings in an environment. WhatsApp's come all together or not at all. */
+/** The settings in an environment. */
 export function readSettings(environment) {
   const given = Object.entries(environment).filter(([, value]) => value);
-  const hasWhatsApp = given.some(([name]) => name in whatsAppSettings.shape);
+  const groupsInUse = OPTIONAL_GROUPS.map(group => group.shape).filter(shape =>
+    given.some(([name]) => name in shape),
+  );
   const {data, error} = serverSettings
-    .extend(hasWhatsApp ? whatsAppSettings.shape : {})
+    .extend(Object.assign({}, ...groupsInUse))
     .safeParse(Object.fromEntries(given));
   if (error) {
     throw new SettingsError(

@@ -19,6 +19,12 @@ test("WhatsApp's settings come all together or not at all", () => {
   });
 });
 
+test("a bucket's settings come all together or not at all", () => {
+  assert.throws(() => readSettings({...NEEDED, S3_BUCKET: 'foredue'}), {
+    message: 'S3_ACCESS_KEY_ID is missing; S3_SECRET_ACCESS_KEY is missing',
+  });
+});
+
 for (const [name, value] of [
   ['SMTP_URL', 'mail.example:587'],
   ['PUBLIC_URL', 'foredue.example'],

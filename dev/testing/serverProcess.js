@@ -45,7 +45,8 @@ function spawnServer(settings) {
 
 /**
  * A throw-away database, mailbox and files folder on which any number of real
- * `server/main.js` processes can run, on the real clock.
+ * `server/main.js` processes can run, on the real clock. With `hasBucket` each
+ * process has a folder of its own, as it would on a machine of its own.
  *
  * `startProcess()` gives {url, services, pid, log, stop, kill}, which serves
  * wherever a test server does. Its `services` are the caller's own connection
@@ -68,7 +69,10 @@ export async function startDeployment(options) {
     ...surroundings,
     services,
     async startProcess(otherSettings) {
-      const server = spawnServer({...settings, ...otherSettings});
+      const FILES_DIR = settings.S3_BUCKET
+        ? path.join(settings.FILES_DIR, `machine-${processes.length}`)
+        : settings.FILES_DIR;
+      const server = spawnServer({...settings, FILES_DIR, ...otherSettings});
       processes.push(server);
       return {...server, services, url: await server.listening};
     },

@@ -10,14 +10,22 @@ import {
 import {startMailbox} from '../mailbox.js';
 import {LOCAL_SETTINGS} from '../services.js';
 import {startFakeWhatsApp} from '../whatsApp.fake.js';
+import {createThrowAwayBucket} from './buckets.js';
 
-/** All that a server needs around it, empty, and the settings that lead there. */
-export async function startSurroundings({hasWhatsApp = true} = {}) {
+/**
+ * All that a server needs around it, empty, and the settings that lead there.
+ * With `hasBucket` its files are on the server that TEST_S3_URL names.
+ */
+export async function startSurroundings({
+  hasWhatsApp = true,
+  hasBucket = false,
+} = {}) {
   const databaseUrl = databaseNamed(
     `foredue_test_${randomBytes(6).toString('hex')}`,
   );
   await createThrowAwayDatabase(databaseUrl);
   const filesDir = await mkdtemp(path.join(tmpdir(), 'foredue-test-'));
+  const bucket = hasBucket ? await createThrowAwayBucket() : null;
   const mailbox = await startMailbox();
   const whatsApp = await startFakeWhatsApp();
 
@@ -30,6 +38,7 @@ export async function startSurroundings({hasWhatsApp = true} = {}) {
       SMTP_URL: mailbox.url,
       PUBLIC_URL: 'https://foredue.example',
       FILES_DIR: filesDir,
+      ...bucket?.settings,
       ...(hasWhatsApp && whatsApp.settings),
     },
     remove: () =>
@@ -38,6 +47,7 @@ export async function startSurroundings({hasWhatsApp = true} = {}) {
         whatsApp.close(),
         dropDatabase(databaseUrl),
         rm(filesDir, {recursive: true}),
+        bucket?.remove(),
       ]),
   };
 }

@@ -28,11 +28,13 @@ function stoppedClock(start) {
 export async function startTestServer({
   now = '2025-03-01T09:00:00Z',
   hasWhatsApp = true,
+  hasBucket = false,
   readsFiles = false,
   restore,
 } = {}) {
   const {settings, mailbox, whatsApp, remove} = await startSurroundings({
     hasWhatsApp,
+    hasBucket,
   });
 
   await restore?.(settings);

@@ -3,6 +3,7 @@ import {exportFileName} from '@foredue/domain/reports';
 import {groupBy} from 'es-toolkit';
 import {Router} from 'express';
 import {requirePermission} from '../core/access/membership.js';
+import {openPart} from '../files/fileStore.js';
 import {sendZip} from '../files/zip.js';
 import {writeTable} from '../reports/csv.js';
 import {fieldWordingFor} from '../reports/wording.js';
@@ -36,7 +37,7 @@ async function sendEverything(_request, response) {
       })),
       ...placed.map(({path, fileKey}) => ({
         name: path,
-        open: () => context.fileStore.read(fileKey, 'original'),
+        open: () => openPart(context, fileKey, 'original'),
       })),
     ],
   );

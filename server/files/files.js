@@ -6,6 +6,7 @@ import {isAnyOf} from '../core/database/queries.js';
 import {firstOrThrow, invalid} from '../core/http/refusals.js';
 import {documents} from '../documents/tables.js';
 import {expenses} from '../expenses/tables.js';
+import {withFileStore} from './fileStore.js';
 import {files} from './tables.js';
 
 /** A key works for those who see what it is attached to, or for its uploader. */
@@ -56,8 +57,10 @@ export async function filesOf({db}, {fileKeys}) {
 }
 
 /** A file as the reader takes it. */
-export const contentOf = async ({fileStore}, key) => ({
-  bytes: await buffer(await fileStore.read(key, 'original')),
+export const contentOf = async (context, key) => ({
+  bytes: await withFileStore(context, async store =>
+    buffer(await store.read(key, 'original')),
+  ),
   type: typeOf(key),
 });
 

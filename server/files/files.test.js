@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
-import {readdir} from 'node:fs/promises';
 import {test} from 'node:test';
 import {certificatePdf} from '../../dev/sampleDocuments/certificate.js';
 import {startBusiness} from '../../dev/testing/business.js';
-import {shareTestServer} from '../../dev/testing/sharedServer.js';
+import {shareFileServer} from '../../dev/testing/fileServer.js';
+import {isStored} from '../../dev/testing/storedFiles.js';
 
-const server = await shareTestServer();
+const server = await shareFileServer();
 const pdf = await certificatePdf();
 
 async function withUpload() {
@@ -16,12 +16,7 @@ async function withUpload() {
 const canOpen = async (person, key) =>
   (await person.call('GET', `/files/${key}`)).status === 200;
 
-async function isOnDisk(key) {
-  const paths = await readdir(server.services.settings.FILES_DIR, {
-    recursive: true,
-  });
-  return paths.some(path => path.includes(key));
-}
+const isKept = key => isStored(server, key);
 
 test('until it is attached, a file opens only for its uploader', async () => {
   const {owner, addPerson, key} = await withUpload();
@@ -84,9 +79,9 @@ test('a file that is never attached is removed after 30 days', async () => {
   const {key} = await withUpload();
 
   await server.cleanUpAt('2025-03-30T09:00:00Z');
-  assert.equal(await isOnDisk(key), true);
+  assert.equal(await isKept(key), true);
   await server.cleanUpAt('2025-03-31T09:00:00Z');
-  assert.equal(await isOnDisk(key), false);
+  assert.equal(await isKept(key), false);
 });
 
 test('a file’s 30 days start when it is taken off its document', async () => {
@@ -97,9 +92,9 @@ test('a file’s 30 days start when it is taken off its document', async () => {
   await owner.patch(`/documents/${id}`, {removeFileKeys: [key]});
 
   await server.cleanUpAt('2025-06-01T09:00:00Z');
-  assert.equal(await isOnDisk(key), true);
+  assert.equal(await isKept(key), true);
   await server.cleanUpAt('2025-07-01T09:00:00Z');
-  assert.equal(await isOnDisk(key), false);
+  assert.equal(await isKept(key), false);
 });
 
 test('an old version’s file and a receipt are never cleaned away', async () => {
@@ -128,5 +123,5 @@ test('a deleted workspace’s files go with the next sweep', async () => {
   await owner.delete(`/workspaces/${id}?confirmName=Harbor Group`);
   await server.cleanUpAt(server.clock.now());
 
-  assert.equal(await isOnDisk(key), false);
+  assert.equal(await isKept(key), false);
 });

@@ -1,21 +1,22 @@
-import {createWriteStream} from 'node:fs';
-import {mkdir, open, rm} from 'node:fs/promises';
+import {randomUUID} from 'node:crypto';
+import {mkdir, open, rename, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import {pipeline} from 'node:stream/promises';
+import {placeOf} from './layout.js';
 
-/**
- * The file store. A key has parts: 'original', which is never changed, and
- * the pictures made from it.
- */
+/** The file store, in a folder. */
 export function createFolderStore(root) {
-  const folderOf = key => path.join(root, key.slice(0, 2), key);
+  const folderOf = key => path.join(root, placeOf(key));
 
   return {
-    /** `content` is a stream or a list of buffers. It is on disk afterwards. */
     async write(key, part, content) {
       await mkdir(folderOf(key), {recursive: true, mode: 0o700});
-      const target = path.join(folderOf(key), part);
-      await pipeline(content, createWriteStream(target, {flush: true}));
+      const draft = path.join(folderOf(key), `${randomUUID()}.draft`);
+      try {
+        await writeFile(draft, content, {flush: true});
+        await rename(draft, path.join(folderOf(key), part));
+      } finally {
+        await rm(draft, {force: true});
+      }
     },
     async read(key, part) {
       const file = await open(path.join(folderOf(key), part));

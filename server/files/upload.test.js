@@ -9,10 +9,10 @@ import sharp from 'sharp';
 import {fileForm} from '../../dev/apiClient.js';
 import {certificatePdf} from '../../dev/sampleDocuments/certificate.js';
 import {startBusiness, valuesOf} from '../../dev/testing/business.js';
-import {shareTestServer} from '../../dev/testing/sharedServer.js';
+import {shareFileServer} from '../../dev/testing/fileServer.js';
 import {until} from '../../dev/testing/until.js';
 
-const server = await shareTestServer();
+const server = await shareFileServer();
 const {owner, addDocument} = await startBusiness(server);
 const pdf = await certificatePdf();
 
@@ -169,6 +169,15 @@ test('the sweep removes an unfinished upload once it is an hour old', async t =>
   await server.sweepAt('2025-03-01T09:59:00Z');
   assert.equal((await partialUploads()).length, 1);
   await server.sweepAt('2025-03-01T10:01:00Z');
+  assert.deepEqual(await partialUploads(), []);
+});
+
+test('a server that never sweeps removes an old unfinished upload with its next one', async t => {
+  t.after((await startStalledUpload()).hangUp);
+  server.clock.set('2025-03-01T10:01:00Z');
+
+  await owner.upload(pdf, 'licence.pdf');
+
   assert.deepEqual(await partialUploads(), []);
 });
 

@@ -13,9 +13,6 @@ import {pageOfRows} from './rows.js';
 import {summarise} from './summary.js';
 import {wordingFor} from './wording.js';
 
-// A download that has stopped must not hold its rows in memory for ever.
-const STALL_MS = 120_000;
-
 /** A page of rows. The first also has the figures for the whole report. */
 async function pageOfReport(context, report, query) {
   const [page, summary] = await Promise.all([
@@ -27,7 +24,6 @@ async function pageOfReport(context, report, query) {
 
 async function sendCsv(response, content, fileName) {
   const {context} = response.locals;
-  response.setTimeout(STALL_MS);
   await stream(writeCsv(context, content), response.attachment(fileName));
 }
 

@@ -6,6 +6,7 @@ import {requirePermission} from '../core/access/membership.js';
 import {findRecordOrThrow, insertRecord} from '../core/database/records.js';
 import {queueJob} from '../core/jobs/queue.js';
 import {contentOf, findFileOrThrow} from '../files/files.js';
+import {storePart} from '../files/fileStore.js';
 import {requireRoomFor} from '../plans/limits.js';
 import {writesMonthFirst} from '../reader/region.js';
 import {workspaces} from '../workspaces/tables.js';
@@ -62,7 +63,7 @@ async function read(context, {fileKey, workspaceId, timeZone}) {
       companyNames,
     });
     for (const {page, jpeg} of pages) {
-      await context.fileStore.write(fileKey, `page-${page}`, [jpeg]);
+      await storePart(context, fileKey, `page-${page}`, jpeg);
     }
     const sizes = pages.map(({page, width, height}) => ({page, width, height}));
     return {state: 'done', result: fields, pages: sizes};
