@@ -1,11 +1,11 @@
 import notifee, {EventType} from '@notifee/react-native';
+import {createHeldEvents} from './heldEvents';
 
 // A tap that starts the app is reported twice, moments apart: as an event and
 // as the initial notification.
 const SAME_TAP_MS = 10_000;
 
-const listeners = new Set();
-const waitingTaps = [];
+const taps = createHeldEvents();
 let lastTap = null;
 
 function handleTap({id, data = {}}) {
@@ -13,10 +13,7 @@ function handleTap({id, data = {}}) {
     return;
   }
   lastTap = {id, at: Date.now()};
-  if (listeners.size === 0) {
-    waitingTaps.push(data);
-  }
-  listeners.forEach(listener => listener(data));
+  taps.emit(data);
 }
 
 async function handleEvent({type, detail}) {
@@ -34,10 +31,4 @@ export async function listenForAlertTaps() {
   }
 }
 
-export function onAlertTap(listener) {
-  listeners.add(listener);
-  waitingTaps.splice(0).forEach(data => listener(data));
-  return () => {
-    listeners.delete(listener);
-  };
-}
+export const onAlertTap = taps.subscribe;

@@ -16,6 +16,7 @@ const CHANNEL_ID = 'reminders';
 // Shown in Android's settings, so it follows the phone's language.
 const CHANNEL_NAMES = {en: 'Reminders', es: 'Recordatorios'};
 const ICON_COLOR = '#1A508C';
+const ANDROID_12 = 31;
 
 function createChannel() {
   const language = findBestLanguageTag(Object.keys(CHANNEL_NAMES));
@@ -64,6 +65,13 @@ function toNotification({id, title, body, data}) {
   };
 }
 
+// Both wake a dozing phone. From Android 12 an exact alarm needs a permission,
+// and an inexact one comes within the hour; before it, that can be days late.
+const alarmType = () =>
+  Platform.OS === 'android' && Platform.Version < ANDROID_12
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+
 const isAhead = alert => alert.at > Date.now();
 
 async function replaceScheduled(coming) {
@@ -78,8 +86,7 @@ async function replaceScheduled(coming) {
       notifee.createTriggerNotification(toNotification(alert), {
         type: TriggerType.TIMESTAMP,
         timestamp: alert.at,
-        // Wakes a dozing phone, and needs no exact-alarm permission.
-        alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+        alarmManager: {type: alarmType()},
       }),
     ),
   );

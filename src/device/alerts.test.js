@@ -7,7 +7,10 @@ const mockScheduled = new Map();
 const mockStored = new Map();
 
 jest.mock('@notifee/react-native', () => ({
-  AlarmType: {},
+  AlarmType: {
+    SET_AND_ALLOW_WHILE_IDLE: 'inexact',
+    SET_EXACT_AND_ALLOW_WHILE_IDLE: 'exact',
+  },
   AndroidImportance: {},
   AndroidStyle: {},
   TriggerType: {},
@@ -117,6 +120,19 @@ describe('scheduling', () => {
     ]);
 
     expect(mockScheduled.get('day 1').data).toEqual({count: '3'});
+  });
+
+  test.each([
+    [11, 'exact', 30],
+    [12, 'inexact', 31],
+  ])('on Android %i the alarm is %s', async (_, type, apiLevel) => {
+    runOnAndroid(apiLevel);
+    const schedule = jest.spyOn(notifee, 'createTriggerNotification');
+
+    await alerts.replaceScheduled([alertIn(1)]);
+
+    const [, trigger] = schedule.mock.lastCall;
+    expect(trigger.alarmManager).toEqual({type});
   });
 
   test('Android does not take a title for HTML', async () => {

@@ -4,6 +4,7 @@ import {billing} from './billing';
 import {camera} from './camera';
 import {createConnectivity} from './connectivity';
 import {files} from './files';
+import {createIncomingFiles} from './incomingFiles';
 import {readLocale} from './locale';
 import {PdfView} from './PdfView';
 import {pickers} from './pickers';
@@ -29,6 +30,7 @@ export function createDevice(builtInServerUrl) {
     openSettings: () => Linking.openSettings(),
     camera,
     pickers,
+    incomingFiles: createIncomingFiles(),
     files,
     PdfView,
     viewer,

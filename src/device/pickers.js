@@ -2,6 +2,7 @@ import {errorCodes, pick, types} from '@react-native-documents/picker';
 import {Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {photoName} from './photoName';
+import {toPickedFile} from './pickedFile';
 
 // Both turn HEIC into JPEG. iOS is only sure to when the quality is below 1;
 // Android does by default, and mislabels the result if a quality is set.
@@ -22,13 +23,6 @@ function fromGalleryAsset(asset, index) {
   const type = asset.type === 'image/jpg' ? 'image/jpeg' : asset.type;
   return {uri: asset.uri, name: photoName(type, index + 1), type};
 }
-
-// An Android file provider may leave out the name or the type.
-const fromChosenFile = ({uri, name, type}) => ({
-  uri,
-  name: name ?? 'file',
-  type: type ?? 'application/octet-stream',
-});
 
 // File pickers and older Android galleries ignore the limit. All that was picked
 // is given, so that the app can say what it leaves out.
@@ -57,7 +51,7 @@ export const pickers = {
         type: FILE_TYPES,
         allowMultiSelection: limit > 1,
       });
-      return chosen.map(fromChosenFile);
+      return chosen.map(toPickedFile);
     } catch (error) {
       if (error.code === errorCodes.OPERATION_CANCELED) {
         return [];

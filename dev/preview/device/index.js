@@ -2,6 +2,7 @@ import {createFakePush} from '../../push.fake.js';
 import {createAlerts} from './alerts.js';
 import {connectivity} from './connectivity.js';
 import {files} from './files.js';
+import {createIncomingFiles} from './incomingFiles.js';
 import {readLocale} from './locale.js';
 import {PdfView} from './PdfView.js';
 import {createPickers} from './pickers.js';
@@ -35,6 +36,7 @@ export function createBrowserDevice({serverUrl, billing}) {
     openSettings,
     camera: {requestPermission: async () => !denied.has('camera'), Viewfinder},
     pickers: createPickers(() => !denied.has('photos')),
+    incomingFiles: createIncomingFiles(),
     files,
     PdfView,
     viewer,

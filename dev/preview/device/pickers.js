@@ -2,7 +2,7 @@ import {element} from './element.js';
 
 const IMAGE_TYPES = 'image/jpeg,image/png';
 
-const toPickedFile = file => ({
+export const toPickedFile = file => ({
   uri: URL.createObjectURL(file),
   name: file.name,
   type: file.type,

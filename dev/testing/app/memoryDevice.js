@@ -1,5 +1,6 @@
 // The `device` that docs/phone.md describes, in memory.
 import {View} from 'react-native';
+import {createHeldEvents} from '../../../src/device/heldEvents';
 import {createFakeBilling} from '../../billing.fake';
 import {createFakePush} from '../../push.fake';
 import {createStorage} from '../memoryStorage';
@@ -72,11 +73,25 @@ function createSignal() {
   };
 }
 
+/** `shareToApp([{name, type, text}])` plays another app that hands files over. */
+function createSharing(disk) {
+  const {emit, subscribe} = createHeldEvents();
+  function putOnDisk({name, type, text}) {
+    disk.set(`incoming/${name}`, text);
+    return {uri: `file:///incoming/${name}`, name, type};
+  }
+  return {
+    incomingFiles: {subscribe},
+    shareToApp: files => emit(files.map(putOnDisk)),
+  };
+}
+
 /** The `device`, and the parts of the phone's system that a test looks into. */
 export function createMemoryDevice(serverUrl) {
   const disk = new Map();
   const tray = {scheduled: [], shown: [], tapsBeforeLaunch: []};
   const {subscribe, set: reportSignal} = createSignal();
+  const {incomingFiles, shareToApp} = createSharing(disk);
   const device = {
     serverUrl,
     tokens: createKeychain(),
@@ -92,11 +107,12 @@ export function createMemoryDevice(serverUrl) {
       timeZone: 'UTC',
       firstDayOfWeek: 0,
     },
+    incomingFiles,
     files: createFiles(disk),
     PdfView: ({uri, style}) => <View testID={uri} style={style} />,
     alerts: createAlerts(tray),
     push: createFakePush(),
     billing: createFakeBilling(),
   };
-  return {device, disk, tray, reportSignal};
+  return {device, disk, tray, reportSignal, shareToApp};
 }

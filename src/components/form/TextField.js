@@ -37,6 +37,8 @@ export function TextBox({
         outlineStyle={styles.outline}
         style={!input.multiline && styles.line}
         contentStyle={input.multiline && styles.lines}
+        // iOS lifts a multiline field above the keyboard only if it doesn't scroll.
+        scrollEnabled={!input.multiline}
         {...input}
       />
     </Field>

@@ -44,6 +44,23 @@
             <category android:name="android.intent.category.BROWSABLE" />
             <data android:scheme="foredue" />
         </intent-filter>
+        <!-- "Share" and "Open with" in other apps. -->
+        <intent-filter>
+            <action android:name="android.intent.action.SEND" />
+            <action android:name="android.intent.action.SEND_MULTIPLE" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <data android:mimeType="application/pdf" />
+            <data android:mimeType="image/jpeg" />
+            <data android:mimeType="image/png" />
+        </intent-filter>
+        <intent-filter>
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <data android:scheme="content" />
+            <data android:mimeType="application/pdf" />
+            <data android:mimeType="image/jpeg" />
+            <data android:mimeType="image/png" />
+        </intent-filter>
       </activity>
 
       <!-- Has Google Play install the system's photo picker on older phones. -->
