@@ -9,12 +9,21 @@ import {LOGINS} from './demo/content.js';
 import {loadDemo} from './demo/loadDemo.js';
 import {startMailbox} from './mailbox.js';
 import {createMailboxPage} from './mailboxPage.js';
+import {freePortLike} from './ports.js';
 import {previewConfig} from './preview/viteConfig.js';
 import {createLocalServices} from './services.js';
 import {startFakeWhatsApp} from './whatsApp.fake.js';
 
 const LOOPBACK = '127.0.0.1';
-const PORTS = {api: 3000, mailbox: 3001, preview: 3002};
+const API_HOST = process.env.HOST ?? LOOPBACK;
+// The port that a phone's debug build calls.
+const USUAL_API_PORT = 3000;
+const firstPort = Number(process.env.PORT) || USUAL_API_PORT;
+const PORTS = {
+  api: await freePortLike(firstPort, API_HOST),
+  mailbox: await freePortLike(firstPort + 1, LOOPBACK),
+  preview: await freePortLike(firstPort + 2, LOOPBACK),
+};
 const addressOf = part => `http://localhost:${PORTS[part]}`;
 
 function stop(message) {
@@ -43,7 +52,7 @@ async function startEverything() {
   const services = createLocalServices(settings, pino({level: 'warn'}));
   await startServer(services, {
     port: PORTS.api,
-    host: process.env.HOST ?? LOOPBACK,
+    host: API_HOST,
   });
 
   const url = `http://${LOOPBACK}:${PORTS.api}`;
@@ -57,12 +66,13 @@ async function startEverything() {
   await preview.listen(PORTS.preview);
 }
 
-await startEverything().catch(error => {
-  if (error.code !== 'EADDRINUSE') {
-    throw error;
-  }
-  stop(`Port ${error.port} is in use: stop the program that has it.`);
-});
+await startEverything();
+
+if (PORTS.api !== USUAL_API_PORT) {
+  console.log(
+    `The API is not on port ${USUAL_API_PORT}, so a phone's build needs FOREDUE_SERVER_URL.`,
+  );
+}
 
 console.log(`
 Foredue is running. Ctrl-C ends it.
