@@ -16,22 +16,21 @@ export const createFileStore = settings =>
     ? createBucketStore(settings)
     : createFolderStore(settings.FILES_DIR);
 
-/** The store's trouble, and not the file's. */
-export class FilesUnavailable extends Refusal {
-  constructor() {
-    super(503, 'files_unavailable');
-    // What a scan that meets it fails with.
-    this.reason = 'unavailable';
-  }
+/** Logs the store's trouble, and gives a refusal that does not blame the file. */
+export function filesUnavailable({log}, error) {
+  log.error({err: error}, 'the file store failed');
+  // A scan fails with its error's `reason`.
+  return Object.assign(new Refusal(503, 'files_unavailable'), {
+    reason: 'unavailable',
+  });
 }
 
-/** Runs `work(fileStore)`, again if it fails. Throws `FilesUnavailable` in the end. */
-export async function withFileStore({fileStore, log}, work) {
+/** Runs `work(fileStore)`, up to three times. Throws `filesUnavailable` if all fail. */
+export async function withFileStore(context, work) {
   try {
-    return await retry(() => work(fileStore), {retries: 2, delay: 200});
+    return await retry(() => work(context.fileStore), {retries: 2, delay: 200});
   } catch (error) {
-    log.error({err: error}, 'the file store failed');
-    throw new FilesUnavailable();
+    throw filesUnavailable(context, error);
   }
 }
 

@@ -7,6 +7,7 @@ import {addTime} from '@foredue/domain/dates';
 import {MAX_FILE_BYTES} from '@foredue/domain/files';
 import multer from 'multer';
 import {Refusal, invalid} from '../core/http/refusals.js';
+import {filesUnavailable} from './fileStore.js';
 
 const ROOM_FOR_PART_HEADERS = 16 * 1024;
 
@@ -33,7 +34,7 @@ const formReaderInto = location =>
     }).single('file'),
   );
 
-async function receive(request, location) {
+async function receive(context, request, location) {
   const tooLarge = new Refusal(413, 'file_too_large');
   const announced = Number(request.get('Content-Length'));
   if (announced > MAX_FILE_BYTES + ROOM_FOR_PART_HEADERS) {
@@ -46,7 +47,9 @@ async function receive(request, location) {
       throw tooLarge;
     }
     // Trouble with our own disk is not the caller's mistake.
-    throw error.syscall ? error : invalid({file: 'invalid'});
+    throw error.syscall
+      ? filesUnavailable(context, error)
+      : invalid({file: 'invalid'});
   }
   if (!request.file) {
     throw invalid({file: 'required'});
@@ -54,16 +57,21 @@ async function receive(request, location) {
   return request.file;
 }
 
+async function locationForUpload(context) {
+  try {
+    // A sweep reaches only the disk of the server that happens to run it.
+    await removeAbandonedUploads(context);
+    return path.join(await incomingFolder(context), nameAt(context.now));
+  } catch (error) {
+    throw filesUnavailable(context, error);
+  }
+}
+
 /** Holds a form's `file` on disk while `work({path, size, originalname})` runs. */
 export async function withReceivedFile(context, request, work) {
-  // A sweep reaches only the disk of the server that happens to run it.
-  await removeAbandonedUploads(context);
-  const location = path.join(
-    await incomingFolder(context),
-    nameAt(context.now),
-  );
+  const location = await locationForUpload(context);
   try {
-    return await work(await receive(request, location));
+    return await work(await receive(context, request, location));
   } finally {
     await rm(location, {force: true});
   }
