@@ -1,0 +1,173 @@
+// Reads dates. Which number is the day is settled by a whole column, never by a guess.
+import {addDays, FIRST_DAY, LAST_DAY} from '@foredue/domain/dates';
+import {uniq} from 'es-toolkit';
+import {inPlainDigits, isFilled, textOf} from './cells.js';
+import {INSIDE_DATES, MONTHS, WEEKDAYS} from './vocabulary/values.js';
+import {keyOf} from './words.js';
+
+const MAX_DATE_LENGTH = 100;
+const TIME =
+  /(t|\s)\d\d?:\d\d(:\d\d([.,]\d+)?)?( ?([ap]\.? ?m\.?|[صم]))?( ?(z|utc|[a-z]{1,3}t)\b)?( ?[+-]\d\d(:?\d\d)?)?( \(\D*\))?/;
+const YEAR_FIRST = /^(\d{4})(?: (\d\d?) (\d\d?)|(\d\d)(\d\d))$/;
+const YEAR_LAST = /^\d\d? \d\d? (\d\d|\d{4})$/;
+
+// A spreadsheet counts days from here, and shows the count when a cell loses its format.
+const SERIAL_ZERO = '1899-12-30';
+const SERIAL = /^[3-6]\d{4}([.,]\d+)?$/;
+
+// "Issue date + 365" gives a day in 1900 where the issue date is blank.
+const FIRST_STORED_DAY = '1910-01-01';
+
+const MIN_SWAPPED_CELLS = 4;
+
+function fullYear(year) {
+  return year.length === 2 ? `${year < '70' ? 20 : 19}${year}` : year;
+}
+
+function dayOf(year, month, date) {
+  const twoDigits = number => String(number).padStart(2, '0');
+  const day = `${fullYear(year)}-${twoDigits(month)}-${twoDigits(date)}`;
+  const exists = new Date(day).toJSON()?.slice(0, 10) === day;
+  return exists && day >= FIRST_DAY && day <= LAST_DAY ? day : null;
+}
+
+const eitherWay = day => ({dayFirst: day, monthFirst: day});
+
+const NO_DATE = eitherWay(null);
+
+/** The numbers and the month's name, without a weekday or a time. */
+function partsOf(text) {
+  const date = text.toLowerCase().replace(TIME, ' ');
+  const words = /\p{L}/u.test(date)
+    ? keyOf(date).split(' ')
+    : date.match(/\d+/g);
+  const parts = (words ?? []).filter(word => !INSIDE_DATES.is(word));
+  return parts.length === 4 && WEEKDAYS.is(parts[0]) ? parts.slice(1) : parts;
+}
+
+function dayWithMonthName([first, second, third]) {
+  if (MONTHS.has(first)) {
+    return dayOf(third, MONTHS.get(first), second);
+  }
+  return first.length === 4
+    ? dayOf(first, MONTHS.get(second), third)
+    : dayOf(third, MONTHS.get(second), first);
+}
+
+function readText(text) {
+  if (text.length > MAX_DATE_LENGTH || !/\d/.test(text)) {
+    return NO_DATE;
+  }
+  const parts = partsOf(text);
+  const [, ...yearFirst] = YEAR_FIRST.exec(parts.join(' ')) ?? [];
+  if (yearFirst.length > 0) {
+    return eitherWay(dayOf(...yearFirst.filter(isFilled)));
+  }
+  if (YEAR_LAST.test(parts.join(' '))) {
+    const [first, second, year] = parts;
+    return {
+      dayFirst: dayOf(year, second, first),
+      monthFirst: dayOf(year, first, second),
+    };
+  }
+  return parts.length === 3 ? eitherWay(dayWithMonthName(parts)) : NO_DATE;
+}
+
+const isSerial = cell => SERIAL.test(textOf(cell));
+
+/** The day that a cell means with its day first, and with its month first. */
+function readingsOf(cell) {
+  if (cell?.day < FIRST_STORED_DAY) {
+    return NO_DATE;
+  }
+  return isSerial(cell)
+    ? eitherWay(addDays(SERIAL_ZERO, parseInt(cell, 10)))
+    : readText(inPlainDigits(textOf(cell)));
+}
+
+/** A day that the cell may mean, or null. */
+export function possibleDay(cell) {
+  const {dayFirst, monthFirst} = readingsOf(cell);
+  return dayFirst ?? monthFirst;
+}
+
+/** Whether it is a date even with no header to say so, which 46000 is not. */
+export const looksLikeDate = cell =>
+  !isSerial(cell) && possibleDay(cell) !== null;
+
+const isAmbiguous = ({dayFirst, monthFirst}) =>
+  Boolean(dayFirst && monthFirst) && dayFirst !== monthFirst;
+
+/** The order that some cells prove and none contradicts, or null. */
+function provenOrder(readings) {
+  const orders = uniq(
+    readings
+      .filter(({dayFirst, monthFirst}) => !dayFirst !== !monthFirst)
+      .map(({dayFirst}) => (dayFirst ? 'dayFirst' : 'monthFirst')),
+  );
+  return orders.length === 1 ? orders[0] : null;
+}
+
+/**
+ * An Excel that expects the other order stores 03/04/2026 as the wrong day, and
+ * leaves 25/04/2026 as text. Then no stored day is past the 12th, and every
+ * typed one is.
+ */
+function mayBeSwapped(cells, readings) {
+  const stored = uniq(cells.filter(cell => cell?.day).map(textOf));
+  const dates = stored.map(day => Number(day.slice(8)));
+  return (
+    stored.length >= MIN_SWAPPED_CELLS &&
+    dates.every(date => date <= 12) &&
+    dates.some(date => date > 1) &&
+    !readings.some(isAmbiguous)
+  );
+}
+
+function asTyped(cell, order) {
+  if (!cell?.day) {
+    return cell;
+  }
+  const [year, month, date] = cell.day.split('-');
+  return order === 'dayFirst'
+    ? `${month}/${date}/${year}`
+    : `${date}/${month}/${year}`;
+}
+
+function settle(cells, readings, order) {
+  return readings.map((reading, at) => {
+    const text = textOf(cells[at]);
+    if (isAmbiguous(reading)) {
+      return order ? {text, day: reading[order]} : {text, code: 'day_order'};
+    }
+    const day = reading.dayFirst ?? reading.monthFirst;
+    return day ? {text, day} : {text, code: text ? 'bad_date' : 'no_date'};
+  });
+}
+
+function settleByAnswer(cells, answer) {
+  const readings = cells.map(readingsOf);
+  const at = readings.findIndex(isAmbiguous);
+  return {
+    dates: settle(cells, readings, answer),
+    example: at < 0 ? null : {text: textOf(cells[at]), ...readings[at]},
+  };
+}
+
+/**
+ * Gives `dates`, with {text, day} or {text, code} for each cell, and an `example`
+ * to ask about when the column does not settle its own order.
+ */
+export function readDateColumn(cells, answer) {
+  const readings = cells.map(readingsOf);
+  const order = provenOrder(readings);
+  if (order && mayBeSwapped(cells, readings)) {
+    return settleByAnswer(
+      cells.map(cell => asTyped(cell, order)),
+      answer,
+    );
+  }
+  return !order && readings.some(isAmbiguous)
+    ? settleByAnswer(cells, answer)
+    : {dates: settle(cells, readings, order), example: null};
+}
