@@ -1,0 +1,106 @@
+// Picks the columns that hold expiry dates. A column is {index, header, cells}.
+import {maxBy} from 'es-toolkit';
+import {textOf} from './cells.js';
+import {looksLikeDate, possibleDay} from './days.js';
+import {isExtension, nameIn, namesPaper, paperNameOf} from './papers.js';
+import {
+  EXPIRY_RANKS,
+  OTHER_DATES,
+  SIGNED,
+  STARTS,
+} from './vocabulary/dateHeaders.js';
+import {NO_EXPIRY, UNITS} from './vocabulary/values.js';
+import {keyOf} from './words.js';
+
+const [FALLS_DUE, ENDS, EXPIRES] = [1, 2, 3];
+const MIN_SHARE_OF_DATES = 0.2;
+
+/** How surely a header names an expiry, from 0 to 3. */
+export function expiryRank(header) {
+  const key = keyOf(header);
+  const rank = EXPIRY_RANKS.findLastIndex(words => words.isIn(key)) + 1;
+  // "Effective end" is an end, but "Valid from" is a start.
+  const isStart =
+    rank === FALLS_DUE && STARTS.isIn(key) && !key.endsWith(' to');
+  return isStart || OTHER_DATES.isIn(key) || NO_EXPIRY.is(key) ? 0 : rank;
+}
+
+function holdsDates({header, cells}) {
+  // Under "Renewal", 45000 is more likely a fee than a date without its format.
+  const isDate = expiryRank(header) >= ENDS ? possibleDay : looksLikeDate;
+  const dates = cells.filter(
+    cell => isDate(cell) || NO_EXPIRY.is(keyOf(textOf(cell))),
+  );
+  return dates.length > 0 && dates.length >= cells.length * MIN_SHARE_OF_DATES;
+}
+
+/** Dates under a bare "Insurance" are the days on which it runs out. */
+function rankOf({header}) {
+  const key = keyOf(header);
+  const isBarePaper = namesPaper(header) && keyOf(nameIn(header)) === key;
+  return (
+    expiryRank(header) || (isBarePaper && !namesOtherDate(key) ? FALLS_DUE : 0)
+  );
+}
+
+const namesOtherDate = key =>
+  [OTHER_DATES, STARTS, SIGNED].some(words => words.isIn(key));
+
+/** Keeps the surest column of each paper, and the ends that extend it. */
+function onePerPaper(dated, columns) {
+  const candidates = dated.map(column => ({
+    column,
+    rank: rankOf(column),
+    name: keyOf(paperNameOf(column, dated, columns)),
+  }));
+  const firstEnds = candidates.filter(({column}) => !isExtension(column));
+  const surestOf = some =>
+    maxBy(some, ({rank, name}) => rank + (name ? 0 : 0.5));
+  const surest = surestOf(firstEnds);
+  const isPaper = ({name, rank}) =>
+    namesPaper(name) ||
+    (name && (rank === EXPIRES || (surest.name && rank === surest.rank)));
+  const isKept = candidate => {
+    const best = surestOf(
+      firstEnds.filter(({name}) => name === candidate.name),
+    );
+    return (
+      candidate.column.header === best.column.header &&
+      (best === surest || isPaper(best))
+    );
+  };
+  return candidates
+    .filter(candidate => isExtension(candidate.column) || isKept(candidate))
+    .map(({column}) => column);
+}
+
+function withLatestDates(columns) {
+  const middleDay = ({cells}) => {
+    const days = cells.filter(looksLikeDate).map(possibleDay).sort();
+    return Date.parse(days[Math.floor(days.length / 2)]) || 0;
+  };
+  const unexplained = columns.filter(
+    column => !namesOtherDate(keyOf(column.header)) && holdsDates(column),
+  );
+  return maxBy(unexplained, middleDay);
+}
+
+/** An expiry column with no date in it is still the expiry column. */
+function withoutDates(columns) {
+  const named = columns.filter(
+    ({header}) => expiryRank(header) >= ENDS && !UNITS.days.isIn(keyOf(header)),
+  );
+  const isPlain = ({header}) => nameIn(header) === '' || namesPaper(header);
+  return maxBy(named.filter(isPlain), rankOf);
+}
+
+export function findExpiries(columns) {
+  const dated = columns.filter(
+    column => rankOf(column) > 0 && holdsDates(column),
+  );
+  if (dated.length > 0) {
+    return onePerPaper(dated, columns);
+  }
+  const column = withoutDates(columns) ?? withLatestDates(columns);
+  return column ? [column] : [];
+}

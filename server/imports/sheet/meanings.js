@@ -1,0 +1,187 @@
+// Guesses each column's field from its header and its cells.
+import {maxBy, uniq} from 'es-toolkit';
+import {currencyOf, looksLikeAmount} from './amounts.js';
+import {textOf} from './cells.js';
+import {looksLikeDate, possibleDay} from './days.js';
+import {expiryRank, findExpiries} from './expiries.js';
+import {areRivals, nameIn, namesPaper, ownersOf, paperFor} from './papers.js';
+import {readPeriod, readReminderDays} from './periods.js';
+import {
+  LINKING_WORDS,
+  OTHER_DATES,
+  SIGNED,
+  STARTS,
+} from './vocabulary/dateHeaders.js';
+import {HEADERS} from './vocabulary/headers.js';
+import {UNKNOWN} from './vocabulary/values.js';
+import {keyOf} from './words.js';
+
+const FIELDS = ['issueDate', ...Object.keys(HEADERS)];
+
+// An empty "Number" loses to a filled "Policy ref", but not to a filled "Id".
+const SCORES = {name: 5, paperWord: 4, word: 3, emptyName: 2, fallback: 1};
+
+export const isWording = cell =>
+  typeof cell === 'string' &&
+  /\p{L}/u.test(cell) &&
+  !looksLikeDate(cell) &&
+  !looksLikeAmount(cell);
+
+const mostly = (cells, test) => cells.filter(test).length >= cells.length / 2;
+
+const holdsPapers = ({cells}) =>
+  cells.length > 0 && mostly(cells, cell => namesPaper(textOf(cell)));
+
+const countsRows = ({cells}) =>
+  Number(cells[0]) <= 1 &&
+  mostly(cells, (cell, at) => at === 0 || cell - cells[at - 1] === 1);
+
+const CELL_TESTS = {
+  issueDate: possibleDay,
+  number: cell => /\p{N}/u.test(textOf(cell)) && !cell.day,
+  renewalCost: looksLikeAmount,
+  currency: cell => currencyOf(textOf(cell)) !== undefined,
+  reminderDays: cell => !readReminderDays(cell).code,
+  noticeDays: cell => !readPeriod(cell, 'noticeDays').code,
+};
+
+function headerScore(header, field) {
+  const key = keyOf(header)
+    .split(' ')
+    .filter(word => !LINKING_WORDS.is(word))
+    .join(' ');
+  if (field === 'issueDate') {
+    const score = STARTS.isIn(key)
+      ? SCORES.word
+      : SIGNED.isIn(key) && SCORES.fallback;
+    return OTHER_DATES.isIn(key) || expiryRank(header) > 0 ? 0 : Number(score);
+  }
+  const {names, words, fallbacks, unless} = HEADERS[field];
+  if (names.is(key)) {
+    return SCORES.name;
+  }
+  if (
+    field === 'number' &&
+    words.isIn(key) &&
+    namesPaper(key) &&
+    !HEADERS.category.words.isIn(key)
+  ) {
+    return SCORES.paperWord;
+  }
+  if (key !== 'id' && words?.isIn(key) && !unless?.isIn(key)) {
+    return SCORES.word;
+  }
+  return fallbacks?.is(key) ? SCORES.fallback : 0;
+}
+
+export const fieldNamedBy = header =>
+  FIELDS.find(field => headerScore(header, field) > 0);
+
+/** A field's own name is believed. Any other header needs cells that suit the field. */
+function scoreOf(column, field) {
+  const score = headerScore(column.header, field);
+  if (
+    score === 0 ||
+    (field === 'number' && countsRows(column) && score < SCORES.paperWord)
+  ) {
+    return 0;
+  }
+  const cells = column.cells.filter(cell => !UNKNOWN.is(keyOf(textOf(cell))));
+  if (score === SCORES.name) {
+    return cells.length > 0 ? score : SCORES.emptyName;
+  }
+  if (cells.length === 0 || !mostly(cells, CELL_TESTS[field] ?? isWording)) {
+    return 0;
+  }
+  return field === 'title' && holdsPapers(column) ? SCORES.paperWord : score;
+}
+
+/** Hands out the fields, the surest claim first. */
+function claimFields(columns) {
+  const owners = ownersOf(columns);
+  // Where a row has several papers, they give the titles.
+  const fields = FIELDS.filter(
+    field => field !== 'title' || !owners.some(Boolean),
+  );
+  const claims = columns
+    .filter(column => column.field === null)
+    .flatMap(column =>
+      fields.map(field => ({
+        index: column.index,
+        field,
+        paper: paperFor(field, owners[column.index]),
+        score: scoreOf(column, field),
+      })),
+    )
+    .filter(({score}) => score > 0)
+    .sort((one, other) => other.score - one.score);
+
+  const granted = new Map();
+  for (const claim of claims) {
+    // A staff number or a first day at work is not that of each of a person's papers.
+    const isStray =
+      owners.some(Boolean) &&
+      !claim.paper &&
+      ['number', 'issueDate'].includes(claim.field);
+    const isTaken = [...granted.values()].some(other =>
+      areRivals(claim, other),
+    );
+    if (!isStray && !isTaken && !granted.has(claim.index)) {
+      granted.set(claim.index, claim);
+    }
+  }
+  return columns.map(column => ({
+    ...column,
+    field: granted.get(column.index)?.field ?? column.field,
+  }));
+}
+
+/** The first column without a field that tells the rows apart in words. */
+function namingColumn(columns) {
+  const fullest = maxBy(columns, ({cells}) => cells.length).cells.length;
+  const isName = cell => isWording(cell) && !cell.includes('@');
+  const named = columns.filter(
+    ({field, cells}) =>
+      field === null &&
+      uniq(cells).length > fullest / 4 &&
+      mostly(cells, isName),
+  );
+  const isWordy = ({cells}) => mostly(cells, cell => !/\d/.test(textOf(cell)));
+  return named.find(holdsPapers) ?? named.find(isWordy) ?? named[0];
+}
+
+/** Where no header says what a row is about, gives [column, field] for one that shows it. */
+function subjectOf(columns) {
+  const columnOf = wanted => columns.find(({field}) => field === wanted);
+  if (columnOf('title')) {
+    return [];
+  }
+  const hasTitles =
+    ownersOf(columns).some(Boolean) ||
+    (columnOf('category') && holdsPapers(columnOf('category'))) ||
+    namesPaper(nameIn(columnOf('expiryDate')?.header ?? ''));
+  if (hasTitles) {
+    return columnOf('holder') ? [] : [namingColumn(columns), 'holder'];
+  }
+  const unclaimed = namingColumn(columns);
+  const choices = [columnOf('holder'), unclaimed, columnOf('company')];
+  return [
+    unclaimed && holdsPapers(unclaimed) ? unclaimed : choices.find(Boolean),
+    'title',
+  ];
+}
+
+/** Gives each {index, header, cells} its `field`. The cells are a sample with no blanks. */
+export function withFields(sampled) {
+  const expiries = findExpiries(sampled);
+  const columns = claimFields(
+    sampled.map(column => ({
+      ...column,
+      field: expiries.includes(column) ? 'expiryDate' : null,
+    })),
+  );
+  const [subject, field] = columns.length > 0 ? subjectOf(columns) : [];
+  return columns.map(column =>
+    column === subject ? {...column, field} : column,
+  );
+}

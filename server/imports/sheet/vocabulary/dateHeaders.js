@@ -1,0 +1,48 @@
+// What stands over a column of dates, in English, Spanish, Portuguese and Arabic.
+import {phrases} from '../words.js';
+
+const EXPIRES = `expir*, exp, expd, expery, valid until, valid till, valid to,
+  valid thru, valid through, valid upto, valid up to, good through,
+  venc*, vto, vcto, caduc*, válido hasta, vigente hasta, validade, válido até,
+  انتهاء, ينتهي, تنتهي, صلاحية`;
+const ENDS = `end, ends, ending, enddate, until, till, finish, fin, final,
+  finaliza*, término, hasta, fim, até, نهاية, حتى`;
+const FALLS_DUE = `renew*, due, next, valid*, termination, deadline, to, thru,
+  renova*, vigencia, terminación, próxim*, prazo, encerramento, تجديد, استحقاق, إلى`;
+
+/** From the least sure sign of an expiry to the surest. */
+export const EXPIRY_RANKS = [FALLS_DUE, ENDS, EXPIRES].map(phrases);
+
+export const STARTS =
+  phrases(`issue, issued, issuance, issuing, issuedate, start*,
+  begin*, commence*, effective, inception, from, granted, emisión, expedición,
+  emitido, inicio, inicial, desde, emissão, إصدار, بداية, بدء`);
+
+export const SIGNED = phrases(`signed, signing, contract date, purchase*, firma,
+  suscripción, compra, assinatura, توقيع`);
+
+/** Dates that are no expiry, whatever else their header says. */
+export const OTHER_DATES =
+  phrases(`birth*, dob, update*, created, modified, last,
+  previous, prior, old, renewed, notice, remind*, alert, notif*, report*, fiscal,
+  quarter, payment, paid, invoice, billing, join*, hire*, probation, move, sent,
+  nacimiento, actualiza*, creación, últim*, anterior, preavis*, aviso, pago,
+  pagado, ingreso, nascimento, atualiza*, pagamento, admissão, publica*,
+  ميلاد, تحديث, تعيين, دفع, تنبيه`);
+
+const LATER = `extended, extension, revised, amended, new, current, prórroga,
+  prorrog*, ampliad*, nuev*, actual, nov*, atual, aditivo, تمديد, الجديد`;
+
+/** Marks the end that replaces a contract's first one. */
+export const EXTENDED = phrases(LATER);
+
+/** Words of a header that are no part of a paper's name. */
+export const NOT_A_NAME = phrases(`${EXPIRES}, ${ENDS}, ${FALLS_DUE}, ${LATER},
+  date, dates, dt, day, time, up, through, good, certified, original, initial,
+  dd, mm, yy, yyyy, aaaa, gregorian, no, num, number, issue, issued, issuer,
+  start, cost, fee, fecha, fec, f, número, nro, emisión, data, emissão,
+  تاريخ, رقم, إصدار, ميلادي`);
+
+export const LINKING_WORDS =
+  phrases(`of, the, on, at, by, in, de, del, la, el, en,
+  por, da, do, em, في`);
