@@ -9,13 +9,14 @@ import {isFilled, textCell} from './cells.js';
 export const MAX_ROWS = 20_000;
 
 const MAX_COLUMNS = 500;
+const LARGE_FILE_BYTES = 2 * 1024 * 1024;
 const MAX_BYTES = 20 * 1024 * 1024;
 const MAX_UNPACKED_BYTES = 100 * 1024 * 1024;
 
 const ZIP_START = '504b0304';
 const XLS_START = 'd0cf11e0';
 const DELIMITERS = ['\t', ';', ',', '|'];
-const NOT_TEXT = /%PDF-|^\{\\rtf|(?![\s\x80-\x9f])\p{Cc}./u;
+const MAX_SHARE_OF_CONTROLS = 0.03;
 
 const READ_OPTIONS = {
   dense: true,
@@ -71,6 +72,21 @@ function delimiterOf(start) {
   });
 }
 
+function isPlainText(start) {
+  const controls = start.match(/(?![\s\x80-\x9f])\p{Cc}/gu) ?? [];
+  return (
+    controls.length <= start.length * MAX_SHARE_OF_CONTROLS &&
+    !/%PDF-|^\{\\rtf/.test(start)
+  );
+}
+
+/** SheetJS would take every row after such a quote for a part of its cell. */
+function hasUnclosedQuote(text, delimiter) {
+  const edge = `[${delimiter}\\r\\n]`;
+  const closed = new RegExp(`(?<=^|${edge})("[^"]*")+(?= *(${edge}|$))`, 'g');
+  return new RegExp(`(^|${edge})"[^"]*[\\r\\n]`).test(text.replace(closed, ''));
+}
+
 /** What SheetJS is given: a workbook's bytes, or a text. */
 function sourceOf(bytes) {
   const signature = bytes.toString('hex', 0, 4);
@@ -82,11 +98,14 @@ function sourceOf(bytes) {
   }
   const text = iconv.decode(bytes, chardet.detect(bytes));
   const start = text.slice(0, 20_000);
-  refuseIf(NOT_TEXT.test(start), 'unreadable');
+  refuseIf(!isPlainText(start), 'unreadable');
   // Many systems export an "XLS" that is really HTML or XML.
-  return /^(\s*<|sep=)/.test(start)
-    ? text
-    : `sep=${delimiterOf(start)}\n${text}`;
+  if (start.trimStart().startsWith('<')) {
+    return text;
+  }
+  const delimiter = delimiterOf(start);
+  refuseIf(hasUnclosedQuote(text, delimiter), 'unreadable');
+  return text.startsWith('sep=') ? text : `sep=${delimiter}\n${text}`;
 }
 
 /** Zeros in front and a currency are often only in the number's format. */
@@ -143,23 +162,14 @@ function rowsOf(sheet) {
   return dropRightWhile(rows, row => row.length === 0);
 }
 
-const sheetsOf = book =>
-  book.SheetNames.map((name, index) => ({
+function sheetsOf(source, options) {
+  const type = typeof source === 'string' ? 'string' : 'buffer';
+  const book = read(source, {...READ_OPTIONS, ...options, type});
+  return book.SheetNames.map((name, index) => ({
     name,
     isHidden: Boolean(book.Workbook?.Sheets?.[index]?.Hidden),
     rows: rowsOf(book.Sheets[name]),
   }));
-
-/** Reads just past the limit first, so that a long file is refused quickly. */
-function readSheets(source) {
-  const type = typeof source === 'string' ? 'string' : 'buffer';
-  const sheetRows = MAX_ROWS + 100;
-  const start = read(source, {...READ_OPTIONS, type, sheetRows});
-  const sheets = sheetsOf(start);
-  const goesOn = Object.values(start.Sheets).some(
-    sheet => sheet['!fullref'] || sheet['!data']?.length >= sheetRows,
-  );
-  return goesOn ? sheetsOf(read(source, {...READ_OPTIONS, type})) : sheets;
 }
 
 /** Gives [{name, isHidden, rows}], or throws a SheetError. */
@@ -167,7 +177,12 @@ export function readWorkbook(bytes) {
   refuseIf(bytes.length === 0, 'empty');
   refuseIf(bytes.length > MAX_BYTES, 'too_large');
   try {
-    const sheets = readSheets(sourceOf(Buffer.from(bytes)));
+    const source = sourceOf(Buffer.from(bytes));
+    if (bytes.length > LARGE_FILE_BYTES) {
+      // Its start is enough to refuse a file with too many rows.
+      sheetsOf(source, {sheetRows: MAX_ROWS + 100});
+    }
+    const sheets = sheetsOf(source);
     refuseIf(
       sheets.every(({rows}) => rows.length === 0),
       'empty',
