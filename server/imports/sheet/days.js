@@ -1,6 +1,6 @@
 // Reads dates. Which number is the day is settled by a whole column, never by a guess.
 import {addDays, FIRST_DAY, LAST_DAY} from '@foredue/domain/dates';
-import {uniq} from 'es-toolkit';
+import {memoize, uniq} from 'es-toolkit';
 import {inPlainDigits, isFilled, textOf} from './cells.js';
 import {INSIDE_DATES, MONTHS, WEEKDAYS} from './vocabulary/values.js';
 import {keyOf} from './words.js';
@@ -98,11 +98,14 @@ export const looksLikeDate = cell =>
 const isAmbiguous = ({dayFirst, monthFirst}) =>
   Boolean(dayFirst && monthFirst) && dayFirst !== monthFirst;
 
+const isOneWay = ({dayFirst, monthFirst}) =>
+  Boolean(dayFirst) !== Boolean(monthFirst);
+
 /** The order that some cells prove and none contradicts, or null. */
 function provenOrder(readings) {
   const orders = uniq(
     readings
-      .filter(({dayFirst, monthFirst}) => !dayFirst !== !monthFirst)
+      .filter(isOneWay)
       .map(({dayFirst}) => (dayFirst ? 'dayFirst' : 'monthFirst')),
   );
   return orders.length === 1 ? orders[0] : null;
@@ -110,14 +113,15 @@ function provenOrder(readings) {
 
 /**
  * An Excel that expects the other order stores 03/04/2026 as the wrong day, and
- * leaves 25/04/2026 as text. Then no stored day is past the 12th, and every
- * typed one is.
+ * leaves 25/04/2026 as text. Then no stored day is past the 12th, and the many
+ * typed ones all are.
  */
 function mayBeSwapped(cells, readings) {
   const stored = uniq(cells.filter(cell => cell?.day).map(textOf));
   const dates = stored.map(day => Number(day.slice(8)));
   return (
     stored.length >= MIN_SWAPPED_CELLS &&
+    readings.filter(isOneWay).length >= stored.length / 2 &&
     dates.every(date => date <= 12) &&
     dates.some(date => date > 1) &&
     !readings.some(isAmbiguous)
@@ -159,7 +163,7 @@ function settleByAnswer(cells, answer) {
  * to ask about when the column does not settle its own order.
  */
 export function readDateColumn(cells, answer) {
-  const readings = cells.map(readingsOf);
+  const readings = cells.map(memoize(readingsOf));
   const order = provenOrder(readings);
   if (order && mayBeSwapped(cells, readings)) {
     return settleByAnswer(
