@@ -1,5 +1,5 @@
 // Turns a table's rows into drafts of documents, each with its own problems.
-import {compact, sortBy, uniq} from 'es-toolkit';
+import {compact, keyBy, sortBy, uniq} from 'es-toolkit';
 import {textOf} from './cells.js';
 import {tableOf} from './header.js';
 import {categoryIn, isExtension, nameIn, namesPaper} from './papers.js';
@@ -160,8 +160,19 @@ export function draftDocuments(
   return {drafts, dayOrderQuestion: questionOf(columns)};
 }
 
+// Rows are asked for one by one, and finding the table takes a pass over them all.
+const rowsByLayout = new WeakMap();
+
 /** A row's cells as texts, one for each column. `row` is the spreadsheet's number. */
 export function rowAsText(workbook, layout, row) {
-  const cells = workbook[layout.sheet].rows[row - 1] ?? [];
+  const {rows} = workbook[layout.sheet];
+  if (!rowsByLayout.has(layout)) {
+    const {body} = tableOf(rows, layout.headerRow);
+    rowsByLayout.set(
+      layout,
+      keyBy(body, each => each.row),
+    );
+  }
+  const cells = rowsByLayout.get(layout)[row]?.cells ?? rows[row - 1] ?? [];
   return layout.columns.map(({index}) => textOf(cells[index]));
 }

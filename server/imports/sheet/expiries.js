@@ -2,14 +2,15 @@
 import {maxBy} from 'es-toolkit';
 import {textOf} from './cells.js';
 import {looksLikeDate, possibleDay} from './days.js';
-import {isExtension, nameIn, namesPaper, paperNameOf} from './papers.js';
+import {firstEndOf, nameIn, namesPaper, paperNameOf} from './papers.js';
 import {
+  DATE,
   EXPIRY_RANKS,
   OTHER_DATES,
   SIGNED,
   STARTS,
 } from './vocabulary/dateHeaders.js';
-import {NO_EXPIRY, UNITS} from './vocabulary/values.js';
+import {NO_EXPIRY, UNITS, UNKNOWN} from './vocabulary/values.js';
 import {keyOf} from './words.js';
 
 const [FALLS_DUE, ENDS, EXPIRES] = [1, 2, 3];
@@ -28,10 +29,11 @@ export function expiryRank(header) {
 function holdsDates({header, cells}) {
   // Under "Renewal", 45000 is more likely a fee than a date without its format.
   const isDate = expiryRank(header) >= ENDS ? possibleDay : looksLikeDate;
-  const dates = cells.filter(
+  const known = cells.filter(cell => !UNKNOWN.is(keyOf(textOf(cell))));
+  const dates = known.filter(
     cell => isDate(cell) || NO_EXPIRY.is(keyOf(textOf(cell))),
   );
-  return dates.length > 0 && dates.length >= cells.length * MIN_SHARE_OF_DATES;
+  return dates.length > 0 && dates.length >= known.length * MIN_SHARE_OF_DATES;
 }
 
 /** Dates under a bare "Insurance" are the days on which it runs out. */
@@ -53,7 +55,7 @@ function onePerPaper(dated, columns) {
     rank: rankOf(column),
     name: keyOf(paperNameOf(column, dated, columns)),
   }));
-  const firstEnds = candidates.filter(({column}) => !isExtension(column));
+  const firstEnds = candidates.filter(({column}) => !firstEndOf(column, dated));
   const surestOf = some =>
     maxBy(some, ({rank, name}) => rank + (name ? 0 : 0.5));
   const surest = surestOf(firstEnds);
@@ -70,7 +72,7 @@ function onePerPaper(dated, columns) {
     );
   };
   return candidates
-    .filter(candidate => isExtension(candidate.column) || isKept(candidate))
+    .filter(candidate => !firstEnds.includes(candidate) || isKept(candidate))
     .map(({column}) => column);
 }
 
@@ -79,8 +81,12 @@ function withLatestDates(columns) {
     const days = cells.filter(looksLikeDate).map(possibleDay).sort();
     return Date.parse(days[Math.floor(days.length / 2)]) || 0;
   };
+  // "Delivery date" says what it is, even if no list here has the word.
+  const isExplained = ({header}) =>
+    namesOtherDate(keyOf(header)) ||
+    (DATE.isIn(keyOf(header)) && /\p{L}{2}/u.test(nameIn(header)));
   const unexplained = columns.filter(
-    column => !namesOtherDate(keyOf(column.header)) && holdsDates(column),
+    column => !isExplained(column) && holdsDates(column),
   );
   return maxBy(unexplained, middleDay);
 }

@@ -1,31 +1,41 @@
 // Finds a sheet's header, and the rows that stand under it.
 import {compact, maxBy, range, uniq} from 'es-toolkit';
+import {looksLikeAmount} from './amounts.js';
 import {isFilled, lineOf} from './cells.js';
-import {looksLikeDate, possibleDay} from './days.js';
+import {looksLikeDate} from './days.js';
 import {expiryRank} from './expiries.js';
 import {fieldNamedBy, isWording} from './meanings.js';
+import {namesPaper} from './papers.js';
 
 const MAX_ROWS_SEARCHED = 40;
+const MAX_LABEL_LENGTH = 80;
 
 const widthOf = cells => cells.filter(isFilled).length;
 
 const labelOf = cell => lineOf(cell).toLowerCase();
 
-const namesExpiry = cell => isWording(cell) && expiryRank(cell) > 0;
+const isLabel = cell => isWording(cell) && cell.length <= MAX_LABEL_LENGTH;
 
-/** Whether two rows make one header, as "Passport" over "Number" and "Expiry" does. */
+const namesExpiry = cell => isLabel(cell) && expiryRank(cell) > 0;
+
+/**
+ * Whether two rows make one header, as "Passport" over "Number" and "Expiry" does.
+ * Then the first header spans both rows, or the lower ones repeat under gaps.
+ */
 function areOneHeader(upper = [], lower = []) {
   const below = lower.filter(
     (cell, at) => isFilled(cell) && cell !== upper[at],
   );
-  const spansBoth = (cell, at) =>
-    isFilled(cell) && (lower[at] ?? cell) === cell;
+  const first = upper.findIndex(isFilled);
+  const firstSpansBoth = (lower[first] ?? upper[first]) === upper[first];
+  const hasGroups =
+    widthOf(upper) < below.length && uniq(below).length < below.length;
   return (
     widthOf(upper) > 1 &&
+    (firstSpansBoth || hasGroups) &&
     !upper.some(looksLikeDate) &&
-    below.every(isWording) &&
-    lower.some((cell, at) => namesExpiry(cell) && !namesExpiry(upper[at])) &&
-    (upper.some(spansBoth) || uniq(below).length < below.length)
+    below.every(isLabel) &&
+    below.some(cell => namesExpiry(cell) || namesPaper(cell))
   );
 }
 
@@ -49,18 +59,18 @@ export function findHeaderRow(rows) {
     .slice(0, MAX_ROWS_SEARCHED);
   const widest = Math.max(...top.map(({cells}) => widthOf(cells)));
   const isWide = cells => widthOf(cells) > widest / 2;
-  const firstDated = top.find(
-    ({cells}) => isWide(cells) && cells.some(looksLikeDate),
-  );
+  const firstWith = test =>
+    top.find(({cells}) => isWide(cells) && cells.some(test));
+  const firstData = firstWith(looksLikeDate) ?? firstWith(looksLikeAmount);
 
   const candidates = top.flatMap(({cells, row}, position) => {
     const hasDatesBelow = at =>
-      top.slice(position + 1).some(below => possibleDay(below.cells[at]));
-    const labels = uniq(cells.filter(isWording));
+      top.slice(position + 1).some(below => looksLikeDate(below.cells[at]));
+    const labels = uniq(cells.filter(isLabel));
     const headsDates =
       labels.length > 1 &&
       cells.some((cell, at) => namesExpiry(cell) && hasDatesBelow(at));
-    const isAboveData = isWide(cells) && row < (firstDated?.row ?? Infinity);
+    const isAboveData = isWide(cells) && row < (firstData?.row ?? Infinity);
     if (!headsDates && !isAboveData) {
       return [];
     }

@@ -13,10 +13,12 @@ import {
   STARTS,
 } from './vocabulary/dateHeaders.js';
 import {HEADERS} from './vocabulary/headers.js';
-import {UNKNOWN} from './vocabulary/values.js';
+import {UNKNOWN, YES_OR_NO} from './vocabulary/values.js';
 import {keyOf} from './words.js';
 
 const FIELDS = ['issueDate', ...Object.keys(HEADERS)];
+
+const UNSHARED_FIELDS = ['number', 'issuer', 'issueDate', 'renewalCost'];
 
 // An empty "Number" loses to a filled "Policy ref", but not to a filled "Id".
 const SCORES = {name: 5, paperWord: 4, word: 3, emptyName: 2, fallback: 1};
@@ -26,6 +28,8 @@ export const isWording = cell =>
   /\p{L}/u.test(cell) &&
   !looksLikeDate(cell) &&
   !looksLikeAmount(cell);
+
+const isName = cell => isWording(cell) && !YES_OR_NO.is(keyOf(cell));
 
 const mostly = (cells, test) => cells.filter(test).length >= cells.length / 2;
 
@@ -45,44 +49,65 @@ const CELL_TESTS = {
   noticeDays: cell => !readPeriod(cell, 'noticeDays').code,
 };
 
-function headerScore(header, field) {
-  const key = keyOf(header)
+function issueDateScore(key) {
+  if (OTHER_DATES.isIn(key) || expiryRank(key) > 0) {
+    return 0;
+  }
+  if (STARTS.isIn(key)) {
+    return SCORES.word;
+  }
+  return SIGNED.isIn(key) ? SCORES.fallback : 0;
+}
+
+/** "Policy ref" is surer than "Ref", and an "ID" is often only a database's. */
+function numberScore(key) {
+  const score = namesPaper(key) ? SCORES.paperWord : SCORES.word;
+  return /\b(id|code|codigo)\b/.test(key) ? score - 0.5 : score;
+}
+
+const headerKey = header =>
+  keyOf(header)
     .split(' ')
     .filter(word => !LINKING_WORDS.is(word))
     .join(' ');
+
+function headerScore(key, field) {
   if (field === 'issueDate') {
-    const score = STARTS.isIn(key)
-      ? SCORES.word
-      : SIGNED.isIn(key) && SCORES.fallback;
-    return OTHER_DATES.isIn(key) || expiryRank(header) > 0 ? 0 : Number(score);
+    return issueDateScore(key);
   }
   const {names, words, fallbacks, unless} = HEADERS[field];
-  if (names.is(key)) {
-    return SCORES.name;
+  if (names.is(key) || fallbacks?.is(key)) {
+    return names.is(key) ? SCORES.name : SCORES.fallback;
   }
-  if (
-    field === 'number' &&
-    words.isIn(key) &&
-    namesPaper(key) &&
-    !HEADERS.category.words.isIn(key)
-  ) {
-    return SCORES.paperWord;
+  // "Driver no." is not a document's number, but "Driver licence no." is.
+  const isRuledOut =
+    unless?.isIn(key) && !(field === 'number' && namesPaper(key));
+  if (!words?.isIn(key) || isRuledOut) {
+    return 0;
   }
-  if (key !== 'id' && words?.isIn(key) && !unless?.isIn(key)) {
-    return SCORES.word;
-  }
-  return fallbacks?.is(key) ? SCORES.fallback : 0;
+  return field === 'number' ? numberScore(key) : SCORES.word;
 }
 
-export const fieldNamedBy = header =>
-  FIELDS.find(field => headerScore(header, field) > 0);
+export function fieldNamedBy(header) {
+  const key = headerKey(header);
+  return FIELDS.find(field => headerScore(key, field) > 0);
+}
+
+/** Kinds of paper make the best titles, and codes such as "C-17" the worst. */
+function titleScore(column, score) {
+  if (holdsPapers(column)) {
+    return SCORES.paperWord;
+  }
+  const isCode = cell => /^[A-Z\d ./-]*\d$/.test(textOf(cell));
+  return mostly(column.cells, isCode) ? score - 0.5 : score;
+}
 
 /** A field's own name is believed. Any other header needs cells that suit the field. */
 function scoreOf(column, field) {
-  const score = headerScore(column.header, field);
+  const score = headerScore(headerKey(column.header), field);
   if (
     score === 0 ||
-    (field === 'number' && countsRows(column) && score < SCORES.paperWord)
+    (field === 'number' && countsRows(column) && score <= SCORES.word)
   ) {
     return 0;
   }
@@ -90,10 +115,10 @@ function scoreOf(column, field) {
   if (score === SCORES.name) {
     return cells.length > 0 ? score : SCORES.emptyName;
   }
-  if (cells.length === 0 || !mostly(cells, CELL_TESTS[field] ?? isWording)) {
+  if (cells.length === 0 || !mostly(cells, CELL_TESTS[field] ?? isName)) {
     return 0;
   }
-  return field === 'title' && holdsPapers(column) ? SCORES.paperWord : score;
+  return field === 'title' ? titleScore(column, score) : score;
 }
 
 /** Hands out the fields, the surest claim first. */
@@ -122,7 +147,7 @@ function claimFields(columns) {
     const isStray =
       owners.some(Boolean) &&
       !claim.paper &&
-      ['number', 'issueDate'].includes(claim.field);
+      UNSHARED_FIELDS.includes(claim.field);
     const isTaken = [...granted.values()].some(other =>
       areRivals(claim, other),
     );
@@ -139,12 +164,12 @@ function claimFields(columns) {
 /** The first column without a field that tells the rows apart in words. */
 function namingColumn(columns) {
   const fullest = maxBy(columns, ({cells}) => cells.length).cells.length;
-  const isName = cell => isWording(cell) && !cell.includes('@');
+  const namesRow = cell => isName(cell) && !cell.includes('@');
   const named = columns.filter(
     ({field, cells}) =>
       field === null &&
       uniq(cells).length > fullest / 4 &&
-      mostly(cells, isName),
+      mostly(cells, namesRow),
   );
   const isWordy = ({cells}) => mostly(cells, cell => !/\d/.test(textOf(cell)));
   return named.find(holdsPapers) ?? named.find(isWordy) ?? named[0];

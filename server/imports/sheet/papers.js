@@ -23,13 +23,16 @@ export function categoryIn(text) {
 export const namesPaper = text =>
   categoryIn(text) !== null || OTHER_PAPERS.isIn(keyOf(text));
 
-/** "Passport" for "passportExpiryDate", and "" for "Date of expiry". */
+const marksExtension = text => EXTENDED.isIn(keyOf(text));
+
+/** "Passport" for "passportExpiryDate", and "" for "New date of expiry". */
 export function nameIn(header) {
   const words = wordsOf(header).filter(word => !NOT_A_NAME.is(keyOf(word)));
-  return upperFirst(dropRightWhile(dropWhile(words, isLink), isLink).join(' '));
+  const name = dropRightWhile(dropWhile(words, isLink), isLink);
+  return name.every(marksExtension) ? '' : upperFirst(name.join(' '));
 }
 
-export const isExtension = ({header}) => EXTENDED.isIn(keyOf(header));
+export const isExtension = ({header}) => marksExtension(header);
 
 /** A bare "Expiry" takes its name from a "Passport no." shortly before it. */
 export function paperNameOf(expiry, expiries, columns) {
@@ -42,8 +45,9 @@ export function paperNameOf(expiry, expiries, columns) {
 }
 
 /** The column whose date an "Extended end" replaces. */
-function firstEndOf(column, expiries) {
-  const name = keyOf(nameIn(column.header));
+export function firstEndOf(column, expiries) {
+  const words = wordsOf(column.header).filter(word => !marksExtension(word));
+  const name = keyOf(nameIn(words.join(' ')));
   const isFirstEnd = other =>
     !isExtension(other) &&
     (name === '' || keyOf(nameIn(other.header)) === name);

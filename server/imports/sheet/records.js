@@ -1,8 +1,9 @@
 // Tells the rows that stand for documents from totals, remarks and sub-rows. In
 // doubt a row is kept: it then shows as a problem, where a dropped one is never seen.
+import {memoize} from 'es-toolkit';
 import {isFilled, textOf} from './cells.js';
 import {looksLikeDate} from './days.js';
-import {NO_EXPIRY, REMARK, TOTAL} from './vocabulary/values.js';
+import {DATE_STAMP, NO_EXPIRY, REMARK, TOTAL} from './vocabulary/values.js';
 import {keyOf} from './words.js';
 
 const MAX_WORDS_IN_NAME = 8;
@@ -22,9 +23,16 @@ function isTotal(filled) {
   );
 }
 
+/** "Printed on" and a date, which may happen to stand in the expiry column. */
+function isDateStamp({cells}) {
+  const filled = cells.filter(isFilled);
+  return filled.length === 2 && DATE_STAMP.isIn(keyOf(textOf(filled[0])));
+}
+
 function readsAsRemark(cell) {
   const words = wordsIn(cell);
   return (
+    words[0] === '' ||
     REMARK.is(words[0]) ||
     words.length > MAX_WORDS_IN_NAME ||
     /^[*#(]|:$/.test(textOf(cell))
@@ -40,8 +48,9 @@ export function recordsOf(body, columns) {
   const naming =
     names.length > 0 ? names : columnsOf('category', 'issuer', 'number');
 
-  const statesExpiry = cell =>
-    looksLikeDate(cell) || NO_EXPIRY.is(keyOf(textOf(cell)));
+  const statesExpiry = memoize(
+    cell => looksLikeDate(cell) || NO_EXPIRY.is(keyOf(textOf(cell))),
+  );
   const dated = new Set(
     body.filter(({cells}) =>
       expiries.some(({index}) => statesExpiry(cells[index])),
@@ -73,7 +82,7 @@ export function recordsOf(body, columns) {
     );
   }
 
-  return body.filter(
-    (each, at) => dated.has(each) || isUndatedRecord(each, body[at - 1]),
+  return body.filter((each, at) =>
+    dated.has(each) ? !isDateStamp(each) : isUndatedRecord(each, body[at - 1]),
   );
 }

@@ -1,5 +1,6 @@
 // Reads a column's cells as its field. Each cell gives an entry with any of
 // `values` for the document, a `note` to keep, and a problem's `code`.
+import {memoize} from 'es-toolkit';
 import {currencyIn, currencyOf, readCostColumn} from './amounts.js';
 import {isFilled, lineOf, textOf} from './cells.js';
 import {readDateColumn} from './days.js';
@@ -47,11 +48,11 @@ function readCurrency(cell) {
 const readName = unlessUnknown(readLine);
 const readCount = unlessUnknown((cell, {field}) => readPeriod(cell, field));
 
-const cellByCell = read => (cells, column) => ({
-  entries: cells.map(cell =>
-    isFilled(cell) ? {text: textOf(cell), ...read(cell, column)} : {},
-  ),
-});
+const cellByCell = read => (cells, column) => {
+  const entryOf = cell =>
+    isFilled(cell) ? {text: textOf(cell), ...read(cell, column)} : {};
+  return {entries: cells.map(memoize(entryOf))};
+};
 
 function readExpiries(cells, column, {dayOrder}) {
   const {dates, example} = readDateColumn(cells, dayOrder);

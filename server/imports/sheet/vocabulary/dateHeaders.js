@@ -30,18 +30,20 @@ export const OTHER_DATES =
   pagado, ingreso, nascimento, atualiza*, pagamento, admissão, publica*,
   ميلاد, تحديث, تعيين, دفع, تنبيه`);
 
-const LATER = `extended, extension, revised, amended, new, current, prórroga,
-  prorrog*, ampliad*, nuev*, actual, nov*, atual, aditivo, تمديد, الجديد`;
-
 /** Marks the end that replaces a contract's first one. */
-export const EXTENDED = phrases(LATER);
+export const EXTENDED = phrases(`extended, extension, revised, amended, new,
+  current, actual, prórroga, prorrog*, ampliad*, nueva, nuevo, real, nova, novo,
+  atual, aditivo, تمديد, الجديد`);
 
 /** Words of a header that are no part of a paper's name. */
-export const NOT_A_NAME = phrases(`${EXPIRES}, ${ENDS}, ${FALLS_DUE}, ${LATER},
+export const NOT_A_NAME = phrases(`${EXPIRES}, ${ENDS}, ${FALLS_DUE},
   date, dates, dt, day, time, up, through, good, certified, original, initial,
+  planned, expected, estimated, scheduled, previst*, estimad*, inicial,
   dd, mm, yy, yyyy, aaaa, gregorian, no, num, number, issue, issued, issuer,
   start, cost, fee, fecha, fec, f, número, nro, emisión, data, emissão,
   تاريخ, رقم, إصدار, ميلادي`);
+
+export const DATE = phrases('date, fecha, data, تاريخ');
 
 export const LINKING_WORDS =
   phrases(`of, the, on, at, by, in, de, del, la, el, en,

@@ -33,9 +33,13 @@ export const NO_EXPIRY =
   não expira, não vence, não caduca, sem vencimento, لا ينتهي, لا تنتهي`);
 
 export const UNKNOWN =
-  phrases(`n/a, na, n/d, nil, none, null, nan, unknown, tba,
+  phrases(`n/a, na, n/d, nil, none, null, NaN, unknown, tba,
   tbc, tbd, not applicable, pending, no aplica, ninguno, desconocido, pendiente,
   não se aplica, nenhum, não informado, لا يوجد`);
+
+export const YES_OR_NO = phrases(
+  'yes, no, y, n, true, false, sí, sim, não, نعم, لا',
+);
 
 export const ARCHIVED = phrases('archived, archivad*, arquivad*, مؤرشف*');
 
@@ -48,6 +52,9 @@ export const REMARK =
   phrases(`note, notes, nb, source, legend, prepared, printed,
   generated, exported, updated, nota, notas, fuente, elaborado, actualizado,
   obs, fonte, atualizado, ملاحظة, ملاحظات, المصدر`);
+
+export const DATE_STAMP = phrases(`printed on, generated on, exported on,
+  last updated, report date, generado el, actualizado el, gerado em, atualizado em`);
 
 export const UNITS = {
   days: phrases('d, day, days, día, días, يوم*, أيام'),
