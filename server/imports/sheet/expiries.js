@@ -59,9 +59,11 @@ function onePerPaper(dated, columns) {
   const surestOf = some =>
     maxBy(some, ({rank, name}) => rank + (name ? 0 : 0.5));
   const surest = surestOf(firstEnds);
+  // Beside a plain "End date", a "Support end" is a detail and no second paper.
+  const hasPlainEnd = nameIn(surest.column.header) === '';
   const isPaper = ({name, rank}) =>
     namesPaper(name) ||
-    (name && (rank === EXPIRES || (surest.name && rank === surest.rank)));
+    (name && (rank === EXPIRES || (!hasPlainEnd && rank === surest.rank)));
   const isKept = candidate => {
     const best = surestOf(
       firstEnds.filter(({name}) => name === candidate.name),

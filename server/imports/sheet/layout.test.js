@@ -210,6 +210,14 @@ test('a paper that most people mark N/A is still a paper', () => {
   assert.equal(layout.columns[2].paper, 'Visa');
 });
 
+test('another end beside the plain one is no second paper', () => {
+  const layout = layoutOf(
+    'Title | Contract no | End date | Support end',
+    'Servers | C7 | 2026-01-01 | 2027-01-01',
+  );
+  assert.equal(meanings(layout), 'title number expiryDate -');
+});
+
 const licences = sheetOf('Title | Expiry', 'Lease | 2026-01-01');
 const fuel = sheetOf('Van | Date', 'A | 2026-01-01', 'B | 2026-01-02');
 
