@@ -1,10 +1,6 @@
 // Reads costs. What the mark in 1,200 means is settled by the whole column.
-import {
-  CURRENCIES,
-  fromCents,
-  readAmount,
-  toCents,
-} from '@foredue/domain/money';
+import {CURRENCIES, fromCents, toCents} from '@foredue/domain/money';
+import {readAmount} from '@foredue/domain/typedAmounts';
 import {compact, uniq} from 'es-toolkit';
 import {inPlainDigits, textOf} from './cells.js';
 import {CURRENCY_SIGNS} from './vocabulary/values.js';
