@@ -1,6 +1,6 @@
-import {findFields} from '../../server/reader/fields/findFields.js';
-import {withFile} from '../../server/reader/files/withFile.js';
-import {layOutPage} from '../../server/reader/layout/page.js';
+import {fieldsFor, findFields} from '../../server/reader/fields/findFields.js';
+import {layOutPage} from '../../server/reader/text/layout/page.js';
+import {withSheets} from '../../server/reader/text/sheets.js';
 import {plainPdf} from './plain.js';
 
 /** What the reader's rules find in a `plainPdf` sketch, with no child process or recognition. */
@@ -8,13 +8,22 @@ export async function fieldsOf(sketch, hints) {
   return fieldsOfPdf(await plainPdf(sketch), hints);
 }
 
-export function fieldsOfPdf(bytes, hints) {
-  return withFile({bytes, type: 'application/pdf'}, file => {
-    const pages = Array.from({length: file.pageCount}, (_, index) =>
-      layOutPage({number: index + 1, ...file.textLayer(index + 1)}),
-    );
-    return findFields(pages, hints).fields;
-  });
+export async function fieldsOfPdf(bytes, hints = {}) {
+  const {fields} = findFields((await textOfPdf(bytes)).map(layOutPage), hints);
+  return fieldsFor(hints.purpose, fields);
+}
+
+/** The dates that the review offers for a sketch. */
+export async function datesOf(sketch) {
+  const pages = await textOfPdf(await plainPdf(sketch));
+  return findFields(pages.map(layOutPage)).dates;
+}
+
+/** Each page's words with their places. */
+export function textOfPdf(bytes) {
+  return withSheets([{bytes, type: 'application/pdf'}], sheets =>
+    sheets.map(sheet => sheet.text),
+  );
 }
 
 /** A field's value, then those of its alternatives. */

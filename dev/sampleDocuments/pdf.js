@@ -21,5 +21,5 @@ export function money(amount, currency = 'USD') {
   return Number(amount).toLocaleString('en-US', {style: 'currency', currency});
 }
 
-/** Options for a third of an A4 page, which is that much quicker to recognise. */
-export const SLIP = {size: [595, 280], margin: 30};
+/** Options for a sixth of an A4 page, which is that much quicker to recognise. */
+export const SLIP = {size: [595, 130], margin: 20};

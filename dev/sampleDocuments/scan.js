@@ -20,7 +20,7 @@ export async function scanOf(bytes, {overlay} = {}) {
     pdf => {
       for (const {jpeg, width, height} of pictures) {
         pdf
-          .addPage({size: [A4_WIDTH, (A4_WIDTH * height) / width]})
+          .addPage({size: [A4_WIDTH, (A4_WIDTH * height) / width], margin: 0})
           .image(jpeg, 0, 0, {width: A4_WIDTH});
       }
       overlay?.(pdf);

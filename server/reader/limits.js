@@ -1,7 +1,9 @@
+export const MAX_FILES = 10;
 export const MAX_FILE_BYTES = 50 * 1024 * 1024;
 export const MAX_IMAGE_PIXELS = 65_000_000;
-export const MAX_PDF_PAGES = 300;
+export const MAX_PAGES = 300;
 export const MAX_RECOGNISED_PAGES = 20;
+export const MAX_SHOWN_PAGES = 12;
 
 // Lengths in pixels.
 export const RECOGNITION_LONG_SIDE = 2000;

@@ -1,133 +1,104 @@
-import {agree, combineWords} from './combineWords.js';
-import {LOW, MEDIUM} from './fields/choose.js';
+// Recognition takes seconds a page, so what has been found decides what more is read.
+import {isHigh, isLow} from './fields/choose.js';
 import {findFields} from './fields/findFields.js';
-import {square} from './files/bitmap.js';
-import {rescale} from './layout/boxes.js';
-import {layOutPage} from './layout/page.js';
-import {MAX_RECOGNISED_PAGES, RECOGNITION_LONG_SIDE} from './limits.js';
-import {pictureOf} from './picture.js';
-import {recognisePage} from './recognition/recognisePage.js';
+import {MAX_RECOGNISED_PAGES} from './limits.js';
+import {layOutPage} from './text/layout/page.js';
+import {WORDS} from './wording/index.js';
 import {fold} from './wording/phrases.js';
-import {TERM_HEADING} from './wording/terms.js';
-
-// Fewer words than this over a picture are a scanner's stamp or a form's values.
-const MIN_WORDS_OVER_PICTURE = 25;
 
 // With more scanned pages than this, those between the second and the last are skimmed.
 const MAX_PAGES_READ_WHOLE = 4;
 
-/**
- * Finds the fields from the text layer, then recognises pages for as long as
- * that could add something. `pictures` shows each of those upright.
- */
-export async function readPages(file, {hints, stopAt}) {
-  const layers = Array.from({length: file.pageCount}, (_, index) => ({
-    number: index + 1,
-    ...file.textLayer(index + 1),
-  }));
-  const pages = layers.map(layer =>
-    layOutPage(isGarbled(layer) ? {...layer, words: []} : layer),
-  );
-  let found = findFields(pages, hints);
-  const pictures = new Map();
+// "7. Term", "TERCERA.- Duración".
+const TERM_CLAUSE = new RegExp(
+  `^(\\S+ ){0,2}[\\d .:)-]*${WORDS.termHeading.source}`,
+);
 
-  const scans = layers.filter(
-    layer => isScan(layer) || (layer.number === 1 && hidesWords(layer, found)),
+/**
+ * Finds the fields in the sheets' text layers, then recognises sheets for as
+ * long as that could add something. To what `findFields` gives it adds the
+ * laid-out `pages`, and the `turns` that set them upright, by page number.
+ */
+export async function readPages(sheets, {hints, stopAt}) {
+  const pages = sheets.map(sheet => layOutPage(sheet.text));
+  const turns = new Map();
+  let found = findFields(pages, hints);
+
+  const scans = sheets.filter(
+    (sheet, index) => sheet.isScan || (index === 0 && hidesWords(sheet, found)),
   );
-  for (const {layer, skimFor} of readingOrder(scans)) {
-    if (Date.now() > stopAt || !isWorthReading(layer, found)) {
-      break;
-    }
-    const bitmap = await file.draw(layer.number, square(RECOGNITION_LONG_SIDE));
-    const known = isProvenTrue(layer, found)
-      ? pages[0].lines.map(({box}) => rescale(box, layer, bitmap))
-      : undefined;
-    const recognised = await recognisePage(bitmap, {stopAt, skimFor, known});
-    if (recognised.words.length > 0) {
-      const {turn, ...page} =
-        known || agree(layer, recognised)
-          ? combineWords(layer, recognised)
-          : recognised;
-      pictures.set(layer.number, await pictureOf(bitmap, turn));
-      pages[layer.number - 1] = layOutPage({number: layer.number, ...page});
+  for (const {sheet, skimFor, isRequired} of readingOrder(scans)) {
+    if (Date.now() < stopAt && (isRequired || isWorthReading(sheet, found))) {
+      const trustsLayer = isProvenTrue(sheet, found);
+      const text = await sheet.recognise({stopAt, skimFor, trustsLayer});
+      turns.set(text.page, text.turn);
+      pages[text.page - 1] = layOutPage(text);
       found = findFields(pages, hints);
     }
   }
-  return {fields: found.fields, pictures};
-}
-
-/** A font without a character map gives control and private-use characters. */
-function isGarbled({words}) {
-  return (
-    words.filter(word => /[\p{C}\uFFFD]/u.test(word.text)).length >
-    0.4 * words.length
-  );
-}
-
-function isScan(layer) {
-  return (
-    layer.words.length < (layer.hasBackdrop ? MIN_WORDS_OVER_PICTURE : 1) ||
-    isGarbled(layer)
-  );
+  return {...found, pages, turns};
 }
 
 /** Whether the page may show what its text lacks: labels, a title or a logo, as a picture. */
-function hidesWords(layer, found) {
+function hidesWords(sheet, found) {
   const {title, issuer, issueDate, expiryDate} = found.fields;
   return (
     (!issueDate && !expiryDate) ||
-    (layer.hasBackdrop && !(title && found.kind && isComplete(found))) ||
-    (isScannersText(layer) && !isComplete(found)) ||
-    (found.kind !== 'contract' && !(issuer?.confidence > LOW))
+    (sheet.hasBackdrop && !(title && found.kind && isComplete(found))) ||
+    (hasScannersText(sheet) && !isComplete(found)) ||
+    (found.kind !== 'contract' && (!issuer || isLow(issuer)))
   );
 }
 
-function isScannersText({words}) {
-  return words.some(word => word.certainty < 1);
+function hasScannersText({text}) {
+  return text.words.some(word => word.certainty < 1);
 }
 
 /** A text layer that has given a date or a kind is no gibberish, and needs no second reading. */
-function isProvenTrue(layer, {kind, fields}) {
+function isProvenTrue(sheet, {kind, fields}) {
   return (
-    !isScan(layer) &&
-    !isScannersText(layer) &&
+    !sheet.isScan &&
+    !hasScannersText(sheet) &&
     Boolean(kind || fields.issueDate || fields.expiryDate)
   );
 }
 
 /** A covering letter may mention one expiry, and the paper behind it give another. */
-function isWorthReading({number}, found) {
+function isWorthReading({text}, found) {
   const {expiryDate} = found.fields;
-  const isInDoubt = expiryDate !== null && expiryDate.confidence <= MEDIUM;
-  return (
-    number === 1 ||
-    !isComplete(found) ||
-    (isInDoubt && number <= MAX_PAGES_READ_WHOLE)
-  );
+  const isInDoubt = expiryDate !== null && !isHigh(expiryDate);
+  return !isComplete(found) || (isInDoubt && text.page <= MAX_PAGES_READ_WHOLE);
 }
 
-function isComplete({kind, fields}) {
+function isComplete({kind, fields: {amount, expiryDate}}) {
   return kind === 'bill'
-    ? fields.amount?.confidence > LOW
-    : fields.expiryDate !== null;
+    ? amount !== null && !isLow(amount)
+    : expiryDate !== null;
 }
 
-/** A contract's dates are in its opening, its clause on the term, and by its signatures. */
+/**
+ * A contract's dates are in its opening, its clause on the term, and by its
+ * signatures. Every photo is shown, so each is at least skimmed, which sets it upright.
+ */
 function readingOrder(scans) {
-  return scans
-    .map((layer, index) => {
+  const last = scans.length - 1;
+  const steps = scans
+    .map((sheet, index) => {
       const isMiddle =
-        scans.length > MAX_PAGES_READ_WHOLE &&
-        index > 1 &&
-        index < scans.length - 1;
-      return {layer, skimFor: isMiddle ? opensTermClause : undefined};
+        scans.length > MAX_PAGES_READ_WHOLE && index > 1 && index < last;
+      return {
+        sheet,
+        skimFor: isMiddle ? opensTermClause : undefined,
+        isRequired: sheet.isPhoto || sheet.text.page === 1,
+      };
     })
-    .filter(
-      (_, index) =>
-        index < MAX_RECOGNISED_PAGES - 1 || index === scans.length - 1,
-    );
+    .filter((_, index) => index < MAX_RECOGNISED_PAGES - 1 || index === last);
+  const secondLooks = steps
+    .filter(({sheet, skimFor}) => sheet.isPhoto && skimFor)
+    .map(({sheet}) => ({sheet}));
+  return [...steps, ...secondLooks];
 }
 
 function opensTermClause(text) {
-  return TERM_HEADING.test(fold(text));
+  return TERM_CLAUSE.test(fold(text));
 }

@@ -1,17 +1,18 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {mapValues} from 'es-toolkit';
 import sharp from 'sharp';
 import {certificatePdf} from '../../dev/sampleDocuments/certificate.js';
-import {makePdf, SLIP} from '../../dev/sampleDocuments/pdf.js';
 import {photoOf} from '../../dev/sampleDocuments/photo.js';
 import {plainPdf} from '../../dev/sampleDocuments/plain.js';
-import {MAX_PDF_PAGES} from './limits.js';
+import {MAX_FILES, MAX_PAGES} from './limits.js';
 import {createReader} from './reader.js';
 
 const reader = createReader();
 after(() => reader.close());
 
-const readPdf = bytes => reader.read({bytes, type: 'application/pdf'});
+const asPdf = bytes => ({bytes, type: 'application/pdf'});
+const readPdf = (...pdfs) => reader.read({files: pdfs.map(asPdf)});
 
 const LICENCE = {
   title: 'Street Trading Licence',
@@ -23,10 +24,45 @@ const LICENCE = {
 };
 const licence = await certificatePdf({...LICENCE, fee: LICENCE.amount});
 
-test('all six fields are read from a PDF licence', async () => {
+test('the fields of a PDF licence are read', async () => {
   const {fields} = await readPdf(licence);
-  const values = Object.entries(fields).map(([name, {value}]) => [name, value]);
-  assert.deepEqual(Object.fromEntries(values), LICENCE);
+  assert.deepEqual(
+    mapValues(fields, field => field && field.value),
+    {
+      ...LICENCE,
+      currency: 'USD',
+      category: 'licence',
+      holder: null,
+      noticeDays: null,
+      noticeMonths: null,
+      autoRenewMonths: null,
+    },
+  );
+});
+
+test('a shown page comes with its lines', async () => {
+  const {
+    pages: [{lines}],
+    fields,
+  } = await readPdf(licence);
+  assert.deepEqual(
+    lines.find(({text}) => text === LICENCE.title).box,
+    fields.title.box,
+  );
+});
+
+test('pages are numbered across the files of a scan', async () => {
+  const {fields} = await readPdf(
+    await plainPdf('# Supply Agreement\nDate: 14 May 2025\n---\nDelivery'),
+    await plainPdf('The term of this Agreement is two years.'),
+  );
+  assert.equal(fields.expiryDate.page, 3);
+});
+
+test('a scan of too many files is too large', async () => {
+  await assert.rejects(readPdf(...Array(MAX_FILES + 1).fill(licence)), {
+    reason: 'too_large',
+  });
 });
 
 test('a long contract comes with pictures of its first page and of the page with its end', async () => {
@@ -41,18 +77,6 @@ test('a long contract comes with pictures of its first page and of the page with
     pages.map(({page}) => page),
     [1, 41],
   );
-});
-
-test("what was typed into a PDF form's field is read", async () => {
-  const form = await makePdf(pdf => {
-    pdf.font('Helvetica').initForm().text('Expiry date', 72, 104);
-    pdf.formText('expiry', 200, 100, 160, 18, {
-      value: '13 May 2026',
-      fontSize: 12,
-    });
-  });
-  const {fields} = await readPdf(form);
-  assert.equal(fields.expiryDate.value, '2026-05-13');
 });
 
 test('reading leaves the bytes as they were', async () => {
@@ -98,28 +122,20 @@ test('a PDF that was cut short is broken', async () => {
 
 test('bytes that are no image are broken', async () => {
   const file = {bytes: Buffer.from('not a picture'), type: 'image/jpeg'};
-  await assert.rejects(reader.read(file), {reason: 'broken'});
+  await assert.rejects(reader.read({files: [file]}), {reason: 'broken'});
 });
 
 test('a PDF with too many pages is too large', async () => {
-  const tome = await plainPdf('Page\n---\n'.repeat(MAX_PDF_PAGES));
+  const tome = await plainPdf('Page\n---\n'.repeat(MAX_PAGES));
   await assert.rejects(readPdf(tome), {reason: 'too_large'});
 });
 
 test('an image with too many pixels is too large', async () => {
   const create = {width: 9000, height: 9000, channels: 3, background: 'white'};
   const bytes = await sharp({create}).png().toBuffer();
-  await assert.rejects(reader.read({bytes, type: 'image/png'}), {
+  await assert.rejects(reader.read({files: [{bytes, type: 'image/png'}]}), {
     reason: 'too_large',
   });
-});
-
-test('a page with none of the fields gives nothing rather than a guess', async () => {
-  const recipe = await plainPdf(
-    '# Lemon Cake\nBeat 3 eggs with the sugar.\nBake for 40 minutes.',
-    SLIP,
-  );
-  await assert.rejects(readPdf(recipe), {reason: 'nothing_found'});
 });
 
 test('a thumbnail of a PDF or a photo is a JPEG 900 pixels wide', async () => {
@@ -133,13 +149,4 @@ test('a thumbnail of a PDF or a photo is a JPEG 900 pixels wide', async () => {
     ).metadata();
     assert.deepEqual({format, width}, {format: 'jpeg', width: 900});
   }
-});
-
-test("a thumbnail doesn't wait for readings that were asked for before it", async () => {
-  const slip = await plainPdf('Expires 13 May 2026', SLIP);
-  const file = {bytes: await photoOf(slip), type: 'image/jpeg'};
-  const reading = reader.read(file).then(() => 'reading');
-  const thumbnail = reader.thumbnail(file).then(() => 'thumbnail');
-  assert.equal(await Promise.race([reading, thumbnail]), 'thumbnail');
-  await reading;
 });

@@ -1,95 +1,88 @@
-// A candidate is {value, score, span}. Its score says how surely the span is the
-// field. It may add a `ceiling`, how surely the value was read from the span, and
-// `isConfirmed`, where the rest of the document bears out a score short of High.
-import {heightOf, widthOf} from '../layout/boxes.js';
-import {LEGIBLE, SURE} from '../layout/words.js';
-import {essenceOf} from './essence.js';
+// A candidate is {value, span, signs}. `signs` names what speaks for or against it, and
+// weights.js gives each sign its points. It may add a `ceiling`, `details` for the
+// review, and `isConfirmed` or a better `certainty` where the rest of the paper bears it out.
+import {sumBy, uniqBy} from 'es-toolkit';
+import {asFractions} from '../text/layout/boxes.js';
+import {isLegible, SURE} from '../text/layout/words.js';
+import {essenceOf} from '../wording/phrases.js';
+import {WEIGHTS} from './weights.js';
 
-// Ceilings that keep a value under the app's High (0.85) and Medium (0.6) badges.
-export const MEDIUM = 0.8;
-export const LOW = 0.55;
+// Points are confidence in hundredths. The ceilings keep a value under the next badge.
+export const CREDIBLE = 40;
+export const HIGH = 85;
+export const CEILING = {low: 55, medium: 80, high: 99};
 
-const CONFIRMED = 0.87;
-const MIN_SCORE = 0.4;
 const MAX_ALTERNATIVES = 4;
-
 // A rival this close to the winner leaves the choice in doubt.
-const CLOSE_RIVAL = 0.065;
+const CLOSE_RIVAL = 7;
 // One this far behind is not worth offering.
-const DISTANT_RIVAL = 0.22;
+const DISTANT_RIVAL = 30;
 
-/** The best candidate as a field, with the others as its alternatives; or null. */
-export function choose(candidates) {
-  const [best, ...rivals] = distinct(ranked(candidates));
+/** A field's candidates with their `points`, best first. Equals keep their order. */
+export function rank(field, candidates) {
+  return candidates
+    .map(candidate => ({
+      ...candidate,
+      points: pointsOf(candidate.signs, WEIGHTS[field]),
+    }))
+    .sort((a, b) => b.points - a.points);
+}
+
+/** A sign is true, false or a count. A label that means another field has no weight in this one. */
+export function pointsOf(signs, weights) {
+  return sumBy(Object.keys(signs), name =>
+    signs[name] ? signs[name] * (weights[name] ?? 0) : 0,
+  );
+}
+
+export const isCredible = ({points}) => points >= CREDIBLE;
+export const isHigh = ({confidence}) => confidence >= HIGH / 100;
+export const isLow = ({confidence}) => confidence <= CEILING.low / 100;
+
+/** The best of ranked candidates as a field, with the others as its alternatives; or null. */
+export function choose(ranked) {
+  const [best, ...rivals] = uniqBy(ranked.filter(isCredible), ({value}) =>
+    essenceOf(String(value)),
+  );
   if (!best) {
     return null;
   }
-  const contested =
-    rivals.length > 0 && best.score - rivals[0].score < CLOSE_RIVAL;
-  const field = describe(best, contested ? MEDIUM : 1);
+  const isContested = best.points - rivals[0]?.points < CLOSE_RIVAL;
   const alternatives = rivals
-    .filter(rival => best.score - rival.score < DISTANT_RIVAL)
+    .filter(rival => best.points - rival.points < DISTANT_RIVAL)
+    .filter(rival => isLegible(rival.span) || rival.details)
     .slice(0, MAX_ALTERNATIVES)
-    .map(rival => describe(rival, Math.min(field.confidence, LOW)));
-  return {...field, alternatives};
+    .map(rival => describe(rival, CEILING.low));
+  return {
+    ...describe(best, isContested ? CEILING.medium : CEILING.high),
+    alternatives,
+  };
 }
 
-/** The credible candidates, best first. Equals keep their order. */
-export function ranked(candidates) {
-  return candidates
-    .filter(({score}) => score >= MIN_SCORE)
-    .sort((a, b) => b.score - a.score);
-}
-
-/** A document introduces itself on its first pages; later ones cite other documents. */
-export function laterPagePenalty({page}) {
-  return Math.min(0.12, 0.03 * (page.number - 1));
-}
-
-function distinct(candidates) {
-  const essences = candidates.map(({value}) => essenceOf(value));
-  return candidates.filter(
-    (_, index) => essences.indexOf(essences[index]) === index,
-  );
-}
-
-function describe({value, score, span, ceiling = 1, isConfirmed}, limit) {
-  const confidence = Math.min(
-    isConfirmed ? Math.max(score, CONFIRMED) : score,
-    ceiling,
-    limit,
-    legibilityCeiling(span.certainty),
-  );
+function describe(candidate, limit) {
+  const {
+    value,
+    points,
+    span,
+    details,
+    ceiling = limit,
+    isConfirmed,
+  } = candidate;
+  const sureness = isConfirmed ? Math.max(points, HIGH) : points;
   return {
     value,
-    confidence: round(confidence, 2),
+    confidence:
+      Math.round(Math.min(sureness, ceiling, limit, legibilityOf(candidate))) /
+      100,
     page: span.page.number,
     box: asFractions(span.box, span.page),
+    ...details,
   };
 }
 
-function legibilityCeiling(certainty) {
+function legibilityOf({span, certainty = span.certainty}) {
   if (certainty >= SURE) {
-    return 0.99;
+    return CEILING.high;
   }
-  return certainty >= LEGIBLE ? MEDIUM : LOW;
-}
-
-function asFractions(box, page) {
-  const inside = {
-    left: Math.max(0, box.left / page.width),
-    top: Math.max(0, box.top / page.height),
-    right: Math.min(1, box.right / page.width),
-    bottom: Math.min(1, box.bottom / page.height),
-  };
-  return {
-    x: round(inside.left, 4),
-    y: round(inside.top, 4),
-    width: round(widthOf(inside), 4),
-    height: round(heightOf(inside), 4),
-  };
-}
-
-function round(number, decimals) {
-  return Number(number.toFixed(decimals));
+  return isLegible({certainty}) ? CEILING.medium : CEILING.low;
 }

@@ -1,61 +1,86 @@
-import {amountCandidates} from './amount.js';
-import {choose, LOW, ranked} from './choose.js';
+import {mapValues, omit, pick} from 'es-toolkit';
+import {fold} from '../wording/phrases.js';
+import {choose, isCredible} from './choose.js';
 import {dateCandidates} from './dates/candidates.js';
+import {dateChoices} from './dates/choices.js';
+import {findDurations} from './dates/durations.js';
+import {holderCandidates} from './identity/holder.js';
+import {findZone} from './identity/zone.js';
 import {issuerCandidates} from './issuer/candidates.js';
-import {kindOfDocument} from './kind.js';
+import {categoryCandidates, isIdentity, kindOfDocument} from './kind.js';
+import {amountCandidates} from './money/amount.js';
+import {currencyCandidates} from './money/currency.js';
+import {findSums} from './money/sums.js';
 import {numberCandidates} from './number/candidates.js';
-import {findSums} from './sums.js';
+import {renewalCandidates} from './renewal.js';
 import {prominentHeadings, titleCandidates} from './title.js';
 
 // Dates are sought on every page; the rest, where a document introduces itself.
 const FRONT_PAGES = 4;
 const PRICED_PAGES = 12;
 
-/**
- * The six fields of laid-out pages, and the `kind` of document that they make.
- * The hints are whether the user's region writes the month first, and the names
- * of the user's own companies.
- */
-export function findFields(
-  pages,
-  {monthFirst = false, companyNames = []} = {},
-) {
-  const front = pages.slice(0, FRONT_PAGES);
-  const sums = pages.slice(0, PRICED_PAGES).flatMap(findSums);
-  const titles = ranked(titleCandidates(front));
-  const kind = kindOfDocument({title: titles[0], front: pages[0], sums});
-  const prominent =
-    titles.length === 0 ? ranked(prominentHeadings(pages[0])) : [];
-
-  const dates = dateCandidates(pages, {
-    kind,
-    title: titles[0] ?? prominent[0],
-    monthFirst,
-  });
-  const issueDate = choose(dates.issueDate);
+/** The `fields` and `dates` of laid-out pages, their `kind`, and each field's ranked `candidates`. */
+export function findFields(pages, hints = {}) {
+  const paper = describePaper(pages, hints);
+  const dates = dateCandidates(paper);
   const facts = {
-    number: choose(
-      numberCandidates(front, {kind, title: titles[0], issueDate}),
-    ),
-    issueDate,
-    expiryDate: choose(
-      dates.expiryDate.map(candidate => doubtIfBefore(issueDate, candidate)),
-    ),
-    amount: choose(amountCandidates(sums, {kind})),
+    ...dates,
+    number: numberCandidates(paper, dates.issueDate.find(isCredible)),
+    amount: amountCandidates(paper),
   };
-
   // Any poster has a largest line. It is a title only on something with a document's facts.
-  if (kind !== 'bill' && Object.values(facts).some(Boolean)) {
-    titles.push(...prominent);
-  }
-  const issuer = choose(
-    issuerCandidates(front, {kind, title: titles[0], companyNames}),
-  );
-  return {kind, fields: {title: choose(titles), issuer, ...facts}};
+  const needsTitle =
+    !paper.title &&
+    paper.kind !== 'bill' &&
+    Object.values(facts).flat().some(isCredible);
+  const title = needsTitle ? prominentHeadings(pages[0]) : paper.titles;
+  const candidates = {
+    ...facts,
+    ...renewalCandidates(paper, dates.expiryDate),
+    title,
+    issuer: issuerCandidates({...paper, title: title.find(isCredible)}),
+    currency: currencyCandidates(paper, facts.amount.find(isCredible)),
+    holder: holderCandidates(paper),
+    category: categoryCandidates(paper),
+  };
+  const fields = mapValues(candidates, choose);
+  return {
+    kind: paper.kind,
+    candidates,
+    fields,
+    dates: dateChoices(dates.expiryDate),
+  };
 }
 
-function doubtIfBefore(issueDate, candidate) {
-  return issueDate && candidate.value <= issueDate.value
-    ? {...candidate, score: candidate.score - 0.15, ceiling: LOW}
-    : candidate;
+/** What every field's rules may ask about the document, along with the caller's hints. */
+function describePaper(pages, hints) {
+  const front = pages.slice(0, FRONT_PAGES);
+  const sums = pages.slice(0, PRICED_PAGES).flatMap(findSums);
+  const zone = findZone(front);
+  const titles = titleCandidates(front, zone);
+  const title = titles.find(isCredible);
+  const kind =
+    hints.purpose === 'expense'
+      ? 'bill'
+      : kindOfDocument(pages[0], {title, sums, zone});
+  return {
+    companyNames: [],
+    ...hints,
+    pages,
+    front,
+    sums,
+    titles,
+    title,
+    kind,
+    heading: fold(title?.value ?? ''),
+    zone: isIdentity(kind) ? zone : undefined,
+    durations: kind === 'bill' ? [] : pages.flatMap(findDurations),
+  };
+}
+
+/** The fields of the form that a scan is for. */
+export function fieldsFor(purpose, fields) {
+  return purpose === 'expense'
+    ? {title: fields.issuer, ...pick(fields, ['amount', 'currency', 'dueDate'])}
+    : omit(fields, ['dueDate']);
 }

@@ -12,6 +12,7 @@ export async function openImage(bytes) {
   }
   return {
     pageCount: 1,
+    isPhoto: true,
     draw: (_pageNumber, bounds) => decoding(() => draw(bytes, bounds)),
     textLayer: () => ({width, height, words: [], hasBackdrop: true}),
     close() {},

@@ -27,6 +27,7 @@ export function openPdf(bytes) {
   const form = api.PDFiumExt_InitFormFillEnvironment(pdf, formInfo);
   return {
     pageCount: api.FPDF_GetPageCount(pdf),
+    isPhoto: false,
     draw: (pageNumber, bounds) =>
       withPage({pdf, form}, pageNumber, page => draw(page, bounds)),
     textLayer: pageNumber => withPage({pdf, form}, pageNumber, readTextLayer),

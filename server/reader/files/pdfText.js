@@ -1,4 +1,9 @@
-import {enclose, heightOf, onSameRow, sharedWidth} from '../layout/boxes.js';
+import {
+  enclose,
+  heightOf,
+  onSameRow,
+  sharedWidth,
+} from '../text/layout/boxes.js';
 import {api, readDoubles, readFloats} from './pdfium.js';
 import {pictureArea} from './pdfPictures.js';
 

@@ -54,3 +54,14 @@ test('rows stay apart in a font that claims the height of several', async () => 
   });
   assert.equal(expiry, '2026-06-30');
 });
+
+test("what was typed into a PDF form's field is read", async () => {
+  const expiry = await expiryOf(pdf => {
+    pdf.font('Helvetica').initForm().text('Expiry date', 72, 104);
+    pdf.formText('expiry', 200, 100, 160, 18, {
+      value: '13 May 2026',
+      fontSize: 12,
+    });
+  });
+  assert.equal(expiry, '2026-05-13');
+});

@@ -3,7 +3,7 @@ import {openPdf} from './pdf.js';
 
 /**
  * Opens a PDF or an image for as long as `work` runs. Either kind offers:
- * - `pageCount`
+ * - `pageCount` and `isPhoto`
  * - `draw(pageNumber, bounds)`: an RGB bitmap that fits the bounds
  * - `textLayer(pageNumber)`: `{width, height, words, hasBackdrop}`
  */

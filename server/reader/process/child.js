@@ -1,9 +1,10 @@
 import {Worker} from 'node:worker_threads';
-import {readDocument} from '../readDocument.js';
 import {ReadError} from '../readError.js';
+import {readFields} from '../readFields.js';
+import {readLayers, readScannedPage} from '../text/storedText.js';
 import {thumbnail} from '../thumbnail.js';
 
-const TASKS = {read: readDocument, thumbnail};
+const TASKS = {readFields, readLayers, readScannedPage, thumbnail};
 
 new Worker(new URL('./watchParent.js', import.meta.url), {
   workerData: {parentPid: process.ppid},

@@ -1,12 +1,13 @@
 import {fork} from 'node:child_process';
 import {once} from 'node:events';
+import {aborted} from 'node:util';
 import {ReadError} from '../readError.js';
 
 const CHILD_PATH = new URL('./child.js', import.meta.url);
 
 /**
  * Runs tasks one at a time in a child process, which is started when needed
- * and stopped when it fails, overruns or has been idle.
+ * and stopped when it fails, overruns, is cancelled or has been idle.
  */
 export function createWorker({deadlineMs, idleMs}) {
   let child = null;
@@ -43,13 +44,20 @@ export function createWorker({deadlineMs, idleMs}) {
     }
   }
 
-  async function runNow(task, input) {
+  async function runNow(task, input, signal) {
     if (closed) {
       throw new Error('The reader is closed');
     }
+    if (signal?.aborted) {
+      throw new ReadError('cancelled');
+    }
     clearTimeout(idleTimer);
     child ??= start();
-    const {result, failure} = await ask(child, {task, input}, deadlineMs);
+    const {result, failure} = await ask(
+      child,
+      {task, input},
+      {deadlineMs, signal},
+    );
     idleTimer = setTimeout(stop, idleMs).unref();
     if (!failure) {
       return result;
@@ -65,9 +73,12 @@ export function createWorker({deadlineMs, idleMs}) {
     get pid() {
       return child?.pid;
     },
-    run(task, input) {
-      const outcome = lastTask.then(() => runNow(task, input));
-      lastTask = Promise.allSettled([outcome]);
+    run(task, input, signal) {
+      const earlier = lastTask;
+      const outcome = untilAborted(earlier, signal).then(() =>
+        runNow(task, input, signal),
+      );
+      lastTask = Promise.allSettled([outcome]).then(() => earlier);
       return outcome;
     },
     async close() {
@@ -78,22 +89,30 @@ export function createWorker({deadlineMs, idleMs}) {
   };
 }
 
+/** Waits for a promise, but no longer than until the signal aborts. */
+function untilAborted(promise, signal) {
+  return signal ? Promise.race([promise, aborted(signal, promise)]) : promise;
+}
+
 /** Resolves with the child's reply, or with a failure in place of one. */
-function ask(child, message, deadlineMs) {
+function ask(child, message, {deadlineMs, signal}) {
   return new Promise(resolve => {
     const finish = reply => {
       clearTimeout(deadline);
       child.off('message', finish).off('exit', onExit).off('error', onError);
+      signal?.removeEventListener('abort', onAbort);
       resolve(reply);
     };
     const fail = (reason, cause) =>
       finish({failure: {reason, cause, fatal: true}});
     const onError = error => fail('broken', error);
-    const onExit = (code, signal) =>
-      onError(new Error(`The reader's process ended with ${signal ?? code}`));
+    const onExit = (code, killedBy) =>
+      onError(new Error(`The reader's process ended with ${killedBy ?? code}`));
+    const onAbort = () => fail('cancelled');
     const deadline = setTimeout(fail, deadlineMs, 'timeout');
 
     child.on('message', finish).on('exit', onExit).on('error', onError);
+    signal?.addEventListener('abort', onAbort);
     child.send(message);
   });
 }

@@ -30,10 +30,10 @@ test('tasks asked for at once each get their own answer', async t => {
   const numbers = ['A-101', 'B-202', 'C-303'];
   const results = await Promise.all(
     numbers.map(async number =>
-      worker.run('read', {
-        ...file,
-        bytes: await certificatePdf({number}),
-        deadlineMs: 30_000,
+      worker.run('readFields', {
+        files: [{...file, bytes: await certificatePdf({number})}],
+        hints: {},
+        recognitionMs: 30_000,
       }),
     ),
   );
@@ -60,6 +60,16 @@ test('a crash fails its own task and not the next', async t => {
   process.kill(worker.pid, 'SIGKILL');
   await assert.rejects(crashing, {reason: 'broken'});
   assert.ok(Buffer.isBuffer(await next));
+});
+
+test("a task that is cancelled in the queue doesn't wait for its turn", async t => {
+  const worker = workerFor(t);
+  const cancelling = new AbortController();
+  const running = worker.run('thumbnail', file);
+  const waiting = worker.run('thumbnail', file, cancelling.signal);
+  cancelling.abort();
+  await assert.rejects(Promise.race([running, waiting]), {reason: 'cancelled'});
+  assert.ok(Buffer.isBuffer(await running));
 });
 
 test('an idle child is stopped, and another starts when needed', async t => {

@@ -1,7 +1,8 @@
-// The wording tables hold phrases, written in lower case:
+// Each language names lists of phrases, which are written in lower case:
 //   (a|b)  either     x?  optional     *  up to three other words
+//   {name}  any phrase of that list, in any language
 // A space also matches a dot, a hyphen or nothing, since recognition drops spaces.
-// The first choice that fits is taken, so write "due date|due", not "due|due date".
+// A line's first choice that fits is taken, so write "due date|due", not "due|due date".
 
 const LETTER = '[a-z\\u0400-\\u04ff\\u0620-\\u064a\\u0900-\\u0963]';
 const SPACE = "[ .'-]{0,2}";
@@ -37,25 +38,18 @@ export function withLookalikes(source) {
   return source.replace(/[ilo]/g, letter => LOOKALIKES[letter]);
 }
 
-/** The source of a pattern that finds any of the phrases in folded text. */
-export function sourceOf(phrases) {
-  const choices = withLookalikes(fold(phrases.join('|')))
-    .replaceAll('(', '(?:')
-    .replace(/ \*| /g, gap => (gap === ' ' ? SPACE : OTHER_WORDS));
-  return `(?<!${LETTER})(?:${choices})(?!(?<=${LETTER})${LETTER})`;
-}
-
+/** A pattern that finds any of the phrases in folded text. */
 export function anyOf(phrases, flags) {
-  return new RegExp(sourceOf(phrases), flags);
+  const choices = withLookalikes(fold(phrases.join('|')))
+    .replace(/\((?!\?)/g, '(?:')
+    .replace(/ \*| /g, gap => (gap === ' ' ? SPACE : OTHER_WORDS));
+  return new RegExp(
+    `(?<!${LETTER})(?:${choices})(?!(?<=${LETTER})${LETTER}|(?<=\\d)\\d)`,
+    flags,
+  );
 }
 
-/**
- * Compiles rows of `{meaning, strength, phrases}`. `strength` is how surely a
- * value with that label has that meaning. A row marked `alone` counts only
- * where no other word leads into it: "Date", but not "Delivery date".
- */
-export function labelTable(rows) {
-  return rows.flatMap(({phrases, ...row}) =>
-    phrases.map(phrase => ({...row, pattern: anyOf([phrase], 'g')})),
-  );
+/** The letters and digits by which two values count as the same. */
+export function essenceOf(text) {
+  return fold(text).replace(/[^\p{L}\p{N}]/gu, '');
 }

@@ -1,63 +1,57 @@
-import {fold} from '../../wording/phrases.js';
-import {laterPagePenalty, MEDIUM} from '../choose.js';
+import {uniq} from 'es-toolkit';
+import {WORDS} from '../../wording/index.js';
+import {CEILING, isCredible, rank} from '../choose.js';
+import {detailsOf} from './choices.js';
 import {expiryCandidates} from './expiry.js';
-import {issueScore} from './issue.js';
+import {issueCandidates} from './issue.js';
 import {findMeaningfulDates} from './meanings.js';
 import {possibleOrders} from './order.js';
-import {readings} from './readings.js';
-import {isWholeYears} from './termLength.js';
 
-const VAGUE_LABEL_SCORE = 0.72;
-const IMPLIED_START_SCORE = 0.66;
-
-/** The candidates for `issueDate` and `expiryDate`. */
-export function dateCandidates(pages, {kind, title, monthFirst}) {
-  const heading = fold(title?.value ?? '');
-  const dates = pages.flatMap(page => findMeaningfulDates(page, heading));
-  const orders = possibleOrders({pages, dates, monthFirst});
-
-  const columnLabels = new Set(
-    dates.filter(({side}) => side === 'column').map(({label}) => label),
+/** The candidates for `issueDate`, `expiryDate` and a bill's `dueDate`. */
+export function dateCandidates(paper) {
+  const dates = findMeaningfulDates(paper);
+  const orders = possibleOrders(dates, paper);
+  const readings = dates.flatMap(date => readingsOf(date, orders));
+  // Terms are counted from the issue, and an expiry in turn points to the day that its term began.
+  const starts = issueCandidates(readings, paper, []);
+  const expiryDate = expiryCandidates(readings, paper, starts);
+  const printedEnds = expiryDate.filter(
+    end => isCredible(end) && !end.span.term,
   );
-  const issueDates = dates.flatMap(date => {
-    const score = issueScore(date, {kind, columnLabels});
-    return score ? readings(date, score - laterPagePenalty(date), orders) : [];
-  });
-  const expiries = expiryCandidates({
-    pages,
-    dates,
-    kind,
-    heading,
-    orders,
-    issueDates,
-  });
-
-  const printed = expiries.filter(({span}) => dates.includes(span));
-  const opensTerm = ({value}) =>
-    printed.some(expiry => isWholeYears({start: value, end: expiry.value}));
-  const impliedStarts = dates
-    .filter(date => [undefined, 'from'].includes(date.meaning))
-    .flatMap(date => readings(date, IMPLIED_START_SCORE, orders))
-    .filter(opensTerm);
-
-  // A contract gives its own date first, and then those of the papers behind it.
-  const mayBeCited = ({value}) =>
-    kind === 'contract' && value !== dates[0][orders[0]];
-
+  const issueDate = issueCandidates(readings, paper, printedEnds);
   return {
-    issueDate: [...issueDates, ...impliedStarts]
-      .filter(({span}) => !printed.some(expiry => expiry.span === span))
-      .map(candidate => ({
-        ...candidate,
-        ceiling: Math.min(
-          candidate.ceiling,
-          mayBeCited(candidate) ? MEDIUM : 1,
-        ),
-        // A vague label is enough on a bill, or where the expiry is whole years later.
-        isConfirmed:
-          candidate.score >= VAGUE_LABEL_SCORE &&
-          (kind === 'bill' || opensTerm(candidate)),
-      })),
-    expiryDate: expiries,
+    issueDate,
+    expiryDate,
+    dueDate: paper.kind === 'bill' ? dueCandidates(issueDate) : [],
   };
+}
+
+/** A date as candidates that still lack their signs: one for each value that it may have. */
+function readingsOf(date, orders) {
+  const values = uniq(orders.map(order => date[order]));
+  const isOpen = values.length > 1 || date.clarity === 'dayless';
+  const asSpelt = date.clarity === 'plain' ? CEILING.high : CEILING.medium;
+  const ceiling = isOpen ? CEILING.low : asSpelt;
+  const details = detailsOf(date);
+  return values.map(value => ({
+    value,
+    usual: values[0],
+    span: date,
+    ceiling,
+    details,
+  }));
+}
+
+function dueCandidates(issueDates) {
+  const own = issueDates.find(isCredible);
+  const candidates = issueDates.map(reading => {
+    const {meaning, label} = reading.span;
+    const dueLabel =
+      meaning === 'due' || WORDS.paymentDay.test(label?.folded ?? '');
+    return {
+      ...reading,
+      signs: {dueLabel, billsDate: reading.span === own?.span},
+    };
+  });
+  return rank('dueDate', candidates);
 }

@@ -60,6 +60,16 @@ const ENDING_ON_30_JUNE_2026 = {
     'Issued: 12 March 2024\nValidty of the said approvl lasts | 30 June 2026',
   'from a term in words that no table has':
     'Issued: 30 June 2023\nMoss Design is appointed our dealer for three years.',
+  'from the day of the next inspection':
+    '# Gas Safety Record\nNext safety check due by: 30 June 2026',
+  'from a Spanish next inspection':
+    '# Informe de Inspección\nPróxima inspección: 30/06/2026',
+  'from the interval between calibrations':
+    '# Calibration Certificate\nDate of calibration | 30 June 2025\nCalibration interval | 12 months',
+  'from a term beside its label':
+    '# Policy\nEffective date | 30 June 2025\nTerm | 12 Month',
+  "from a term that follows its start's line":
+    '# Fire Safety Certificate\nIssued on 14 July 2025\nThe premises are fit for occupancy with effect from 30/06/2025\nfor a period of one year.',
   'of an accreditation': 'This accreditation is valid until 30 June 2026',
   'past a condition about audits':
     'This certificate remains valid subject to surveillance audits until 30 June 2026',

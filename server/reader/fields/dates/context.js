@@ -1,11 +1,6 @@
-import {linesAbove, rowOf} from '../../layout/page.js';
-import {sentenceBefore} from '../../layout/spans.js';
-import {
-  ACCOUNTING_PERIOD,
-  CLEAR_VALIDITY,
-  OTHER_PERIOD,
-  VALIDITY,
-} from '../../wording/terms.js';
+import {linesAbove, rowOf} from '../../text/layout/page.js';
+import {sentenceBefore} from '../../text/layout/spans.js';
+import {WORDS} from '../../wording/index.js';
 
 /** What introduces a span: its sentence, or in a form the headings beside and over it. */
 export function contextOf(span) {
@@ -16,7 +11,7 @@ export function contextOf(span) {
   const beside = [...row.map(line => line.folded), sentenceBefore(span)].join(
     ' ',
   );
-  if (VALIDITY.test(beside) || isOtherPeriod(beside)) {
+  if (WORDS.validity.test(beside) || isOtherPeriod(beside)) {
     return beside;
   }
   const left = (row.at(-1) ?? span.line).box.left;
@@ -27,12 +22,17 @@ export function contextOf(span) {
 }
 
 export function isAboutValidity(context) {
-  return VALIDITY.test(context) && !isOtherPeriod(context);
+  return WORDS.validity.test(context) && !isOtherPeriod(context);
 }
 
 export function isOtherPeriod(context) {
   return (
-    OTHER_PERIOD.test(context) ||
-    (ACCOUNTING_PERIOD.test(context) && !CLEAR_VALIDITY.test(context))
+    WORDS.otherPeriod.test(context) ||
+    (WORDS.accountingPeriod.test(context) && !WORDS.clearValidity.test(context))
   );
+}
+
+/** A date whose meaning comes from its context, whatever its label and wherever that is. */
+export function withMeaning(date, meaning, cue) {
+  return {...date, meaning, cue, side: undefined, isLoose: false};
 }

@@ -1,105 +1,111 @@
-import {rowOf} from '../../layout/page.js';
+import {maxBy} from 'es-toolkit';
+import {rowOf} from '../../text/layout/page.js';
 import {
   inProse,
   lineAfter,
   lineBefore,
   sentenceBefore,
-} from '../../layout/spans.js';
-import {
-  DEED_STYLE,
-  NAMING_PARTIES,
-  PLACE_OF_WRITING,
-  SIGNING,
-  UNKNOWN_LABEL,
-} from '../../wording/dateCues.js';
-import {LOW} from '../choose.js';
+} from '../../text/layout/spans.js';
+import {WORDS} from '../../wording/index.js';
+import {CEILING, rank} from '../choose.js';
+import {isIdentity} from '../kind.js';
+import {labelSigns} from '../labels/labels.js';
+import {isCardTerm, isRoundTerm} from './days.js';
 
-const SIGNING_SCORE = 0.8;
-const TILL_STAMP_SCORE = 0.8;
-const DATELINE_SCORE = 0.62;
-const DEED_DATE_SCORE = 0.6;
-const CITED_SCORE = 0.55;
-const BY_SIGNATURE_SCORE = 0.52;
-const FIRST_ISSUE_SCORE = 0.5;
+// From these points, a vague label is enough on a bill or before a round term.
+const CONFIRMABLE = 72;
 
-// As a share of the page's height.
-const PRINT_MARGIN = 0.035;
-
-/** How surely a date is the day that the document was issued or took effect. */
-export function issueScore(date, {kind, columnLabels}) {
-  switch (date.meaning) {
-    case 'issue':
-      return labelledScore(date, columnLabels);
-    case 'start':
-      return date.score;
-    case 'firstIssue':
-      return FIRST_ISSUE_SCORE;
-    case 'to':
-    case undefined:
-      return unlabelledScore(date, kind);
-    default:
-      return 0;
-  }
+/** The candidates for the day that the document was issued or took effect. `ends` are its printed expiries. */
+export function issueCandidates(readings, {kind}, ends) {
+  const columnLabels = readings
+    .filter(({span}) => span.side === 'column')
+    .map(({span}) => span.label);
+  const lastBeforeEnd = maxBy(
+    readings.filter(
+      ({span, usual}) =>
+        span.meaning !== 'birth' && isCardTerm(usual, ends[0]?.value),
+    ),
+    ({usual}) => Date.parse(usual),
+  );
+  const candidates = readings.map(reading => {
+    const {span, value} = reading;
+    const {label, meaning, side} = span;
+    const opensTerm = ends.some(end => isRoundTerm(value, end.value));
+    const isImplied =
+      opensTerm || (isIdentity(kind) && span === lastBeforeEnd?.span);
+    const isOpen = [undefined, 'to', 'from'].includes(meaning);
+    const signs = {
+      ...labelSigns(
+        isOpen ? {page: span.page, cue: cueOf(span, kind, isImplied)} : span,
+      ),
+      opensTerm,
+      laterRow: meaning === 'issue' && side === 'column',
+      // "Under circular 33, dated" gives the day of another paper, and a column headed "Date" those of its entries.
+      cited:
+        span.cue === 'dateLabel' &&
+        (columnLabels.includes(label) ||
+          (inProse(span) && /\d/.test(sentenceBefore(span)))),
+      lacksDay: span.clarity === 'dayless',
+      isExpiry: ends.some(end => end.span === span),
+    };
+    // A contract gives its own date first, and then those of the papers behind it.
+    const mayBeCited = kind === 'contract' && value !== readings[0].value;
+    return {
+      ...reading,
+      signs,
+      ceiling: Math.min(
+        reading.ceiling,
+        mayBeCited ? CEILING.medium : CEILING.high,
+      ),
+    };
+  });
+  return rank('issueDate', candidates).map(candidate => ({
+    ...candidate,
+    isConfirmed:
+      candidate.points >= CONFIRMABLE &&
+      (kind === 'bill' || candidate.signs.opensTerm),
+  }));
 }
 
-/** "Under circular 33, dated" gives the day of another paper, and a column headed "Date" those of its entries. */
-function labelledScore(date, columnLabels) {
-  if (date.side === 'column') {
-    return 0;
+/** Letters, deeds, cards and receipts give their own date without a label. */
+function cueOf(date, kind, isImplied) {
+  const lead = sentenceBefore(date);
+  if (WORDS.signing.test(lead)) {
+    return 'signing';
   }
-  const isCited = inProse(date) && /\d/.test(sentenceBefore(date));
-  return date.label.alone && (isCited || columnLabels.has(date.label))
-    ? CITED_SCORE
-    : date.score;
-}
-
-/** Letters, deeds and receipts give their own date without a label. */
-function unlabelledScore(date, kind) {
-  if (date.lacksDay || isPrintStamp(date)) {
-    return 0;
+  if (isImplied || date.meaning === 'from') {
+    return isImplied ? 'impliedStart' : date.cue;
   }
-  if (SIGNING.test(sentenceBefore(date))) {
-    return SIGNING_SCORE;
-  }
-  if (
-    DEED_STYLE.test(date.folded) ||
-    (kind === 'contract' && opensContract(date))
-  ) {
-    return DEED_DATE_SCORE;
+  const opensContract =
+    kind === 'contract' &&
+    date.page.number === 1 &&
+    WORDS.namingParties.test(lead);
+  if (opensContract || WORDS.deedStyle.test(date.folded)) {
+    return 'deed';
   }
   const row = rowOf(date.page, date.box);
   if (kind === 'bill' && !inProse(date)) {
-    return row.some(line => /\d:\d\d/.test(line.text)) ? TILL_STAMP_SCORE : LOW;
+    return row.some(line => /\d:\d\d/.test(line.text)) ? 'tillStamp' : 'onBill';
   }
-  const hasUnknownLabel = row.some(
-    line => line.box.right < date.box.left && UNKNOWN_LABEL.test(line.folded),
+  const hasLabel = row.some(
+    line => line.box.right < date.box.left && isUnknownLabel(line.folded),
   );
-  return hasUnknownLabel ? 0 : datelineScore(date, kind);
+  return hasLabel || /\w/.test(lineAfter(date))
+    ? undefined
+    : datelineCue(date, kind);
 }
 
-function opensContract(date) {
-  return date.page.number === 1 && NAMING_PARTIES.test(sentenceBefore(date));
-}
-
-/** A browser prints the day in the top left corner, and the address at the foot. */
-function isPrintStamp({box, page}) {
-  return (
-    box.top < PRINT_MARGIN * page.height &&
-    page.lines.slice(-2).some(line => line.folded.startsWith('http'))
-  );
-}
+export const isUnknownLabel = text =>
+  text.trim().endsWith(':') || WORDS.dateStem.test(text);
 
 /** A date that is alone on its line, or follows only a place. */
-function datelineScore(date, kind) {
-  if (/\w/.test(lineAfter(date))) {
-    return 0;
-  }
+function datelineCue(date, kind) {
   if (lineBefore(date) !== '') {
-    return PLACE_OF_WRITING.test(lineBefore(date)) ? DATELINE_SCORE : 0;
+    return WORDS.placeOfWriting.test(lineBefore(date)) ? 'dateline' : undefined;
   }
   if (date.box.top < date.page.height / 3) {
-    return DATELINE_SCORE;
+    return 'dateline';
   }
-  // On a page that we can't read, it could as well be the expiry.
-  return kind ? BY_SIGNATURE_SCORE : 0;
+  // On a page that we can't read it could be the expiry, and on a card the birth.
+  return kind && !isIdentity(kind) ? 'bySignature' : undefined;
 }

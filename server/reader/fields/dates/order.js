@@ -1,5 +1,6 @@
-import {FORMAT_HINTS} from '../../wording/terms.js';
-import {isWholeYears} from './termLength.js';
+import {partition, uniq} from 'es-toolkit';
+import {WORDS} from '../../wording/index.js';
+import {isRoundTerm} from './days.js';
 
 const ORDERS = ['dayFirst', 'monthFirst'];
 
@@ -7,44 +8,43 @@ const ORDERS = ['dayFirst', 'monthFirst'];
  * The orders in which to read a date such as 03/04/2026: one where the document
  * settles it, or else both, the region's first.
  */
-export function possibleOrders({pages, dates, monthFirst}) {
-  const open = dates.filter(date => date.dayFirst !== date.monthFirst);
-  const plain = dates.filter(
-    date => date.dayFirst === date.monthFirst && !date.lacksDay,
+export function possibleOrders(dates, {pages, monthFirst}) {
+  const [open, plain] = partition(
+    dates.filter(date => date.clarity !== 'dayless'),
+    date => date.dayFirst !== date.monthFirst,
   );
-  const openSeparators = new Set(open.map(separatorOf));
+  const separators = uniq(open.map(separatorOf));
   const plainValues = new Set(plain.map(date => date.dayFirst));
   const tests = [
     // A footer that a browser or an archive added may keep another order than the form.
     order =>
       plain.some(
-        date => date.shows === order && openSeparators.has(separatorOf(date)),
+        date => date.shows === order && separators.includes(separatorOf(date)),
       ),
-    order => pages.some(page => FORMAT_HINTS[order].test(page.folded)),
+    order => pages.some(page => WORDS[`${order}Format`].test(page.folded)),
     order => open.some(date => plainValues.has(date[order])),
-    order => termsOf(dates, order).some(isWholeYears),
-    order => termsOf(dates, order).every(({start, end}) => start < end),
+    order => termsOf(dates, order).some(term => isRoundTerm(...term)),
+    order => termsOf(dates, order).every(([start, end]) => start < end),
+    // Those who put the month first don't write dates with full stops.
+    order => order === 'dayFirst' && !monthFirst && separators.join('') === '.',
   ];
-  const settled = tests
-    .map(test => ORDERS.filter(test))
-    .find(orders => orders.length === 1);
-  return settled ?? (monthFirst ? ORDERS.toReversed() : ORDERS);
+  const decisive =
+    open.length > 0 && tests.find(test => ORDERS.filter(test).length === 1);
+  const usual = monthFirst ? ORDERS.toReversed() : ORDERS;
+  return decisive ? ORDERS.filter(decisive) : usual;
 }
 
-function separatorOf(date) {
-  return date.folded.match(/[/.-]/)?.[0];
-}
+const separatorOf = date => date.folded.match(/[/.-]/)?.[0];
 
 function termsOf(dates, order) {
-  const valuesOf = meanings => [
-    ...new Set(
+  const valuesOf = (...meanings) =>
+    uniq(
       dates
         .filter(date => meanings.includes(date.meaning))
         .map(date => date[order]),
-    ),
-  ];
-  const ends = valuesOf(['expiry']);
-  return valuesOf(['issue', 'start']).flatMap(start =>
-    ends.map(end => ({start, end})),
+    );
+  const ends = valuesOf('expiry');
+  return valuesOf('issue', 'start').flatMap(start =>
+    ends.map(end => [start, end]),
   );
 }

@@ -23,6 +23,7 @@ test("a United States address doesn't outrank the workspace's region", async () 
 const EVIDENCE = {
   'another date that reads only one way': 'Issued 25/04/2025',
   'a term of whole years': 'Issued 04/04/2025',
+  'a term of half a year': 'Issued 03/10/2025',
   'a printed format': 'All dates are DD/MM/YYYY',
   'an issue date that the other reading would precede': 'Issued 20 March 2026',
 };
@@ -36,3 +37,8 @@ for (const [evidence, line] of Object.entries(EVIDENCE)) {
     assert.ok(expiryDate.confidence >= 0.85);
   });
 }
+
+test('full stops settle the order where the region puts the day first', async () => {
+  const {expiryDate} = await fieldsOf('Expires 03.04.2026');
+  assert.deepEqual(valuesOf(expiryDate), ['2026-04-03']);
+});

@@ -1,24 +1,9 @@
 // A document dates many things besides itself. This tells its own expiry from theirs.
-import {acrossPage, linesAbove, rowOf} from '../../layout/page.js';
-import {inProse, lineBefore, sentenceBefore} from '../../layout/spans.js';
-import {LEGAL_FORM} from '../../wording/parties.js';
-import {
-  CONDITION,
-  OTHER_ENTRY,
-  OTHER_SUBJECT,
-  OUTGOING,
-  OWN_SENTENCE,
-  OWN_SUBJECT,
-  PAYMENT_DAY,
-  RENEWABLE_GOODS,
-  RENEWAL_OPTION,
-} from '../../wording/subjects.js';
-import {
-  CONTRACTS_OWN_TERM,
-  DURING_TERM,
-  NAMED_TERM,
-} from '../../wording/terms.js';
-import {extraWords} from '../gaps.js';
+import {acrossPage, linesAbove, rowOf} from '../../text/layout/page.js';
+import {inProse, lineBefore, sentenceBefore} from '../../text/layout/spans.js';
+import {EVERY, WORDS} from '../../wording/index.js';
+import {isIdentity} from '../kind.js';
+import {extraWords} from '../labels/gaps.js';
 
 // In characters before a label.
 const SUBJECT_REACH = 32;
@@ -36,14 +21,14 @@ export function hasOtherSubject(date, heading) {
   const wording = [
     leadOf(label),
     label.isOwnSubject ? '' : label.folded,
-    side === 'below' ? '' : tail.replace(CONDITION, ''),
+    side === 'below' ? '' : tail.replace(WORDS.condition, ''),
   ].join('');
-  const [subject] = wording.match(OTHER_SUBJECT) ?? [];
+  const [subject] = wording.match(WORDS.otherSubject) ?? [];
   return (
     (subject !== undefined && !heading.includes(subject)) ||
     (label.meaning === 'expiry' &&
       isInOtherEntry(label) &&
-      !OTHER_ENTRY.test(heading))
+      !WORDS.otherEntry.test(heading))
   );
 }
 
@@ -53,9 +38,9 @@ function leadOf(label) {
   return lead
     .split(/\d{4}|[,/]/)
     .at(-1)
-    .split(LEGAL_FORM)
+    .split(WORDS.legalForm)
     .at(-1)
-    .replace(CONDITION, '')
+    .replace(WORDS.condition, '')
     .slice(-SUBJECT_REACH);
 }
 
@@ -64,62 +49,62 @@ function isInOtherEntry(label) {
   const over = linesAbove(page, acrossPage(page, box), 1);
   return [...rowOf(page, box), ...over].some(
     line =>
-      (line === label.line || !line.isProse) && OTHER_ENTRY.test(line.folded),
+      (line === label.line || !line.isProse) &&
+      WORDS.otherEntry.test(line.folded),
   );
 }
 
-/** Whether an end, printed or counted, could be the document's own. */
-export function mayBeOwnEnd(span, kind) {
-  if (kind === 'bill') {
-    return endsWhatWasBought(span);
-  }
-  return (
-    !RENEWAL_OPTION.test(sentenceBefore(span)) &&
-    !(kind === 'contract' && isSideClause(span))
-  );
+/** The signs that an end, printed or counted, is not the document's own. */
+export function ownershipSigns(span, {kind, heading}) {
+  const lead = sentenceBefore(span);
+  const isContract = kind === 'contract';
+  const isPrinted = !span.term;
+  return {
+    onBill: kind === 'bill',
+    dayToPay: kind === 'bill' && !endsWhatWasBought(span),
+    renewalOption: WORDS.renewalOption.test(lead),
+    sideClause: isContract && isSideClause(span),
+    buried:
+      isPrinted &&
+      isContract &&
+      span.page.number > SUMMARY_PAGES &&
+      !WORDS.namedTerm.test(lead),
+    outgoing: isPrinted && WORDS.outgoing.test(lead),
+    unknownSubject: !isIdentity(kind) && hasUnknownSubject(span, heading),
+  };
 }
 
 /** A receipt may itself be a year's licence, or say when one ends. */
-function endsWhatWasBought({page, label, lacksDay, range}) {
+function endsWhatWasBought({page, label, clarity, range}) {
   return (
-    !lacksDay &&
-    RENEWABLE_GOODS.test(page.folded) &&
-    (range ? range.isLong : label && !PAYMENT_DAY.test(label.folded))
+    clarity !== 'dayless' &&
+    WORDS.renewableGoods.test(page.folded) &&
+    (range ? range.isLong : label && !WORDS.paymentDay.test(label.folded))
   );
 }
 
 function isSideClause(span) {
   const {label, range, page} = span;
   const wording = [
-    sentenceBefore(span) + span.folded,
+    span.lead ?? sentenceBefore(span),
     label?.folded,
     range?.heading,
   ]
     .join(' ')
-    .replace(DURING_TERM, '');
+    .replace(EVERY.duringTerm, '');
   const isSummaryEntry =
     !inProse(span) &&
     (range ? range.heading && page.number <= SUMMARY_PAGES : label);
-  return !isSummaryEntry && !CONTRACTS_OWN_TERM.test(wording);
+  return !isSummaryEntry && !WORDS.contractsOwnTerm.test(wording);
 }
 
-/** Whether nothing about a printed expiry suggests that it is another's. */
-export function isSurelyOwnEnd(date, {kind, heading}) {
-  const isBuried =
-    kind === 'contract' &&
-    date.page.number > SUMMARY_PAGES &&
-    !NAMED_TERM.test(sentenceBefore(date));
-  if (kind === 'bill' || isBuried || OUTGOING.test(sentenceBefore(date))) {
+/** "Load test expires" may date the document, or only a part of what it covers. */
+function hasUnknownSubject(date, heading) {
+  const isOwn = inProse(date) && WORDS.ownSentence.test(sentenceBefore(date));
+  if (isOwn || date.range || !date.label) {
     return false;
   }
-  if (date.range || !date.label) {
-    return true;
-  }
-  const strangers = extraWords(
-    leadOf(date.label).replace(OWN_SUBJECT, ' '),
-  ).filter(word => /^[a-z]{4}/.test(word) && !heading.includes(word));
-  return (
-    strangers.length === 0 ||
-    (inProse(date) && OWN_SENTENCE.test(sentenceBefore(date)))
+  return extraWords(leadOf(date.label).replace(EVERY.ownSubject, ' ')).some(
+    word => /^[a-z]{4}/.test(word) && !heading.includes(word),
   );
 }

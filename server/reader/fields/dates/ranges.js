@@ -1,35 +1,21 @@
-import {onSameRow} from '../../layout/boxes.js';
-import {linesAbove} from '../../layout/page.js';
-import {inProse, lineAfter, lineBefore} from '../../layout/spans.js';
-import {
-  BETWEEN,
-  CLEAR_VALIDITY,
-  FROM_ISSUE,
-  RANGE_LINK,
-  VALIDITY,
-} from '../../wording/terms.js';
-import {extraWords, rowBetween} from '../gaps.js';
-import {followsItsLabel} from '../placement.js';
-import {contextOf, isOtherPeriod} from './context.js';
-import {isLong} from './termLength.js';
+import {onSameRow} from '../../text/layout/boxes.js';
+import {linesAbove} from '../../text/layout/page.js';
+import {inProse, lineAfter, lineBefore} from '../../text/layout/spans.js';
+import {WORDS} from '../../wording/index.js';
+import {extraWords, rowBetween} from '../labels/gaps.js';
+import {followsItsLabel} from '../labels/placement.js';
+import {contextOf, isOtherPeriod, withMeaning} from './context.js';
+import {isLong} from './days.js';
 
-const RANGE_SCORE = 0.92;
-const PROSE_RANGE_SCORE = 0.88;
-const RANGE_START_SCORE = 0.76;
-const UNEXPLAINED_SCORE = 0.58;
+const DASH = /^ *[-~] *$| - /;
 
 /** A page's dates, with the two ends of each range given the range's meaning. */
 export function withRanges(dates) {
   const ranged = [...dates];
-  dates.forEach((start, index) => {
-    const endIndex = dates.findIndex(
-      end => end !== start && formRange(start, end),
-    );
-    if (endIndex >= 0) {
-      [ranged[index], ranged[endIndex]] = asRange(
-        ranged[index],
-        ranged[endIndex],
-      );
+  dates.forEach((start, from) => {
+    const to = dates.findIndex(end => end !== start && formRange(start, end));
+    if (to >= 0) {
+      [ranged[from], ranged[to]] = asRange(ranged[from], ranged[to]);
     }
   });
   return ranged;
@@ -41,7 +27,7 @@ function formRange(start, end) {
     ['', '/'].includes(gap?.trim()) &&
     !end.label &&
     start.dayFirst < end.dayFirst;
-  const isBetween = BETWEEN.test(`${lineBefore(start)}…${gap}`);
+  const isBetween = WORDS.between.test(`${lineBefore(start)}_${gap}`);
   if (isBarePair || isBetween || (gap !== null && isRangeLink(gap))) {
     return true;
   }
@@ -75,75 +61,64 @@ function textBetween(start, end) {
 function wrapsBefore(start, end) {
   return (
     lineBefore(end) === '' &&
-    RANGE_LINK.test(lineAfter(start)) &&
+    WORDS.rangeLink.test(lineAfter(start)) &&
     linesAbove(end.page, end.line.box, 1)[0] === start.line
   );
 }
 
 function isRangeLink(gap) {
-  const isLinked = RANGE_LINK.test(gap) || /^ *[-~] *$| - /.test(gap);
+  const isLinked = WORDS.rangeLink.test(gap) || DASH.test(gap);
   return (
     isLinked &&
-    extraWords(gap).every(word => word === 'and' || RANGE_LINK.test(word))
+    extraWords(gap).every(
+      word => WORDS.and.test(word) || WORDS.rangeLink.test(word),
+    )
   );
 }
 
 function asRange(start, end) {
   const context = contextOf(start);
   if (isOtherPeriod(context)) {
-    return [withMeaning(start, 'other', 0), withMeaning(end, 'other', 0)];
+    return [withMeaning(start, 'other'), withMeaning(end, 'other')];
   }
   const range = {
-    heading: VALIDITY.test(context) ? context : '',
-    isLong: isLong({start: start.dayFirst, end: end.dayFirst}),
+    heading: WORDS.validity.test(context) ? context : '',
+    isLong: ['dayFirst', 'monthFirst'].some(order =>
+      isLong(start[order], end[order]),
+    ),
   };
-  const score = termScore(start, end, range);
-  if (score === 0) {
-    return [
-      start,
-      end.label?.needsSubject ? withMeaning(end, 'other', 0) : end,
-    ];
+  const cue = cueOf(start, end, range);
+  if (!cue) {
+    return [start, end.label?.needsSubject ? withMeaning(end, 'other') : end];
   }
-  const opening = start.meaning === 'issue' ? 'issue' : 'start';
+  const keepsStart =
+    ['issue', 'start'].includes(start.meaning) && !start.isLoose;
+  const keepsEnd = end.meaning === 'expiry' && cue === 'bareRange';
   return [
-    withMeaning(start, opening, Math.min(score, RANGE_START_SCORE)),
-    {...withMeaning(end, 'expiry', score), range},
+    keepsStart ? start : withMeaning(start, 'start', `${cue}Start`),
+    {...(keepsEnd ? end : withMeaning(end, 'expiry', `${cue}End`)), range},
   ];
 }
 
-/** How surely a range is the document's term. */
-function termScore(start, end, range) {
+/** How a range shows that it is the document's term, if it does. */
+function cueOf(start, end, {heading, isLong: isTermLong}) {
   // "Issue / expiry" is one label for two dates.
   const sharesLabel =
     start.meaning === 'expiry' &&
-    FROM_ISSUE.test(start.label?.line.folded ?? '');
+    WORDS.fromIssue.test(start.label?.line.folded ?? '');
   if (
     sharesLabel ||
-    CLEAR_VALIDITY.test(range.heading) ||
-    (range.heading && range.isLong)
+    WORDS.clearValidity.test(heading) ||
+    (heading && isTermLong)
   ) {
-    return inProse(start) ? PROSE_RANGE_SCORE : RANGE_SCORE;
+    return 'range';
   }
   const isFormEntry =
     ['from', 'start'].includes(start.meaning) && !inProse(start);
-  return range.isLong && (isFormEntry || standsOnFrontPage(start, end))
-    ? UNEXPLAINED_SCORE
-    : 0;
-}
-
-/** A membership card or a certificate may give its term with no word to it. */
-function standsOnFrontPage(start, end) {
-  return (
+  // A membership card or a certificate may give its term with no word to it.
+  const standsAlone =
     start.page.number === 1 &&
     !start.label &&
-    !/\w/.test(lineBefore(start) + lineAfter(end))
-  );
-}
-
-function withMeaning(date, meaning, score) {
-  return {
-    ...date,
-    meaning,
-    score: date.meaning === meaning ? Math.max(date.score, score) : score,
-  };
+    !/\w/.test(lineBefore(start) + lineAfter(end));
+  return isTermLong && (isFormEntry || standsAlone) ? 'bareRange' : undefined;
 }

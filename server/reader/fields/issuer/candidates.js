@@ -1,69 +1,154 @@
-import {LEGIBLE} from '../../layout/words.js';
-import {MEDIUM} from '../choose.js';
+// Who issued the document, as opposed to who holds it. No sign decides alone:
+// holders too have letterheads, web addresses and "Ltd" to their names.
+import {linesBelow, relativeSize} from '../../text/layout/page.js';
+import {lineBefore} from '../../text/layout/spans.js';
+import {isLegible} from '../../text/layout/words.js';
+import {WORDS} from '../../wording/index.js';
+import {CEILING, rank} from '../choose.js';
+import {isIdentity} from '../kind.js';
 import {fillsLine} from './names.js';
 import {bareNameOf, findParties} from './parties.js';
-import {isOrganisation, isStatedIssuer, pointsOf} from './signs.js';
 
-// A party is credible from 20 points, and Medium from about 55.
-const BASE_SCORE = 0.28;
-const SCORE_PER_POINT = 0.006;
-const CONFIRMING_POINTS = 90;
-const CONFIRMING_WITH_DOMAIN = 68;
-const BEST_CONFIDENCE = 0.92;
+const OPENING_LINES = 3;
+const LETTERHEAD_LINES = 8;
+const MAX_USUAL_WORDS = 9;
+// As shares of the page's height, and as a multiple of its usual text.
+const LETTERHEAD_DEPTH = 0.3;
+const LOGO_DEPTH = 0.15;
+const LARGE_SIZE = 1.3;
 
-/** The candidates for who issued the document, as opposed to who holds it. */
-export function issuerCandidates(pages, {kind, title, companyNames}) {
+// The points from which an organisation is sure; fewer will do with its web address.
+const CONFIRMING = {alone: 82, withDomain: 69};
+
+export function issuerCandidates({front, kind, title, zone, companyNames}) {
   const ownNames = companyNames.map(bareNameOf);
-  const parties = findParties(pages).filter(
+  const parties = findParties(front, {isCard: isIdentity(kind)}).filter(
     party =>
-      !title?.lines.includes(party.line) &&
+      ![title, zone].some(taken => taken?.lines.includes(party.line)) &&
       party.meaning !== 'other' &&
-      !isClearerElsewhere(party) &&
       !isHolder(party, ownNames) &&
       // Any poster opens with some name.
-      (kind || title || isOrganisation(party) || party.meaning),
+      (kind || title || party.sorts.length > 0 || party.meaning),
   );
-  const first = parties.find(
-    party => fillsLine(party) && party.certainty >= LEGIBLE,
+  const first = parties.find(party => fillsLine(party) && isLegible(party));
+  const candidates = parties.map(party => ({
+    value: party.value,
+    span: party,
+    signs: {
+      ...nameSigns(party, kind),
+      ...mentionSigns(party),
+      ...placeSigns(party, {kind, parties, first}),
+    },
+  }));
+  const state = zone?.state
+    ? [{...zone.state, signs: {stateInZone: true}}]
+    : [];
+  return rank('issuer', [...candidates, ...state]).map(candidate =>
+    isBorneOut(candidate)
+      ? {...candidate, isConfirmed: true}
+      : {...candidate, ceiling: CEILING.medium},
   );
-
-  return parties.map(party => {
-    const points = pointsOf(party, {kind, parties, first});
-    const isConfirmed = isOrganisation(party) && isBorneOut(party, points);
-    return {
-      value: party.value,
-      score: BASE_SCORE + SCORE_PER_POINT * points,
-      span: party,
-      ceiling: isConfirmed ? BEST_CONFIDENCE : MEDIUM,
-      isConfirmed,
-    };
-  });
 }
 
-function isBorneOut(party, points) {
+function isBorneOut({signs, points, span}) {
   const isLabelled =
-    isStatedIssuer(party) && party.label && party.line === party.lastLine;
-  return (
-    isLabelled ||
-    points >= (party.ownsDomain ? CONFIRMING_WITH_DOMAIN : CONFIRMING_POINTS)
-  );
+    signs.statedIssuer && span.label && span.line === span.lastLine;
+  const needed = signs.ownsDomain ? CONFIRMING.withDomain : CONFIRMING.alone;
+  return signs.organisation && (isLabelled || points >= needed);
 }
 
 /** Whether the document calls a party its holder, or it is one of the user's own companies. */
 function isHolder({bareName, essence, mentions}, ownNames) {
-  return (
-    mentions.some(
-      other => other.meaning === 'holder' && other.essence === essence,
-    ) || ownNames.includes(bareName)
-  );
+  const isCalledSo = other =>
+    other.meaning === 'holder' && other.essence === essence;
+  return mentions.some(isCalledSo) || ownNames.includes(bareName);
 }
 
-/** Small print may garble the legal form of a name that is clear elsewhere. */
-function isClearerElsewhere({certainty, bareName, mentions}) {
-  return (
-    certainty < LEGIBLE &&
-    mentions.some(
-      other => other.bareName === bareName && other.certainty >= LEGIBLE,
-    )
-  );
+function nameSigns(party, kind) {
+  const {sorts, meaning, label, value, folded} = party;
+  const isHint = Boolean(label?.isVague || party.isLoose);
+  const company = sorts.includes('legalForm');
+  return {
+    name: true,
+    statedIssuer: meaning === 'issuer' && !isHint,
+    hintedIssuer: meaning === 'issuer' && isHint,
+    organisation: sorts.length > 0,
+    // A bill or a policy names an authority only as its regulator.
+    authority:
+      sorts.includes('authority') && !['bill', 'policy'].includes(kind),
+    issuingTrade: sorts.includes('issuingTrade'),
+    government: sorts.includes('government'),
+    company,
+    companyOnBill: company && kind === 'bill',
+    companyOnLicence: company && ['licence', 'permit'].includes(kind),
+    postOrLaw: WORDS.noParty.test(folded),
+    wordy: value.split(' ').length > MAX_USUAL_WORDS,
+    holdsDigit: /\d/.test(value),
+    otherScript: !/[a-z]/.test(folded),
+    illegible: !isLegible(party),
+    stacked: party.isStacked,
+  };
+}
+
+function mentionSigns(party) {
+  const {essence, meaning, mentions} = party;
+  const others = mentions.filter(other => other.line !== party.line);
+  return {
+    ownsDomain: party.ownsDomain,
+    issuerElsewhere:
+      meaning !== 'issuer' &&
+      mentions.some(other => other.meaning === 'issuer'),
+    otherRoleElsewhere: mentions.some(other =>
+      ['holder', 'other'].includes(other.meaning),
+    ),
+    longerElsewhere: others.some(
+      other => other.essence.length > essence.length && other.sorts.length > 0,
+    ),
+    shorterElsewhere: others.some(
+      other => other.essence.length < essence.length,
+    ),
+    repeated: others.some(other => other.essence === essence),
+    // Small print may garble the legal form of a name that is clear elsewhere.
+    clearerElsewhere:
+      !isLegible(party) &&
+      others.some(
+        other => other.bareName === party.bareName && isLegible(other),
+      ),
+  };
+}
+
+function placeSigns(party, {kind, parties, first}) {
+  const {page, line, box, sorts} = party;
+  const index = page.lines.indexOf(line);
+  const inLetterhead =
+    page.number === 1 &&
+    index < LETTERHEAD_LINES &&
+    box.top < LETTERHEAD_DEPTH * page.height;
+  const large = relativeSize(page, line) > LARGE_SIZE;
+  const under = linesBelow(page, party.lastLine.box, 3);
+  const isFirm =
+    sorts.length > 0 &&
+    sorts.every(sort => ['legalForm', 'trade'].includes(sort));
+  return {
+    inLetterhead,
+    large,
+    opensPage: inLetterhead && index < OPENING_LINES,
+    opensBill: kind === 'bill' && line === first?.line,
+    overAddress: WORDS.street.test(under[0]?.folded ?? ''),
+    inAddress: /\d.*, ?$/.test(lineBefore(party)) || /^\d/.test(party.value),
+    // A certificate sets its holder's name large, further down than a logo.
+    setLikeHolder:
+      kind !== 'bill' &&
+      isFirm &&
+      large &&
+      !party.ownsDomain &&
+      box.top > LOGO_DEPTH * page.height,
+    overItsAgency:
+      WORDS.ministry.test(party.folded) &&
+      parties.some(
+        other =>
+          under.includes(other.line) && other.sorts.includes('authority'),
+      ),
+    laterPage: page.number > 1,
+  };
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {fieldsOf} from '../../../../dev/sampleDocuments/fieldsOf.js';
-import {layOutPage} from '../../layout/page.js';
+import {layOutPage} from '../../text/layout/page.js';
 import {findFields} from '../findFields.js';
 
 const ISSUED_BY_NORVALE = {
@@ -80,7 +80,7 @@ test('an issuer that was misread by its label is taken from where it is clear', 
     recognised('Norvale Assurance LLP', 600, 0.99),
     recognised('Issued by Norvale Assurance LP', 700, 0.5),
   ];
-  const page = layOutPage({number: 1, width: 600, height: 800, words});
+  const page = layOutPage({page: 1, width: 600, height: 800, words});
   const {fields} = findFields([page], {monthFirst: false});
   assert.equal(fields.issuer.value, 'Norvale Assurance LLP');
 });

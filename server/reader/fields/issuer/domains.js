@@ -1,6 +1,6 @@
-import {GENERIC_WORDS, SHARED_DOMAINS} from '../../wording/parties.js';
-import {essenceOf} from '../essence.js';
-import {initialsOf} from '../initials.js';
+import {EVERY, WORDS} from '../../wording/index.js';
+import {essenceOf} from '../../wording/phrases.js';
+import {initialsOf} from '../tidyText.js';
 
 const ADDRESS =
   /(?:www\. ?|@ ?|https?: ?\/\/)([a-z\d.-]+)\.[a-z]{2,}|([a-z\d-]{4,})\.(?:com|org|gov)\b/g;
@@ -12,14 +12,17 @@ export function domainsOn(page) {
     .flatMap(match => (match[1] ?? match[2]).split('.'))
     .map(essenceOf);
   return [...new Set(parts)].filter(
-    part => part.length >= MIN_LENGTH && !SHARED_DOMAINS.includes(part),
+    part => part.length >= MIN_LENGTH && !WORDS.sharedDomain.test(part),
   );
 }
 
 /** Whether any of the domains starts like the name, or with its initials. */
 export function ownsOneOf(domains, name) {
   const essence = essenceOf(name);
-  const firstWord = essenceOf(name.split(' ')[0]).replace(GENERIC_WORDS, '');
+  const firstWord = essenceOf(name.split(' ')[0]).replace(
+    EVERY.genericName,
+    '',
+  );
   const keys = [firstWord, initialsOf(name).slice(0, 4)].filter(
     key => key.length >= MIN_LENGTH,
   );

@@ -1,26 +1,35 @@
-import {enclose} from '../../layout/boxes.js';
-import {linesAbove, similarSize} from '../../layout/page.js';
+import {enclose} from '../../text/layout/boxes.js';
+import {linesAbove, similarSize} from '../../text/layout/page.js';
 import {
   findSpans,
   lineAfter,
   lineBefore,
   textWithout,
-} from '../../layout/spans.js';
-import {ENDS_OPEN, STARTS_OPEN} from '../../wording/documents.js';
-import {
-  ABBREVIATIONS,
-  GENERIC_WORDS,
-  LAST_LINK,
-  LEGAL_FORM,
-  NAME_LINKS,
-  NOT_A_NAME,
-  PARTY_LABELS,
-  SUFFIXES,
-  WHOLE_NAME,
-} from '../../wording/parties.js';
-import {attachLabels, findLabels} from '../labels.js';
+} from '../../text/layout/spans.js';
+import {EVERY, phrasesOf, WORDS} from '../../wording/index.js';
 import {kindOf} from '../kind.js';
-import {followsItsLabel} from '../placement.js';
+import {attachLabels, findLabels, labelTable} from '../labels/labels.js';
+import {followsItsLabel} from '../labels/placement.js';
+
+const LABELS = labelTable({
+  cardIssuerLabel: {meaning: 'issuer', onCard: true, isVague: true},
+  issuerLabel: {meaning: 'issuer'},
+  issuerField: {meaning: 'issuer', alone: true},
+  issuerHintField: {meaning: 'issuer', isVague: true, alone: true},
+  issuerHintLabel: {meaning: 'issuer', isVague: true},
+  holderLabel: {meaning: 'holder'},
+  holderField: {meaning: 'holder', alone: true},
+  thirdPartyLabel: {meaning: 'other'},
+  thirdPartyField: {meaning: 'other', alone: true},
+});
+
+const [ABBREVIATIONS, SUFFIXES, SMALL_WORDS, AND] = [
+  'abbreviation',
+  'nameSuffix',
+  'smallWord',
+  'and',
+].map(name => phrasesOf(name).join('|'));
+const LAST_LINK = `${AND}|${AND.toUpperCase()}|&`;
 
 // Capitalised words with the small words between them. A full stop ends a name
 // unless it closes an abbreviation, and a comma does unless a suffix or the
@@ -28,8 +37,8 @@ import {followsItsLabel} from '../placement.js';
 const SHORTENED = `(?:(?:${ABBREVIATIONS}|${ABBREVIATIONS.toUpperCase()}|\\p{L})\\.)+\\p{L}*`;
 const WORD = `\\(?(?:${SHORTENED}|[\\p{Lu}\\p{Script=Arabic}][\\p{L}\\p{M}\\d'’&/-]*)\\)?`;
 const LIST_END = `\\p{Lu}\\p{L}+ (?:${LAST_LINK}) \\p{Lu}`;
-const NEXT_PARTY = `(?<=\\b(?:${SUFFIXES}|Limited|LIMITED)\\.?) (?:${LAST_LINK}) `;
-const LINK = `(?!${NEXT_PARTY})(?: (?!The )(?:(?:${NAME_LINKS}) ){0,2}|, ?(?=(?:${SUFFIXES})\\b|${LIST_END}))`;
+const NEXT_PARTY = `(?<=\\b(?:${SUFFIXES})\\.?) (?:${LAST_LINK}) `;
+const LINK = `(?!${NEXT_PARTY})(?: (?!The )(?:(?:${SMALL_WORDS}|&) ){0,2}|, ?(?=(?:${SUFFIXES})\\b|${LIST_END}))`;
 const NAME = new RegExp(
   `(?<![\\p{L}\\d@.(])(?:^\\d{1,3} )?(?![(\\p{Ll}])${WORD}(?:${LINK}${WORD}){0,13}(?: plc\\b)?`,
   'gmu',
@@ -39,8 +48,8 @@ const LOWER_CASE_LOGO = /^\p{Ll}[\p{L} .]{2,40}$/gmu;
 const MAX_WORDS_IN_LOGO_ROW = 3;
 
 /** The proper names on a page, each with the meaning that its label gives it. */
-export function findNames(page) {
-  const labels = findLabels(page, PARTY_LABELS).filter(
+export function findNames(page, options) {
+  const labels = findLabels(page, LABELS, options).filter(
     label => !label.alone || isFormLabel(label),
   );
   const found = findSpans(page, NAME, textWithout(page, labels)).filter(
@@ -63,7 +72,7 @@ export function findNames(page) {
 /** The words that tell a name from others: "Insurance Company Ltd" has none. */
 export function distinctiveWords(name) {
   return (
-    name.folded.replace(GENERIC_WORDS, '').match(/\p{L}[\p{L}.&]+/gu) ?? []
+    name.folded.replace(EVERY.genericName, '').match(/\p{L}[\p{L}.&]+/gu) ?? []
   );
 }
 
@@ -76,8 +85,8 @@ export function fillsLine(name) {
 function isOtherLabel(name) {
   return (
     name.line.words.length <= 3 &&
-    !LEGAL_FORM.test(name.folded) &&
-    (/[:#]$/.test(name.line.text) || NOT_A_NAME.test(name.folded))
+    !WORDS.legalForm.test(name.folded) &&
+    (/[:#]$/.test(name.line.text) || WORDS.notAName.test(name.folded))
   );
 }
 
@@ -98,7 +107,7 @@ function withAddressee(name, _index, names) {
     other =>
       other.line === over &&
       other.meaning === 'holder' &&
-      !LEGAL_FORM.test(other.folded),
+      !WORDS.legalForm.test(other.folded),
   );
   return isUnderPerson ? {...name, meaning: 'holder'} : name;
 }
@@ -123,7 +132,7 @@ function joinWrapped(names) {
 function wrapsInto(first, second) {
   const isPlain = name =>
     !name.line.isProse &&
-    !NOT_A_NAME.test(name.folded) &&
+    !WORDS.notAName.test(name.folded) &&
     !kindOf(name.text) &&
     !name.line.text.includes(':');
   if (
@@ -134,22 +143,22 @@ function wrapsInto(first, second) {
     return false;
   }
   if (
-    ENDS_OPEN.test(first.lastLine.folded) ||
-    STARTS_OPEN.test(second.line.folded)
+    WORDS.endsOpen.test(first.lastLine.folded) ||
+    WORDS.startsOpen.test(second.line.folded)
   ) {
     return true;
   }
   const inCapitals = !/\p{Ll}/u.test(first.text + second.text);
   const maxWords =
     inCapitals &&
-    LEGAL_FORM.test(second.folded) &&
+    WORDS.legalForm.test(second.folded) &&
     first.page.lines.indexOf(first.line) < 3
       ? 1
       : 0;
   return (
     fillsLine(first) &&
     fillsLine(second) &&
-    !LEGAL_FORM.test(first.folded) &&
+    !WORDS.legalForm.test(first.folded) &&
     distinctiveWords(second).length <= maxWords
   );
 }
@@ -167,7 +176,7 @@ function stackedWords(names) {
     const upper = rows.find(row => row.line === over);
     return upper &&
       similarSize(upper, lower, 1.6) &&
-      ![upper, lower].some(row => WHOLE_NAME.test(row.folded))
+      ![upper, lower].some(row => WORDS.joiningWord.test(row.folded))
       ? {...join(upper, lower), isStacked: true}
       : [];
   });

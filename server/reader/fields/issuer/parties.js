@@ -1,41 +1,22 @@
 // A party is a name that could be an organisation's, with its `value` for the form,
 // its role as `meaning`, and its `mentions`: all the parties that stand for the same one.
-import {heightOf} from '../../layout/boxes.js';
-import {acrossPage, linesAbove, linesBelow} from '../../layout/page.js';
-import {lineAfter, lineBefore, sentenceAfter} from '../../layout/spans.js';
-import {
-  AUTHORITY,
-  DEFINED_ROLE,
-  FALSE_AUTHORITY,
-  FALSE_LEGAL_FORM,
-  GOVERNMENT,
-  HOLDER_ROLE,
-  ISSUER_ROLE,
-  ISSUING_TRADE,
-  ISSUING_VERB,
-  LEGAL_FORM,
-  LEGAL_FORMS,
-  NAME_LEAD,
-  NOT_A_NAME,
-  SAID_OF_HOLDER,
-  TRADE,
-} from '../../wording/parties.js';
-import {fold} from '../../wording/phrases.js';
-import {essenceOf} from '../essence.js';
-import {initialsOf} from '../initials.js';
-import {tidyText} from '../tidyText.js';
+import {heightOf} from '../../text/layout/boxes.js';
+import {acrossPage, linesAbove, linesBelow} from '../../text/layout/page.js';
+import {lineAfter, lineBefore, sentenceAfter} from '../../text/layout/spans.js';
+import {EVERY, WORDS} from '../../wording/index.js';
+import {essenceOf, fold} from '../../wording/phrases.js';
 import {kindOf} from '../kind.js';
+import {initialsOf, tidyText} from '../tidyText.js';
 import {domainsOn, ownsOneOf} from './domains.js';
 import {distinctiveWords, fillsLine, findNames} from './names.js';
 
-const ORGANISATION_WORDS = {
-  company: LEGAL_FORM,
-  authority: AUTHORITY,
-  government: GOVERNMENT,
-  issuingTrade: ISSUING_TRADE,
-  trade: TRADE,
-};
-const ROLE_SCORE = 0.82;
+// The lists of wording/ that make a name an organisation's.
+const SORTS = ['legalForm', 'authority', 'government', 'issuingTrade', 'trade'];
+
+// What follows a party's name in a contract, up to the word for its part.
+const DEFINED_ROLE = new RegExp(
+  `^[^()"]{0,120}?(?:\\(|${WORDS.roleLead.source})([^).]{1,40})`,
+);
 
 // In text heights. The reach leaves room for an address.
 const HOLDER_SIZE = 1.15;
@@ -44,11 +25,11 @@ const HOLDER_REACH = 11;
 const MIN_SHARED_LETTERS = 4;
 
 /** The organisations that the pages name. */
-export function findParties(pages) {
+export function findParties(pages, options) {
   const domains = pages.flatMap(domainsOn);
   const holderLines = pages.flatMap(findHolderLines);
   const parties = pages
-    .flatMap(findNames)
+    .flatMap(page => findNames(page, options))
     .map(name => describe(name, domains))
     .filter(mayBeParty)
     .map(name =>
@@ -66,12 +47,9 @@ export function findParties(pages) {
 
 function describe(name, domains) {
   const value = tidyName(name.text);
-  // A legal form ends a name: "Limited Cover" and "Company Use" are no companies.
-  const wording = name.folded
-    .replace(FALSE_LEGAL_FORM, '')
-    .replace(FALSE_AUTHORITY, '');
-  const sorts = Object.keys(ORGANISATION_WORDS).filter(
-    sort => /[ .]/.test(wording) && ORGANISATION_WORDS[sort].test(wording),
+  const wording = name.folded.replace(WORDS.falseAuthority, '');
+  const sorts = SORTS.filter(
+    sort => /[ .]/.test(wording) && WORDS[sort].test(wording),
   );
   return withRole({
     ...name,
@@ -86,26 +64,25 @@ function describe(name, domains) {
 
 /** A name's letters without its legal form, which people write in many ways. */
 export function bareNameOf(name) {
-  return essenceOf(fold(name).replace(LEGAL_FORMS, ''));
+  return essenceOf(fold(name).replace(EVERY.legalForm, ''));
 }
 
 function tidyName(text) {
   const isBalanced = text.includes('(') === text.includes(')');
-  return tidyText(isBalanced ? text : text.replace(/ ?\(.*|\)/, '')).replace(
-    NAME_LEAD,
-    '',
-  );
+  const name = tidyText(isBalanced ? text : text.replace(/ ?\(.*|\)/, ''));
+  const [lead = ''] = fold(name).match(WORDS.nameLead) ?? [];
+  return name.slice(lead.length);
 }
 
 /** Sentences give a party's role after its name: Acme Ltd (the "Landlord"), Acme certifies. */
 function withRole(name) {
   const rest = sentenceAfter(name);
-  const isDefined = name.sorts.includes('company') || /^,? ?\(/.test(rest);
+  const isDefined = name.sorts.includes('legalForm') || /^,? ?\(/.test(rest);
   const role = isDefined ? (rest.match(DEFINED_ROLE)?.[1] ?? '') : '';
-  if (ISSUER_ROLE.test(role) || (!name.meaning && issues(name, rest))) {
-    return {...name, meaning: 'issuer', score: ROLE_SCORE};
+  if (WORDS.issuerRole.test(role) || (!name.meaning && issues(name, rest))) {
+    return {...name, meaning: 'issuer', label: undefined, isLoose: false};
   }
-  return HOLDER_ROLE.test(role) ? {...name, meaning: 'holder'} : name;
+  return WORDS.holderRole.test(role) ? {...name, meaning: 'holder'} : name;
 }
 
 /** On a certificate, the sentence goes on in the next line. */
@@ -113,13 +90,13 @@ function issues(name, rest) {
   const next = /\w/.test(rest)
     ? rest.replace(/^[, ]+/, '')
     : (linesBelow(name.page, name.lastLine.box, 2.5)[0]?.folded ?? '');
-  return next.search(ISSUING_VERB) === 0;
+  return WORDS.issuingVerb.test(next);
 }
 
 /** The holder's name is the nearest large line over "has been assessed". */
 function findHolderLines(page) {
   return page.lines
-    .filter(line => line.folded.search(SAID_OF_HOLDER) === 0)
+    .filter(line => WORDS.saidOfHolder.test(line.folded))
     .slice(0, 1)
     .map(({box}) =>
       linesAbove(page, acrossPage(page, box), HOLDER_REACH).find(
@@ -140,11 +117,11 @@ function mayBeParty(name) {
   const namesDocument =
     kindOf(name.text) &&
     !sorts.includes('authority') &&
-    !sorts.includes('company');
+    !sorts.includes('legalForm');
   const isStreet = /^\d+ $/.test(lineBefore(name));
   const isLabel = /^ ?:/.test(lineAfter(name)) && !meaning;
   return (
-    !namesDocument && !isLabel && !isStreet && !NOT_A_NAME.test(name.folded)
+    !namesDocument && !isLabel && !isStreet && !WORDS.notAName.test(name.folded)
   );
 }
 

@@ -1,21 +1,63 @@
-import {heightOf, sharedHeight, sharedWidth} from '../../layout/boxes.js';
+import {heightOf, sharedHeight, sharedWidth} from '../../text/layout/boxes.js';
 import {
   findSpans,
   inProse,
   lineAfter,
   textWithout,
-} from '../../layout/spans.js';
-import {DATE_LABELS} from '../../wording/dateLabels.js';
-import {NUMBER_LABELS, STANDARD} from '../../wording/numberLabels.js';
-import {essenceOf} from '../essence.js';
-import {findDates} from '../dates/spellings.js';
-import {attachLabels, findLabels} from '../labels.js';
+} from '../../text/layout/spans.js';
+import {phrasesOf, WORDS} from '../../wording/index.js';
+import {essenceOf} from '../../wording/phrases.js';
+import {DATE_LABELS} from '../dates/meanings.js';
+import {findPlainDates} from '../dates/spellings.js';
+import {KINDS} from '../kind.js';
+import {attachLabels, findLabels, labelTable} from '../labels/labels.js';
+
+/** The phrases of a list such as `numberOf`, with the nouns of others in place of its @. */
+function around(template, ...nouns) {
+  const choices = `(${nouns.flatMap(phrasesOf).join('|')})`;
+  return phrasesOf(template).map(phrase => phrase.replace('@', () => choices));
+}
+const numberOf = (...nouns) => around('numberOf', ...nouns);
+
+// A row whose meaning is a kind of document labels the number of that kind.
+const LABELS = [
+  {cardNumberLabel: {meaning: 'card', onCard: true}},
+  ...KINDS.map(kind => ({
+    kindLabel: {
+      meaning: kind,
+      phrases: numberOf(`${kind}Short`, `${kind}Noun`),
+    },
+    thisKind: {meaning: kind, phrases: around('thisNumber', `${kind}Noun`)},
+    kindHeading: {
+      meaning: kind,
+      isVague: true,
+      phrases: phrasesOf(`${kind}Noun`),
+    },
+  })),
+  {
+    referenceLabel: {
+      isVague: true,
+      phrases: [...numberOf('referenceNoun'), ...phrasesOf('referenceLabel')],
+    },
+    bareNumberLabel: {isVague: true, alone: true},
+    applicationLabel: {isVague: true, phrases: numberOf('applicationNoun')},
+    unnamedNumberLabel: {isVague: true},
+    companyIdLabel: {meaning: 'companyId', phrases: numberOf('companyIdNoun')},
+    taxIdLabel: {
+      meaning: 'taxId',
+      phrases: [...numberOf('taxIdNoun'), ...phrasesOf('taxIdLabel')],
+    },
+    otherNumberLabel: {
+      phrases: [
+        ...numberOf('otherNumberNoun'),
+        ...phrasesOf('otherNumberLabel'),
+      ],
+    },
+  },
+].flatMap(labelTable);
 
 const MIN_LENGTH = 3;
 const MAX_LENGTH = 40;
-
-const CLEAR_LABEL = 0.92;
-const NEARBY_SCORE = 0.58;
 // In text heights.
 const NEARBY = 4;
 
@@ -30,28 +72,33 @@ const IDENTIFIER = new RegExp(
   `(?<![\\p{L}\\d])${PREFIX}${PIECE}(?:${JOINT}(?!Rev)${PREFIX}${PIECE}(?![\\d:])){0,5}${SUFFIX}`,
   'gu',
 );
-
 const SUM_OF_MONEY =
   /^(\d{1,3}([,.]\d{3})+|\d{1,3})[.,]\d\d$|^\d+[.,]00$|\.\d\d\/[a-z]+$/;
+const CODE_GOES_ON = /^[/-][A-Z/-]*\d/;
+const CODE_LEADS_IN = /(\d[/-]|[A-Z]-)$/;
 
 /** What could be a number of any kind on a page, each with the meaning that its label gives it. */
-export function findIdentifiers(page) {
-  const labels = findLabels(page, NUMBER_LABELS).filter(isOutsideIdentifier);
-  const dateLabels = findLabels(page, DATE_LABELS).filter(isOutsideIdentifier);
-  const dates = findDates(page).filter(
-    date => !date.lacksDay && isOutsideIdentifier(date),
-  );
-  const text = textWithout(page, [
-    ...labels,
-    ...dateLabels.filter(label => label.text.length > 3),
-    ...dates,
-  ]);
-  const identifiers = findSpans(page, IDENTIFIER, text)
+export function findIdentifiers(page, options) {
+  const labels = findLabels(page, LABELS, options).filter(isOutsideIdentifier);
+  const dateParts = [
+    ...findLabels(page, DATE_LABELS, options).filter(
+      label => label.text.length > 3 || label.onCard,
+    ),
+    ...findPlainDates(page),
+  ].filter(isOutsideIdentifier);
+  const identifiers = findSpans(
+    page,
+    IDENTIFIER,
+    textWithout(page, [...labels, ...dateParts]),
+  )
     .map(span => ({...span, essence: essenceOf(span.text)}))
     .filter(isPlausible);
   const labelled = attachLabels(identifiers, labels);
   const spare = labels.filter(
-    label => !labelled.some(span => span.label === label),
+    label =>
+      label.cue === 'kindLabel' &&
+      !inProse(label) &&
+      !labelled.some(span => span.label === label),
   );
   return labelled.map(span =>
     span.label ? span : withNearbyLabel(span, spare),
@@ -60,15 +107,14 @@ export function findIdentifiers(page) {
 
 /** A form filled in by a printer may set a number well off its label, which then has no other. */
 function withNearbyLabel(span, spareLabels) {
-  const label = spareLabels.find(
-    other =>
-      other.strength >= CLEAR_LABEL &&
-      !inProse(other) &&
-      -sharedWidth(other.box, span.box) < NEARBY * heightOf(other.box) &&
-      -sharedHeight(other.box, span.box) < NEARBY * heightOf(other.box),
+  const label = spareLabels.find(({box}) =>
+    [sharedWidth, sharedHeight].every(
+      shared => -shared(box, span.box) < NEARBY * heightOf(box),
+    ),
   );
-  return label && lineAfter(span) === '' && span.line.words.length <= 2
-    ? {...span, label, meaning: label.meaning, score: NEARBY_SCORE}
+  const isAlone = lineAfter(span) === '' && span.line.words.length <= 2;
+  return label && isAlone
+    ? {...span, label, meaning: label.meaning, cue: 'nearbyLabel'}
     : span;
 }
 
@@ -76,19 +122,18 @@ function withNearbyLabel(span, spareLabels) {
 function isOutsideIdentifier({page, start, end, text}) {
   return (
     (text.includes(' ') ||
-      !/^[/-][A-Z/-]*\d/.test(page.text.slice(end, end + 12))) &&
-    !/(\d[/-]|[A-Z]-)$/.test(page.text.slice(Math.max(0, start - 2), start))
+      !CODE_GOES_ON.test(page.text.slice(end, end + 12))) &&
+    !CODE_LEADS_IN.test(page.text.slice(Math.max(0, start - 2), start))
   );
 }
 
 function isPlausible(span) {
-  const {text} = span;
-  const {length} = span.essence;
+  const {text, folded, essence} = span;
   return (
-    length >= MIN_LENGTH &&
-    length <= MAX_LENGTH &&
+    essence.length >= MIN_LENGTH &&
+    essence.length <= MAX_LENGTH &&
     /\d.*\d/.test(text) &&
-    !STANDARD.test(text) &&
+    !WORDS.standard.test(folded) &&
     !SUM_OF_MONEY.test(text) &&
     !/^,\d\d\b/.test(lineAfter(span))
   );

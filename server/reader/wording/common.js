@@ -1,0 +1,25 @@
+// What is the same in every language.
+export default {
+  validity: `{holding}|{period}|{grant}`,
+  clearValidity: `{holding}|{grant} * {period}`,
+  ownSubject: `{grant}`,
+  genericName: `{legalForm}|{trade}|{authority}|{issuerRole}`,
+  issuerHintField: `{issuerRole}`,
+  holderField: `{holderRole}`,
+  registeringTitle: `{taxIdTitle}|{companyIdTitle}`,
+  calendarYear: `{yearLead}:? 20\\d\\d(?!\\s?[/-]\\s?\\d|\\.?\\d)|{endOfIssueYear}`,
+  organisation: `{legalForm}|{authority}|{government}`,
+  cardNoun: `{drivingNoun}|{residenceNoun}|{idCardNoun}`,
+  identityNoun: `{passportNoun}|{visaNoun}|{cardNoun}`,
+  // The numbered fields of a driving licence (ISO 18013).
+  surnameLabel: `^1(?=[\\s.a-z])`,
+  givenNameLabel: `^2(?=[\\s.a-z])`,
+  cardBirthLabel: `^3(?=\\.?\\s)`,
+  cardIssueLabel: `(?<!\\d)4 a (iss)?`,
+  cardExpiryLabel: `(?<!\\d)4 b (exp)?`,
+  cardIssuerLabel: `(?<!\\d)4 c`,
+  cardNumberLabel: `^5(?=[\\s.])(?!\\s?dd)`,
+  otherEntry: `[x*]{4} \\d{4}`,
+  standard: `^((bs|en|une|din) )*(iso|iec|ohsas)/? (iec)? \\d{4,5}(-\\d)?( : \\d{4})?$`,
+  sharedDomain: `www|com|org|net|gov|gob|gmail|hotmail|outlook|yahoo|portal|app|verify`,
+};

@@ -1,0 +1,23 @@
+// French: only the commonest labels, and those of identity and vehicle papers.
+export default {
+  months: `janvier janv|fevrier fev|mars|avril avr|mai|juin|juillet juil|aout|septembre|octobre|novembre|decembre`,
+  expiryLabel: `(valable|valide) jusqu au|date d expiration|date d expir`,
+  renewalLabel: `visite avant le`,
+  issueLabel: `date (d emission|de facture|de delivrance)|delivree? le`,
+  birthLabel: `(date de)? naissance`,
+  rangeLink: `au`,
+  holding: `valable`,
+  billNoun: `facture`,
+  passportNoun: `passeport`,
+  drivingNoun: `permis de conduire`,
+  residenceNoun: `(titre|carte) de sejour`,
+  idCardNoun: `carte (nationale)? d identite`,
+  certificateNoun: `certificat`,
+  vehicleTitle: `immatriculation`,
+  keyWord: `avril|septembre|novembre|decembre|passeport`,
+  grandTotalLabel: `total (ttc|facture)`,
+  paidLabel: `especes?`,
+  government: `republique`,
+  surnameLabel: `nom`,
+  givenNameLabel: `prenoms?`,
+};
