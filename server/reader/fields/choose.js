@@ -8,8 +8,8 @@ import {essenceOf} from '../wording/phrases.js';
 import {WEIGHTS} from './weights.js';
 
 // Points are confidence in hundredths. The ceilings keep a value under the next badge.
-export const CREDIBLE = 40;
-export const HIGH = 85;
+const CREDIBLE = 40;
+const HIGH = 85;
 export const CEILING = {low: 55, medium: 80, high: 99};
 
 const MAX_ALTERNATIVES = 4;

@@ -43,11 +43,15 @@ export const kindOf = heading => kindsOf(heading)[0];
 
 /** A clear title gives the kind. Without one, a machine-readable zone or the first page's wording does. */
 export function kindOfDocument(page, {title, sums, zone}) {
+  const says = name => WORDS[name].test(page.folded);
   const named = title && kindOf(title.value);
   const isClear =
     named && title.points >= SURE_TITLE && title.span.page === page;
   if (zone && (zone.page === page || !isClear)) {
     return zone.kind;
+  }
+  if (says('cardFields')) {
+    return 'card';
   }
   if (isClear) {
     return named;
@@ -55,7 +59,6 @@ export function kindOfDocument(page, {title, sums, zone}) {
   const tillLines = TILL_LINES.filter(meaning =>
     sums.some(sum => sum.meaning === meaning),
   );
-  const says = name => WORDS[name].test(page.folded);
   const isOpen = !named || named === 'bill';
   const implied = findKey(
     {

@@ -58,7 +58,7 @@ export const WEIGHTS = {
     deed: 60,
     bareRangeStart: 58,
     onBill: 55,
-    bySignature: 52,
+    anyDate: 44,
     firstIssueLabel: 50,
     looseLabel: -12,
     offLabel: -6,

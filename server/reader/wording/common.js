@@ -2,6 +2,7 @@
 export default {
   validity: `{holding}|{period}|{grant}`,
   clearValidity: `{holding}|{grant} * {period}`,
+  beginning: `{fromIssue}|{starting}`,
   ownSubject: `{grant}`,
   genericName: `{legalForm}|{trade}|{authority}|{issuerRole}`,
   issuerHintField: `{issuerRole}`,
@@ -12,6 +13,7 @@ export default {
   cardNoun: `{drivingNoun}|{residenceNoun}|{idCardNoun}`,
   identityNoun: `{passportNoun}|{visaNoun}|{cardNoun}`,
   // The numbered fields of a driving licence (ISO 18013).
+  cardFields: `4 (a|b) :? \\d\\d[./-]\\d[^]*\\b4 (a|b) :? \\d\\d[./-]\\d\\d`,
   surnameLabel: `^1(?=[\\s.a-z])`,
   givenNameLabel: `^2(?=[\\s.a-z])`,
   cardBirthLabel: `^3(?=\\.?\\s)`,

@@ -90,22 +90,20 @@ function cueOf(date, kind, isImplied) {
   const hasLabel = row.some(
     line => line.box.right < date.box.left && isUnknownLabel(line.folded),
   );
-  return hasLabel || /\w/.test(lineAfter(date))
-    ? undefined
-    : datelineCue(date, kind);
+  // On a page that we can't read, a lone date could be the expiry, and on a card the birth.
+  const fallback = kind && !isIdentity(kind) && !inProse(date) && 'anyDate';
+  return !hasLabel && (isDateline(date) ? 'dateline' : fallback);
 }
 
 export const isUnknownLabel = text =>
   text.trim().endsWith(':') || WORDS.dateStem.test(text);
 
-/** A date that is alone on its line, or follows only a place. */
-function datelineCue(date, kind) {
-  if (lineBefore(date) !== '') {
-    return WORDS.placeOfWriting.test(lineBefore(date)) ? 'dateline' : undefined;
-  }
-  if (date.box.top < date.page.height / 3) {
-    return 'dateline';
-  }
-  // On a page that we can't read it could be the expiry, and on a card the birth.
-  return kind && !isIdentity(kind) ? 'bySignature' : undefined;
+/** A date that is alone on its line near the top, or follows only a place. */
+function isDateline(date) {
+  const isAtTop =
+    lineBefore(date) === '' && date.box.top < date.page.height / 3;
+  return (
+    !/\w/.test(lineAfter(date)) &&
+    (isAtTop || WORDS.placeOfWriting.test(lineBefore(date)))
+  );
 }

@@ -7,7 +7,6 @@ import {
 import {WORDS} from '../../wording/index.js';
 import {isIdentity} from '../kind.js';
 import {attachLabels, findLabels, labelTable} from '../labels/labels.js';
-import {followsItsLabel} from '../labels/placement.js';
 import {contextOf, isAboutValidity, withMeaning} from './context.js';
 import {withHijriDates} from './hijri.js';
 import {hasOtherSubject} from './ownership.js';
@@ -59,12 +58,7 @@ function datesOn(page, {heading, kind}) {
     label => !hasNoDate(label),
   );
   const dates = attachLabels(found, labels)
-    .filter(
-      date =>
-        date.clarity !== 'bare' ||
-        isCard ||
-        (followsItsLabel(date) && !date.isLoose),
-    )
+    .filter(date => date.clarity !== 'bare' || isCard || date.isLoose === false)
     .map(date => withDefinedName(date, labels))
     // A card has no room to date anything but itself.
     .map(date =>

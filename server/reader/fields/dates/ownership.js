@@ -26,7 +26,7 @@ export function hasOtherSubject(date, heading) {
   const [subject] = wording.match(WORDS.otherSubject) ?? [];
   return (
     (subject !== undefined && !heading.includes(subject)) ||
-    (label.meaning === 'expiry' &&
+    (['expiry', 'due'].includes(label.meaning) &&
       isInOtherEntry(label) &&
       !WORDS.otherEntry.test(heading))
   );
@@ -46,12 +46,11 @@ function leadOf(label) {
 
 function isInOtherEntry(label) {
   const {page, box} = label;
-  const over = linesAbove(page, acrossPage(page, box), 1);
-  return [...rowOf(page, box), ...over].some(
-    line =>
-      (line === label.line || !line.isProse) &&
-      WORDS.otherEntry.test(line.folded),
-  );
+  const isNear = (wording, reach) =>
+    [...rowOf(page, box), ...linesAbove(page, acrossPage(page, box), reach)]
+      .filter(line => line === label.line || !line.isProse)
+      .some(line => wording.test(line.folded));
+  return isNear(WORDS.otherEntry, 1) || isNear(WORDS.referenceEquipment, 4);
 }
 
 /** The signs that an end, printed or counted, is not the document's own. */

@@ -105,7 +105,7 @@ function cueOf(start, end, {heading, isLong: isTermLong}) {
   // "Issue / expiry" is one label for two dates.
   const sharesLabel =
     start.meaning === 'expiry' &&
-    WORDS.fromIssue.test(start.label?.line.folded ?? '');
+    WORDS.beginning.test(start.label?.line.folded ?? '');
   if (
     sharesLabel ||
     WORDS.clearValidity.test(heading) ||

@@ -55,7 +55,7 @@ function asTerm(duration, kind) {
     return {lead, cue: isNamed ? 'namedTerm' : 'term'};
   }
   if (kind === 'contract' || duration.page.number > FRONT_PAGES) {
-    return {};
+    return {cue: duration.term.months >= 12 && 'otherDuration'};
   }
   return {
     cue: leads.some(text => INTERVAL_LEAD.test(text))

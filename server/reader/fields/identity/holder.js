@@ -27,7 +27,7 @@ const MACHINE_LABELS = labelTable({
 
 const NAME = /(?<=^[ :.]*)\p{Lu}[\p{L}'’.,-]+( \p{L}[\p{L}'’.,-]*){0,4}$/gmu;
 const PLATE =
-  /(?<=^[ :.#]*)(?=.{0,9}\d)[A-Z\d]{1,10}([ -][A-Z\d]{1,4}){0,3}(?!\S)/gm;
+  /(?<=^[ :.#]*)(?=.{0,9}\d)[A-Z\d]{1,10}([ /-][A-Z\d]{1,5}){0,3}(?!\S)/gm;
 const ENTRY = /(?<=^[ :.#]*)[\p{Lu}\d][^\n:]{2,50}$/gmu;
 
 // In a zone, a filler beside another is often read as one of these.

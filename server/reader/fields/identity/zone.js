@@ -62,7 +62,10 @@ function readZone(page, line) {
     code: top + middle,
     lines: [over, line, isCard && under],
     number: on(isCard ? over : line, fields.number),
-    state: on(over, states[top.slice(2, 5).replaceAll('<', '')]),
+    state: on(
+      over,
+      states[top.slice(2, 5).replaceAll('<', '')]?.split(' (')[0],
+    ),
     name: isCard ? on(under, codeOf(under)) : on(over, top.slice(5)),
   };
 }

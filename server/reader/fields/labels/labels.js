@@ -67,9 +67,9 @@ export function attachLabels(values, labels) {
 }
 
 /** The signs that any value has from its label and its page. Later pages cite other documents. */
-export function labelSigns({cue = 'noLabel', side, isLoose, page}) {
+export function labelSigns({cue, side, isLoose, page}) {
   return {
-    [cue]: true,
+    [cue || 'noLabel']: true,
     looseLabel: isLoose,
     offLabel: ['above', 'column'].includes(side),
     laterPage: Math.min(page.number - 1, MAX_LATER_PAGES),

@@ -64,7 +64,7 @@ const NEARBY = 4;
 // Pieces that hold a digit, joined by marks or single spaces, with short runs of
 // capitals before, among or after them: "TL-2025/0048", "EMS 551208", "41 CPP 2200".
 const PIECE =
-  '(?:[\\p{L}\\d]{1,20}(?:[._]| ?[/–-] ?)){0,8}?\\p{L}{0,12}\\d[\\p{L}\\d]*(?:[._/–-](?!\\p{Lu}\\p{Ll}+ )[\\p{L}\\d]+|\\([\\p{L}\\d]+\\)(?=[/-]))*';
+  '(?:[\\p{L}\\d]{1,20}(?:[._]| ?[/–-] ?)){0,8}?\\p{L}{0,12}\\d[\\p{L}\\d]*(?:[._/&–-](?!\\p{Lu}\\p{Ll}+ )[\\p{L}\\d]+|\\([\\p{L}\\d]+\\)(?=[/-]))*';
 const PREFIX = '(?:\\p{Lu}{1,4} ){0,2}';
 const JOINT = '(?: | ?[/–-] ?|\\. (?=[\\d.]+\\n))';
 const SUFFIX = '(?:[ /–-]{1,3}\\p{Lu}{1,3}(?=\\n))?';

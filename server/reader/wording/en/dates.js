@@ -28,7 +28,7 @@ export default {
     date of ((next)? re certification|validity|termination)|active to
     next renewal|renew(ed)? (by|before|on or before|no later than)|renews|automatically renew|due for renewal
     ((latest|due)? date (of|for) (the)?)? next * {check} (is|must be carried out)? (due|date)? (date|by|on or before|before)?
-    (next|(re)? {check}|cal) due (date)?|(further|re) (inspected|tested|calibrated) * (by|before)
+    (next|(re)? {check}|cal) due (date)?|next cal|re calibration|(further|re) (inspected|tested|calibrated) * (by|before)
     (active|paid|renewed|member|licen(c|s)ed|registered|accredited|certified|approved) (until|till|through|thru|up to)`,
   check: `inspection|examination|test|calibration|check|service|verification`,
   bareExpiryLabel: `exp|expired|validity`,
@@ -96,8 +96,9 @@ export default {
     (tax|vat|return|billing|reporting|accounting|trial|probation(ary)?|notice|grace|free) period
     (financial|fiscal|tax) year|quarter`,
   // On a label's row or the one over it: a form's own approval, a person's card, or a table of goods.
-  otherEntry: `omb|form approved|driver s licen(c|s)e|batch|lot (n o|number)|instal?lments?
-    standards used|reference (equipment|standards?)`,
+  otherEntry: `omb|form approved|driver s licen(c|s)e|batch|lot (n o|number)|instal?lments?`,
+  // The heading over the instruments that a laboratory measured with, which have due dates of their own.
+  referenceEquipment: `(standard|equipment|instrument)s? used|(reference|master) (equipment|instrument|standard)s?`,
   // Words before a label that leave it the document's own.
   ownSubject: `new|next|your|our|its?|annual|main|overall|plan|service|term|period|cycle|document|card|letter
     remains?|and|above|fees?|recommended`,

@@ -33,7 +33,7 @@ export default {
     (licen(c|s)e|policy|registration|approval) status|scope of licen(c|s)e|(bill|invoice) to|page \\d|summary$
     date|dated|period|policy term|holder|fees?|total|details|to be|body|eff|exp|expiry|expires|valid|validity
     conditions|notice|address|amount|information|limits?|premium|discounts?|wording|copy of|return|privacy|refund
-    this|see|keep|your|our|must|shall|is`,
+    this|see|keep|our|must|shall|is`,
   // A certificate may be headed only by the standing that it grants.
   standing: `^(approved|certified|accredited|authori(s|z)ed|registered)\\s\\w+|(member|partner)$`,
   // A contract with no heading names itself as it opens.
@@ -53,14 +53,14 @@ export default {
   policyShort: `pol`,
   licenceShort: `lic`,
   membershipShort: `member`,
-  certificateShort: `cert|certification|recognition|enroll?ment|(mot)? test|certificate (registration|registr|reg|serial|identity)`,
+  certificateShort: `cert|certification|recognition|enroll?ment|(mot)? test|certificate (registration|registr|reg|serial|sl|identity)`,
   registrationShort: `reg|regn|regd|register|registered (charity|society)?|cr`,
-  referenceNoun: `document|doc|reference (code)?|ref|file|serial|transaction|letter|memo|control|unique (identification)?`,
+  referenceNoun: `document|doc|reference (code)?|ref|file|serial|transaction|letter|memo|report|control|unique (identification)?`,
   applicationNoun: `application|order`,
   companyIdNoun: `(company|co|entity|corporate) (reg|registration|identity|identification)?|(england|wales|scotland) (under|with)?`,
   taxIdNoun: `(tax|vat|gst|sst|taxpayer|employer) (reg|registration|identification|id)?`,
   otherNumberNoun: `phone|telephone|tel|fax|mobile|contact|account|customer|client|po|item|part|table|loan|claim|agent|agency
-    revision|issue|version|form|page|naic|room|model|batch|lot|report|standard|body|cashier|terminal|envelope
+    revision|issue|version|form|page|naic|room|model|batch|lot|standard|body|cashier|terminal|envelope
     post|postal|zip|pin|area|activity|qr|ea|nace|iaf|sort|vehicle|chassis|engine|personal
     law|(tax)? act|executive order|decree|regulation|rule|circular|article|section|ordinance
     plot|unit|shop|office|building|box|door|flat|house|survey|street|road|block|ward

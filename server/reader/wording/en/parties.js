@@ -35,7 +35,7 @@ export default {
     (revenue|rescue|fire|emergency) services?|(commissioner s|licensing|resources|revenue|tax|patent|permits?) office`,
   government: `(government|state|city|county|town|borough|commonwealth|republic|kingdom) of|\\w+ county`,
   ministry: `ministry|department`,
-  legalForm: `ltd|(?<!^)limited|l l c|llp|lp|inc|incorporated|corp|corporation|(?<!^)company|co|plc|pty|pvt|fze|fzco|sdn|bhd|berhad|s/b`,
+  legalForm: `ltd|(?<!^)limited|l l c|llp|lp|inc|incorporated|corp|corporation|(?<!^)company|co(?!-)|plc|pty|pvt|fze|fzco|sdn|bhd|berhad|s/b`,
   trade: `insurance|assurance|mutual|underwriters|certifications?|bank|group|holdings|enterprises?|trading|services
     solutions|properties|partners|motors|industries
     restaurant|cafe|bakery|store|market|mart|supermarket|hardware|pharmacy|hotel|supplies`,
@@ -63,7 +63,7 @@ export default {
   givenNameLabel: `(given|first|fore) names?|^fn`,
   cardNameLabel: `name`,
   personLabel: `(full|employee|worker|driver|holder) s? name|name of (the)? (employee|worker|driver|holder)`,
-  plateLabel: `(licen(c|s)e|number)? plate {numberWord}?|registration mark|vrm|vehicle (reg|regn|registration) {numberWord}?|vehicle (number|n o)`,
+  plateLabel: `(licen(c|s)e|number)? plate {numberWord}?|registration mark (of vehicle)?|vrm|vehicle (reg|regn|registration) {numberWord}?|vehicle (number|n o)`,
   vehicleNumberLabel: `(reg|regn|registration) (number|n o)`,
   machineLabel: `(name of|description of)? (the)? (instrument|equipment|machine|device|appliance) (name|description|type)?
     (unit|item) (under test|calibrated)|model {numberWord}?`,

@@ -12,7 +12,7 @@ export default {
   // common.js builds `validity` and `clearValidity` from these three. "Period"
   // alone could be that of a test, and "licence" that of any duty.
   holding: `valid|validity|in (full)? (force|effect)|effective|operative|good for|with effect|w e f|expires?
-    (granted|issued|approved|renewed|awarded|appointed) * for`,
+    (granted|issued|approved|renewed|awarded|appointed) * for|lets`,
   period: `term|tenure|duration|period`,
   grant: `agreement|contract|mou|memorandum|lease|tenancy|licen(c|s)ed?|permit|policy|certificate|certification
     cover|coverage|insurance|member(ship)?|registration|subscription|authori(s|z)(ed|ation)|warranty
@@ -27,9 +27,10 @@ export default {
 
   // What leads into a term, and what may stand between: "valid for" "at least" three years.
   termLead: `(valid|effective|in force|in effect|and effect|continues?|granted|issued|runs?|lasts?|good|operative) * for
+    is for|lets * to the * for
     valid (up to|till)?|(term|period|validity|duration|length) (of)?
     (term|tenure|validity|duration) (of)? * (is|shall be|will be) (for)?
-    (expires?|terminates?|ends?|ending|until) (after|upon|on|in)? (the (earlier|later) of)?`,
+    (expires?|terminates?|ends?|ending|terminating|until) (after|upon|on|in)? (the (earlier|later) of)?`,
   termHedge: `the|only|next|up to|at least|a maximum of|not (more than|exceeding)`,
   // What follows one with no lead: a five-year "term".
   termTail: `^ (initial)? (term|lease|licen(c|s)e|permit|membership)`,
@@ -63,9 +64,9 @@ export default {
   starting: `commenc(e|es|ing)|begin(s|ning)?|effective`,
 
   // A contract dates many things. Its own end is in a sentence with one of these.
-  contractsOwnTerm: `term|tenure|duration|validity|(contract|lease|rental) (period|length)|(expiry|expiration|termination|end) date
+  contractsOwnTerm: `term|tenure|duration|validity|(contract|lease|rental|service) (period|length)|(expiry|expiration|termination|end) date
     (this|the) * (agreement|contract|mou|understanding|lease|tenancy|licen(c|s)e) (shall|will|is (valid|effective|in|for|made)|runs|expires|ends|terminates|continues|remains|commences|begins|starts|becomes|takes)
-    this * (shall|will) expire|hereby extended`,
+    this * (shall|will) expire|hereby extended|lets`,
   // These name it outright.
   namedTerm: `(term|duration) of (this|the) * (agreement|contract|lease)|(initial|original) term|"term
     this (agreement|contract) (shall|will)`,
@@ -84,7 +85,7 @@ export default {
   yearly: `year to year|(another|an additional|a further|each|every) year|annual(ly)?|yearly`,
   monthly: `month to month`,
   sameTerm: `(like|same|equal|identical) (term|period|length|duration)s?`,
-  notice: `notice|notif(y|ies|ied|ication)|informs?`,
+  notice: `notice|notif(y|ies|ied|ication)|informs?|in writing`,
   noticeLead: `notice (period)? (of|is|:)? {termHedge}? $`,
   beforeEnd: `(prior to|before|in advance of|preceding) * (end|expir\\w+|renewal|anniversary|termination date|term)`,
   renewing: `(non)? renew\\w*|extend\\w*`,
