@@ -1,6 +1,6 @@
 /**
  * A file that could not be read. `reason` is 'password', 'broken',
- * 'too_large', 'timeout' or 'nothing_found'.
+ * 'too_large', 'timeout', 'cancelled' or 'nothing_found'.
  */
 export class ReadError extends Error {
   constructor(reason, options) {

@@ -30,11 +30,11 @@ export function createReader({deadlineMs = 55_000, idleMs = 120_000} = {}) {
   }
 
   return {
-    async read({files, ...hints}) {
+    async read({files, ...hints}, {signal} = {}) {
       checkSize(files);
       nextRead.abort();
       nextRead = new AbortController();
-      return reading.run('readFields', {files, hints, recognitionMs});
+      return reading.run('readFields', {files, hints, recognitionMs}, signal);
     },
     async readText({bytes, type}, {signal} = {}) {
       const file = {bytes, type};

@@ -65,6 +65,14 @@ test('a scan of too many files is too large', async () => {
   });
 });
 
+test('a reading stops when its signal aborts', async () => {
+  const reading = reader.read(
+    {files: [asPdf(licence)]},
+    {signal: AbortSignal.timeout(1)},
+  );
+  await assert.rejects(reading, {reason: 'cancelled'});
+});
+
 test('a long contract comes with pictures of its first page and of the page with its end', async () => {
   const clause = `${'The Supplier shall deliver the goods with due care. '.repeat(60)}\n---\n`;
   const {fields, pages} = await readPdf(

@@ -1,6 +1,6 @@
 import {fork} from 'node:child_process';
 import {once} from 'node:events';
-import {aborted} from 'node:util';
+import pLimit from 'p-limit';
 import {ReadError} from '../readError.js';
 
 const CHILD_PATH = new URL('./child.js', import.meta.url);
@@ -10,9 +10,9 @@ const CHILD_PATH = new URL('./child.js', import.meta.url);
  * and stopped when it fails, overruns, is cancelled or has been idle.
  */
 export function createWorker({deadlineMs, idleMs}) {
+  const inTurn = pLimit(1);
   let child = null;
   let idleTimer;
-  let lastTask = Promise.resolve();
   let closed = false;
 
   function start() {
@@ -73,25 +73,12 @@ export function createWorker({deadlineMs, idleMs}) {
     get pid() {
       return child?.pid;
     },
-    run(task, input, signal) {
-      const earlier = lastTask;
-      const outcome = untilAborted(earlier, signal).then(() =>
-        runNow(task, input, signal),
-      );
-      lastTask = Promise.allSettled([outcome]).then(() => earlier);
-      return outcome;
-    },
+    run: (task, input, signal) => inTurn(runNow, task, input, signal),
     async close() {
       closed = true;
       await stop();
-      await lastTask;
     },
   };
-}
-
-/** Waits for a promise, but no longer than until the signal aborts. */
-function untilAborted(promise, signal) {
-  return signal ? Promise.race([promise, aborted(signal, promise)]) : promise;
 }
 
 /** Resolves with the child's reply, or with a failure in place of one. */

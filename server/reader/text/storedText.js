@@ -1,6 +1,5 @@
 // A file's text in the form that is stored. Scanned pages are read one to a
 // task, so that giving way to a scan loses only that page's work.
-import {mapValues, round} from 'es-toolkit';
 import {withFile} from '../files/withFile.js';
 import {layOutPage} from './layout/page.js';
 import {legibleLines} from './legibleLines.js';
@@ -23,16 +22,5 @@ export function readScannedPage({file, page, recognitionMs}) {
 }
 
 function toStored(text) {
-  const page = layOutPage(text);
-  return {
-    page: page.number,
-    width: page.width,
-    height: page.height,
-    lines: legibleLines(page),
-    words: page.lines.flatMap(line => line.words).map(toStoredWord),
-  };
-}
-
-function toStoredWord({text, box, certainty}) {
-  return {text, box: mapValues(box, edge => round(edge, 1)), certainty};
+  return {page: text.page, lines: legibleLines(layOutPage(text))};
 }
