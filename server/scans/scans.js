@@ -58,7 +58,7 @@ async function read(context, {fileKey, workspaceId, timeZone}) {
   const companyNames = await companyNamesOf(context, workspaceId);
   try {
     const {fields, pages} = await context.reader.read({
-      ...(await contentOf(context, fileKey)),
+      files: [await contentOf(context, fileKey)],
       monthFirst: writesMonthFirst({timeZone}),
       companyNames,
     });
