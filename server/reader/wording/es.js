@@ -195,7 +195,7 @@ export default {
     procuraduria|universidad|asociacion|federacion`,
   government: `(gobierno|junta|republica|reino) del?|gobierno municipal`,
   ministry: `ministerio|secretaria`,
-  legalForm: `s a|s l|s l u|s a s|s a c|s r l|c v|s c|a c|s p a|ltda`,
+  legalForm: `s a|s l(?!\\W+no)|s l u|s a s|s a c|s r l|c v|s c|a c|s p a|ltda`,
   trade: `certificadora|seguros|grupo|servicios|restaurante|supermercados?|ferreteria|farmacia`,
   issuingTrade: `seguros|aseguradora|certificadora|certificacion(es)?|normalizacion`,
   falseAuthority: `agencia de (viajes|seguros|publicidad|empleo)`,

@@ -8,6 +8,7 @@ export default {
   rangeLink: `tot`,
   holding: `geldig`,
   billNoun: `factuur`,
+  residenceNoun: `verblijfs(titel|document)`,
   certificateNoun: `certificaat`,
   notATitle: `totaal`,
   taxIdNoun: `btw`,

@@ -108,7 +108,8 @@ function withEnding(date) {
 }
 
 /** A zone tells which printed dates are the expiry and the birth, and stands in for an expiry that is not printed. */
-function withZone(printed, zone) {
+function withZone(found, zone) {
+  const printed = found.filter(({line}) => !zone.lines.includes(line));
   const dates = printed.map(date => {
     for (const meaning of ['expiry', 'birth']) {
       // The zone has no centuries.

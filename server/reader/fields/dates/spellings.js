@@ -55,7 +55,7 @@ const SPELLINGS = Object.entries({
   ],
   blurred: [
     // Run into other digits; then written on a dotted line; then with a stroke lost or read as a figure.
-    '\\d{0,12}(?<first>\\d\\d)(?<mark>[/.-])(?<second>\\d\\d)\\k<mark>(?<year>20\\d\\d)',
+    '\\d{0,12}(?<first>\\d\\d)(?<mark>[/. -])(?<second>\\d\\d)\\k<mark>(?<year>20\\d\\d)',
     '(?<![\\d/-])(?<first>\\d[. ]?\\d?)[ .]*[/|.-][ .]*(?<second>\\d[. ]?\\d?)[ .]*[/|.-][ .]*(?<year>2[. ]?0[. ]?\\d[. ]?\\d)(?!\\d)',
     '(?<![\\d/-])(?=\\d{2,5}[/.-])(?<first>\\d\\d)[/.17-]?(?<second>\\d\\d)[/.17 -]?(?<year>(?:19|20)\\d\\d)(?![\\d/])',
     `(?<![\\d:])(?<day>\\d\\d) [a-z]{3,4} ${MONTH}${ANY_YEAR}(?!,? \\d{4})`,

@@ -30,8 +30,9 @@ const PLATE =
   /(?<=^[ :.#]*)(?=.{0,9}\d)[A-Z\d]{1,10}([ /-][A-Z\d]{1,5}){0,3}(?!\S)/gm;
 const ENTRY = /(?<=^[ :.#]*)[\p{Lu}\d][^\n:]{2,50}$/gmu;
 
-// In a zone, a filler beside another is often read as one of these.
-const MISREAD_FILLER = /^[ckse]|[ckse]$/g;
+// A zone's fillers are often lost, or read as these letters.
+const MISREAD_FILLERS = /^[<ackse]*$/;
+const MAX_WORD_LENGTH = 14;
 
 export function holderCandidates(paper) {
   const {front, kind, heading, zone, companyNames} = paper;
@@ -61,33 +62,32 @@ function entriesOn(page, table, shape, options) {
   );
 }
 
-/** The name has no check digit, so the printed words vouch for it instead. */
+/** The name has no check digit, so the printed words vouch for it, and show where its fillers are. */
 function zoneHolder({value, span}, pages) {
-  const printed = new Set(
-    pages
-      .flatMap(page => page.lines)
-      .filter(line => line !== span.line)
-      .flatMap(line => line.folded.split(/[^a-z]/)),
-  );
-  const mend = word => {
-    const cuts = [...word.matchAll(MISREAD_FILLER)].map(({index}) =>
-      [...word].with(index, '<').join(''),
-    );
-    return (
-      [word, ...cuts].find(cut => printed.has(cut.replace('<', ''))) ?? word
-    );
-  };
+  const printed = pages
+    .flatMap(page => page.lines)
+    .filter(line => line !== span.line)
+    .flatMap(line => line.folded.match(/[a-z]{3,}/g) ?? [])
+    .sort((a, b) => b.length - a.length);
   const [name] = value
     .toLowerCase()
-    .replace(/[a-z]+/g, mend)
-    .split('<<<');
-  const [surname, givenNames = ''] = name.split('<<');
-  const words = compact(`${givenNames}<${surname}`.split('<'));
-  const alsoPrinted = words.every(word => printed.has(word));
+    .split(new RegExp(`(${printed.join('|') || '$'})`))
+    .map((part, index) =>
+      index > 0 && index % 2 === 0 && MISREAD_FILLERS.test(part)
+        ? '<'.repeat(part.length || 1)
+        : part,
+    )
+    .join('')
+    .split(/<<<|<+$/);
+  const [surname, ...givenNames] = name.split(name.includes('<<') ? '<<' : '<');
+  const words = compact([...givenNames, surname].join('<').split('<'));
+  const alsoPrinted = words.every(word => printed.includes(word));
+  const isRunTogether =
+    !name.includes('<<') || words.some(word => word.length > MAX_WORD_LENGTH);
   const signs = {
     inZone: true,
     alsoPrinted,
-    illegible: !alsoPrinted && !isLegible(span),
+    illegible: !alsoPrinted && isRunTogether,
   };
   const certainty = alsoPrinted ? 1 : span.certainty;
   return words.length > 1

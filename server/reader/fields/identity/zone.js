@@ -5,6 +5,7 @@ import {compact, uniq} from 'es-toolkit';
 import {parse, states} from 'mrz';
 import {linesAbove, linesBelow} from '../../text/layout/page.js';
 import {spanAt} from '../../text/layout/spans.js';
+import {WORDS} from '../../wording/index.js';
 import {dayOf} from '../dates/days.js';
 
 // The birth, the sex and the expiry.
@@ -37,7 +38,8 @@ function codeOf(line) {
 }
 
 function readZone(page, line) {
-  const isCode = other => codeOf(other).length >= MIN_LINE_LENGTH;
+  const isCode = other =>
+    codeOf(other).length >= MIN_LINE_LENGTH && /\w{3}/.test(other.text);
   const over = linesAbove(page, line.box, LINE_REACH).find(isCode);
   const under = linesBelow(page, line.box, LINE_REACH).find(isCode);
   const [top, middle] = [codeOf(over), codeOf(line)];
@@ -53,7 +55,9 @@ function readZone(page, line) {
   const fields = readings.find(({number}) => number) ?? readings[0];
   const on = (source, value) =>
     source && value && {value, span: spanAt(page, source.start, source.end)};
-  const twoLineKind = {P: 'passport', V: 'visa'}[top[0] ?? 'P'] ?? 'card';
+  const twoLineKind =
+    {P: 'passport', V: 'visa'}[top[0] ?? 'P'] ??
+    (WORDS.visaNoun.test(page.folded) ? 'visa' : 'card');
   return {
     ...spanAt(page, line.start, line.end),
     ...fields,

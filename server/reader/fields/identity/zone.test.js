@@ -79,6 +79,20 @@ test('a filler that was read as a letter is told by the printed name', async () 
   assert.equal(holder.value, 'Anna Maria Eriksson');
 });
 
+test("a card's back gives its holder with no printed name", async () => {
+  const {holder} = await fieldsOf(
+    'I<UTOD231458907<<\n7408122F3204153UTO<6\nERIKSSON<<ANNA<<<<',
+  );
+  assert.equal(holder.value, 'Anna Eriksson');
+});
+
+test('other figures in a zone are not taken for a date', async () => {
+  const {issueDate} = await fieldsOf(
+    'I<UTOD231458907<<150422\n7408122F3204153UTO<6',
+  );
+  assert.equal(issueDate, null);
+});
+
 test("an owner's passport behind a licence doesn't give the licence's expiry", async () => {
   const {expiryDate} = await fieldsOf(
     `# Trade Licence\nExpires 30 June 2026\n---\n${ZONE}`,

@@ -6,6 +6,7 @@ import {
   lineBefore,
   textWithout,
 } from '../../text/layout/spans.js';
+import {isLegible} from '../../text/layout/words.js';
 import {EVERY, phrasesOf, WORDS} from '../../wording/index.js';
 import {kindOf} from '../kind.js';
 import {attachLabels, findLabels, labelTable} from '../labels/labels.js';
@@ -44,7 +45,7 @@ const NAME = new RegExp(
   'gmu',
 );
 
-const LOWER_CASE_LOGO = /^\p{Ll}[\p{L} .]{2,40}$/gmu;
+const LOWER_CASE_LOGO = /^(?!.*\.(?:com|gov|org)\b)\p{Ll}[\p{L} .]{2,40}$/gmu;
 const MAX_WORDS_IN_LOGO_ROW = 3;
 
 /** The proper names on a page, each with the meaning that its label gives it. */
@@ -65,7 +66,7 @@ export function findNames(page, options) {
   return [
     ...whole,
     ...stackedWords(whole),
-    ...findSpans(page, LOWER_CASE_LOGO, page.text),
+    ...findSpans(page, LOWER_CASE_LOGO, page.text).filter(isLegible),
   ];
 }
 

@@ -51,7 +51,7 @@ export default {
   startLabel: `(effective|start|starting|commencement|inception) (date|from)|date of (commencement|inception)
     effective|policy eff|(valid|validity|in force|with effect) (from|since)|w e f
     commenc(e|es|ing)|begin(s|ning)?|start(s|ing)?|comes into (force|effect)`,
-  recordLabel: `(registration|regn?|revision|formation|{check}|calibrated) date|date of * (registration|regn|{check})
+  recordLabel: `(registration|regn?|revision|formation|{check}|calibrated|cal) date|date of * (registration|regn|{check})
     (registered|certified|calibrated|tested|inspected) on|date (registered|calibrated|tested)
     signed|revised|renewed|last (updated|amended)`,
   dateLabel: `date (/|&|and)? time|dated?|dtd?`,

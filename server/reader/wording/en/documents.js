@@ -18,7 +18,7 @@ export default {
     ({check}|safety|condition) (report|record)|report of * {check}`,
   registrationNoun: `registration`,
   vehicleTitle: `vehicle|mot|roadworth\\w+|emissions? test|pollution under control`,
-  vehicleDetail: `vin|chassis|odometer|{plateLabel}`,
+  vehicleDetail: `vin|vehicle identification|chassis|odometer|{plateLabel}`,
   machineTitle: `{check}|lift|elevator|boiler|equipment`,
   personalDetail: `{birthLabel}|nationality|surname|{passportNoun}`,
 

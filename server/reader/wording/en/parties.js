@@ -49,7 +49,7 @@ export default {
     directive|regulations?|rules|code|law|ordinance|programme|program|scheme|plan|charge|liability`,
   // Lines at the head of a page that name no organisation.
   notAName: `(street|road)$|jalan|avenue|ave|blvd|suite|floor|p o box|tel|phone|fax|e mail|www|page|dated?|issued|form|year
-    limit|paid|cash|details|summary|articles|resolution|number|copy|original|welcome|thank|order|name|address|total
+    limit|paid|cash|details|summary|articles|resolution|number|no$|copy|original|welcome|thank|order|name|address|total
     shall|should|must|you|your|this|notice|act|coverage|mark|partner|website|annex(ure)?|appendix
     (?<!office\\sof.*)(manager|director|officer|executive$|president)|signature|signatory|scope|type|period|management system`,
   street: `street|st|jalan|road|rd|avenue|ave|floor|building|lane`,
