@@ -25,7 +25,7 @@ export function findFields(pages, hints = {}) {
   const dates = dateCandidates(paper);
   const facts = {
     ...dates,
-    number: numberCandidates(paper, dates.issueDate.find(isCredible)),
+    number: numberCandidates(paper),
     amount: amountCandidates(paper),
   };
   // Any poster has a largest line. It is a title only on something with a document's facts.

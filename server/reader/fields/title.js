@@ -179,7 +179,7 @@ function heading(page, line, signs) {
   const lines = compact([
     over && isPlainHeading(over) && wraps(page, over, line) && over,
     line,
-    next && completes(page, line, next) && next,
+    next && isPlainHeading(next) && wraps(page, line, next) && next,
   ]);
   const spans = lines.map(({start, end}) => spanAt(page, start, end));
   const certainty = Math.min(...spans.map(span => span.certainty));
@@ -215,15 +215,6 @@ function lineAfterHeading(page, line) {
   return beside && WORDS.endsOpen.test(line.folded)
     ? beside
     : linesBelow(page, line.box, MAX_LINE_GAP)[0];
-}
-
-function completes(page, line, under) {
-  const goesOn =
-    WORDS.startsOpen.test(under.folded) &&
-    similarSize(line, under, 1.15) &&
-    !under.isProse &&
-    !/\d/.test(under.text);
-  return goesOn || (isPlainHeading(under) && wraps(page, line, under));
 }
 
 function wraps(page, upper, lower) {

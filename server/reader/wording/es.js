@@ -40,8 +40,6 @@ export default {
   dateStem: `fecha`,
   expiryStem: `(venc|vigen|caduc|renova)\\w*|hasta`,
   signing: `(expide|expido|emite|extiende|firman?|suscribe|dad(o|a) en)\\b.*\\b(el|dia|a|a los) $`,
-  deedStyle: `dias del`,
-  namingParties: `entre`,
   placeOfWriting: `^[^:\\d]{2,60}:?\\s(a|a los|el) (\\w+(es|ado|ingo),?)? $`,
   ending: `vence(ra)?|concluir(a|la)|terminar(a|la)|hasta`,
   yearLead: `(valid(o|a)|vigente) (durante|para|por) (todo)? el (ano|ejercicio) (fiscal)?|vigencia`,
@@ -131,7 +129,6 @@ export default {
   joiningWord: `de|del|para|y`,
   numberOf: `@ (sanitari(o|a)|municipal|mercantil|comercial|nacional) {numberWord}?
     (numero|num|nro|n o|n|folio|codigo|clave) (del?)? (la)? @`,
-  thisNumber: `(este|esta) @`,
   numberWord: `numero|nro`,
   // What a number is of comes after the word: "Número de proveedor:".
   namedAfter: `^ del? *:`,
@@ -170,7 +167,6 @@ export default {
   roundingLabel: `redondeo`,
   otherSumLabel: `(total)? (descuento|articulos)|limite|suma asegurada|deducible|franquicia|fianza|deposito`,
   notTheCost: `multa|recargo|mora|limite|asegurad(o|a)|anterior`,
-  taxSummary: `desglose`,
   taxIncluded: `con`,
   multiple: `millones`,
 
@@ -189,12 +185,10 @@ export default {
   holderRole: `arrendatari(o|a)|cliente`,
   roleLead: `en adelante|en lo sucesivo|(?<=,\\s)como`,
   issuingVerb: `^(certifica|acredita|otorga|concede|hace constar)`,
-  saidOfHolder: `^(ha (sido|implementado|implantado)|cumple|dispone|por (su|ser|haber|cumplir))`,
   authority: `departamento|direccion (general|de)|ministerio|secretaria|ayuntamiento|municipalidad|municipio|alcaldia
     consejeria|consejo|agencia|camara|superintendencia|instituto|comision|colegio|servicio (\\w*nacional|de)
     procuraduria|universidad|asociacion|federacion`,
   government: `(gobierno|junta|republica|reino) del?|gobierno municipal`,
-  ministry: `ministerio|secretaria`,
   legalForm: `s a|s l(?!\\W+no)|s l u|s a s|s a c|s r l|c v|s c|a c|s p a|ltda`,
   trade: `certificadora|seguros|grupo|servicios|restaurante|supermercados?|ferreteria|farmacia`,
   issuingTrade: `seguros|aseguradora|certificadora|certificacion(es)?|normalizacion`,

@@ -76,13 +76,6 @@ function cueOf(date, kind, isImplied) {
   if (isImplied || date.meaning === 'from') {
     return isImplied ? 'impliedStart' : date.cue;
   }
-  const opensContract =
-    kind === 'contract' &&
-    date.page.number === 1 &&
-    WORDS.namingParties.test(lead);
-  if (opensContract || WORDS.deedStyle.test(date.folded)) {
-    return 'deed';
-  }
   const row = rowOf(date.page, date.box);
   if (kind === 'bill' && !inProse(date)) {
     return row.some(line => /\d:\d\d/.test(line.text)) ? 'tillStamp' : 'onBill';

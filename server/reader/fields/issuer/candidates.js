@@ -1,7 +1,6 @@
 // Who issued the document, as opposed to who holds it. No sign decides alone:
 // holders too have letterheads, web addresses and "Ltd" to their names.
 import {linesBelow, relativeSize} from '../../text/layout/page.js';
-import {lineBefore} from '../../text/layout/spans.js';
 import {isLegible} from '../../text/layout/words.js';
 import {WORDS} from '../../wording/index.js';
 import {CEILING, rank} from '../choose.js';
@@ -37,7 +36,7 @@ export function issuerCandidates({front, kind, title, zone, companyNames}) {
     signs: {
       ...nameSigns(party, kind),
       ...mentionSigns(party),
-      ...placeSigns(party, {kind, parties, first}),
+      ...placeSigns(party, {kind, first}),
     },
   }));
   const state = zone?.state
@@ -65,9 +64,8 @@ function isHolder({bareName, essence, mentions}, ownNames) {
 }
 
 function nameSigns(party, kind) {
-  const {sorts, meaning, label, value, folded} = party;
+  const {sorts, meaning, label, folded} = party;
   const isHint = Boolean(label?.isVague || party.isLoose);
-  const company = sorts.includes('legalForm');
   return {
     name: true,
     statedIssuer: meaning === 'issuer' && !isHint,
@@ -78,13 +76,9 @@ function nameSigns(party, kind) {
       sorts.includes('authority') && !['bill', 'policy'].includes(kind),
     issuingTrade: sorts.includes('issuingTrade'),
     government: sorts.includes('government'),
-    company,
-    companyOnBill: company && kind === 'bill',
-    companyOnLicence: company && ['licence', 'permit'].includes(kind),
+    company: sorts.includes('legalForm'),
     postOrLaw: WORDS.noParty.test(folded),
-    wordy: value.split(' ').length > MAX_USUAL_WORDS,
-    holdsDigit: /\d/.test(value),
-    otherScript: !/[a-z]/.test(folded),
+    wordy: folded.split(' ').length > MAX_USUAL_WORDS,
     illegible: !isLegible(party),
     stacked: party.isStacked,
   };
@@ -98,9 +92,6 @@ function mentionSigns(party) {
     issuerElsewhere:
       meaning !== 'issuer' &&
       mentions.some(other => other.meaning === 'issuer'),
-    otherRoleElsewhere: mentions.some(other =>
-      ['holder', 'other'].includes(other.meaning),
-    ),
     longerElsewhere: others.some(
       other => other.essence.length > essence.length && other.sorts.length > 0,
     ),
@@ -108,16 +99,10 @@ function mentionSigns(party) {
       other => other.essence.length < essence.length,
     ),
     repeated: others.some(other => other.essence === essence),
-    // Small print may garble the legal form of a name that is clear elsewhere.
-    clearerElsewhere:
-      !isLegible(party) &&
-      others.some(
-        other => other.bareName === party.bareName && isLegible(other),
-      ),
   };
 }
 
-function placeSigns(party, {kind, parties, first}) {
+function placeSigns(party, {kind, first}) {
   const {page, line, box, sorts} = party;
   const index = page.lines.indexOf(line);
   const inLetterhead =
@@ -135,7 +120,6 @@ function placeSigns(party, {kind, parties, first}) {
     opensPage: inLetterhead && index < OPENING_LINES,
     opensBill: kind === 'bill' && line === first?.line,
     overAddress: WORDS.street.test(under[0]?.folded ?? ''),
-    inAddress: /\d.*, ?$/.test(lineBefore(party)) || /^\d/.test(party.value),
     // A certificate sets its holder's name large, further down than a logo.
     setLikeHolder:
       kind !== 'bill' &&
@@ -143,12 +127,6 @@ function placeSigns(party, {kind, parties, first}) {
       large &&
       !party.ownsDomain &&
       box.top > LOGO_DEPTH * page.height,
-    overItsAgency:
-      WORDS.ministry.test(party.folded) &&
-      parties.some(
-        other =>
-          under.includes(other.line) && other.sorts.includes('authority'),
-      ),
     laterPage: page.number > 1,
   };
 }

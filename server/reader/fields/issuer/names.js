@@ -62,7 +62,7 @@ export function findNames(page, options) {
   const names = attachLabels(found, labels).map(name =>
     followsItsLabel(name) ? name : {...name, meaning: undefined},
   );
-  const whole = joinWrapped(names).map(withAddressee);
+  const whole = joinWrapped(names);
   return [
     ...whole,
     ...stackedWords(whole),
@@ -96,21 +96,6 @@ function isFormLabel(label) {
     !/[a-z]{2}/.test(lineBefore(label)) &&
     /^ ?(:|\/|[^a-z]*$)/.test(lineAfter(label))
   );
-}
-
-/** Under "Bill to", a person's name may come before the company's. */
-function withAddressee(name, _index, names) {
-  if (name.meaning || !fillsLine(name)) {
-    return name;
-  }
-  const [over] = linesAbove(name.page, name.line.box, 0.7);
-  const isUnderPerson = names.some(
-    other =>
-      other.line === over &&
-      other.meaning === 'holder' &&
-      !WORDS.legalForm.test(other.folded),
-  );
-  return isUnderPerson ? {...name, meaning: 'holder'} : name;
 }
 
 function joinWrapped(names) {

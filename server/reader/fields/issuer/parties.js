@@ -1,7 +1,6 @@
 // A party is a name that could be an organisation's, with its `value` for the form,
 // its role as `meaning`, and its `mentions`: all the parties that stand for the same one.
-import {heightOf} from '../../text/layout/boxes.js';
-import {acrossPage, linesAbove, linesBelow} from '../../text/layout/page.js';
+import {linesBelow} from '../../text/layout/page.js';
 import {lineAfter, lineBefore, sentenceAfter} from '../../text/layout/spans.js';
 import {EVERY, WORDS} from '../../wording/index.js';
 import {essenceOf, fold} from '../../wording/phrases.js';
@@ -18,25 +17,15 @@ const DEFINED_ROLE = new RegExp(
   `^[^()"]{0,120}?(?:\\(|${WORDS.roleLead.source})([^).]{1,40})`,
 );
 
-// In text heights. The reach leaves room for an address.
-const HOLDER_SIZE = 1.15;
-const HOLDER_REACH = 11;
-
 const MIN_SHARED_LETTERS = 4;
 
 /** The organisations that the pages name. */
 export function findParties(pages, options) {
   const domains = pages.flatMap(domainsOn);
-  const holderLines = pages.flatMap(findHolderLines);
   const parties = pages
     .flatMap(page => findNames(page, options))
     .map(name => describe(name, domains))
-    .filter(mayBeParty)
-    .map(name =>
-      holderLines.includes(name.line) || holderLines.includes(name.lastLine)
-        ? {...name, meaning: 'holder'}
-        : name,
-    );
+    .filter(mayBeParty);
   for (const party of parties) {
     party.mentions = parties.filter(
       other => isShortFor(party, other) || isShortFor(other, party),
@@ -91,20 +80,6 @@ function issues(name, rest) {
     ? rest.replace(/^[, ]+/, '')
     : (linesBelow(name.page, name.lastLine.box, 2.5)[0]?.folded ?? '');
   return WORDS.issuingVerb.test(next);
-}
-
-/** The holder's name is the nearest large line over "has been assessed". */
-function findHolderLines(page) {
-  return page.lines
-    .filter(line => WORDS.saidOfHolder.test(line.folded))
-    .slice(0, 1)
-    .map(({box}) =>
-      linesAbove(page, acrossPage(page, box), HOLDER_REACH).find(
-        over =>
-          heightOf(over.box) > HOLDER_SIZE * heightOf(box) &&
-          !/\d{3}|,.*,/.test(over.text),
-      ),
-    );
 }
 
 function mayBeParty(name) {

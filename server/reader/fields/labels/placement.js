@@ -1,6 +1,5 @@
 import {
   centreOf,
-  enclose,
   heightOf,
   middleOf,
   onSameRow,
@@ -8,13 +7,8 @@ import {
   sharedWidth,
   widthOf,
 } from '../../text/layout/boxes.js';
-import {linesBelow, rowOf} from '../../text/layout/page.js';
-import {
-  inProse,
-  lineAfter,
-  sentenceBefore,
-  spanAt,
-} from '../../text/layout/spans.js';
+import {rowOf} from '../../text/layout/page.js';
+import {inProse, lineAfter} from '../../text/layout/spans.js';
 import {
   columnBetween,
   isClear,
@@ -89,7 +83,7 @@ function toTheRight(value, label) {
     centreOf(value.box) > label.lastLine.box.right &&
     !value.line.isProse &&
     label.line === label.lastLine &&
-    sharedHeight(value.box, cellOf(label)) > 0;
+    sharedHeight(value.box, label.box) > 0;
   if (!isBeside || !isPassable(rowBetween(label, value))) {
     return null;
   }
@@ -101,18 +95,6 @@ function toTheRight(value, label) {
       (RUNS_ON.test(lineAfter(value)) ? RUNS_ON_COST : 0),
     !isClear(rowBetween(label, value)) || !onSameRow(value.box, label.box),
   );
-}
-
-/** A label of two lines, or one that ends a wrapped sentence, may have its value beside any of them. */
-function cellOf(label) {
-  if (pointsOnward(label)) {
-    const start = label.start - sentenceBefore(label).length;
-    return spanAt(label.page, start, label.end).box;
-  }
-  const [under] = linesBelow(label.page, label.box, 0.6);
-  return under && /^[a-z :]+$/.test(under.folded) && isClear(under.folded)
-    ? enclose([label.box, under.box])
-    : label.box;
 }
 
 function toTheLeft(value, label) {

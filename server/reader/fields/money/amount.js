@@ -1,18 +1,15 @@
-import {middleOf} from '../../text/layout/boxes.js';
 import {inProse, lineAfter, lineBefore} from '../../text/layout/spans.js';
 import {WORDS} from '../../wording/index.js';
 import {CEILING, rank} from '../choose.js';
 import {labelSigns} from '../labels/labels.js';
 
 const MAX_CENTS = 1e14;
-const SMALLEST_COIN = 5;
 const PRICED_KINDS = [undefined, 'bill', 'policy', 'contract'];
 // In characters before a label.
 const QUALIFIER_REACH = 25;
 
 /** The candidates for what the document costs: its total, fee or premium. */
-export function amountCandidates({sums: found, kind}) {
-  const sums = kind === 'bill' ? found.map(asRoundedTotal) : found;
+export function amountCandidates({sums, kind}) {
   const candidates = sums
     .filter(sum => sum.cents > 0 && sum.cents < MAX_CENTS && !isNegative(sum))
     .map(sum => ({
@@ -30,12 +27,11 @@ export function amountCandidates({sums: found, kind}) {
 }
 
 function signsOf(sum, sums, kind) {
-  const {meaning, cue, side, page} = sum;
+  const {meaning, cue, side} = sum;
   const centsOf = wanted =>
     sums
       .filter(other => other !== sum && other.meaning === wanted)
       .map(other => other.cents);
-  const isAbove = ({box}) => middleOf(box) < sum.box.top;
   const isBill = kind === 'bill';
   const addsUp = followsFrom(sum, centsOf);
   if (!['total', 'fee'].includes(meaning)) {
@@ -59,41 +55,12 @@ function signsOf(sum, sums, kind) {
       isBill &&
       (meaning === 'fee' ||
         (cue === 'totalLabel' && ['below', 'above'].includes(side))),
-    bareFigure: sum.isBare,
-    inProse: inProse(sum),
-    inTaxSummary: page.lines.some(
-      line => isAbove(line) && WORDS.taxSummary.test(line.folded),
-    ),
-    afterRounding:
-      sum.isRounded ||
-      sums.some(other => other.meaning === 'rounding' && isAbove(other)),
     // Among recognised prices with cents, a whole number is one whose point was missed.
     lostItsCents:
       sum.certainty < 1 &&
       !sum.hasCents &&
       sums.filter(other => other.hasCents).length >
         Math.max(2, sums.length / 2),
-  };
-}
-
-/** A till may print its total again, rounded to the smallest coin, with no label. */
-function asRoundedTotal(sum, index, sums) {
-  const unrounded = sums
-    .slice(Math.max(0, index - 2), index)
-    .filter(({meaning, cents}) => meaning === 'total' && cents !== sum.cents)
-    .find(
-      ({cents}) =>
-        sum.cents === SMALLEST_COIN * Math.round(cents / SMALLEST_COIN),
-    );
-  const {label, meaning, cue, side, isLoose} = unrounded ?? sum;
-  return {
-    ...sum,
-    label,
-    meaning,
-    cue,
-    side,
-    isLoose,
-    isRounded: Boolean(unrounded),
   };
 }
 

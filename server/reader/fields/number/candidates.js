@@ -1,4 +1,3 @@
-import {relativeSize} from '../../text/layout/page.js';
 import {inProse, lineAfter, lineBefore} from '../../text/layout/spans.js';
 import {WORDS} from '../../wording/index.js';
 import {essenceOf} from '../../wording/phrases.js';
@@ -6,14 +5,11 @@ import {CEILING, rank} from '../choose.js';
 import {isIdentity, KINDS, kindsOf} from '../kind.js';
 import {labelSigns} from '../labels/labels.js';
 import {followsItsLabel} from '../labels/placement.js';
-import {initialsOf} from '../tidyText.js';
 import {findIdentifiers} from './identifiers.js';
 
 const SHORT = 5;
 const LONG = 8;
-// As multiples of the page's usual text, and as shares of its height.
-const LARGE_SIZE = 1.15;
-const SMALL_SIZE = 0.85;
+// As shares of the page's height.
 const HEAD_DEPTH = 0.35;
 const FOOTER_TOP = 0.88;
 
@@ -26,7 +22,7 @@ const IN_BOXES = /\b\d \d\b/;
 const LOOKALIKE = /[OIl]\d|\d[OIl]|[A-Z][01][A-Z]|[A-Z][01]\b|\b[01][A-Z]/;
 
 /** The candidates for the document's own number. */
-export function numberCandidates(paper, issueDate) {
+export function numberCandidates(paper) {
   const {front, kind, zone} = paper;
   const identifiers = front
     .flatMap(page => findIdentifiers(page, {isCard: isIdentity(kind)}))
@@ -34,7 +30,7 @@ export function numberCandidates(paper, issueDate) {
   const candidates = identifiers.map(span => {
     const signs = {
       ...meaningSigns(span, paper),
-      ...shapeSigns(span, identifiers, issueDate),
+      ...shapeSigns(span),
     };
     return {
       value: span.text.replace(/ ?([/–.-]) ?/g, '$1'),
@@ -62,7 +58,7 @@ function zoneNumber({number, kind}, identifiers) {
 }
 
 /** An invoice's own number is its invoice number, though it may cite a contract's. */
-function meaningSigns(span, {title, heading, kind, zone}) {
+function meaningSigns(span, {heading, kind, zone}) {
   const {label, meaning, essence} = span;
   if (
     zone?.code.toLowerCase().includes(essence) &&
@@ -71,9 +67,6 @@ function meaningSigns(span, {title, heading, kind, zone}) {
     !meaning
   ) {
     return {echoesZone: true};
-  }
-  if (label && isTitlesOwn(span, title)) {
-    return {titlesOwn: true};
   }
   if (!label || !isWellPlaced(span)) {
     return {stamped: isStamped(span, kind)};
@@ -89,51 +82,32 @@ function meaningSigns(span, {title, heading, kind, zone}) {
   return {
     ...labelSigns(span),
     grantedId,
-    // A registration with no number of its own goes by its holder's tax or company number.
-    registeredId: isId && !grantedId && named.includes('registration'),
-    ofCertificate: isOther && meaning === 'certificate',
     ofOtherKind: isOther && meaning !== 'certificate',
     acrossBill: isOther && [kind, meaning].includes('bill'),
-    sellersRegistration: kind === 'bill' && meaning === 'registration',
     otherPersonalId: isOther && isIdentity(meaning),
     cited: inProse(span),
-    underHeading: span.cue === 'kindHeading' && span.side !== 'inline',
-    vagueAndLater: label.isVague && span.page.number > 1,
   };
 }
 
-function shapeSigns(span, identifiers, issueDate) {
-  const {text, essence, page, line, box} = span;
+function shapeSigns(span) {
+  const {essence, page, box} = span;
   return {
     atHead: box.top < HEAD_DEPTH * page.height,
     inFooter: box.bottom > FOOTER_TOP * page.height,
-    holdsYear: essence.includes(issueDate?.value.slice(0, 4)),
-    onSeveralPages: identifiers.some(
-      other => other.essence === essence && other.page !== page,
-    ),
     endsLine: !/\w/.test(lineAfter(span)),
     long: essence.length >= LONG,
     short: essence.length < SHORT,
-    large: relativeSize(page, line) > LARGE_SIZE,
-    small: relativeSize(page, line) < SMALL_SIZE,
-    lowerCase: /\p{Ll}{2}/u.test(text),
-    inPieces: text.split(' ').length > 2,
   };
 }
 
 /** Its shape may choose a number, but only its label makes it sure. */
 function ceilingOf({text, certainty}, signs) {
-  const isNamed =
-    signs.kindLabel ||
-    signs.cardNumberLabel ||
-    signs.grantedId ||
-    signs.titlesOwn;
+  const isNamed = signs.kindLabel || signs.cardNumberLabel || signs.grantedId;
   if (
     !isNamed &&
     !signs.referenceLabel &&
     !signs.bareNumberLabel &&
-    !signs.kindHeading &&
-    !signs.thisKind
+    !signs.kindHeading
   ) {
     return CEILING.low;
   }
@@ -165,9 +139,6 @@ function isStamped({label, text, line, page, box}, kind) {
 /** After a vague label, a number may be a year, a street number or a cited paper's. */
 function isWellPlaced(span) {
   const {label, cue, text, page, start} = span;
-  if (cue === 'thisKind') {
-    return start === label.end + 1 && /\d{4}/.test(text) && !YEARS.test(text);
-  }
   const faults = [
     !followsItsLabel(span),
     span.isLoose && !WORDS.namedAfter.test(page.folded.slice(label.end, start)),
@@ -178,16 +149,4 @@ function isWellPlaced(span) {
     inProse(span) && cue !== 'referenceLabel',
   ];
   return !label.isVague || !faults.some(Boolean);
-}
-
-/** "Trade Licence No. 41", or under that title, "T.L. No. 41". */
-function isTitlesOwn({meaning, label, line}, title) {
-  if (!title || meaning || !label.isVague) {
-    return false;
-  }
-  const lead = essenceOf(lineBefore(label));
-  return (
-    (title.lines.includes(line) && !line.isProse) ||
-    (lead.length > 1 && initialsOf(title.value).includes(lead))
-  );
 }

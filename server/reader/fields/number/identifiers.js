@@ -1,10 +1,4 @@
-import {heightOf, sharedHeight, sharedWidth} from '../../text/layout/boxes.js';
-import {
-  findSpans,
-  inProse,
-  lineAfter,
-  textWithout,
-} from '../../text/layout/spans.js';
+import {findSpans, lineAfter, textWithout} from '../../text/layout/spans.js';
 import {phrasesOf, WORDS} from '../../wording/index.js';
 import {essenceOf} from '../../wording/phrases.js';
 import {DATE_LABELS} from '../dates/meanings.js';
@@ -12,12 +6,13 @@ import {findPlainDates} from '../dates/spellings.js';
 import {KINDS} from '../kind.js';
 import {attachLabels, findLabels, labelTable} from '../labels/labels.js';
 
-/** The phrases of a list such as `numberOf`, with the nouns of others in place of its @. */
-function around(template, ...nouns) {
+/** The phrases of `numberOf`, with the nouns of these lists in place of its @. */
+function numberOf(...nouns) {
   const choices = `(${nouns.flatMap(phrasesOf).join('|')})`;
-  return phrasesOf(template).map(phrase => phrase.replace('@', () => choices));
+  return phrasesOf('numberOf').map(phrase =>
+    phrase.replace('@', () => choices),
+  );
 }
-const numberOf = (...nouns) => around('numberOf', ...nouns);
 
 // A row whose meaning is a kind of document labels the number of that kind.
 const LABELS = [
@@ -27,7 +22,6 @@ const LABELS = [
       meaning: kind,
       phrases: numberOf(`${kind}Short`, `${kind}Noun`),
     },
-    thisKind: {meaning: kind, phrases: around('thisNumber', `${kind}Noun`)},
     kindHeading: {
       meaning: kind,
       isVague: true,
@@ -58,8 +52,6 @@ const LABELS = [
 
 const MIN_LENGTH = 3;
 const MAX_LENGTH = 40;
-// In text heights.
-const NEARBY = 4;
 
 // Pieces that hold a digit, joined by marks or single spaces, with short runs of
 // capitals before, among or after them: "TL-2025/0048", "EMS 551208", "41 CPP 2200".
@@ -93,29 +85,7 @@ export function findIdentifiers(page, options) {
   )
     .map(span => ({...span, essence: essenceOf(span.text)}))
     .filter(isPlausible);
-  const labelled = attachLabels(identifiers, labels);
-  const spare = labels.filter(
-    label =>
-      label.cue === 'kindLabel' &&
-      !inProse(label) &&
-      !labelled.some(span => span.label === label),
-  );
-  return labelled.map(span =>
-    span.label ? span : withNearbyLabel(span, spare),
-  );
-}
-
-/** A form filled in by a printer may set a number well off its label, which then has no other. */
-function withNearbyLabel(span, spareLabels) {
-  const label = spareLabels.find(({box}) =>
-    [sharedWidth, sharedHeight].every(
-      shared => -shared(box, span.box) < NEARBY * heightOf(box),
-    ),
-  );
-  const isAlone = lineAfter(span) === '' && span.line.words.length <= 2;
-  return label && isAlone
-    ? {...span, label, meaning: label.meaning, cue: 'nearbyLabel'}
-    : span;
+  return attachLabels(identifiers, labels);
 }
 
 /** "REG" in "REG-2041" is no label. */

@@ -74,9 +74,6 @@ export default {
   expiryStem: `\\w*(valid|valit|xpir)\\w*|until|till|up to|renew\\w*|re cert\\w*`,
   // A sentence that ends in the day it was signed: "Given at Cardiff on".
   signing: `(given|issued|signed|sealed|executed|witness|done at|made|entered|filed|incorporated)\\b.*\\b(on|this|the|as of) (\\w+day,?)? $`,
-  deedStyle: `day of`,
-  // A contract gives its own date in the sentence that names its parties.
-  namingParties: `between`,
   // What leads into a letter's date: "Leeds, ".
   placeOfWriting: `^[^:\\d]{2,60}, (\\w+day,?)? $`,
   // In a sentence on validity, what announces the end some words before its date.

@@ -45,9 +45,8 @@ export default {
   endsOpen: `({joiningWord}|to|on|under)$`,
   startsOpen: `^{joiningWord}\\s`,
 
-  // In the next two, @ stands for what it is the number of.
+  // The @ stands for what it is the number of.
   numberOf: `@ {numberWord}`,
-  thisNumber: `this @`,
   numberWord: `number|num|nbr|n o|nr|n|identification (number|n o)?|id|#|code|(ref|reference) (no|number)|ref|reference`,
   billShort: `bill|inv|slip|rcpt|check`,
   policyShort: `pol`,

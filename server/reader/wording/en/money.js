@@ -24,7 +24,6 @@ export default {
   notTheCost: `late|penalty|cancellation|termination|returned|minimum|maximum|exceed|up to|previous|additional|terrorism
     limits?|insured|liability|indemnity|aggregate|capital|turnover|assets|area|(carried|brought) forward
     excl|excluding|exclusive|before|(included|reflected) in`,
-  taxSummary: `(gst|tax|vat) (summary|analysis|breakdown)`,
   // In "Total (incl. VAT)" the tax only qualifies the total.
   taxIncluded: `total|premium|fees?|inc|incl|including|inclusive`,
   // A sum written with one of these is a limit or a threshold.

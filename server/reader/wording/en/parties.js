@@ -24,9 +24,6 @@ export default {
   roleLead: `hereinafter|(?<=,\\s)as`,
   // What an issuer says that it does, straight after its name.
   issuingVerb: `^(hereby)? (certif(y|ies)|grants|confirms|declares|issues|awards|has (audited|assessed|approved))`,
-  // What a certificate says of its holder, on a line under the name and address.
-  saidOfHolder: `^has (been|successfully|implemented|established|attained|achieved|filed|met)
-    ^is (hereby|an?|in|granted|registered|licen(c|s)ed|authori(s|z)ed)|^(operates|complies|meets|having)`,
 
   // The sorts of organisation. A government is above its departments on a letterhead, and less exact.
   authority: `department|dept|directorate|ministry|authority|council|board|bureau|commission|agency|administration
@@ -34,7 +31,6 @@ export default {
     (con)?federation|organi(s|z)ation|university|police|(office|division|secretary) of
     (revenue|rescue|fire|emergency) services?|(commissioner s|licensing|resources|revenue|tax|patent|permits?) office`,
   government: `(government|state|city|county|town|borough|commonwealth|republic|kingdom) of|\\w+ county`,
-  ministry: `ministry|department`,
   legalForm: `ltd|(?<!^)limited|l l c|llp|lp|inc|incorporated|corp|corporation|(?<!^)company|co(?!-)|plc|pty|pvt|fze|fzco|sdn|bhd|berhad|s/b`,
   trade: `insurance|assurance|mutual|underwriters|certifications?|bank|group|holdings|enterprises?|trading|services
     solutions|properties|partners|motors|industries
