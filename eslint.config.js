@@ -31,6 +31,7 @@ const SERVER_LAYERS = [
   'notifications',
   'whatsapp',
   'scans',
+  'papers',
   'calendar',
   'dashboard',
   'reports',
@@ -39,6 +40,7 @@ const SERVER_LAYERS = [
   'auth',
   'history',
   'exports',
+  'imports',
   'sweep',
 ];
 

@@ -6,6 +6,7 @@ import {listen, startServer} from '../server/start.js';
 import {sweep} from '../server/sweep/sweep.js';
 import {DEV_DATABASE_URL, createDatabaseIfMissing} from './databases.js';
 import {LOGINS} from './demo/content.js';
+import {forwardPaper} from './demo/forwardPaper.js';
 import {loadDemo} from './demo/loadDemo.js';
 import {startMailbox} from './mailbox.js';
 import {createMailboxPage} from './mailboxPage.js';
@@ -58,10 +59,17 @@ async function startEverything() {
   const url = `http://${LOOPBACK}:${PORTS.api}`;
   await loadDemo({url, services});
   await sweep(services);
-  await listen(createMailboxPage({mailbox, whatsApp}), {
-    port: PORTS.mailbox,
-    host: LOOPBACK,
-  });
+  await listen(
+    createMailboxPage({
+      mailbox,
+      whatsApp,
+      onForward: () => forwardPaper({url, services}),
+    }),
+    {
+      port: PORTS.mailbox,
+      host: LOOPBACK,
+    },
+  );
   const preview = await createViteServer(previewConfig({apiUrl: url}));
   await preview.listen(PORTS.preview);
 }

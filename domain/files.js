@@ -1,5 +1,8 @@
+import {compact} from 'es-toolkit';
+
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_FILES = 10;
+export const MAX_PICKED_PAPERS = 100;
 export const SCAN_SECONDS = 60;
 
 export const FILE_TYPES = {
@@ -33,10 +36,10 @@ export function safeFileName(words) {
 }
 
 /** A shared file is named after its document: "Trade licence (2).pdf". */
-export function sharedFileName({title, fileKeys}, fileKey) {
+export function sharedFileName({title, holder, fileKeys}, fileKey) {
   const place =
     fileKeys.length > 1 ? ` (${fileKeys.indexOf(fileKey) + 1})` : '';
-  return `${safeFileName(title)}${place}.${extensionOf(fileKey)}`;
+  return `${compact([title, holder]).map(safeFileName).join(' - ')}${place}.${extensionOf(fileKey)}`;
 }
 
 /** Gives a function that numbers a file's name if it has been given that name before. */

@@ -12,15 +12,19 @@ export const FILING_FIELDS = [
 export const NOBODY = 'nobody';
 
 /**
- * An item's title, with its place if that title is used elsewhere too. `places`
+ * An item's title with its holder, and its place if that title is used elsewhere too. `places`
  * are those of all items with that title, and `nameOf(id)` names one.
  */
-export function distinctNameOf({title, companyId, branchId}, places, nameOf) {
+export function distinctNameOf(
+  {title, holder, companyId, branchId},
+  places,
+  nameOf,
+) {
   const inOtherCompany = places.some(place => place.companyId !== companyId);
   const inOtherBranch = places.some(place => place.branchId !== branchId);
   const ids = inOtherCompany
     ? [companyId, branchId]
     : [inOtherBranch && (branchId ?? companyId)];
-  const place = compact(ids).map(nameOf).join(', ');
-  return place ? `${title} (${place})` : title;
+  const details = compact([holder, ...compact(ids).map(nameOf)]).join(', ');
+  return details ? `${title} (${details})` : title;
 }

@@ -1,10 +1,10 @@
 // The server's lists, worked out from ./records. They take the API's filters.
-import {pick} from 'es-toolkit';
+import {orderBy, pick} from 'es-toolkit';
 import {FIRST_DAY, LAST_DAY} from './dates.js';
 import {FILING_FIELDS, NOBODY} from './filing.js';
 import {byDate, merged, placeIn} from './records.js';
 import {foundBy} from './search.js';
-import {isNotStarted, isOwed} from './status.js';
+import {CURRENT_STATUSES, isNotStarted, isOwed} from './status.js';
 
 /** What has no date is in no range. */
 function between(list, from, to) {
@@ -21,11 +21,17 @@ function between(list, from, to) {
 }
 
 const filedUnder = (list, filters) =>
-  FILING_FIELDS.filter(field => filters[field]).reduce(
-    (left, field) =>
-      left.filter(record => (record[field] ?? NOBODY) === filters[field]),
-    list,
-  );
+  [...FILING_FIELDS, 'holder']
+    .filter(field => filters[field])
+    .reduce(
+      (left, field) =>
+        left.filter(
+          record =>
+            (record[field] ?? (field === 'responsibleUid' && NOBODY)) ===
+            filters[field],
+        ),
+      list,
+    );
 
 export function documentsIn(records, filters = {}) {
   const {q, status, notStarted, expiresFrom, expiresTo, order} = filters;
@@ -97,3 +103,21 @@ export const calendarItemsIn = (records, filters) =>
     filters.kind === 'expense' ? [] : calendarDocumentsIn(records, filters),
     filters.kind === 'document' ? [] : expensesIn(records, filters),
   );
+
+/** Each person or vehicle that has current papers, as {id, count, status}, the worst status first. */
+export function holdersIn(records, filters) {
+  const byName = new Map();
+  for (const {holder, status} of documentsIn(records, filters).filter(
+    each => each.holder,
+  )) {
+    const {count = 0, rank = 0} = byName.get(holder) ?? {};
+    byName.set(holder, {
+      id: holder,
+      count: count + 1,
+      rank: Math.max(rank, CURRENT_STATUSES.indexOf(status)),
+    });
+  }
+  return orderBy([...byName.values()], ['rank', 'id'], ['desc', 'asc']).map(
+    ({rank, ...holder}) => ({...holder, status: CURRENT_STATUSES[rank]}),
+  );
+}

@@ -34,6 +34,9 @@ const fold = text =>
 
 const piecesOf = text => fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 
+/** A name or number as it is compared: with no case, accents, spaces or punctuation. */
+export const comparable = text => piecesOf(text ?? '').join('');
+
 /** Each word as the pieces that its punctuation leaves. */
 const wordsOf = text =>
   text
@@ -42,8 +45,13 @@ const wordsOf = text =>
     .filter(pieces => pieces.length > 0);
 
 /** What a search looks in. A number is one word, however it is spaced. */
-export const searchTextOf = ({title, number, issuer}) =>
-  [...wordsOf(title), piecesOf(number ?? ''), ...wordsOf(issuer ?? '')]
+export const searchTextOf = ({title, number, issuer, holder}) =>
+  [
+    ...wordsOf(title),
+    piecesOf(number ?? ''),
+    ...wordsOf(issuer ?? ''),
+    ...wordsOf(holder ?? ''),
+  ]
     .map(pieces => pieces.join(''))
     .join(' ')
     .slice(0, MAX_SEARCHED);

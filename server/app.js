@@ -15,9 +15,11 @@ import {expenseRoutes} from './expenses/routes.js';
 import {exportRoutes} from './exports/routes.js';
 import {fileRoutes} from './files/routes.js';
 import {historyRoutes} from './history/routes.js';
+import {importRoutes} from './imports/routes.js';
 import {linkRoutes, sharedPageRoutes} from './links/routes.js';
 import {messageRoutes} from './messages/routes.js';
 import {notificationRoutes} from './notifications/routes.js';
+import {paperRoutes} from './papers/routes.js';
 import {planRoutes} from './plans/routes.js';
 import {reminderLinkRoutes} from './reminders/linkRoutes.js';
 import {reminderRoutes} from './reminders/routes.js';
@@ -57,6 +59,8 @@ const MEMBER_ROUTES = [
   workspaceRoutes,
   planRoutes,
   exportRoutes,
+  paperRoutes,
+  importRoutes,
 ];
 
 // A body under another type's name must be read or refused, never passed over.

@@ -14,6 +14,7 @@ const serverSettings = z.object({
   JWT_SECRET: text.min(32, 'must be at least 32 characters long'),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host'),
   MAIL_FROM: text,
+  IMAP_URL: address(/^imaps?$/, 'imaps://user:password@host').optional(),
   PUBLIC_URL: webAddress,
   FILES_DIR: text.transform(folder => path.resolve(folder)),
   HOST: text.optional(),

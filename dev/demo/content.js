@@ -1,4 +1,5 @@
 // The demo workspace. Days count from today, so it never looks stale.
+import {addDays} from '@foredue/domain/dates';
 
 export const WORKSPACE = {name: 'Harbor Group', currency: 'USD', planId: 'pro'};
 
@@ -23,14 +24,14 @@ export const COMPANIES = [
 export const DOCUMENTS = [
   {title: 'Fire safety permit', category: 'permit', place: 'Dock Street', number: 'FS-88213', issuer: 'Port Alder Fire Department', daysLeft: -3, renewalCost: '350', responsible: 'member'},
   {title: 'Trade licence', category: 'licence', place: 'Head office', number: 'TL-2026/004417', issuer: 'City Commerce Office', daysLeft: 7, renewalCost: '500', responsible: 'owner', wasRenewed: true, notes: 'Bring the current lease and last year’s receipt.'},
-  {title: 'Fleet insurance', category: 'insurance', place: 'Northline Logistics', number: 'MP-7741-0932', issuer: 'Meridian Mutual', daysLeft: 24, renewalCost: '2350', responsible: 'manager'},
+  {title: 'Fleet insurance', category: 'insurance', place: 'Northline Logistics', holder: 'Van 41274', number: 'MP-7741-0932', issuer: 'Meridian Mutual', daysLeft: 24, renewalCost: '2350', responsible: 'manager'},
   {title: 'Food handling permit', category: 'permit', place: 'Dock Street', number: 'FH-20417', issuer: 'County Health Department', daysLeft: 30, renewalCost: '180', responsible: 'member'},
   {title: 'Waste collection contract', category: 'contract', place: 'Dock Street', number: 'WC-5520', issuer: 'Greenway Services', daysLeft: 58, autoRenewMonths: 12, noticeDecision: 'renew', renewalCost: '1440'},
   {title: 'Trade licence', category: 'licence', place: 'Dock Street', number: 'TL-2026/004502', issuer: 'City Commerce Office', daysLeft: 74},
   {title: 'Goods vehicle operator licence', category: 'licence', place: 'Depot 2', number: 'OL-1093776', issuer: 'State Transport Authority', daysLeft: 96, renewalCost: '640', responsible: 'manager'},
   {title: 'Public liability insurance', category: 'insurance', place: 'Harbor Foods', number: 'PL-3300-1871', issuer: 'Meridian Mutual', daysLeft: 131, renewalCost: '1890', responsible: 'manager'},
   {title: 'Warehouse lease', category: 'lease', place: 'Depot 2', number: 'L-0412', issuer: 'Quayside Estates', daysLeft: 112, noticeDays: 90, autoRenewMonths: 12, renewalCost: '48000', responsible: 'owner'},
-  {title: 'Forklift inspection certificate', category: 'certificate', place: 'Depot 2', number: 'LI-66092', issuer: 'Safelift Inspections', daysLeft: 205, renewalCost: '220', responsible: 'member'},
+  {title: 'Forklift inspection certificate', category: 'certificate', place: 'Depot 2', holder: 'Forklift 2', number: 'LI-66092', issuer: 'Safelift Inspections', daysLeft: 205, renewalCost: '220', responsible: 'member'},
   {title: 'ISO 9001 certificate', category: 'certificate', place: 'Northline Logistics', number: 'QMS-771204', issuer: 'Veritas Certification', daysLeft: 312, renewalCost: '3100', currency: 'EUR'},
   {title: 'Photocopier contract', category: 'contract', place: 'Head office', number: 'PC-1180', issuer: 'Alder Office Supply', daysLeft: 240, wasDeleted: true},
   {title: 'Articles of association', category: 'registration', place: 'Harbor Foods', number: 'CR-2014/001755', issuer: 'Companies Registry', daysLeft: null},
@@ -59,4 +60,12 @@ export const MESSAGES = [
   {about: 'Fleet insurance', author: 'manager', text: '@Olivia Hart Meridian quoted 2,350 with the new van included. Shall I accept?', mentions: ['owner']},
   {about: 'Fire safety permit', author: 'owner', text: '@Mina Okafor this one has run out. Where are we with it?', mentions: ['member']},
   {about: 'Fire safety permit', author: 'member', text: 'The inspector comes tomorrow at 10. The extinguishers are serviced, so we should get it the same day.'},
+];
+
+/** A spreadsheet whose import has been begun. */
+// prettier-ignore
+export const staffSheet = today => [
+  ['Employee', 'Branch', 'Passport no', 'Passport expiry', 'Visa expiry'],
+  ['Amal Haddad', 'Depot 2', 'N4471902', addDays(today, 410), addDays(today, 45)],
+  ['Joseph Mwangi', 'Dock Street', 'AK220871', addDays(today, 160), 'see HR'],
 ];

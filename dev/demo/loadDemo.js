@@ -1,7 +1,8 @@
 import {addDays, addMonths, todayIn} from '@foredue/domain/dates';
-import {clientFor} from '../apiClient.js';
+import {clientFor, fileForm} from '../apiClient.js';
 import {addToTeam, foundWorkspace} from '../people.js';
 import {certificatePdf} from '../sampleDocuments/certificate.js';
+import {csvFile} from '../sampleSheets.js';
 import {
   COMPANIES,
   DOCUMENTS,
@@ -9,7 +10,9 @@ import {
   LOGINS,
   MESSAGES,
   WORKSPACE,
+  staffSheet,
 } from './content.js';
+import {forwardPaper} from './forwardPaper.js';
 
 async function addTeam(server, owner) {
   const team = {owner};
@@ -58,7 +61,7 @@ async function addDocument(demo, {daysLeft, wasRenewed, wasDeleted, ...entry}) {
   async function termEnding(expiryDate) {
     const issueDate = addDays(addMonths(expiryDate ?? today, -12), 1);
     const {title, number, issuer, currency, renewalCost: fee = null} = entry;
-    const {holder} = places[entry.place];
+    const {holder} = {...places[entry.place], ...entry};
     const pdf = await certificatePdf({
       title,
       number,
@@ -144,4 +147,9 @@ export async function loadDemo(server) {
     await addExpense(demo, expense);
   }
   await addMessages(demo);
+  await forwardPaper(server);
+  await owner.post(
+    '/imports',
+    fileForm(csvFile(staffSheet(demo.today)), 'Staff papers.csv'),
+  );
 }

@@ -25,6 +25,7 @@ export const documentFields = z.strictObject({
   branchId: field.orNull(field.id).optional(),
   number: field.orNull(field.line).optional(),
   issuer: field.orNull(field.line).optional(),
+  holder: field.orNull(field.line).optional(),
   issueDate: field.orNull(field.day).optional(),
   expiryDate: field.orNull(field.day).optional(),
   reminderDays: field.reminderDays.optional(),
@@ -92,6 +93,7 @@ export const selection = z.strictObject({
 export const selectionChanges = selection.extend(
   pick(documentChanges.shape, [
     ...FILING_FIELDS,
+    'holder',
     'reminderDays',
     'notRenewing',
   ]),
@@ -131,10 +133,20 @@ export const documentFilters = z
     categoryId: field.id,
     responsibleUid: field.responsibleFilter,
     notStarted: z.stringbool(),
+    holder: field.line,
     order: z.enum(['asc', 'desc']),
   })
   .partial();
 
 export const newLink = z.strictObject({days: z.literal(LINK_DAYS).default(7)});
 
-export const newScan = z.strictObject({fileKey: field.fileKey});
+export const newPaper = z.strictObject({fileKey: field.fileKey});
+
+export const newScan = newPaper.extend({
+  // Further pages or sides of the same paper.
+  moreFileKeys: z
+    .array(field.fileKey)
+    .max(MAX_FILES - 1, 'tooManyFiles')
+    .default([]),
+  purpose: z.enum(['document', 'expense']).default('document'),
+});

@@ -14,14 +14,15 @@ import {findRecordOrThrow} from '../core/database/records.js';
 import {attachFiles} from '../files/files.js';
 import {requireMayAdd, requireMayChange} from '../filing/checks.js';
 import {ifResponsible} from '../members/members.js';
+import {scheduleReminders} from '../reminders/writes.js';
 import {announceAdditions, announceChanges} from './announcements.js';
 import {requireLatestVersion} from './reads.js';
-import {presentDocument} from './rows.js';
+import {presentDocument, withDerivedColumns} from './rows.js';
 import {documents} from './tables.js';
 import {insertVersion, updateVersions} from './versions.js';
 import {documentWrites} from './writes.js';
 
-export const defaultsFor = async (context, category) => ({
+const defaultsFor = async (context, category) => ({
   ...documentDefaultsOf(category, context.workspace),
   responsibleUid: await ifResponsible(context, category.responsibleUid),
   currency: context.workspace.currency,
@@ -44,6 +45,22 @@ export async function createDocument(context, {id = randomUUID(), ...input}) {
   });
   await announceAdditions(context, [after]);
   return after;
+}
+
+/** For many documents at once, whose values and filing have been checked. */
+export async function insertDocuments(context, allValues) {
+  const rows = allValues.map(values =>
+    withDerivedColumns(context, {
+      ...values,
+      lastingId: values.id,
+      fileKeys: [],
+      createdBy: context.uid,
+    }),
+  );
+  await scheduleReminders(
+    context,
+    await documentWrites.insertAll(context, rows),
+  );
 }
 
 function renewalProgress({uid, now}, document, renewalStarted) {

@@ -90,6 +90,7 @@ export function documentsMatching(context, filters) {
     documents,
     hasStatus(status, context.today),
     matching(documents, filters, FILING_FIELDS),
+    filters.holder && eq(documents.holder, filters.holder),
     expiresFrom || expiresTo
       ? expiresWithin(expiresFrom, expiresTo)
       : undefined,

@@ -30,6 +30,8 @@ export const documents = pgTable(
     title: text().notNull(),
     number: text(),
     issuer: text(),
+    // The employee, vehicle or machine that it is for.
+    holder: text(),
     issueDate: date(),
     expiryDate: date(),
     reminderDays: integer().array().notNull(),

@@ -12,6 +12,7 @@ import {documentWrites} from './writes.js';
 
 const SHOWN_IN_FEED = [
   'title',
+  'holder',
   'expiryDate',
   'notRenewing',
   'noticeDays',

@@ -38,7 +38,7 @@ export async function placeFiles(context, {nameOf, t}) {
 
   const versions = await rowsWithFiles(
     documents,
-    ['fileKeys', 'version', 'nextVersionId'],
+    ['holder', 'fileKeys', 'version', 'nextVersionId'],
     sql`${documents.fileKeys} <> '{}'`,
   );
   const payments = await rowsWithFiles(

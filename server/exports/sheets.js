@@ -57,6 +57,7 @@ export const SHEETS = {
   documents: {
     columns: [
       'title',
+      'holder',
       'number',
       'issuer',
       ...FILING_FIELDS,

@@ -4,6 +4,7 @@ import {eq, isNull, lte, or, sql} from 'drizzle-orm';
 import {ofWorkspace} from '../core/access/membership.js';
 import {documents} from '../documents/tables.js';
 import {expenses} from '../expenses/tables.js';
+import {papers} from '../papers/tables.js';
 import {withFileStore} from './fileStore.js';
 import {removeAbandonedUploads} from './incoming.js';
 import {files} from './tables.js';
@@ -28,7 +29,8 @@ export async function markUnusedFiles(context) {
       .where(ofWorkspace(context, table, ...conditions));
   const unused = keysIn(files, files.key, isNull(files.unusedSince))
     .except(keysIn(documents, sql`unnest(${documents.fileKeys})`))
-    .except(keysIn(expenses, expenses.receiptKey));
+    .except(keysIn(expenses, expenses.receiptKey))
+    .except(keysIn(papers, papers.fileKey));
   await db
     .update(files)
     .set({unusedSince: now})

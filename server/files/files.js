@@ -1,15 +1,17 @@
 import {buffer} from 'node:stream/consumers';
 import {typeOf} from '@foredue/domain/files';
+import {isLead} from '@foredue/domain/permissions';
 import {arrayContains, eq, exists, or} from 'drizzle-orm';
 import {ofWorkspace, visible} from '../core/access/membership.js';
 import {isAnyOf} from '../core/database/queries.js';
 import {firstOrThrow, invalid} from '../core/http/refusals.js';
 import {documents} from '../documents/tables.js';
 import {expenses} from '../expenses/tables.js';
+import {papers} from '../papers/tables.js';
 import {withFileStore} from './fileStore.js';
 import {files} from './tables.js';
 
-/** A key works for those who see what it is attached to, or for its uploader. */
+/** A key works for those who see what it is attached to or the tray that it is in, or for its uploader. */
 function mayOpen(context, key) {
   const {db, uid} = context;
   const isOnVisible = (table, holdsKey) =>
@@ -25,6 +27,9 @@ function mayOpen(context, key) {
     eq(files.key, key),
     or(
       eq(files.heldBy, uid),
+      isLead(context.member)
+        ? isOnVisible(papers, eq(papers.fileKey, key))
+        : undefined,
       isOnVisible(expenses, eq(expenses.receiptKey, key)),
       isOnVisible(documents, arrayContains(documents.fileKeys, [key])),
     ),
@@ -44,6 +49,8 @@ export async function attachFiles(context, keys = [], field) {
     if (rowCount === 0) {
       throw invalid({[field]: 'notFound'});
     }
+    // A paper leaves the tray by being filed.
+    await context.db.delete(papers).where(eq(papers.fileKey, key));
   }
 }
 

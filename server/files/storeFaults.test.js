@@ -10,7 +10,7 @@ import {startBusiness} from '../../dev/testing/business.js';
 import {shareFileServer} from '../../dev/testing/fileServer.js';
 import {isStored} from '../../dev/testing/storedFiles.js';
 import {until} from '../../dev/testing/until.js';
-import {runScan} from '../scans/scans.js';
+import {readNextScan} from '../scans/reading.js';
 import {files} from './tables.js';
 import {makeThumbnail} from './thumbnails.js';
 
@@ -36,7 +36,7 @@ async function withUpload() {
 
 async function scan(owner, fileKey) {
   const {id} = await owner.post('/scans', {fileKey});
-  await runScan(services, id);
+  await readNextScan(services, {isBackground: false});
   return owner.get(`/scans/${id}`);
 }
 

@@ -11,6 +11,8 @@ export const files = pgTable(
     workspaceId: uuid().references(() => workspaces.id, {onDelete: 'set null'}),
     name: text().notNull(),
     size: integer().notNull(),
+    // Tells the same file when it comes again.
+    contentHash: text(),
     // 'pending', 'ready' or 'none'.
     thumbnail: text().notNull().default('pending'),
     // The uploader, until the file is first attached.
@@ -19,7 +21,7 @@ export const files = pgTable(
     createdAt: instant().notNull(),
   },
   table => [
-    index().on(table.workspaceId),
+    index().on(table.workspaceId, table.contentHash),
     index().on(table.unusedSince),
     index('files_without_thumbnail')
       .on(table.createdAt)

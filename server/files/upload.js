@@ -1,4 +1,4 @@
-import {randomUUID} from 'node:crypto';
+import {createHash, randomUUID} from 'node:crypto';
 import {createReadStream} from 'node:fs';
 import {text} from '@foredue/domain/schemas/fields';
 import {eq} from 'drizzle-orm';
@@ -15,6 +15,18 @@ import {trueExtensionOf} from './trueType.js';
 
 const naming = z.object({name: text.min(1, 'required').max(255)});
 
+async function hashOfContent(content) {
+  const hash = createHash('sha256');
+  for await (const part of content) {
+    hash.update(part);
+  }
+  return hash.digest('hex');
+}
+
+/** Phones mangle the name in the part's header, so it can come as a field. */
+export const uploadedNameOf = ({file, body}) =>
+  parse(naming, {name: file.originalname, ...body}).name;
+
 /**
  * Stores a new PDF or picture, and refuses anything else. Each call of `open`
  * gives the content from its start, as the store takes it.
@@ -27,6 +39,7 @@ export async function storeFile(context, {name, size, open}) {
     key,
     name,
     size,
+    contentHash: await hashOfContent(open()),
     heldBy: uid,
     unusedSince: leavingAnHour(clock.now()),
     createdAt: now,
@@ -49,14 +62,12 @@ async function* contentAt(path) {
 
 export async function uploadFile(context, request) {
   requirePermission(context, 'editItems');
-  const stored = await withReceivedFile(
-    context,
-    request,
-    ({path, size, originalname}) => {
-      // Phones mangle the name in the part's header, so it can come as a field.
-      const {name} = parse(naming, {name: originalname, ...request.body});
-      return storeFile(context, {name, size, open: () => contentAt(path)});
-    },
+  const stored = await withReceivedFile(context, request, ({path, size}) =>
+    storeFile(context, {
+      name: uploadedNameOf(request),
+      size,
+      open: () => contentAt(path),
+    }),
   );
   // A caller that has gone never learns the key, and sends the file again.
   if (request.res.closed) {

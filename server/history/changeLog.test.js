@@ -72,7 +72,11 @@ async function startEntangledTeam() {
   entangle('document', ({id}) => ({documentId: id}));
   entangle('colleague', ({uid}) => ({responsibleUid: uid}));
   entangle('company', ({id}) => ({companyId: id}));
-  fresh.expense = () => addExpense({recurrence: 'quarterly'});
+  fresh.expense = () =>
+    addExpense({
+      recurrence: 'quarterly',
+      responsibleUid: team.callers.member.uid,
+    });
   return team;
 }
 

@@ -34,10 +34,16 @@ export async function usageOf(context) {
   return usage;
 }
 
-export async function requireRoomFor(context, thing, count = 1) {
-  const limit = limitOf(context.workspace.planId, thing);
-  if ((await countOf(context, thing)) + count > limit) {
-    const values = {context: thing, count: limit};
+export const hasRoomFor = async (context, thing, count = 1) =>
+  (await countOf(context, thing)) + count <=
+  limitOf(context.workspace.planId, thing);
+
+export async function requireRoomFor(context, thing, count) {
+  if (!(await hasRoomFor(context, thing, count))) {
+    const values = {
+      context: thing,
+      count: limitOf(context.workspace.planId, thing),
+    };
     throw new Refusal(thing === 'scans' ? 429 : 403, 'plan_limit', {values});
   }
 }

@@ -30,8 +30,15 @@ export function createReader({deadlineMs = 55_000, idleMs = 120_000} = {}) {
   }
 
   return {
-    async read({files, ...hints}, {signal} = {}) {
+    async read({files, ...hints}, {signal, isBackground} = {}) {
       checkSize(files);
+      if (isBackground) {
+        return runInBackground(
+          'readFields',
+          {files, hints, recognitionMs},
+          signal,
+        );
+      }
       nextRead.abort();
       nextRead = new AbortController();
       return reading.run('readFields', {files, hints, recognitionMs}, signal);

@@ -15,6 +15,7 @@ export const ITEM_FIELDS = {
     'lastingId',
     'number',
     'issuer',
+    'holder',
     'expiryDate',
     'reminderDays',
     'noticeDays',

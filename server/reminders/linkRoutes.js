@@ -32,7 +32,7 @@ async function showReminder(request, response) {
   response.send(
     renderHtml('reminder', {
       language: context.language,
-      heading: item.title,
+      heading: item.name,
       ...(isTrue ? letterItemOf(context, item) : {lines: [item.place]}),
       outcome: outcomeText(t, linked),
       button:

@@ -6,6 +6,7 @@ import {
   morningOf,
   todayIn,
 } from '@foredue/domain/dates';
+import {isLead} from '@foredue/domain/permissions';
 import {and, eq, sql} from 'drizzle-orm';
 import {ofWorkspace} from '../core/access/membership.js';
 import {openInAppUrl} from '../core/http/urls.js';
@@ -26,6 +27,7 @@ import {withNamedItems} from '../filing/names.js';
 import {teamOf} from '../members/members.js';
 import {members} from '../members/tables.js';
 import {notify} from '../notifications/writes.js';
+import {papers} from '../papers/tables.js';
 import {channelsFor, insertDeliveries, newDelivery} from './deliveries.js';
 import {deliveries, isScheduled, isSummary} from './tables.js';
 import {letterItemOf, moreText, summaryCounts} from './wording.js';
@@ -68,6 +70,20 @@ async function changedPart(context, t) {
   };
 }
 
+async function papersPart(context, t) {
+  const count = isLead(context.member)
+    ? await context.db.$count(papers, ofWorkspace(context, papers))
+    : 0;
+  const item = {
+    title: t('summary.tray'),
+    status: t('summary.papers', {count}),
+    tone: 'warning',
+    url: openInAppUrl(context),
+    lines: [t('summary.trayText')],
+  };
+  return {count, items: count > 0 ? [item] : []};
+}
+
 /** The summary of what the context's member may see, or null if it is empty. */
 export async function summaryMessage(context) {
   const {member, today, workspace} = context;
@@ -90,6 +106,7 @@ export async function summaryMessage(context) {
       expensesMatching(context, {status: 'overdue'}),
       expenses.dueDate,
     ),
+    papers: await papersPart(context, t),
     changed: await changedPart(context, t),
   }).filter(([, part]) => part.items.length > 0);
   if (parts.length === 0) {

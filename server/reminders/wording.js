@@ -1,6 +1,7 @@
 // What reminders say. The context's `member` is the person who will read them.
 import {addDays} from '@foredue/domain/dates';
 import {openNoticeOf, takesDecision} from '@foredue/domain/deadlines';
+import {distinctNameOf} from '@foredue/domain/filing';
 import {formatMoney} from '@foredue/domain/format';
 import {
   deadlineText,
@@ -8,7 +9,7 @@ import {
   otherwiseText,
 } from '@foredue/domain/headlines';
 import {isEscalation} from '@foredue/domain/reminders';
-import {compact, uniqBy} from 'es-toolkit';
+import {compact, identity, uniqBy} from 'es-toolkit';
 import {openInAppUrl} from '../core/http/urls.js';
 import {translatorFor} from '../core/locales/index.js';
 import {pathOf} from './items.js';
@@ -45,7 +46,7 @@ export function onePerItem(reminders) {
 
 /** "1 document expired, 2 expenses overdue". */
 export const summaryCounts = (t, counts) =>
-  ['expired', 'expiring', 'overdue', 'changed']
+  ['expired', 'expiring', 'overdue', 'papers', 'changed']
     .filter(part => counts[part] > 0)
     .map(part => t(`summary.${part}`, {count: counts[part]}))
     .join(', ');
@@ -54,7 +55,7 @@ export function letterItemOf(context, item) {
   const {member, today} = context;
   const t = translatorFor(member.language);
   return {
-    title: item.title,
+    title: distinctNameOf(item, [], identity),
     status: deadlineText(t, today, 'status', item),
     tone:
       (item.dueDate ?? openNoticeOf(item, today) ?? item.expiryDate) > today

@@ -23,6 +23,7 @@ const COLUMNS = {
     'renewalCost',
     'currency',
     ...NOTICE_COLUMNS,
+    'holder',
   ],
   expense: [
     'title',

@@ -57,8 +57,8 @@ test('a CSV has a byte-order mark, a header and a line for each row', async () =
 
   assert.equal(
     await csvOf(owner, 'documents'),
-    '\uFEFFTitle,Number,Issuer,Company,Branch,Category,Responsible,Issue date,Expiry date,Status,Renewal cost,Currency,Give notice by,Notice days,Notice months,Renews every (months),Decision\r\n' +
-      'Trade licence,TL-1,City Hall,Harbor Foods,,Licence,Olivia Hart,2024-03-21,2025-03-20,Expiring,1200.50,USD,,,,,\r\n',
+    '\uFEFFTitle,Number,Issuer,Company,Branch,Category,Responsible,Issue date,Expiry date,Status,Renewal cost,Currency,Give notice by,Notice days,Notice months,Renews every (months),Decision,For\r\n' +
+      'Trade licence,TL-1,City Hall,Harbor Foods,,Licence,Olivia Hart,2024-03-21,2025-03-20,Expiring,1200.50,USD,,,,,,\r\n',
   );
 });
 

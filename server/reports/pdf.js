@@ -40,6 +40,7 @@ function chartTable(groups, {report, wording}) {
 function recordsTable(rows, {report, wording}) {
   const shares = {
     ...COLUMNS[report.type],
+    ...(rows.some(row => row.holder) && {holder: 12}),
     ...(rows.some(row => row.noticeBy) && {noticeBy: 9}),
   };
   const fields = Object.keys(shares);

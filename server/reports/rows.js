@@ -30,6 +30,7 @@ export const SOURCES = {
       ...STATUS_FIELDS,
       'number',
       'issuer',
+      'holder',
       'issueDate',
       'expiryDate',
       'sortDate',

@@ -15,6 +15,7 @@ export const FIELD_TYPES = {
   title: 'text',
   number: 'text',
   issuer: 'text',
+  holder: 'text',
   q: 'search',
   companyId: 'name',
   branchId: 'name',

@@ -3,6 +3,7 @@ import {Router} from 'express';
 import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
 import {firstOrThrow, parse} from '../core/http/refusals.js';
 import {sendPicture} from '../files/sending.js';
+import {pagePartOf} from './reading.js';
 import {findScanOrThrow, startScan} from './scans.js';
 
 async function showPage(request, response) {
@@ -12,7 +13,7 @@ async function showPage(request, response) {
       each => String(each.page) === request.params.page,
     ),
   );
-  await sendPicture(response, scan.fileKey, `page-${page}`);
+  await sendPicture(response, scan.fileKey, pagePartOf(scan, page));
 }
 
 export const scanRoutes = Router()

@@ -9,7 +9,10 @@ import {payDirectDebits} from '../expenses/directDebits.js';
 import {removeUnusedFiles} from '../files/cleanup.js';
 import {queueLostThumbnails} from '../files/thumbnails.js';
 import {emptyOldBinItems} from '../history/bin.js';
+import {forgetOldImports} from '../imports/previews.js';
+import {resumeImports} from '../imports/saving.js';
 import {forgetExpiredLinks} from '../links/links.js';
+import {queueMailReading} from '../papers/mail.js';
 import {reviewEndedPurchases} from '../plans/entitlements.js';
 import {dispatchDueReminders} from '../reminders/dispatch.js';
 import {planEarlierPayments} from '../reminders/earlierPayments.js';
@@ -18,7 +21,7 @@ import {
   sendWaitingDeliveries,
   sendWaitingReminders,
 } from '../reminders/sending.js';
-import {failLateScans} from '../scans/scans.js';
+import {resumeLostScans} from '../scans/reading.js';
 import {applyWhatsAppFailures} from '../whatsapp/failures.js';
 import {isClockSteady, undoWorkDoneEarly} from './clockFaults.js';
 import {runDailyJobs} from './dailyJob.js';
@@ -31,6 +34,7 @@ const CLEAN_UPS = [
   forgetExpiredLinks,
   forgetSpentLimits,
   forgetOldWrites,
+  forgetOldImports,
   reviewEndedPurchases,
 ];
 
@@ -56,7 +60,9 @@ const STEPS = [
   runDailyJobs,
   sendWaitingDeliveries,
   applyWhatsAppFailures,
-  failLateScans,
+  resumeLostScans,
+  resumeImports,
+  queueMailReading,
   queueLostThumbnails,
   cleanUp,
 ];

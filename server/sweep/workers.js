@@ -1,15 +1,22 @@
 import {Logger, run} from 'graphile-worker';
 import {makeThumbnail} from '../files/thumbnails.js';
-import {runScan} from '../scans/scans.js';
+import {runImports} from '../imports/saving.js';
+import {readMail} from '../papers/mail.js';
+import {readNextScan} from '../scans/reading.js';
 import {sweep} from './sweep.js';
 
 export const FILE_TASKS = {
-  scan: {work: runScan},
+  scan: {work: context => readNextScan(context, {isBackground: false})},
+  backgroundReading: {
+    work: context => readNextScan(context, {isBackground: true}),
+  },
   thumbnail: {work: makeThumbnail},
 };
 
 export const ALL_TASKS = {
   ...FILE_TASKS,
+  import: {work: runImports},
+  mail: {work: readMail},
   // Three may overlap: both channels can hang and leave one sweep to carry on.
   sweep: {work: sweep, concurrency: 3},
 };

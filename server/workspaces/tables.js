@@ -22,6 +22,8 @@ export const workspaces = pgTable('workspaces', {
   dailyJobOn: date().notNull(),
   // Set by the migration from release 1.0, whose expenses had no reminders.
   hasUnplannedPayments: boolean().notNull().default(false),
+  // The secret part of the address to which its papers can be mailed.
+  forwardingKey: uuid().notNull().unique().defaultRandom(),
   // Replaced when a backup is restored, since positions then mean other changes.
   logId: uuid().notNull().defaultRandom(),
   // The position of its latest entry in the change log.

@@ -3,7 +3,7 @@
 import {randomUUID} from 'node:crypto';
 import {signatureOf} from '../../../server/core/secrets.js';
 import {fileForm} from '../../apiClient.js';
-import {newAddress, pdf} from './team.js';
+import {newAddress, pdf, sheetForm} from './team.js';
 
 const DAY = '2025-03-01';
 const LATER = '2025-03-31';
@@ -55,6 +55,7 @@ export const documentFields = team => ({
     title: 'Lease',
     number: 'L-1',
     issuer: 'Port',
+    holder: 'Van 4',
     issueDate: DAY,
     expiryDate: LATER,
     reminderDays: [7],
@@ -101,6 +102,20 @@ export const reminderLink =
       .slice(-2);
     return {params: {id, secret}};
   };
+
+export const sheetUpload = () => ({body: sheetForm()});
+export const importChanges = body({
+  sheet: 0,
+  headerRow: 0,
+  columns: [{index: 0, field: 'title'}],
+  dayOrder: 'dayFirst',
+  updateAll: true,
+});
+export const readyRows = query({state: 'ready'});
+export const rowCorrection = () => ({
+  params: {key: '2.1'},
+  body: {expiryDate: LATER},
+});
 
 export const seenTitle = body({previous: {title: 'Old'}});
 export const changesCursor = query({after: `${randomUUID()}_owner_1`});

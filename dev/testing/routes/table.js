@@ -93,6 +93,23 @@ const ROWS = [
   ['GET /scans/:id', READERS, good.theScan],
   ['GET /scans/:id/pages/:page', READERS, good.theScan, good.firstPage],
 
+  ['GET /papers', ANY_LEAD, good.page],
+  ['POST /papers', TEAM_LEADS, good.fileToScan],
+  ['POST /papers/:id/read', TEAM_LEADS, a('paper')],
+  ['DELETE /papers/:id', TEAM_LEADS, a('paper')],
+  ['GET /forwarding', ANY_LEAD],
+  ['POST /forwarding', ANY_LEAD],
+
+  ['GET /imports', ANY_LEAD, good.newestPage],
+  ['POST /imports', ANY_LEAD, good.sheetUpload],
+  ['GET /imports/:id', TEAM_LEADS, a('import')],
+  ['PATCH /imports/:id', TEAM_LEADS, a('import'), good.importChanges],
+  ['GET /imports/:id/rows', TEAM_LEADS, a('import'), good.page, good.readyRows],
+  ['PATCH /imports/:id/rows/:key', TEAM_LEADS, a('import'), good.rowCorrection],
+  ['GET /imports/:id/left-out', TEAM_LEADS, a('import')],
+  ['POST /imports/:id/commit', TEAM_LEADS, a('import')],
+  ['DELETE /imports/:id', TEAM_LEADS, a('import')],
+
   ['GET /expenses', ANY_ROLE, good.expenseFilters, good.dayPage],
   ['GET /expenses/totals', ANY_ROLE, good.expenseFilters],
   ['POST /expenses', FILING_LEADS, good.ownId, good.expenseFields, good.schedule],

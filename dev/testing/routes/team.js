@@ -9,7 +9,7 @@ import {newDelivery} from '../../../server/reminders/deliveries.js';
 import {stepsWhere} from '../../../server/reminders/dispatch.js';
 import {reminderUrl} from '../../../server/reminders/links.js';
 import {deliveries} from '../../../server/reminders/tables.js';
-import {createApiClient} from '../../apiClient.js';
+import {createApiClient, fileForm} from '../../apiClient.js';
 import {certificatePdf} from '../../sampleDocuments/certificate.js';
 import {startBusiness} from '../business.js';
 import {until} from '../until.js';
@@ -20,6 +20,9 @@ export const CONFIDENTIAL = 'Confidential';
 export const newAddress = () => `${randomUUID()}@harbor.example`;
 
 export const pdf = await certificatePdf();
+
+export const sheetForm = () =>
+  fileForm('Title,Expiry date\nLease,2026-01-31\n', 'dates.csv');
 
 /**
  * A workspace with everyone who might call a route, and a way to make a fresh
@@ -57,6 +60,8 @@ export async function startTeam(server) {
     expense: () => business.addExpense(assigned),
     link: async () =>
       owner.post(`/documents/${(await fresh.document()).id}/links`),
+    paper: () => owner.post('/papers', {fileKey}),
+    import: () => owner.post('/imports', sheetForm()),
     company: () => owner.post('/companies', {name: 'Northline'}),
     branch: () =>
       owner.post('/branches', {companyId: company.id, name: randomUUID()}),
