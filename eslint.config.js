@@ -93,6 +93,18 @@ module.exports = [
     ...forbidImports(['src/**'], ['server', 'dev', 'device']),
     ignores: ['src/device/**', '**/*.test.js'],
   },
+  {
+    files: ['src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXExpressionContainer > Literal[value=" "]',
+          message: 'A phone cannot show a bare space outside Text.',
+        },
+      ],
+    },
+  },
   forbidImports(['server/**'], ['src', 'dev']),
   ...serverBorders,
   {

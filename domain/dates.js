@@ -39,6 +39,10 @@ export const addMonths = (day, count) =>
 
 export const daysBetween = (from, to) => utc(to).diff(utc(from), 'days');
 
+/** By the calendar, whatever the days of the month. */
+export const monthsBetween = (from, to) =>
+  utc(to).startOf('month').diff(utc(from).startOf('month'), 'months');
+
 export const mondayOf = day => utc(day).startOf('isoWeek').format(DAY);
 
 export const monthOf = day => day.slice(0, 7);

@@ -1,4 +1,4 @@
-import {addDays, addMonths, periodOf} from './dates.js';
+import {addDays, addMonths, monthsBetween, periodOf} from './dates.js';
 
 export const MAX_NOTICE_DAYS = 730;
 export const MAX_NOTICE_MONTHS = 24;
@@ -40,10 +40,23 @@ export function outcomeOf({noticeDecision, autoRenewMonths}) {
   return autoRenewMonths ? 'renews' : 'expires';
 }
 
+/** Whether its next deadline needs a person to do something. */
+export const needsPerson = (document, today) =>
+  outcomeOf(document) === 'expires' || Boolean(openNoticeOf(document, today));
+
 /** An expiry on a month's last day stays on last days. */
 export function expiryAfter(expiryDate, months) {
   const next = addMonths(expiryDate, months);
   return periodOf(expiryDate, 'month').to === expiryDate
     ? periodOf(next, 'month').to
     : next;
+}
+
+/** The expiry after these, oldest first. It counts from the first in step with the last, so the 30th survives February. */
+export function nextExpiryOf(expiries, months) {
+  const last = expiries.at(-1);
+  const anchor = expiries.find(
+    each => expiryAfter(each, monthsBetween(each, last)) === last,
+  );
+  return expiryAfter(anchor, monthsBetween(anchor, last) + months);
 }

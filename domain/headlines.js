@@ -1,5 +1,5 @@
 // How a deadline is said, on the phone and in every message. `t` is either's translator.
-import {daysBetween} from './dates.js';
+import {addDays, daysBetween} from './dates.js';
 import {deadlinesOf, outcomeOf} from './deadlines.js';
 import {expiringFrom} from './status.js';
 
@@ -11,7 +11,7 @@ function spokenDeadline(item, today) {
   const {notice, expiry} = deadlinesOf(item);
   const isNearExpiry =
     outcomeOf(item) === 'expires' && expiringFrom(expiry, item) <= today;
-  return notice && (notice >= today || !isNearExpiry)
+  return notice && (notice >= addDays(today, -1) || !isNearExpiry)
     ? ['notice', notice]
     : [outcomeOf(item), expiry];
 }

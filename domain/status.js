@@ -1,5 +1,5 @@
 import {addDays} from './dates.js';
-import {openNoticeOf, outcomeOf} from './deadlines.js';
+import {needsPerson, openNoticeOf} from './deadlines.js';
 
 export const CURRENT_STATUSES = ['active', 'expiring', 'expired'];
 export const DOCUMENT_STATUSES = [...CURRENT_STATUSES, 'archived'];
@@ -40,7 +40,7 @@ export function documentStatus(document, today) {
 export const isNotStarted = (document, today) =>
   (document.status === 'expiring' || document.status === 'expired') &&
   !document.renewalStartedAt &&
-  (outcomeOf(document) === 'expires' || Boolean(openNoticeOf(document, today)));
+  needsPerson(document, today);
 
 export const isOwed = ({status}) => status === 'unpaid' || status === 'overdue';
 

@@ -99,7 +99,7 @@ export const createApp = services =>
     .use(helmet(), startContext({...services, startedAt: services.clock.now()}))
     // The webhook's signature covers the raw body, so it comes before parsing.
     .use(whatsAppRoutes)
-    .use(express.json({limit: '100kb', type: isNoUpload}))
+    .use(express.json({limit: '200kb', type: isNoUpload}))
     .use(OPEN_ROUTES)
     .use(requireAccount, ACCOUNT_ROUTES)
     .use(requireMember, MEMBER_ROUTES)

@@ -33,6 +33,7 @@ export const DOCUMENTS = [
   {title: 'Warehouse lease', category: 'lease', place: 'Depot 2', number: 'L-0412', issuer: 'Quayside Estates', daysLeft: 112, noticeDays: 90, autoRenewMonths: 12, renewalCost: '48000', responsible: 'owner'},
   {title: 'Forklift inspection certificate', category: 'certificate', place: 'Depot 2', holder: 'Forklift 2', number: 'LI-66092', issuer: 'Safelift Inspections', daysLeft: 205, renewalCost: '220', responsible: 'member'},
   {title: 'ISO 9001 certificate', category: 'certificate', place: 'Northline Logistics', number: 'QMS-771204', issuer: 'Veritas Certification', daysLeft: 312, renewalCost: '3100', currency: 'EUR'},
+  {title: 'Alarm monitoring contract', category: 'contract', place: 'Head office', number: 'AM-3021', issuer: 'Beacon Security', daysLeft: 45, noticeMonths: 1, autoRenewMonths: 12, noticeDecision: 'given'},
   {title: 'Photocopier contract', category: 'contract', place: 'Head office', number: 'PC-1180', issuer: 'Alder Office Supply', daysLeft: 240, wasDeleted: true},
   {title: 'Articles of association', category: 'registration', place: 'Harbor Foods', number: 'CR-2014/001755', issuer: 'Companies Registry', daysLeft: null},
 ];

@@ -90,14 +90,16 @@ export const selection = z.strictObject({
     .max(MAX_SELECTED, 'tooManySelected'),
 });
 
-export const selectionChanges = selection.extend(
-  pick(documentChanges.shape, [
+export const selectionChanges = selection.extend({
+  ...pick(documentChanges.shape, [
     ...FILING_FIELDS,
     'holder',
     'reminderDays',
     'notRenewing',
   ]),
-);
+  // What its author saw of each, in the order of `ids`.
+  previous: z.array(field.previous).optional(),
+});
 
 export const renewalFields = z.strictObject({
   id: field.id.optional(),

@@ -104,10 +104,11 @@ export const announceAdditions = (context, added) =>
     added.map(after => ({before: {...after, ...UNSET}, after})),
   );
 
-export const announcementText = (t, {entry: {kind, details}, author}) =>
+export const announcementText = (t, {entry: {kind, details}, author, item}) =>
   t(`announcements.${kind}`, {
     title: t('announcements.erased'),
     ...details,
+    ...(item && {title: item.name}),
     author: author || t('announcements.formerMember'),
     context: details.more > 0 ? 'several' : undefined,
   });

@@ -17,6 +17,7 @@ import {ifResponsible} from '../members/members.js';
 import {scheduleReminders} from '../reminders/writes.js';
 import {announceAdditions, announceChanges} from './announcements.js';
 import {requireLatestVersion} from './reads.js';
+import {withoutAutomaticTerms} from './renewal.js';
 import {presentDocument, withDerivedColumns} from './rows.js';
 import {documents} from './tables.js';
 import {insertVersion, updateVersions} from './versions.js';
@@ -94,7 +95,7 @@ export async function editDocuments(context, edits) {
   }
   for (const {before, changes} of edits) {
     requireLatestVersion(before);
-    if (isForLeads(before, changes)) {
+    if (isForLeads(before, withConsequences(before, changes))) {
       requirePermission(context, 'manageItems');
     }
   }
@@ -136,7 +137,11 @@ export async function editDocuments(context, edits) {
   return pairs.map(({after}) => after);
 }
 
-export async function changeDocument(context, before, input) {
+export async function changeDocument(context, document, input) {
+  const before =
+    input.noticeDecision === 'given'
+      ? await withoutAutomaticTerms(context, document)
+      : document;
   const {previous, addFileKeys, removeFileKeys, renewalStarted, ...values} =
     input;
   const changes = changesTo(before, values);

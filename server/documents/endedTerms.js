@@ -1,7 +1,7 @@
 // What becomes of a document after its expiry day, with nobody doing anything.
 import {addDays, todayIn} from '@foredue/domain/dates';
-import {expiryAfter, outcomeOf} from '@foredue/domain/deadlines';
-import {and, eq, inArray, isNull, lt, lte, sql} from 'drizzle-orm';
+import {nextExpiryOf, outcomeOf} from '@foredue/domain/deadlines';
+import {and, eq, inArray, isNotNull, isNull, lt, lte, sql} from 'drizzle-orm';
 import {windowed} from 'es-toolkit';
 import {ofWorkspace} from '../core/access/membership.js';
 import {QUIETLY, selectDoneAfter} from '../core/database/changeLog.js';
@@ -10,9 +10,9 @@ import {findRecordOrThrow} from '../core/database/records.js';
 import {forEachWorkspace, workspacesWith} from '../core/jobs/eachWorkspace.js';
 import {expenseSeries, isRunning} from '../expenses/tables.js';
 import {tellOfRenewal} from '../reminders/writes.js';
-import {addVersion, revertRenewal} from './renewal.js';
+import {addVersion, isUntouchedTerm, revertRenewal} from './renewal.js';
 import {documents, isCurrent} from './tables.js';
-import {updateVersion} from './versions.js';
+import {isVersionOf, updateVersion} from './versions.js';
 
 // Terms further back than this are stepped over, and get no version of their own.
 const MAX_MISSED_TERMS = 120;
@@ -21,22 +21,28 @@ const MAX_MISSED_TERMS = 120;
 const isSettledByTime = sql`${isCurrent} and (auto_renew_months is not null or notice_decision = 'given')`;
 
 async function renewByItself(context, document) {
-  const expiries = [document.expiryDate];
+  const versions = await context.db
+    .select()
+    .from(documents)
+    .where(and(isVersionOf(context, document), isNotNull(documents.expiryDate)))
+    .orderBy(documents.version);
+  const expiries = versions.map(({expiryDate}) => expiryDate);
   while (expiries.at(-1) < context.today) {
-    expiries.push(expiryAfter(expiries.at(-1), document.autoRenewMonths));
+    expiries.push(nextExpiryOf(expiries, document.autoRenewMonths));
   }
+  const missed = windowed(expiries.slice(versions.length - 1), 2);
+  const savedOn = todayIn(context.workspace.timeZone, document.updatedAt);
   const runningSeries = await context.db.$count(
     expenseSeries,
     and(eq(expenseSeries.documentId, document.id), isRunning(context)),
   );
   let version = document;
-  for (const [ended, expiryDate] of windowed(expiries, 2).slice(
-    -MAX_MISSED_TERMS,
-  )) {
+  for (const [ended, expiryDate] of missed.slice(-MAX_MISSED_TERMS)) {
     const {id} = await addVersion(context, version, {
       expiryDate,
       dueDate: addDays(ended, 1),
-      noExpense: runningSeries > 0,
+      // A term that was over before the document was entered is not owed.
+      noExpense: runningSeries > 0 || expiryDate < savedOn,
     });
     version = await findRecordOrThrow(context, documents, id);
   }
@@ -75,9 +81,9 @@ export async function settleEndedTerms(context) {
   );
 }
 
-/** Takes back what a fast clock renewed or archived, but for what a person has renewed since. */
+/** Takes back what a fast clock renewed or archived, but for what a person has changed since. */
 export async function rewindEndedTerms(context, future) {
-  const doneEarly = action =>
+  const doneEarly = (action, condition) =>
     context.db
       .select()
       .from(documents)
@@ -88,17 +94,19 @@ export async function rewindEndedTerms(context, future) {
             selectDoneAfter(context, future, {kind: 'document', action}),
           ),
           isNull(documents.nextVersionId),
+          condition,
         ),
       );
+  const renewedEarly = () => doneEarly('renewed', isUntouchedTerm(context));
 
   for (const document of await doneEarly('ended')) {
     await updateVersion(context, document, {notRenewing: false}, QUIETLY);
   }
   // Each round takes off the newest version of each document.
   for (
-    let latest = await doneEarly('renewed');
+    let latest = await renewedEarly();
     latest.length > 0;
-    latest = await doneEarly('renewed')
+    latest = await renewedEarly()
   ) {
     for (const version of latest) {
       await revertRenewal(context, version);

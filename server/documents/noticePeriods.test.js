@@ -196,3 +196,109 @@ test('a renewal that was undone as early still comes on its day, and stays', asy
 
   assert.deepEqual([renewed.version, await current()], [2, renewed]);
 });
+
+test('a Member cannot drop the notice by putting the expiry off', async () => {
+  const {member, licence, edit} = await startWithLease();
+  await edit({noticeDecision: 'given'});
+
+  await assert.rejects(
+    member.patch(`/documents/${licence.id}`, {expiryDate: '2025-06-30'}),
+    {status: 403},
+  );
+});
+
+test('the day after a missed notice, the Owner hears of that and not of the expiry', async () => {
+  const {owner} = await startWithLease({
+    noticeDays: 30,
+    reminderDays: [30],
+    autoRenewMonths: null,
+  });
+  await server.sweepAt('2025-03-31T06:00Z');
+
+  await server.sweepAt('2025-04-01T06:00Z');
+
+  assert.equal(
+    reminderSubjectsTo(server, owner).at(-1),
+    'Lease: the last day to give notice was 31 March 2025',
+  );
+});
+
+test('undoing an automatic renewal ends the contract', async () => {
+  const {owner, current} = await startWithLease();
+  await server.sweepAt(DAY_AFTER);
+
+  await owner.post(`/documents/${(await current()).id}/undo-renewal`);
+  await server.sweep();
+
+  assert.deepEqual(
+    [await current(), await owner.list('/expenses')],
+    [undefined, []],
+  );
+});
+
+test('notice that arrives after the automatic renewal takes that renewal back', async () => {
+  const {owner, edit, current} = await startWithLease();
+  await server.sweepAt(DAY_AFTER);
+
+  await edit({noticeDecision: 'given'});
+  await server.sweep();
+
+  assert.deepEqual(
+    [await current(), await owner.list('/expenses')],
+    [undefined, []],
+  );
+});
+
+test('correcting a clock leaves a version that a person has changed', async () => {
+  const {owner, current} = await startWithLease();
+  const now = server.clock.now();
+  await server.sweep();
+  await server.sweepAt(DAY_AFTER);
+  await owner.patch(`/documents/${(await current()).id}`, {notes: 'Signed'});
+
+  await server.sweepAt(now);
+
+  assert.equal((await current()).notes, 'Signed');
+});
+
+test('a contract entered with an old end date owes only its current term', async () => {
+  const {owner} = await startWithLease({expiryDate: '2021-04-30'});
+
+  await server.sweep();
+
+  assert.deepEqual(valuesOf(await owner.get('/expenses'), 'dueDate'), [
+    '2024-05-01',
+  ]);
+});
+
+test('a monthly expiry on the 28th stays there after February', async () => {
+  const {current} = await startWithLease({
+    expiryDate: '2025-01-28',
+    autoRenewMonths: 1,
+  });
+
+  await server.sweep();
+
+  assert.equal((await current()).expiryDate, '2025-03-28');
+});
+
+test('word of an automatic renewal keeps its own date', async () => {
+  const {member} = await startWithLease({
+    noticeDays: null,
+    reminderDays: [],
+    autoRenewMonths: 1,
+  });
+  await server.sweepAt(DAY_AFTER);
+
+  await server.sweepAt('2025-06-01T06:00Z');
+
+  assert.deepEqual(
+    valuesOf(await member.get('/notifications'), 'text').filter(text =>
+      /renewed/.test(text),
+    ),
+    [
+      'Lease renewed by itself, until 30 June 2025.',
+      'Lease renewed by itself, until 31 May 2025.',
+    ],
+  );
+});

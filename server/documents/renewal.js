@@ -4,7 +4,18 @@ import {todayIn} from '@foredue/domain/dates';
 import {outcomeOf} from '@foredue/domain/deadlines';
 import {renewalExpenseOf, renewedVersion} from '@foredue/domain/renewal';
 import {withLaterExpiryThan} from '@foredue/domain/schemas/documents';
-import {and, eq, isNotNull, ne} from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  exists,
+  gt,
+  isNotNull,
+  isNull,
+  ne,
+  not,
+  sql,
+} from 'drizzle-orm';
 import {z} from 'zod';
 import {renewalCategory} from '../categories/writes.js';
 import {ofWorkspace, requirePermission} from '../core/access/membership.js';
@@ -26,7 +37,7 @@ import {scheduleReminders} from '../reminders/writes.js';
 import {announceChanges} from './announcements.js';
 import {requireLatestVersion} from './reads.js';
 import {documents} from './tables.js';
-import {insertVersion, updateVersion} from './versions.js';
+import {insertVersion, isVersionOf, updateVersion} from './versions.js';
 import {documentWrites} from './writes.js';
 
 /** Makes the next version, with its expense. It checks nobody's rights. */
@@ -105,6 +116,56 @@ export async function revertRenewal(context, version) {
   return current;
 }
 
+const hasEntry = ({db}, ...conditions) =>
+  exists(
+    db
+      .select({one: sql`1`})
+      .from(changeLog)
+      .where(
+        and(
+          eq(changeLog.lastingId, documents.lastingId),
+          eq(changeLog.recordId, documents.id),
+          ...conditions,
+        ),
+      ),
+  );
+
+const isAutomatic = context =>
+  hasEntry(context, eq(changeLog.action, 'renewed'), isNull(changeLog.uid));
+
+/** The versions that Foredue made by itself, and that no person has changed. */
+export const isUntouchedTerm = context =>
+  and(
+    isAutomatic(context),
+    not(
+      hasEntry(context, isNotNull(changeLog.action), isNotNull(changeLog.uid)),
+    ),
+  );
+
+/** Notice that waited on a phone can arrive after the renewals that it should have prevented. */
+export async function withoutAutomaticTerms(context, document) {
+  const isLater = and(
+    isVersionOf(context, document),
+    gt(documents.version, document.version),
+  );
+  const untouched = await context.db
+    .select()
+    .from(documents)
+    .where(and(isLater, isUntouchedTerm(context)))
+    .orderBy(desc(documents.version));
+  if (untouched.length === (await context.db.$count(documents, isLater))) {
+    for (const version of untouched) {
+      await documentWrites.note(
+        context,
+        version,
+        await revertRenewal(context, version),
+        'renewalUndone',
+      );
+    }
+  }
+  return findRecordOrThrow(context, documents, document.id);
+}
+
 export async function undoRenewal(context, version) {
   await requireMayChange(context, 'document', version, {});
   const othersChanges = await context.db.$count(
@@ -121,14 +182,25 @@ export async function undoRenewal(context, version) {
       ne(changeLog.uid, context.uid),
     ),
   );
-  if (version.createdBy !== context.uid || othersChanges > 0) {
+  const wasAutomatic = await context.db.$count(
+    documents,
+    and(eq(documents.id, version.id), isAutomatic(context)),
+  );
+  if (wasAutomatic || version.createdBy !== context.uid || othersChanges > 0) {
     requirePermission(context, 'manageItems');
   }
   requireLatestVersion(version);
   if (!version.previousVersionId) {
     throw new Refusal(409, 'not_renewed');
   }
-  const current = await revertRenewal(context, version);
+  const {id} = await revertRenewal(context, version);
+  // Without notice, the next sweep would only renew it again.
+  const current = await updateVersion(
+    context,
+    await findRecordOrThrow(context, documents, id),
+    wasAutomatic ? {noticeDecision: 'given'} : {},
+    QUIETLY,
+  );
   await documentWrites.note(context, version, current, 'renewalUndone');
   await announceChanges(context, [{before: version, after: current}]);
   return current;

@@ -1,4 +1,5 @@
 // Changes to many documents at once, each as one write with one announcement.
+import {changesTo, overwrittenBy} from '@foredue/domain/changes';
 import {inArray, isNull} from 'drizzle-orm';
 import {omitBy, pick} from 'es-toolkit';
 import {requirePermission, visible} from '../core/access/membership.js';
@@ -29,17 +30,28 @@ function latestVersionsOf(context, ids) {
     );
 }
 
-export async function changeSelected(context, {ids, ...values}) {
-  const rows = await latestVersionsOf(context, ids);
-  await changeDocuments(context, rows, {
-    ...(values.companyId && {branchId: null}),
-    ...values,
-  });
-  return {count: rows.length};
+/** Nobody ends a version that they have not seen, so an old one never stands for it. */
+const unrenewedOf = async (context, ids) =>
+  (await latestVersionsOf(context, ids)).filter(({id}) => ids.includes(id));
+
+export async function changeSelected(context, {ids, previous, ...input}) {
+  const rows = await (input.notRenewing ? unrenewedOf : latestVersionsOf)(
+    context,
+    ids,
+  );
+  const values = {...(input.companyId && {branchId: null}), ...input};
+  await changeDocuments(context, rows, values);
+  const unseenIn = row =>
+    overwrittenBy(
+      changesTo(row, values),
+      previous[ids.indexOf(row.id)] ?? {},
+      row,
+    ).map(value => ({...value, ...pick(row, ['id', 'title'])}));
+  return {count: rows.length, overwritten: previous && rows.flatMap(unseenIn)};
 }
 
 export async function deleteSelected(context, {ids}) {
-  const rows = await latestVersionsOf(context, ids);
+  const rows = await unrenewedOf(context, ids);
   await deleteDocuments(context, rows);
   return {count: rows.length};
 }

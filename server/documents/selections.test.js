@@ -90,3 +90,42 @@ for (const applyToExisting of [true, false]) {
     ]);
   });
 }
+
+test('deleting an old version among others leaves the current one', async () => {
+  const {owner, ids, column} = await startWithThree();
+  await owner.post(`/documents/${ids[0]}/renew`, {expiryDate: '2027-01-01'});
+
+  await owner.delete('/documents', {ids});
+
+  assert.deepEqual(await column('expiryDate'), ['2027-01-01']);
+});
+
+test('a change to several says what it replaced unseen', async () => {
+  const {owner, member, ids} = await startWithThree();
+  await owner.patch(`/documents/${ids[1]}`, {responsibleUid: member.uid});
+
+  const {overwritten} = await owner.patch('/documents', {
+    ids,
+    responsibleUid: owner.uid,
+    previous: ids.map(() => ({responsibleUid: null})),
+  });
+
+  assert.deepEqual(overwritten, [
+    {
+      id: ids[1],
+      title: 'Trade licence',
+      field: 'responsibleUid',
+      value: member.uid,
+    },
+  ]);
+});
+
+test('a category lets go of a person who is made a Viewer', async () => {
+  const {owner, member, documentWith} = await startWithThree();
+  const path = `/categories/${documentWith().categoryId}`;
+  await owner.patch(path, {responsibleUid: member.uid});
+
+  await owner.patch(`/members/${member.uid}`, {role: 'viewer'});
+
+  assert.equal((await owner.get(path)).responsibleUid, null);
+});

@@ -55,7 +55,8 @@ const TEXT_BY_KIND = {
       announcementText,
     ]),
   ),
-  renewed: (t, {item}) => `${t('reminders.renewed', item)}.`,
+  renewed: (t, {item, entry}) =>
+    `${t('reminders.renewed', {...item, ...entry.details})}.`,
   test: t => t('reminders.test.heading'),
   restored: t => t('mail.restored.inbox'),
   summary: (t, {entry}) =>

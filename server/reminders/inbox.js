@@ -12,6 +12,7 @@ import {onePerItem} from './wording.js';
 const entryFor = ({member, step, item}) => ({
   uid: member.uid,
   kind: step.kind,
+  details: {expiryDate: step.expiryDate},
   ...openingOf(item),
 });
 

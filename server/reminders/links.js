@@ -1,7 +1,7 @@
 // The link in a reminder shows its one item with no sign-in, and acts as the
 // person who was sent it. Its secret is the id of that delivery, signed.
 import {addTime} from '@foredue/domain/dates';
-import {outcomeOf} from '@foredue/domain/deadlines';
+import {needsPerson} from '@foredue/domain/deadlines';
 import {eq} from 'drizzle-orm';
 import {isActiveMember, withMembership} from '../core/access/membership.js';
 import {idIn} from '../core/http/handlers.js';
@@ -80,7 +80,7 @@ export async function findLinkedOrThrow(context, id) {
       isTrue &&
       step.kind !== 'renewed' &&
       !item.renewalStartedAt &&
-      outcomeOf(item) !== 'ends',
+      needsPerson(item, context.today),
   };
 }
 

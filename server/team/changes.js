@@ -1,8 +1,10 @@
-import {rolesManagedBy} from '@foredue/domain/permissions';
+import {canBeResponsible, rolesManagedBy} from '@foredue/domain/permissions';
 import {withNumberForOptIn} from '@foredue/domain/schemas/members';
-import {ne} from 'drizzle-orm';
+import {eq, ne} from 'drizzle-orm';
 import {uniq} from 'es-toolkit';
 import {z} from 'zod';
+import {categories} from '../categories/tables.js';
+import {categoryWrites} from '../categories/writes.js';
 import {requirePermission} from '../core/access/membership.js';
 import {Refusal, parse} from '../core/http/refusals.js';
 import {
@@ -22,6 +24,13 @@ async function changeRole(context, member, role) {
   if (role !== member.role) {
     await requireAnotherOwner(context, member);
     await memberWrites.update(context, member, {role});
+    if (!canBeResponsible({...member, role})) {
+      await categoryWrites.updateWhere(
+        context,
+        eq(categories.responsibleUid, member.uid),
+        {responsibleUid: null},
+      );
+    }
     await withdrawInvitationsBeyond(context, member, rolesManagedBy({role}));
     await markWhatIsOverLimit(context);
   }

@@ -126,6 +126,13 @@ export const aboutMany = (action, title, body) => ({
   body,
 });
 
+export const changingMany = (documents, title, values) =>
+  aboutMany('changeMany', title, {
+    ...values,
+    ids: documents.map(({id}) => id),
+    previous: documents.map(each => pick(each, Object.keys(values))),
+  });
+
 /** Whether the edit is a deletion that a later one takes back. */
 export const isTakenBack = (edit, edits) =>
   edit.action === 'delete' &&

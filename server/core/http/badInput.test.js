@@ -31,7 +31,7 @@ const BAD_BODIES = {
     type: 'application/x-www-form-urlencoded',
   }),
   'null for a body': null,
-  'an oversized body': {notes: 'x'.repeat(200_000)},
+  'an oversized body': {notes: 'x'.repeat(300_000)},
 };
 
 /** The good request, spoiled in one way at a time. */

@@ -1,4 +1,4 @@
-import {deadlinesOf, outcomeOf} from '@foredue/domain/deadlines';
+import {deadlinesOf, needsPerson, outcomeOf} from '@foredue/domain/deadlines';
 import {otherwiseText} from '@foredue/domain/headlines';
 import {termStartOf} from '@foredue/domain/renewal';
 import {compact} from 'es-toolkit';
@@ -91,7 +91,7 @@ export default function DeadlineCard({document}) {
   const {t} = useTranslation();
   const format = useFormat();
   const {outbox} = useServices();
-  const {canEdit, isAlone} = useWorkspace();
+  const {canEdit, isAlone, today} = useWorkspace();
   const {undo} = useDecisions(document);
   const setStarted = useAction(renewalStarted =>
     outbox.save(changing(document, {renewalStarted})),
@@ -106,7 +106,7 @@ export default function DeadlineCard({document}) {
   const isOpen =
     Boolean(document.expiryDate) &&
     status !== 'archived' &&
-    (outcomeOf(document) === 'expires' || Boolean(document.openNotice));
+    needsPerson(document, today);
 
   return (
     <Card>

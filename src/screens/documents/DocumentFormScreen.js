@@ -82,7 +82,7 @@ function ExpiryFields() {
           onChange={toggle}
         />
       </Card>
-      {expires && <ReminderDaysField name="reminderDays" />}{' '}
+      {expires && <ReminderDaysField name="reminderDays" />}
       {expires && <NoticeFields />}
     </>
   );
@@ -116,7 +116,7 @@ function DocumentForm({document, initialValues, redoing, navigation}) {
     ),
     onSubmit: async values =>
       (values.expiryDate === document?.expiryDate ||
-        (await confirmPast(values.expiryDate))) &&
+        (await confirmPast(values))) &&
       save(
         document
           ? changing(document, values)

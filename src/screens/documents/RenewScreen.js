@@ -179,7 +179,7 @@ function Renew({document, initialValues = {}, redoing, navigation}) {
       ...omit(initialValues, ['previous', 'addFileKeys']),
     },
     onSubmit: async values =>
-      (await confirmPast(values.expiryDate)) &&
+      (await confirmPast(values)) &&
       save(
         renewing(document, values),
         t(

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import {ReminderDaysPicker} from '../../components/form/ReminderDaysField';
 import Sheet from '../../components/sheets/Sheet';
-import {showError} from '../../components/toasts';
+import {showError, showToast} from '../../components/toasts';
 import {useAction} from '../../hooks/useAction';
 import {useOptions} from '../../hooks/useOptions';
 import {useFinder} from '../../hooks/useRecords';
@@ -12,7 +12,7 @@ import {useSave} from '../../hooks/useSave';
 import {useServices} from '../../hooks/useServices';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {about, aboutMany} from '../../sync/edits';
+import {about, aboutMany, changingMany} from '../../sync/edits';
 
 /** Closes with the chosen days. */
 function ReminderDaysSheet({onClose}) {
@@ -40,12 +40,16 @@ export function useBulkMenu(selection) {
   const sheets = useSheets();
   const save = useSave();
   const find = useFinder();
-  const {ids} = selection;
+  // An old version is history, and stays as it was.
+  const documents = compact(selection.ids.map(find)).filter(
+    each => !each.nextVersionId,
+  );
+  const ids = documents.map(({id}) => id);
   const title = t('documents.count', {count: ids.length});
 
   async function change(values) {
     if (values) {
-      await save(aboutMany('changeMany', title, {ids, ...values}));
+      await save(changingMany(documents, title, values));
       selection.clear();
     }
   }
@@ -86,10 +90,9 @@ export function useBulkMenu(selection) {
         confirm: t('common.delete'),
       })
     ) {
-      const going = compact(ids.map(find));
       const undo = () =>
         Promise.all(
-          going.map(each => outbox.save(about(each, 'restore'))),
+          documents.map(each => outbox.save(about(each, 'restore'))),
         ).catch(showError);
       await save(aboutMany('deleteMany', title, {ids}), t('history.binned'), {
         title: t('common.undo'),
@@ -100,40 +103,42 @@ export function useBulkMenu(selection) {
   }
 
   return useAction(() =>
-    sheets.menu({title}, [
-      choosing(
-        'reassign',
-        'account-arrow-right-outline',
-        [
-          ...options.responsibles,
-          {value: null, title: t('common.nobodyResponsible')},
-        ].map(setting('responsibleUid')),
-      ),
-      choosing('move', 'domain', places),
-      choosing(
-        'category',
-        'shape-outline',
-        options.categoriesOf('document').map(setting('categoryId')),
-      ),
-      {
-        icon: 'bell-outline',
-        title: t('documents.bulk.reminderDays'),
-        onPress: () =>
-          sheets
-            .open(ReminderDaysSheet)
-            .then(reminderDays => change(reminderDays && {reminderDays})),
-      },
-      {
-        icon: 'archive-outline',
-        title: t('documents.notRenewing'),
-        onPress: archive,
-      },
-      {
-        icon: 'trash-can-outline',
-        color: 'danger',
-        title: t('common.delete'),
-        onPress: remove,
-      },
-    ]),
+    ids.length === 0
+      ? showToast(t('documents.bulk.onlyOld'))
+      : sheets.menu({title}, [
+          choosing(
+            'reassign',
+            'account-arrow-right-outline',
+            [
+              ...options.responsibles,
+              {value: null, title: t('common.nobodyResponsible')},
+            ].map(setting('responsibleUid')),
+          ),
+          choosing('move', 'domain', places),
+          choosing(
+            'category',
+            'shape-outline',
+            options.categoriesOf('document').map(setting('categoryId')),
+          ),
+          {
+            icon: 'bell-outline',
+            title: t('documents.bulk.reminderDays'),
+            onPress: () =>
+              sheets
+                .open(ReminderDaysSheet)
+                .then(reminderDays => change(reminderDays && {reminderDays})),
+          },
+          {
+            icon: 'archive-outline',
+            title: t('documents.notRenewing'),
+            onPress: archive,
+          },
+          {
+            icon: 'trash-can-outline',
+            color: 'danger',
+            title: t('common.delete'),
+            onPress: remove,
+          },
+        ]),
   );
 }

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {undoRenewal} from '../../api/documents';
 import {useAction} from '../../hooks/useAction';
@@ -36,7 +37,10 @@ export function useDocumentMenu(document) {
   async function takeRenewalBack() {
     const isSure = await sheets.confirm({
       title: t('documents.undoRenewalTitle'),
-      text: t('documents.undoRenewalText'),
+      text: compact([
+        t('documents.undoRenewalText'),
+        document.autoRenewMonths && t('documents.undoAutomaticText'),
+      ]).join(' '),
       confirm: t('documents.undoRenewal'),
     });
     if (isSure) {

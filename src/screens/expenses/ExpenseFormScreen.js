@@ -94,7 +94,7 @@ function StatusFields() {
         }))}
         onChange={change}
       />
-      {status.value === 'paid' && <DayPicker {...paidAt} />}{' '}
+      {status.value === 'paid' && <DayPicker {...paidAt} />}
       <Card>
         <SwitchRow
           title={automatic.label}

@@ -1,4 +1,4 @@
-import {groupBy} from 'es-toolkit';
+import {groupBy, pick} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
@@ -116,11 +116,11 @@ function Overwrote({edit}) {
   const wordsFor = useFieldWords(edit.id);
   const save = useSave();
   const wasDeleted = edit.action === 'delete';
-  // The later instances of a series are told apart by their due dates.
+  // Selected documents are told apart by their titles, and a series' instances by their due dates.
   const replaced = Object.values(
-    groupBy(edit.overwritten, ({dueDate}) => dueDate),
+    groupBy(edit.overwritten, ({id, dueDate}) => id ?? dueDate),
   ).map(values => ({
-    dueDate: values[0].dueDate,
+    ...pick(values[0], ['title', 'dueDate']),
     ...Object.fromEntries(values.map(({field, value}) => [field, value])),
   }));
   const restore = useAction(() =>
