@@ -66,6 +66,16 @@ export function createMatcher(versions) {
   };
 }
 
+/** The one document that has this paper's number, if there is just one. */
+export const documentNumbered = (records, {number, title, holder}) => {
+  const {document} = proposalFor(records, {number, title, holder});
+  return numberOf({number}) &&
+    document &&
+    numberOf(document) === numberOf({number})
+    ? document
+    : null;
+};
+
 /** What a paper with these values is to the documents here: {action, document}, to 'attach' to or 'renew', or else 'add'. */
 export function proposalFor(records, paper) {
   const mayMatch = text => (text ? foundBy(text, records.document) : []);

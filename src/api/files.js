@@ -9,13 +9,13 @@ const CODES_BY_STATUS = {
   404: 'not_found',
 };
 
-export function uploadFile(client, {part, name, onProgress}) {
+export function postFile(client, url, {part, name, onProgress}) {
   const data = new FormData();
   data.append('name', name);
   data.append('file', part);
   return client.request({
     method: 'POST',
-    url: '/files',
+    url,
     data,
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: ({progress = 0}) => onProgress(progress),
@@ -54,6 +54,7 @@ export const thumbnailOf = fileKey => ({
 export const downloadScannedPage = (client, scanId, page, path) =>
   client.download({url: `/scans/${scanId}/pages/${page}`, path});
 
-export const startScan = (client, fileKey) => client.post('/scans', {fileKey});
+export const startScan = (client, [fileKey, ...moreFileKeys], purpose) =>
+  client.post('/scans', {fileKey, moreFileKeys, purpose});
 
 export const fetchScan = (client, id) => client.get(`/scans/${id}`);

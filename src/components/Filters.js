@@ -1,12 +1,14 @@
 // Filters are an object of the API's parameters. A screen says which of them it
 // offers, as `names`, and for which `kind` of record.
 import {NOBODY} from '@foredue/domain/filing';
+import {holdersIn} from '@foredue/domain/lists';
 import {DOCUMENT_STATUSES, EXPENSE_STATUSES} from '@foredue/domain/status';
-import {omit} from 'es-toolkit';
+import {compact, omit, uniq} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../hooks/useFormat';
 import {useOptions} from '../hooks/useOptions';
+import {useList} from '../hooks/useRecords';
 import {useWorkspace} from '../hooks/useWorkspace';
 import Button from './Button';
 import Chip, {ChipBar} from './Chip';
@@ -25,6 +27,7 @@ function useFilterOptions(kind, filters) {
   const {t} = useTranslation();
   const {me} = useWorkspace();
   const options = useOptions();
+  const {data: holders = []} = useList(holdersIn);
   const worded = (group, values) =>
     values.map(value => ({value, title: t(`common.${group}.${value}`)}));
   return {
@@ -34,6 +37,9 @@ function useFilterOptions(kind, filters) {
       kind === 'expense' ? EXPENSE_STATUSES : DOCUMENT_STATUSES,
     ),
     notStarted: [{value: true, title: t('documents.notStarted')}],
+    holder: uniq(compact([filters.holder, ...holders.map(({id}) => id)]))
+      .sort()
+      .map(value => ({value, title: value})),
     companyId: options.companies,
     branchId: options.branchesOf(filters.companyId),
     categoryId: options.categoriesOf(kind),
@@ -61,26 +67,28 @@ export function FilterSheet({names, kind, filters: applied, onClose}) {
 
   return (
     <Sheet title={t('common.filters')} onClose={onClose}>
-      {names.map(name => {
-        const field = {
-          label: t(`common.fields.${name}`),
-          value: filters[name],
-          error: endsBeforeItStarts(filters, name)
-            ? {message: 'endBeforeStart'}
-            : undefined,
-          onChange: value => set(name, value),
-        };
-        return DAY_FILTERS.includes(name) ? (
-          <DayPicker key={name} placeholder={t('common.any')} {...field} />
-        ) : (
-          <Select
-            key={name}
-            options={options[name]}
-            none={t('common.any')}
-            {...field}
-          />
-        );
-      })}
+      {names
+        .filter(name => options[name]?.length !== 0)
+        .map(name => {
+          const field = {
+            label: t(`common.fields.${name}`),
+            value: filters[name],
+            error: endsBeforeItStarts(filters, name)
+              ? {message: 'endBeforeStart'}
+              : undefined,
+            onChange: value => set(name, value),
+          };
+          return DAY_FILTERS.includes(name) ? (
+            <DayPicker key={name} placeholder={t('common.any')} {...field} />
+          ) : (
+            <Select
+              key={name}
+              options={options[name]}
+              none={t('common.any')}
+              {...field}
+            />
+          );
+        })}
       <SideBySide>
         <Button
           look="outlined"

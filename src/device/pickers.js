@@ -24,6 +24,11 @@ function fromGalleryAsset(asset, index) {
   return {uri: asset.uri, name: photoName(type, index + 1), type};
 }
 
+const pickUnlessCancelled = options =>
+  pick(options).catch(error =>
+    error.code === errorCodes.OPERATION_CANCELED ? [] : Promise.reject(error),
+  );
+
 // File pickers and older Android galleries ignore the limit. All that was picked
 // is given, so that the app can say what it leaves out.
 export const pickers = {
@@ -46,17 +51,16 @@ export const pickers = {
   },
 
   async pickFiles({limit}) {
-    try {
-      const chosen = await pick({
-        type: FILE_TYPES,
-        allowMultiSelection: limit > 1,
-      });
-      return chosen.map(toPickedFile);
-    } catch (error) {
-      if (error.code === errorCodes.OPERATION_CANCELED) {
-        return [];
-      }
-      throw error;
-    }
+    const chosen = await pickUnlessCancelled({
+      type: FILE_TYPES,
+      allowMultiSelection: limit > 1,
+    });
+    return chosen.map(toPickedFile);
+  },
+
+  // Providers give a spreadsheet many different types, so the server judges by content.
+  async pickSpreadsheet() {
+    const [chosen] = await pickUnlessCancelled({type: [types.allFiles]});
+    return chosen && toPickedFile(chosen);
   },
 };

@@ -10,6 +10,10 @@ export const share = {
     await Share.open({...content, failOnCancel: false});
   },
 
+  async text({title, message}) {
+    await Share.open({title, message, failOnCancel: false});
+  },
+
   async link({title, url}) {
     await Share.open({title, subject: title, url, failOnCancel: false});
   },

@@ -18,6 +18,18 @@ export function useOptions() {
           ...optionFor(branch),
           detail: nameOf(branch.companyId),
         })),
+    /** Each company and branch that can be filed under, as {companyId, branchId}. */
+    places: companies
+      .flatMap(company => [
+        company,
+        ...branches.filter(({companyId}) => companyId === company.id),
+      ])
+      .filter(({readOnly}) => !readOnly)
+      .map(({id, name, companyId}) => ({
+        value: {companyId: companyId ?? id, branchId: companyId ? id : null},
+        title: name,
+        detail: nameOf(companyId),
+      })),
     categoriesOf: kind =>
       categories
         .filter(category => category.kind === kind)

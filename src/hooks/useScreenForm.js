@@ -49,7 +49,7 @@ export function useScreenForm({
     }
   }
 
-  async function save(values) {
+  async function save(values, leave) {
     if (stage.current !== 'editing') {
       return;
     }
@@ -58,16 +58,15 @@ export function useScreenForm({
     try {
       const result = await onSubmit(values);
       stage.current = 'leaving';
-      onSaved?.(result);
+      leave?.(result);
     } catch (error) {
       showFailure(error);
     }
     stage.current = 'editing';
   }
 
-  return {
-    ...form,
-    stage,
-    submit: () => form.handleSubmit(save, announceFailure)(),
-  };
+  const submitThen = leave =>
+    form.handleSubmit(values => save(values, leave), announceFailure)();
+
+  return {...form, stage, submitThen, submit: () => submitThen(onSaved)};
 }

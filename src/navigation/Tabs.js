@@ -13,6 +13,7 @@ import DashboardScreen from '../screens/dashboard/DashboardScreen';
 import DocumentsScreen from '../screens/documents/DocumentsScreen';
 import ExpensesScreen from '../screens/expenses/ExpensesScreen';
 import MoreScreen from '../screens/more/MoreScreen';
+import {useIncomingFiles} from '../screens/tray/useAddPapers';
 
 const Tab = createBottomTabNavigator();
 
@@ -50,6 +51,7 @@ const optionsFor = (title, icon) => ({
 /** Work that goes on whichever screen is showing. */
 function Background() {
   useAlerts();
+  useIncomingFiles();
   useTellServer();
   useSavedLanguage();
   return null;

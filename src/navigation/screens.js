@@ -18,6 +18,7 @@ import Forecast from '../screens/dashboard/ForecastScreen';
 import Inbox from '../screens/dashboard/InboxScreen';
 import DocumentForm from '../screens/documents/DocumentFormScreen';
 import Document from '../screens/documents/DocumentScreen';
+import Holders from '../screens/documents/HoldersScreen';
 import Payments from '../screens/documents/PaymentsScreen';
 import Reminders from '../screens/documents/RemindersScreen';
 import Renew from '../screens/documents/RenewScreen';
@@ -27,6 +28,10 @@ import Viewer from '../screens/files/ViewerScreen';
 import Activity from '../screens/history/ActivityScreen';
 import Bin from '../screens/history/BinScreen';
 import History from '../screens/history/HistoryScreen';
+import ImportColumns from '../screens/imports/ImportColumnsScreen';
+import ImportRow from '../screens/imports/ImportRowScreen';
+import Import from '../screens/imports/ImportScreen';
+import Imports from '../screens/imports/ImportsScreen';
 import Changes from '../screens/more/ChangesScreen';
 import Plan from '../screens/more/PlanScreen';
 import {REPORT_SCREENS} from '../screens/reports';
@@ -38,6 +43,8 @@ import WhatsApp from '../screens/settings/WhatsAppScreen';
 import WorkspaceForm from '../screens/settings/WorkspaceFormScreen';
 import Invite from '../screens/team/InviteScreen';
 import Team from '../screens/team/TeamScreen';
+import Paper from '../screens/tray/PaperScreen';
+import Tray from '../screens/tray/TrayScreen';
 import Tabs from './Tabs';
 
 // Each screen's route has its name, and the first of a set shows first.
@@ -66,12 +73,18 @@ export const WORKSPACE_SCREENS = {
   ExpenseForm,
   Forecast,
   History,
+  Holders,
+  Import,
+  ImportColumns,
+  ImportRow,
+  Imports,
   Inbox,
   Invitations,
   Invite,
   Name,
   NewWorkspace,
   Overdue,
+  Paper,
   Payments,
   Plan,
   ReminderDays,
@@ -79,6 +92,7 @@ export const WORKSPACE_SCREENS = {
   Renew,
   Settings,
   Team,
+  Tray,
   Viewer,
   WhatsApp,
   WorkspaceForm,

@@ -1,6 +1,10 @@
 export const showTab = (navigation, screen, params) =>
   navigation.navigate('Tabs', {screen, params}, {pop: true});
 
+/** `openedAt` clears whatever was being searched for there. */
+export const showDocuments = (navigation, filters) =>
+  showTab(navigation, 'Documents', {filters, openedAt: Date.now()});
+
 /** Opens what an inbox entry or an alert is about. */
 export function openTarget(
   navigation,

@@ -3,7 +3,7 @@ import {debounce} from 'es-toolkit';
 import {v4 as uuid} from 'uuid';
 import {createStore} from 'zustand';
 import {ApiError} from '../api/client';
-import {uploadFile} from '../api/files';
+import {postFile} from '../api/files';
 import {wait} from '../utils/wait';
 
 const RETRY_DELAYS_MS = [500, 1000, 2000];
@@ -49,8 +49,9 @@ export function createUploads(services) {
     stoppers.set(localKey, stopper);
     stopIfStalled();
     try {
-      const {fileKey} = await uploadFile(
+      const {fileKey} = await postFile(
         services.client.cancelledBy(stopper.signal),
+        '/files',
         {
           part,
           name: find(localKey).name,

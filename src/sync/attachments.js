@@ -69,6 +69,9 @@ export function splitOffFiles(edit, uploads) {
 
 /** The body with no local key in it. */
 export function bodyToSend({kind, body, file}) {
+  if (kind === 'paper') {
+    return {fileKey: file.fileKey};
+  }
   if (file) {
     return kind === 'expense'
       ? {...body, receiptKey: file.fileKey}

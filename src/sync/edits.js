@@ -7,7 +7,7 @@ import {v4 as uuid} from 'uuid';
 import {isLocalKey} from '../stores/uploads';
 
 // An edit is one write, as it waits in the outbox:
-//   kind      'document', 'expense' or 'message'
+//   kind      'document', 'expense', 'message' or 'paper'
 //   action    'create', 'change', 'renew', 'delete' or 'restore'. 'changeMany'
 //             and 'deleteMany' are about the documents in `body.ids`
 //   id        the record that it is about
@@ -41,6 +41,15 @@ export const creating = (
   makes: [id, ...seriesStartedBy({id}, values)],
   body: {...values, id},
 });
+
+/** A picked file on its way to the tray. */
+export const addingPaper = (localKey, name) => ({
+  ...about({kind: 'paper', id: uuid(), title: name}, 'create'),
+  file: {localKey, name},
+});
+
+export const isAboutRecord = ({kind}) =>
+  kind === 'document' || kind === 'expense';
 
 /** Only the fields that differ are sent. */
 export function changing(record, {fileKeys, ...values}, scope) {
@@ -86,6 +95,18 @@ export const renewing = (
     ]),
   },
 });
+
+/** The renewal that a newer paper's values make. */
+export const renewingWith = (document, paper) =>
+  renewing(document, {
+    ...pick(paper, ['expiryDate', 'fileKeys']),
+    number: paper.number ?? undefined,
+    issueDate: paper.issueDate ?? null,
+    cost:
+      (paper.currency ?? document.currency) === document.currency
+        ? (paper.renewalCost ?? undefined)
+        : undefined,
+  });
 
 const WATCHED_FIELDS = {
   document: [

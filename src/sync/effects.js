@@ -10,7 +10,7 @@ import {
 } from '@foredue/domain/renewal';
 import {compact, omit} from 'es-toolkit';
 import {bodyToSend} from './attachments';
-import {isTakenBack} from './edits';
+import {isAboutRecord, isTakenBack} from './edits';
 import {laterEffectOf, unpaidAfter, withItsSeries} from './seriesEffects';
 
 const BLANK_EXPENSE = {kind: 'expense', status: 'unpaid', recurrence: 'none'};
@@ -152,10 +152,8 @@ function asSingleEdits(edit) {
 /** The records as they will be once the copy has the result of every edit. */
 export function withEdits(records, allEdits) {
   const edits = allEdits
-    .filter(
-      ({kind, state}) =>
-        kind !== 'message' && (state === 'waiting' || state === 'sent'),
-    )
+    .filter(isAboutRecord)
+    .filter(({state}) => state === 'waiting' || state === 'sent')
     .flatMap(asSingleEdits);
   const restores = edits.filter(({action}) => action === 'restore');
   const changes = new Map();

@@ -1,8 +1,8 @@
 // Edits are sent in the order in which they were made. One that cannot go yet
 // is passed over, along with the edits that need it.
-import {compact, intersection} from 'es-toolkit';
+import {compact, intersection, partition} from 'es-toolkit';
 import {undoes} from './attachments';
-import {isTakenBack} from './edits';
+import {isAboutRecord, isTakenBack} from './edits';
 
 const isWaiting = edit => edit.state === 'waiting';
 
@@ -67,7 +67,11 @@ export const nextToSend = (edits, failedKeys) =>
       !wanted.slice(0, place).some(earlier => mustFollow(edit, earlier)),
   );
 
+/** A document's file does not wait behind a hundred papers for the tray. */
 export const nextToUpload = (edits, now) =>
-  stillWanted(edits).find(
-    edit => isWaiting(edit) && !isUploaded(edit) && (edit.retryAt ?? 0) <= now,
-  );
+  partition(stillWanted(edits), isAboutRecord)
+    .flat()
+    .find(
+      edit =>
+        isWaiting(edit) && !isUploaded(edit) && (edit.retryAt ?? 0) <= now,
+    );

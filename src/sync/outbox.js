@@ -7,7 +7,7 @@ import {ApiError} from '../api/client';
 import {isUnsent, openEditQueue} from '../stores/editQueue';
 import {splitOffFiles, undoes} from './attachments';
 import {createEditSender} from './editSender';
-import {resultIdOf, seenValuesOf} from './edits';
+import {addingPaper, isAboutRecord, resultIdOf, seenValuesOf} from './edits';
 import {withEdits} from './effects';
 import {unpaidAfter} from './seriesEffects';
 
@@ -57,9 +57,9 @@ export async function openOutbox(services, onSettled) {
 
   async function onAccepted(edit, {overwritten = []}) {
     await drop(queue.all().filter(attachment => undoes(edit, attachment)));
-    await (edit.kind === 'message'
-      ? drop([edit])
-      : queue.update(edit, {state: 'sent', overwritten}));
+    await (isAboutRecord(edit)
+      ? queue.update(edit, {state: 'sent', overwritten})
+      : drop([edit]));
   }
 
   /** Lets go of the edits that had been sent when a pull began, once that has succeeded. */
@@ -127,6 +127,13 @@ export async function openOutbox(services, onSettled) {
     };
   }
 
+  async function addPapers(localKeys) {
+    await queue.add(
+      localKeys.map(key => addingPaper(key, uploads.find(key).name)),
+    );
+    flush();
+  }
+
   async function retry(edit) {
     const {file} = edit;
     if (file) {
@@ -161,6 +168,7 @@ export async function openOutbox(services, onSettled) {
     unsentWith,
     flush,
     save,
+    addPapers,
     retry,
     discard,
     settleSentBy,

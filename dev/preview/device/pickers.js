@@ -38,5 +38,7 @@ export function createPickers(hasPhotoAccess) {
 
     pickFiles: ({limit}) =>
       chooseFiles(`application/pdf,${IMAGE_TYPES}`, limit),
+    pickSpreadsheet: async () =>
+      (await chooseFiles('.xlsx,.xls,.ods,.csv', 1))[0],
   };
 }

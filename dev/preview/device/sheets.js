@@ -31,6 +31,10 @@ export const share = {
     showSheet('Share sheet', links);
   },
 
+  async text({message}) {
+    showSheet('Share sheet', [element('p', {}, message)]);
+  },
+
   async link({title, url}) {
     showSheet('Share sheet', [
       element('p', {}, title),

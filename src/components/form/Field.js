@@ -4,7 +4,7 @@ import {space} from '../../styles/theme';
 import Text from '../Text';
 
 /** A control with its label above, and its problem or hint below. */
-export default function Field({label, hint, error, children}) {
+export default function Field({label, isOptional, hint, error, children}) {
   const {t} = useTranslation();
   // The server sends sentences; the schemas give keys.
   const problem =
@@ -12,7 +12,14 @@ export default function Field({label, hint, error, children}) {
     (error.type === 'server' ? error.message : t(`problems.${error.message}`));
   return (
     <View style={styles.field}>
-      <Text variant="label">{label}</Text>
+      <View style={styles.top}>
+        <Text variant="label">{label}</Text>
+        {isOptional && (
+          <Text variant="caption" color="muted">
+            {t('common.optional')}
+          </Text>
+        )}
+      </View>
       {children}
       {Boolean(problem ?? hint) && (
         <Text
@@ -26,4 +33,12 @@ export default function Field({label, hint, error, children}) {
   );
 }
 
-const styles = StyleSheet.create({field: {gap: space.xs}});
+const styles = StyleSheet.create({
+  field: {gap: space.xs},
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.s,
+  },
+});

@@ -1,20 +1,35 @@
+import {pick} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {useOptions} from '../../hooks/useOptions';
+import {useKept} from '../../hooks/useServices';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import CategoryPicker from './CategoryPicker';
 import {Select} from './Pickers';
 import {useField} from './useField';
 
-/** What a new document or expense starts with. One company needs no choosing. */
-export function useNewFiling() {
-  const {workspace, companies} = useWorkspace();
-  return {
-    categoryId: null,
-    companyId: companies.length === 1 ? companies[0].id : null,
-    branchId: null,
-    responsibleUid: null,
-    currency: workspace.currency,
-  };
+/** [filing, remember]: a new document or expense starts where the last one was filed, or with the company that is `given`. */
+export function useNewFiling(kind, given = {}) {
+  const {workspace, companies, find} = useWorkspace();
+  const [last = {}, setLast] = useKept(`last filing ${kind}`);
+  const ifUsable = id => (find(id) && !find(id).readOnly ? id : null);
+  const companyId =
+    given.companyId ??
+    ifUsable(last.companyId) ??
+    (companies.length === 1 ? companies[0].id : null);
+  return [
+    {
+      categoryId: ifUsable(last.categoryId),
+      companyId,
+      branchId: companyId === last.companyId ? ifUsable(last.branchId) : null,
+      responsibleUid: null,
+      currency: workspace.currency,
+    },
+    values =>
+      setLast({
+        ...last,
+        ...pick(values, ['categoryId', 'companyId', 'branchId']),
+      }),
+  ];
 }
 
 /** Category, company and branch. */

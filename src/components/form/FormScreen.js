@@ -6,6 +6,7 @@ import Banner from '../Banner';
 import Button from '../Button';
 import Screen from '../Screen';
 import Scroll from '../Scroll';
+import SideBySide from '../SideBySide';
 import {FormControlContext} from './useField';
 
 function LeavingGuard({form}) {
@@ -28,7 +29,7 @@ function LeavingGuard({form}) {
 }
 
 /** A field with a problem may be scrolled out of sight, so they are named here. */
-export function SubmitButton({form, ...button}) {
+export function SubmitButton({form, other, ...button}) {
   const {t} = useTranslation();
   const {errors, isSubmitting} = useFormState({control: form.control});
   const {root, ...fieldErrors} = errors;
@@ -42,17 +43,20 @@ export function SubmitButton({form, ...button}) {
       {isLongForm && fields !== '' && (
         <Banner tone="danger" text={t('common.checkFields', {fields})} />
       )}
-      <Button
-        title={t('common.save')}
-        isBusy={isSubmitting}
-        onPress={form.submit}
-        {...button}
-      />
+      <SideBySide>
+        {other && <Button look="text" disabled={isSubmitting} {...other} />}
+        <Button
+          title={t('common.save')}
+          isBusy={isSubmitting}
+          onPress={form.submit}
+          {...button}
+        />
+      </SideBySide>
     </>
   );
 }
 
-/** A screen for a form from useScreenForm. `submit` is its Button's props. */
+/** A screen for a form from useScreenForm. `submit` is its Button's props, with `other` for a second one's. */
 export default function FormScreen({form, submit, children, ...screen}) {
   return (
     <Screen footer={<SubmitButton form={form} {...submit} />} {...screen}>

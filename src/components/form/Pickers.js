@@ -33,7 +33,11 @@ export function Picker({
   }
 
   return (
-    <Field label={label} hint={field.hint} error={field.error}>
+    <Field
+      label={label}
+      isOptional={field.isOptional}
+      hint={field.hint}
+      error={field.error}>
       <Touchable
         label={`${label}: ${text}`}
         style={[styles.box, field.error && styles.wrong]}

@@ -18,6 +18,7 @@ export const AS_CODE = {autoCapitalize: 'characters', autoCorrect: false};
 
 export function TextBox({
   label,
+  isOptional,
   hint,
   error,
   value,
@@ -26,7 +27,7 @@ export function TextBox({
   ...input
 }) {
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} isOptional={isOptional} hint={hint} error={error}>
       <TextInput
         ref={inputRef}
         mode="outlined"

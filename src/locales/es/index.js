@@ -11,6 +11,7 @@ import documents from './documents.json';
 import expenses from './expenses.json';
 import files from './files.json';
 import history from './history.json';
+import imports from './imports.json';
 import notice from './notice.json';
 import plan from './plan.json';
 import reminders from './reminders.json';
@@ -18,6 +19,7 @@ import reports from './reports.json';
 import scan from './scan.json';
 import settings from './settings.json';
 import team from './team.json';
+import tray from './tray.json';
 
 export default {
   account,
@@ -32,6 +34,7 @@ export default {
   expenses,
   files,
   history,
+  imports,
   notice,
   plan,
   problems,
@@ -40,4 +43,5 @@ export default {
   scan,
   settings,
   team,
+  tray,
 };

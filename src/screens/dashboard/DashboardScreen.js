@@ -18,7 +18,9 @@ import {useFormat} from '../../hooks/useFormat';
 import {useFigures, useList} from '../../hooks/useRecords';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {showDocuments} from '../../navigation/targets';
 import {useNoCompanies} from '../companies/useNoCompanies';
+import TrayBanner from '../tray/TrayBanner';
 import AlertsOffBanner from './AlertsOffBanner';
 import InvitationBanner from './InvitationBanner';
 import StatusCounts from './StatusCounts';
@@ -63,8 +65,6 @@ export default function DashboardScreen({navigation}) {
   const figures = useFigures(dashboardFiguresIn);
   const due = useList(nextDueIn);
   const hasUnread = useInbox().data?.some(entry => !entry.read);
-  const showDocuments = filters =>
-    navigation.navigate('Documents', {filters, openedAt: Date.now()});
 
   return (
     <Screen
@@ -78,7 +78,10 @@ export default function DashboardScreen({navigation}) {
         },
       ]}
       overlap={
-        <StatusCounts counts={figures?.counts} onPress={showDocuments} />
+        <StatusCounts
+          counts={figures?.counts}
+          onPress={filters => showDocuments(navigation, filters)}
+        />
       }>
       <Scroll>
         <Loaded query={due}>
@@ -101,6 +104,7 @@ export default function DashboardScreen({navigation}) {
                   onPress={() => navigation.navigate('Forecast')}
                 />
               </SideBySide>
+              {can('seeTeam') && <TrayBanner />}
               <InvitationBanner />
               <UnsentElsewhereBanner />
               <AlertsOffBanner />

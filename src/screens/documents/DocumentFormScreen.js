@@ -4,110 +4,59 @@ import {
   withExpiryAfterIssue,
 } from '@foredue/domain/schemas/documents';
 import {isEqual, pick} from 'es-toolkit';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import Card from '../../components/Card';
 import {recordForm} from '../../components/RecordScreen';
 import Section from '../../components/Section';
-import SideBySide from '../../components/SideBySide';
-import SwitchRow from '../../components/SwitchRow';
-import CurrencyField from '../../components/form/CurrencyField';
 import {
   FilingFields,
   ResponsibleField,
   useNewFiling,
 } from '../../components/form/FilingFields';
 import FormScreen from '../../components/form/FormScreen';
-import {DayField, DayPicker} from '../../components/form/Pickers';
-import ReminderDaysField from '../../components/form/ReminderDaysField';
-import TextField, {AS_AMOUNT, AS_CODE} from '../../components/form/TextField';
-import {useField} from '../../components/form/useField';
+import TextField from '../../components/form/TextField';
 import {useSave} from '../../hooks/useSave';
 import {useScreenForm} from '../../hooks/useScreenForm';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {changing, creating} from '../../sync/edits';
+import {changing} from '../../sync/edits';
 import ScanButton from '../scan/ScanButton';
+import {DOCUMENT_READINGS} from '../scan/readings';
+import DetailFields, {BLANK_DOCUMENT} from './DetailFields';
+import ExpiryFields, {chosenExpiry} from './ExpiryFields';
 import FilesField from './FilesField';
-import NoticeFields from './NoticeFields';
+import HolderField from './HolderField';
+import {useCreation} from './useCreation';
 import {useConfirmPastExpiry} from './usePastExpiry';
-
-// null means "Does not expire", so a blank expiry is never an oversight.
-const NOT_CHOSEN = '';
 
 const schema = withExpiryAfterIssue(
   documentFields.extend({
-    expiryDate: z
-      .string()
-      .min(1, 'expiryOrNever')
-      .nullable()
-      .pipe(documentFields.shape.expiryDate),
+    expiryDate: chosenExpiry,
     fileKeys: z.array(z.string()),
   }),
 );
 
-const SCANNED_FIELDS = {
-  expiryDate: 'expiryDate',
-  title: 'title',
-  number: 'number',
-  issuer: 'issuer',
-  issueDate: 'issueDate',
-  amount: 'renewalCost',
-};
-
-function ExpiryFields() {
+function DocumentForm({document, initialValues = {}, redoing, navigation}) {
   const {t} = useTranslation();
-  const expiry = useField('expiryDate');
-  const expires = expiry.value !== null;
-  const [dayBeforeToggle, setDayBeforeToggle] = useState(NOT_CHOSEN);
-
-  function toggle(never) {
-    setDayBeforeToggle(expiry.value);
-    expiry.onChange(never ? null : dayBeforeToggle);
-  }
-
-  return (
-    <>
-      {expires && (
-        <DayPicker
-          {...expiry}
-          value={expiry.value || null}
-          onChange={day => expiry.onChange(day ?? NOT_CHOSEN)}
-        />
-      )}
-      <Card>
-        <SwitchRow
-          title={t('documents.doesNotExpire')}
-          value={!expires}
-          onChange={toggle}
-        />
-      </Card>
-      {expires && <ReminderDaysField name="reminderDays" />}
-      {expires && <NoticeFields />}
-    </>
-  );
-}
-
-function DocumentForm({document, initialValues, redoing, navigation}) {
-  const {t} = useTranslation();
-  const {workspace, find} = useWorkspace();
+  const {workspace, find, isAlone} = useWorkspace();
   const save = useSave(redoing);
   const confirmPast = useConfirmPastExpiry();
+  const creationOf = useCreation();
+  const [filing, rememberFiling] = useNewFiling('document', initialValues);
+  const defaultsOf = categoryId =>
+    documentDefaultsOf(find(categoryId), workspace);
   const blank = {
-    ...useNewFiling(),
-    title: '',
-    number: '',
-    issuer: '',
-    issueDate: null,
-    expiryDate: NOT_CHOSEN,
-    reminderDays: workspace.defaultReminderDays,
-    noticeDays: null,
-    noticeMonths: null,
-    autoRenewMonths: null,
-    renewalCost: '',
-    notes: '',
+    ...BLANK_DOCUMENT,
+    ...filing,
+    ...defaultsOf(initialValues.categoryId ?? filing.categoryId),
     fileKeys: [],
   };
+
+  async function add(values) {
+    const edit = await creationOf({...values, id: redoing?.body.id});
+    rememberFiling(values);
+    return edit && save(edit);
+  }
+
   const form = useScreenForm({
     schema,
     defaultValues: pick(
@@ -117,11 +66,7 @@ function DocumentForm({document, initialValues, redoing, navigation}) {
     onSubmit: async values =>
       (values.expiryDate === document?.expiryDate ||
         (await confirmPast(values))) &&
-      save(
-        document
-          ? changing(document, values)
-          : creating('document', {...values, id: redoing?.body.id}),
-      ),
+      (document ? save(changing(document, values)) : add(values)),
     onSaved: id =>
       id &&
       (document ? navigation.goBack() : navigation.replace('Document', {id})),
@@ -129,38 +74,38 @@ function DocumentForm({document, initialValues, redoing, navigation}) {
 
   /** A new document takes its category's defaults, but for what its author has set. */
   function followCategory(...ids) {
-    const [before, after] = ids.map(id =>
-      documentDefaultsOf(find(id), workspace),
-    );
-    for (const field of Object.keys(after)) {
+    const [before, after] = ids.map(defaultsOf);
+    for (const field of document ? [] : Object.keys(after)) {
       if (isEqual(form.getValues(field), before[field])) {
         form.setValue(field, after[field]);
       }
     }
   }
 
+  const addAnother = {
+    title: t('documents.saveAndAdd'),
+    onPress: () =>
+      form.submitThen(id => id && navigation.replace('DocumentForm', {})),
+  };
+
   return (
     <FormScreen
       form={form}
-      title={t(document ? 'documents.edit' : 'documents.add')}>
-      <ScanButton form={form} fields={SCANNED_FIELDS} />
-      <TextField name="title" />
-      <FilingFields
-        kind="document"
-        onCategory={document ? undefined : followCategory}
+      title={t(document ? 'documents.edit' : 'documents.add')}
+      submit={{other: !document && addAnother}}>
+      <ScanButton
+        form={form}
+        fields={DOCUMENT_READINGS}
+        mayNeverExpire
+        onCategory={followCategory}
       />
+      <TextField name="title" />
+      <HolderField />
+      <FilingFields kind="document" onCategory={followCategory} />
       <Section title={t('documents.expirySection')} />
       <ExpiryFields />
-      <ResponsibleField hint={t('documents.responsibleHint')} />
-      <Section title={t('documents.detailsSection')} />
-      <TextField name="number" {...AS_CODE} />
-      <TextField name="issuer" />
-      <DayField name="issueDate" />
-      <SideBySide>
-        <TextField name="renewalCost" {...AS_AMOUNT} />
-        <CurrencyField name="currency" />
-      </SideBySide>
-      <TextField name="notes" multiline />
+      {!isAlone && <ResponsibleField hint={t('documents.responsibleHint')} />}
+      <DetailFields />
       <FilesField documentId={document?.id} hint={t('files.limits')} />
     </FormScreen>
   );

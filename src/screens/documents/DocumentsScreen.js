@@ -29,6 +29,7 @@ const FILTERS = [
   'companyId',
   'branchId',
   'categoryId',
+  'holder',
   'responsibleUid',
 ];
 

@@ -197,7 +197,11 @@ function Renew({document, initialValues = {}, redoing, navigation}) {
       title={t('documents.renew')}
       subtitle={document.title}
       submit={{title: t('documents.saveRenewal')}}>
-      <ScanButton form={form} fields={SCANNED_FIELDS} />
+      <ScanButton
+        form={form}
+        fields={SCANNED_FIELDS}
+        currency={document.currency}
+      />
       <NewExpiryField document={document} />
       <CostFields currency={document.currency} />
       <TextField name="number" {...AS_CODE} />

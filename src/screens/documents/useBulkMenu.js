@@ -67,12 +67,6 @@ export function useBulkMenu(selection) {
     value: {[field]: option.value},
   });
 
-  const places = options.companies.flatMap(({value: companyId, ...company}) =>
-    [{...company, value: null}, ...options.branchesOf(companyId)].map(
-      place => ({...place, value: {companyId, branchId: place.value}}),
-    ),
-  );
-
   async function archive() {
     const isSure = await sheets.confirm({
       title: t('documents.bulk.archiveTitle', {name: title}),
@@ -114,7 +108,7 @@ export function useBulkMenu(selection) {
               {value: null, title: t('common.nobodyResponsible')},
             ].map(setting('responsibleUid')),
           ),
-          choosing('move', 'domain', places),
+          choosing('move', 'domain', options.places),
           choosing(
             'category',
             'shape-outline',

@@ -1,5 +1,6 @@
+import {documentFields} from '@foredue/domain/schemas/documents';
 import {useNavigation} from '@react-navigation/native';
-import {compact} from 'es-toolkit';
+import {compact, pick, without} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {undoRenewal} from '../../api/documents';
 import {useAction} from '../../hooks/useAction';
@@ -59,6 +60,17 @@ export function useDocumentMenu(document) {
 
   const actions = [
     ...decisions,
+    can('manageItems') && {
+      icon: 'content-copy',
+      title: t('documents.duplicate'),
+      onPress: () =>
+        navigation.navigate('DocumentForm', {
+          initialValues: pick(
+            document,
+            without(Object.keys(documentFields.shape), 'number'),
+          ),
+        }),
+    },
     canEdit(document) &&
       document.version > 1 &&
       !document.isWaiting &&

@@ -31,6 +31,8 @@ import {useScreenForm} from '../../hooks/useScreenForm';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {changing, creating} from '../../sync/edits';
 import FileList from '../files/FileList';
+import ScanButton from '../scan/ScanButton';
+import {EXPENSE_READINGS} from '../scan/readings';
 import LinkedDocumentField from './LinkedDocumentField';
 import {useSeriesQuestions} from './useSeriesQuestions';
 
@@ -123,13 +125,14 @@ function ReceiptField() {
 
 function ExpenseForm({expense, initialValues, redoing, navigation}) {
   const {t} = useTranslation();
-  const {today} = useWorkspace();
+  const {today, isAlone} = useWorkspace();
   const save = useSave(redoing);
   const {askScope, askAboutPast} = useSeriesQuestions();
   const before = expense && withChosenStatus(expense);
   const isInSeries = Boolean(expense) && expense.recurrence !== 'none';
+  const [filing, rememberFiling] = useNewFiling('expense', initialValues);
   const blank = {
-    ...useNewFiling(),
+    ...filing,
     title: '',
     amount: '',
     dueDate: today,
@@ -168,6 +171,7 @@ function ExpenseForm({expense, initialValues, redoing, navigation}) {
     const edit = expense
       ? await editOf(values)
       : creating('expense', {...values, id: redoing?.body.id});
+    rememberFiling(expense ? {} : values);
     const past = edit && (await askAboutPast(before, values));
     return past && save({...edit, body: {...edit.body, ...past}});
   }
@@ -188,6 +192,7 @@ function ExpenseForm({expense, initialValues, redoing, navigation}) {
     <FormScreen
       form={form}
       title={t(expense ? 'expenses.edit' : 'expenses.add')}>
+      <ScanButton form={form} fields={EXPENSE_READINGS} purpose="expense" />
       <TextField name="title" />
       <SideBySide>
         <TextField name="amount" {...AS_AMOUNT} />
@@ -198,7 +203,7 @@ function ExpenseForm({expense, initialValues, redoing, navigation}) {
       <RecurrenceFields isInSeries={isInSeries} />
       <StatusFields />
       <LinkedDocumentField />
-      <ResponsibleField />
+      {!isAlone && <ResponsibleField />}
       <ReceiptField />
     </FormScreen>
   );

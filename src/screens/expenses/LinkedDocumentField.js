@@ -1,55 +1,11 @@
-import {documentsIn} from '@foredue/domain/lists';
 import {latestVersionOf} from '@foredue/domain/records';
-import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Card from '../../components/Card';
-import Loaded from '../../components/Loaded';
-import RecordRow from '../../components/RecordRow';
-import Row from '../../components/Row';
-import SearchField from '../../components/SearchField';
 import {Picker} from '../../components/form/Pickers';
 import {useField} from '../../components/form/useField';
-import Sheet from '../../components/sheets/Sheet';
-import {useFinder, useList} from '../../hooks/useRecords';
+import {useFinder} from '../../hooks/useRecords';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
-
-const MAX_SHOWN = 30;
-
-/** Closes with a document, or with null for none. */
-function DocumentSheet({title, onClose}) {
-  const {t} = useTranslation();
-  const [query, setQuery] = useState('');
-  const list = useList(documentsIn, {q: query});
-  return (
-    <Sheet isTall title={title} onClose={onClose}>
-      <SearchField
-        placeholder={t('documents.search')}
-        onSearch={setQuery}
-        Input={BottomSheetTextInput}
-      />
-      <Loaded query={list}>
-        {documents => (
-          <Card>
-            <Row
-              title={t('common.none')}
-              end={null}
-              onPress={() => onClose(null)}
-            />
-            {documents.slice(0, MAX_SHOWN).map(each => (
-              <RecordRow
-                key={each.id}
-                record={each}
-                onPress={() => onClose(each)}
-              />
-            ))}
-          </Card>
-        )}
-      </Loaded>
-    </Sheet>
-  );
-}
+import DocumentSheet from '../documents/DocumentSheet';
 
 export default function LinkedDocumentField() {
   const {t} = useTranslation();
@@ -75,7 +31,9 @@ export default function LinkedDocumentField() {
       {...field}
       shown={field.value && (linked?.title ?? t('documents.one'))}
       placeholder={t('common.none')}
-      ask={() => sheets.open(DocumentSheet, {title: field.label})}
+      ask={() =>
+        sheets.open(DocumentSheet, {title: field.label, none: t('common.none')})
+      }
       onChange={link}
     />
   );

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {without} from 'es-toolkit';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -5,7 +6,7 @@ import Field from '../../components/form/Field';
 import {useAction} from '../../hooks/useAction';
 import {useServices} from '../../hooks/useServices';
 import FileRow from './FileRow';
-import {usePickFiles, useStartUpload} from './usePickFiles';
+import {usePickFiles} from './usePickFiles';
 
 /** A form's files. `names` are those of the files that the server already has. */
 export default function FileList({
@@ -16,15 +17,20 @@ export default function FileList({
   addTitle,
   ...field
 }) {
-  const {uploads} = useServices();
+  const navigation = useNavigation();
+  const {uploads, connection} = useServices();
   const pickFiles = usePickFiles();
-  const startUpload = useStartUpload();
+  // A failure shows on the file's row.
+  const startUpload = localKey => uploads.upload(localKey).catch(() => {});
   const add = useAction(async () => {
     const picked = await pickFiles({
       title: addTitle,
       limit: most - value.length,
     });
     onChange([...value, ...picked]);
+    if (connection.isOnline()) {
+      picked.forEach(startUpload);
+    }
   });
 
   function remove(fileKey) {
@@ -40,6 +46,9 @@ export default function FileList({
             key={fileKey}
             fileKey={fileKey}
             name={names?.find(file => file.fileKey === fileKey)?.name}
+            onOpen={title =>
+              navigation.navigate('Viewer', {title, fileKeys: [fileKey]})
+            }
             onRetry={() => startUpload(fileKey)}
             onRemove={() => remove(fileKey)}
           />

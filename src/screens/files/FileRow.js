@@ -13,6 +13,7 @@ export default function FileRow({
   fileKey,
   name,
   hasFailedBefore,
+  onOpen,
   onRetry,
   onRemove,
 }) {
@@ -57,6 +58,7 @@ export default function FileRow({
             />
           )
         }
+        {...(onOpen && {onPress: () => onOpen(title)})}
         {...(canRetry && {onPress: onRetry})}
       />
       {isUploading && <Meter share={upload.progress} />}

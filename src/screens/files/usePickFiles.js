@@ -1,27 +1,48 @@
 import {useTranslation} from 'react-i18next';
 import {messageOf, showToast} from '../../components/toasts';
-import {useServices} from '../../hooks/useServices';
+import {useDevice, useServices} from '../../hooks/useServices';
 import {useSheets} from '../../hooks/useSheets';
 import Camera from './Camera';
 
-export function useStartUpload() {
+/** Gives `keepFiles(picked, limit)`, which resolves to their local keys and names any that it leaves out. */
+export function useKeepFiles() {
+  const {t} = useTranslation();
   const {uploads} = useServices();
-  // A failure shows on the file's row.
-  return localKey => uploads.upload(localKey).catch(() => {});
+
+  return async (picked, limit) => {
+    const localKeys = [];
+    const leftOut = picked.slice(limit).map(({name}) => name);
+    const problems =
+      leftOut.length > 0
+        ? [t('files.leftOut', {names: leftOut.join(', ')})]
+        : [];
+    for (const file of picked.slice(0, limit)) {
+      try {
+        localKeys.push(await uploads.keep(file));
+      } catch (error) {
+        problems.push(`${file.name}: ${messageOf(error)}`);
+      }
+    }
+    if (problems.length > 0) {
+      showToast(problems.join('\n'));
+    }
+    return localKeys;
+  };
 }
 
-/** Gives `pickFiles({title, limit})`, which resolves to the files' local keys. */
+/** Gives `pickFiles({title, limit}, others)`, which resolves to file keys. `others` are further menu actions that do. */
 export function usePickFiles() {
   const {t} = useTranslation();
-  const {device, connection, uploads} = useServices();
+  const device = useDevice();
   const sheets = useSheets();
-  const startUpload = useStartUpload();
+  const keepFiles = useKeepFiles();
 
-  function pick({title, limit}) {
+  return async ({title, limit}, others = []) => {
+    const keep = (picked = []) => keepFiles(picked, limit);
     const fromFiles = {
       icon: 'file-pdf-box',
       title: t('files.fromFiles'),
-      onPress: () => device.pickers.pickFiles({limit}),
+      onPress: () => device.pickers.pickFiles({limit}).then(keep),
     };
     const explainDenied = what =>
       sheets.menu(
@@ -39,18 +60,17 @@ export function usePickFiles() {
       );
     const takePhotos = async () =>
       (await device.camera.requestPermission())
-        ? sheets.open(Camera, {limit})
+        ? sheets.open(Camera, {limit}).then(keep)
         : explainDenied('camera');
     const pickImages = () =>
       device.pickers
         .pickImages({limit})
-        .catch(error =>
+        .then(keep, error =>
           error.code === 'access_denied'
             ? explainDenied('photos')
             : Promise.reject(error),
         );
-
-    return sheets.menu({title}, [
+    const sources = [
       {
         icon: 'camera-outline',
         title: t('files.fromCamera'),
@@ -62,30 +82,13 @@ export function usePickFiles() {
         onPress: pickImages,
       },
       fromFiles,
-    ]);
-  }
+    ];
 
-  return async ({title, limit}) => {
-    const picked = (await pick({title, limit})) ?? [];
-    const localKeys = [];
-    const leftOut = picked.slice(limit).map(({name}) => name);
-    const problems =
-      leftOut.length > 0
-        ? [t('files.leftOut', {names: leftOut.join(', ')})]
-        : [];
-    for (const file of picked.slice(0, limit)) {
-      try {
-        localKeys.push(await uploads.keep(file));
-      } catch (error) {
-        problems.push(`${file.name}: ${messageOf(error)}`);
-      }
-    }
-    if (problems.length > 0) {
-      showToast(problems.join('\n'));
-    }
-    if (connection.isOnline()) {
-      localKeys.forEach(startUpload);
-    }
-    return localKeys;
+    return (
+      (await sheets.menu({title}, [
+        ...(limit > 0 ? sources : []),
+        ...others,
+      ])) ?? []
+    );
   };
 }

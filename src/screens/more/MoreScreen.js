@@ -4,12 +4,16 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import {joined} from '../../hooks/useFormat';
+import {useRecords} from '../../hooks/useRecords';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {UnreadTag} from '../chat';
 
 export default function MoreScreen({navigation}) {
   const {t} = useTranslation();
   const {workspace, me, can} = useWorkspace();
+  const hasHolders = useRecords(({document}) =>
+    document.some(({holder}) => holder),
+  );
   const rowFor = (screen, icon) => ({
     icon,
     title: t(`common.screens.${screen}`),
@@ -32,6 +36,9 @@ export default function MoreScreen({navigation}) {
       <Scroll>
         <Card>
           <Row {...rowFor('Companies', 'domain')} />
+          {hasHolders && (
+            <Row {...rowFor('Holders', 'card-account-details-outline')} />
+          )}
           {can('manageDefaults') && (
             <Row {...rowFor('Categories', 'shape-outline')} />
           )}
@@ -43,6 +50,8 @@ export default function MoreScreen({navigation}) {
         </Card>
         {can('seeTeam') && (
           <Card>
+            <Row {...rowFor('Tray', 'tray-full')} />
+            <Row {...rowFor('Imports', 'table-arrow-left')} />
             <Row {...rowFor('Activity', 'history')} />
             <Row {...rowFor('Bin', 'trash-can-outline')} />
           </Card>

@@ -1,55 +1,60 @@
+import {uniqBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Chip, {ChipGroup} from '../../components/Chip';
-import DaySheet from '../../components/dates/DaySheet';
-import {AS_AMOUNT, TextBox} from '../../components/form/TextField';
 import IconButton from '../../components/IconButton';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import {useFormat} from '../../hooks/useFormat';
+import DaySheet from '../../components/dates/DaySheet';
+import {AS_AMOUNT, TextBox} from '../../components/form/TextField';
+import {joined, useFormat} from '../../hooks/useFormat';
 import {useSheets} from '../../hooks/useSheets';
 import {TOUCH_SIZE, space, themed} from '../../styles/theme';
+import {useFieldWords} from '../more/useFieldWords';
+import OtherDates, {originOf} from './OtherDates';
+import {confidenceOf, kindOfReading} from './readings';
 
 const TONES = {high: 'success', medium: 'warning', low: 'danger'};
 
-export function confidenceOf({confidence}) {
-  if (confidence >= 0.85) {
-    return 'high';
-  }
-  return confidence >= 0.6 ? 'medium' : 'low';
-}
+/** As a `typed` expiry. */
+export const NEVER = 'never';
 
-/** One value of a scan: to tick, edit, or swap for another reading. */
-export default function ReadValue({
-  name,
-  isDay,
-  found,
-  choice,
-  error,
-  typed,
-  isFocused,
-  onChange,
-}) {
+/** One value of a review: to tick, edit, or swap for another reading. */
+export default function ReadValue({name, review, typed, onPickLine}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const format = useFormat();
   const sheets = useSheets();
-  const {value, reading, isTicked, isTyping} = choice;
+  const wordsFor = useFieldWords();
+  const {value, reading, isTicked, isTyping} = review.choices[name];
+  const found = review.found[name];
+  const kind = kindOfReading(name);
+  const error = review.errorOf(name);
+  const isFocused = review.focus === name;
   const label = t(`common.fields.${name}`);
-  const inWords = each => (isDay ? format.day(each, 'long') : each);
-  const readings =
-    found?.alternatives.length > 0 ? [found, ...found.alternatives] : [];
-  const replaces = isTicked && Boolean(typed) && typed !== value;
+  const change = changes => review.change(name, changes);
+  const choose = each =>
+    change({value: each.value, reading: each, isTicked: true});
+  const inWords = each =>
+    kind === 'day' ? format.day(each, 'long') : wordsFor({[name]: each})[name];
+  const readings = found ? [found, ...found.alternatives] : [];
+  const dates = uniqBy(
+    [...readings, ...review.scan.dates],
+    each => each.value,
+  ).map(each => ({
+    ...review.scan.dates.find(date => date.value === each.value),
+    ...each,
+  }));
 
   async function edit() {
-    if (!isDay) {
-      onChange({isTyping: true});
+    if (kind !== 'day') {
+      change({isTyping: true});
       return;
     }
     const day = await sheets.open(DaySheet, {title: label, day: value});
     if (day !== undefined) {
-      onChange({value: day, isTicked: day !== null});
+      change({value: day, isTicked: day !== null});
     }
   }
 
@@ -62,11 +67,11 @@ export default function ReadValue({
           aria-checked={isTicked}
           label={label}
           disabled={!value}
-          onPress={() => onChange({isTicked: !isTicked})}
+          onPress={() => change({isTicked: !isTicked})}
         />
-        <Touchable style={styles.words} onPress={() => onChange({})}>
+        <Touchable style={styles.words} onPress={() => change({})}>
           <Text variant="caption" color="neutral">
-            {label}
+            {joined(label, reading?.value === value && originOf(t, reading))}
           </Text>
           <Text
             variant={value ? 'strong' : 'body'}
@@ -74,18 +79,22 @@ export default function ReadValue({
             {value ? inWords(value) : t('scan.notFound')}
           </Text>
         </Touchable>
-        {reading?.value === value && (
+        {reading?.value === value && 'confidence' in reading && (
           <Tag
             tone={TONES[confidenceOf(reading)]}
             title={t(`scan.confidence.${confidenceOf(reading)}`)}
           />
         )}
-        <IconButton
-          icon="pencil-outline"
-          color="neutral"
-          label={t('scan.edit', {field: label})}
-          onPress={edit}
-        />
+        {kind ? (
+          <IconButton
+            icon="pencil-outline"
+            color="neutral"
+            label={t('scan.edit', {field: label})}
+            onPress={edit}
+          />
+        ) : (
+          <View style={styles.noButton} />
+        )}
       </View>
       <View style={styles.below}>
         {isTyping && (
@@ -93,32 +102,49 @@ export default function ReadValue({
             autoFocus
             label={t('scan.corrected')}
             value={value}
-            onChange={text => onChange({value: text, isTicked: text !== ''})}
-            onBlur={() => onChange({isTyping: false})}
-            {...(name === 'amount' && AS_AMOUNT)}
+            onChange={text => change({value: text, isTicked: text !== ''})}
+            onBlur={() => change({isTyping: false})}
+            {...(kind === 'amount' && AS_AMOUNT)}
           />
         )}
-        <ChipGroup>
-          {readings.map(each => (
-            <Chip
-              key={each.value}
-              title={inWords(each.value)}
-              isChosen={isTicked && each.value === value}
-              onPress={() =>
-                onChange({value: each.value, reading: each, isTicked: true})
-              }
-            />
-          ))}
-        </ChipGroup>
         {error && (
           <Text variant="caption" color="danger" role="alert">
             {t(`problems.${error.message}`)}
           </Text>
         )}
-        {replaces && (
+        {isTicked && Boolean(typed) && typed !== value && (
           <Text variant="caption" color="warning">
-            {t('scan.replaces', {value: inWords(typed)})}
+            {t('scan.replaces', {
+              value:
+                typed === NEVER ? t('documents.doesNotExpire') : inWords(typed),
+            })}
           </Text>
+        )}
+        {kind === 'day' && isFocused && (
+          <OtherDates
+            dates={dates.filter(each => each.value !== value)}
+            onChoose={choose}
+          />
+        )}
+        {kind !== 'day' && (
+          <ChipGroup>
+            {readings
+              .filter(each => each.value !== value)
+              .map(each => (
+                <Chip
+                  key={each.value}
+                  title={inWords(each.value)}
+                  onPress={() => choose(each)}
+                />
+              ))}
+            {kind && isFocused && (
+              <Chip
+                icon="gesture-tap"
+                title={t('scan.pickLine')}
+                onPress={onPickLine}
+              />
+            )}
+          </ChipGroup>
         )}
       </View>
     </View>
@@ -131,6 +157,7 @@ const useStyles = themed(colors =>
     focused: {backgroundColor: colors.primaryFill},
     line: {flexDirection: 'row', alignItems: 'center'},
     words: {flex: 1, minHeight: TOUCH_SIZE, justifyContent: 'center'},
+    noButton: {width: TOUCH_SIZE},
     below: {paddingStart: TOUCH_SIZE, paddingEnd: space.gap},
   }),
 );

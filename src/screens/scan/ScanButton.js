@@ -1,65 +1,117 @@
 import {MAX_FILES} from '@foredue/domain/files';
+import {withConsequences} from '@foredue/domain/renewal';
 import {useNavigation} from '@react-navigation/native';
+import {compact, mapValues, omit, uniq} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
-import {showToast} from '../../components/toasts';
 import {useAction} from '../../hooks/useAction';
 import {useIsOnline} from '../../hooks/useServices';
 import {useSheets} from '../../hooks/useSheets';
 import {usePickFiles} from '../files/usePickFiles';
+import {NEVER} from './ReadValue';
 import ScanProgress from './ScanProgress';
 import ScanReview from './ScanReview';
 
-/** `fields` maps each value that the reader finds to the form's field for it. */
-export default function ScanButton({form, fields}) {
+/** Gives `chooseFiles()`: new ones, which stay attached however the reading goes, or ones that the form has. */
+function useFilesToScan(form, purpose) {
+  const {t} = useTranslation();
+  const pickFiles = usePickFiles();
+  const isReceipt = purpose === 'expense';
+  const field = isReceipt ? 'receiptKey' : 'fileKeys';
+
+  return async () => {
+    const attached = compact([form.getValues(field)].flat());
+    const offer = (keys, detail) => ({
+      icon: 'paperclip',
+      title: t('scan.attached', {count: keys.length}),
+      detail,
+      onPress: () => keys,
+    });
+    const chosen = await pickFiles(
+      {
+        title: t('scan.title'),
+        limit: (isReceipt ? 1 : MAX_FILES) - attached.length,
+      },
+      [
+        ...attached.map((key, place) =>
+          offer(
+            [key],
+            attached.length > 1 &&
+              t('files.fileOf', {file: place + 1, files: attached.length}),
+          ),
+        ),
+        attached.length > 1 && offer(attached),
+      ],
+    );
+    const all = uniq([...attached, ...chosen]);
+    if (all.length > attached.length) {
+      form.setValue(field, isReceipt ? all[0] : all, {shouldDirty: true});
+    }
+    return chosen;
+  };
+}
+
+/**
+ * `fields` maps each value that the reader finds to the form's field for it. A
+ * form that has no field for the `currency` gives its own.
+ */
+export default function ScanButton({
+  form,
+  fields,
+  purpose = 'document',
+  currency,
+  mayNeverExpire,
+  onCategory,
+}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const sheets = useSheets();
-  const pickFiles = usePickFiles();
+  const chooseFiles = useFilesToScan(form, purpose);
   const isOnline = useIsOnline();
-  const [hasFailed, setHasFailed] = useState(false);
-  const fill = (name, value) =>
-    form.setValue(name, value, {shouldDirty: true, shouldValidate: true});
+  // A scan has been counted, so it stays here to be opened again.
+  const [last, setLast] = useState({});
 
   async function review(scan) {
-    const typed = Object.fromEntries(
-      Object.entries(fields).map(([name, field]) => [
-        name,
-        form.getValues(field),
-      ]),
+    const isForeign =
+      currency && (scan.result.currency?.value ?? currency) !== currency;
+    const typed = mapValues(omit(fields, isForeign ? ['amount'] : []), field =>
+      form.getValues(field),
     );
-    const accepted = await sheets.open(ScanReview, {scan, typed});
-    for (const [name, value] of Object.entries(accepted ?? {})) {
-      fill(fields[name], value);
+    if (mayNeverExpire) {
+      typed.expiryDate ??= NEVER;
+    }
+    const accepted = (await sheets.open(ScanReview, {scan, typed})) ?? {};
+    if (accepted.categoryId) {
+      onCategory(typed.categoryId, accepted.categoryId);
+    }
+    for (const [name, value] of Object.entries(
+      withConsequences({}, accepted),
+    )) {
+      form.setValue(fields[name], value, {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
     }
   }
 
   const scanning = useAction(async () => {
-    const attached = form.getValues('fileKeys');
-    if (attached.length >= MAX_FILES) {
-      showToast(t('problems.tooManyFiles'));
-      return;
-    }
-    const [localKey] = await pickFiles({title: t('scan.title'), limit: 1});
-    if (!localKey) {
-      return;
-    }
-    // The file stays attached however the reading goes.
-    fill('fileKeys', [...attached, localKey]);
-
-    const {scan, error} = (await sheets.open(ScanProgress, {localKey})) ?? {};
-    const isOverQuota = error?.code === 'plan_limit';
-    setHasFailed(Boolean(error) && !isOverQuota);
-    if (isOverQuota) {
-      navigation.navigate('Plan', {reason: error.message});
-    } else if (error) {
-      AccessibilityInfo.announceForAccessibility(t('scan.failed'));
-    } else if (scan) {
-      await review(scan);
+    const fileKeys = await chooseFiles();
+    const outcome =
+      fileKeys.length > 0 &&
+      (await sheets.open(ScanProgress, {fileKeys, purpose}));
+    if (outcome?.error?.code === 'plan_limit') {
+      navigation.navigate('Plan', {reason: outcome.error.message});
+    } else if (outcome) {
+      setLast(outcome);
+      await (outcome.scan
+        ? review(outcome.scan)
+        : AccessibilityInfo.announceForAccessibility(
+            t(`scan.${outcome.failure}`),
+          ));
     }
   });
 
@@ -73,8 +125,16 @@ export default function ScanButton({form, fields}) {
           disabled={!isOnline}
           onPress={scanning.run}
         />
+        {last.scan && (
+          <Row
+            icon="text-box-check-outline"
+            title={t('scan.review')}
+            detail={t('scan.again')}
+            onPress={() => review(last.scan)}
+          />
+        )}
       </Card>
-      {hasFailed && <Banner text={t('scan.failed')} />}
+      {last.failure && <Banner text={t(`scan.${last.failure}`)} />}
     </>
   );
 }

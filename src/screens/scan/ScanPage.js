@@ -1,11 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Image, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
-import {useFileQuery, useFiles} from '../../hooks/useFiles';
+import Touchable from '../../components/Touchable';
 import {radius, space, themed} from '../../styles/theme';
+import PagePicture, {overBox} from './PagePicture';
 
-const HEIGHT = 200;
+const HEIGHT = 170;
 const MAX_ZOOM = 1.6;
 // The marked value takes this much of the width, which leaves its label in view.
 const SHARE_OF_WIDTH = 0.4;
@@ -30,51 +31,39 @@ function placeFor(box, page, frameWidth) {
   };
 }
 
-const percent = fraction => `${fraction * 100}%`;
+const TOP_OF_PAGE = {x: 0, y: 0, width: 1, height: 0};
 
 /** The scanned page, zoomed to the {page, box} where a value was read. */
-export default function ScanPage({scan, reading: {page, box}}) {
+export default function ScanPage({scan, reading, onPress}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const files = useFiles();
+
   const [frameWidth, setFrameWidth] = useState(0);
-  const {data: picture} = useFileQuery(['scanned', scan.id, page], () =>
-    files.scannedPage(scan.id, page),
-  );
-  const size = scan.pages.find(each => each.page === page);
+  const marked =
+    reading?.box && scan.pages.find(each => each.page === reading.page);
+  const size = marked ?? scan.pages[0];
+  const box = marked ? reading.box : TOP_OF_PAGE;
   const {width, height, x, y} = placeFor(box, size, frameWidth);
   const placed = useAnimatedStyle(() => ({
     width: withTiming(width),
     height: withTiming(height),
     transform: [{translateX: withTiming(x)}, {translateY: withTiming(y)}],
   }));
-  const marked = {
-    start: percent(box.x),
-    top: percent(box.y),
-    width: percent(box.width),
-    height: percent(box.height),
-  };
-
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('files.page', {page})}
+    <Touchable
+      label={t('files.page', size)}
       style={styles.frame}
+      onPress={onPress}
       onLayout={({nativeEvent}) => setFrameWidth(nativeEvent.layout.width)}>
       <Animated.View style={placed}>
-        {picture && (
-          <Image
-            source={{uri: picture.uri}}
-            resizeMethod="scale"
-            style={StyleSheet.absoluteFill}
-          />
+        <PagePicture scan={scan} page={size.page} />
+        {marked && (
+          <View style={overBox(box)}>
+            <View style={styles.mark} />
+          </View>
         )}
-        <View style={[styles.box, marked]}>
-          <View style={styles.mark} />
-        </View>
       </Animated.View>
-    </View>
+    </Touchable>
   );
 }
 
@@ -90,7 +79,7 @@ const useStyles = themed(colors =>
       backgroundColor: colors.neutralFill,
       overflow: 'hidden',
     },
-    box: {position: 'absolute'},
+
     mark: {
       flex: 1,
       margin: -space.xs,

@@ -1,3 +1,4 @@
+import {meanBy} from 'es-toolkit';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -7,25 +8,23 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import {useServices} from '../../hooks/useServices';
-import {readFile} from './readFile';
+import {isLocalKey} from '../../stores/uploads';
+import {readFiles} from './readFiles';
 
-/** Closes with {scan} or {error}, or with nothing if it is cancelled. */
-export default function ScanProgress({localKey, onClose}) {
+/** Closes with what readFiles gives, or with nothing if it is cancelled. */
+export default function ScanProgress({fileKeys, purpose, onClose}) {
   const {t} = useTranslation();
-  const {client, uploads} = useServices();
-  const {fileKey, progress} = useStore(uploads.store, all => all[localKey]);
+  const services = useServices();
+  const uploads = useStore(services.uploads.store);
+  const shareOf = key =>
+    !isLocalKey(key) || uploads[key].fileKey ? 1 : (uploads[key].progress ?? 0);
+  const progress = meanBy(fileKeys, shareOf);
 
   useEffect(() => {
     const leaving = new AbortController();
-    readFile(
-      {client: client.cancelledBy(leaving.signal), uploads},
-      localKey,
-    ).then(
-      scan => onClose({scan}),
-      error => onClose({error}),
-    );
+    readFiles(services, fileKeys, purpose, leaving.signal).then(onClose);
     return () => leaving.abort();
-  }, [client, uploads, localKey, onClose]);
+  }, [services, fileKeys, purpose, onClose]);
 
   return (
     <Page
@@ -39,14 +38,11 @@ export default function ScanProgress({localKey, onClose}) {
         />
       }>
       <View>
-        <ProgressBar
-          indeterminate={Boolean(fileKey)}
-          progress={progress ?? 0}
-        />
+        <ProgressBar indeterminate={progress === 1} progress={progress} />
       </View>
       <EmptyState
         icon="line-scan"
-        title={t(fileKey ? 'scan.reading' : 'scan.uploading')}
+        title={t(progress === 1 ? 'scan.reading' : 'scan.uploading')}
         text={t('scan.readingText')}
       />
     </Page>

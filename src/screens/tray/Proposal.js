@@ -1,0 +1,40 @@
+import {useTranslation} from 'react-i18next';
+import Card from '../../components/Card';
+import RecordRow from '../../components/RecordRow';
+import Row from '../../components/Row';
+import Section from '../../components/Section';
+import {useNewFiling} from '../../components/form/FilingFields';
+import {useFormat} from '../../hooks/useFormat';
+import {useOptions} from '../../hooks/useOptions';
+import {useSheets} from '../../hooks/useSheets';
+
+/** What a paper seems to be, and for a new document where it will be filed. */
+export default function Proposal({action, document}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const sheets = useSheets();
+  const {places} = useOptions();
+  const [filing, remember] = useNewFiling('document');
+  const title = t(`tray.proposals.${action}`);
+  const choosePlace = () =>
+    sheets
+      .choose({title: t('tray.fileUnder'), options: places})
+      .then(place => place && remember(place));
+
+  return document ? (
+    <Section title={title}>
+      <Card>
+        <RecordRow record={document} />
+      </Card>
+    </Section>
+  ) : (
+    <Card>
+      <Row
+        icon="plus"
+        title={title}
+        detail={format.place(filing) || t('tray.fileUnder')}
+        {...(places.length > 1 && {onPress: choosePlace})}
+      />
+    </Card>
+  );
+}
