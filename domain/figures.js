@@ -1,8 +1,8 @@
 // The server's counts and totals, worked out from ./records.
-import {countBy, groupBy, range} from 'es-toolkit';
+import {countBy, groupBy, range, takeWhile} from 'es-toolkit';
 import {compareSpending} from './comparison.js';
 import {FIRST_DAY, addDays, monthOf, periodOf, stepMonth} from './dates.js';
-import {outcomeOf} from './deadlines.js';
+import {needsPerson, outcomeOf} from './deadlines.js';
 import {
   calendarItemsIn,
   deadlinesIn,
@@ -98,6 +98,21 @@ export function nextDueIn(records) {
   });
 }
 
+/** What is late, or needs a person within seven days. */
+export function thisWeekIn(records) {
+  const {today} = records;
+  const to = addDays(today, 7);
+  return merged(
+    takeWhile(
+      deadlinesIn(records, {expiresFrom: FIRST_DAY}),
+      ({date}) => date <= to,
+    ).filter(document => needsPerson(document, today)),
+    expensesIn(records, {to, owed: true}).filter(
+      ({paidAutomatically}) => !paidAutomatically,
+    ),
+  );
+}
+
 export const dashboardFiguresIn = records => ({
   counts: documentCountsIn(records),
   unpaidThisMonth: expenseTotalsIn(records, periodOf(records.today, 'month'))
@@ -152,14 +167,6 @@ export function overdueIn(records, {to, ...filters}) {
   });
 }
 
-export function overdueCountsIn(records, filters) {
-  const {expired, overdue} = countsByStatus(overdueIn(records, filters), [
-    'expired',
-    'overdue',
-  ]);
-  return {documents: expired, expenses: overdue};
-}
-
 export function comparisonIn(records, {period, previous, current, ...filters}) {
   const around = day =>
     expensesIn(records, {...filters, ...periodOf(day, period)});
@@ -187,7 +194,13 @@ export function openCountsIn(records, {by, ...filters}) {
 export const monthsIn = (records, {first, ...filters}) =>
   range(12)
     .map(step => periodOf(stepMonth(first, step), 'month'))
-    .map(month => ({
-      first: month.from,
-      ...sumsOf(records, calendarItemsIn(records, {...filters, ...month})),
-    }));
+    .map(month => {
+      const items = calendarItemsIn(records, {...filters, ...month});
+      const payments = items.filter(({kind}) => kind === 'expense');
+      return {
+        first: month.from,
+        ...sumsOf(records, items),
+        payments: payments.length,
+        spending: totalOf(records, payments),
+      };
+    });

@@ -36,10 +36,33 @@ export function safeFileName(words) {
 }
 
 /** A shared file is named after its document: "Trade licence (2).pdf". */
-export function sharedFileName({title, holder, fileKeys}, fileKey) {
+export function sharedFileName(
+  {title, holder, distinction, fileKeys},
+  fileKey,
+) {
   const place =
     fileKeys.length > 1 ? ` (${fileKeys.indexOf(fileKey) + 1})` : '';
-  return `${compact([title, holder]).map(safeFileName).join(' - ')}${place}.${extensionOf(fileKey)}`;
+  return `${compact([title, holder, distinction]).map(safeFileName).join(' - ')}${place}.${extensionOf(fileKey)}`;
+}
+
+/** Gives a document whose files would be named like another's its place, or else its number, as a `distinction`. */
+export function distinguished(document, others, nameOf) {
+  const placeOf = ({companyId, branchId}) => nameOf(branchId ?? companyId);
+  const namesakes = others.filter(
+    ({lastingId, title, holder}) =>
+      title === document.title &&
+      holder === document.holder &&
+      lastingId !== document.lastingId,
+  );
+  const sharesPlace = namesakes.some(
+    other => placeOf(other) === placeOf(document),
+  );
+  return namesakes.length === 0
+    ? document
+    : {
+        ...document,
+        distinction: sharesPlace ? document.number : placeOf(document),
+      };
 }
 
 /** Gives a function that numbers a file's name if it has been given that name before. */

@@ -4,6 +4,7 @@ export const LANGUAGES = ['en', 'es'];
 const DATE_LOCALES = {en: 'en-GB', es: 'es'};
 
 const DAY_STYLES = {
+  shortest: {day: 'numeric', month: 'short'},
   short: {day: 'numeric', month: 'short', year: 'numeric'},
   long: {day: 'numeric', month: 'long', year: 'numeric'},
   dayAndMonth: {day: 'numeric', month: 'long'},

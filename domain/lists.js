@@ -2,8 +2,8 @@
 import {orderBy, pick} from 'es-toolkit';
 import {FIRST_DAY, LAST_DAY} from './dates.js';
 import {FILING_FIELDS, NOBODY} from './filing.js';
+import {findAmong} from './finding.js';
 import {byDate, merged, placeIn} from './records.js';
-import {foundBy} from './search.js';
 import {CURRENT_STATUSES, isNotStarted, isOwed} from './status.js';
 
 /** What has no date is in no range. */
@@ -39,7 +39,7 @@ export function documentsIn(records, filters = {}) {
     between(records.document, expiresFrom, expiresTo),
     filters,
   );
-  const found = (q ? foundBy(q, filed) : filed).filter(
+  const found = (q ? findAmong(records, filed, q) : filed).filter(
     document =>
       (status ? document.status === status : document.status !== 'archived') &&
       (!notStarted || isNotStarted(document, records.today)),
@@ -48,9 +48,10 @@ export function documentsIn(records, filters = {}) {
 }
 
 export function expensesIn(records, filters = {}) {
-  const {from, to, status, owed, documentId} = filters;
+  const {q, from, to, status, owed, documentId} = filters;
+  const filed = filedUnder(between(records.expense, from, to), filters);
   const lastingIdOf = id => records.byId.get(id)?.lastingId ?? id;
-  return filedUnder(between(records.expense, from, to), filters).filter(
+  return (q ? findAmong(records, filed, q) : filed).filter(
     expense =>
       (!status || expense.status === status) &&
       (!owed || isOwed(expense)) &&

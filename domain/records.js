@@ -3,7 +3,7 @@
 import {mapValues} from 'es-toolkit';
 import {LAST_DAY} from './dates.js';
 import {noticeByOf, openNoticeOf} from './deadlines.js';
-import {searchTextOf} from './search.js';
+import {findableTextOf} from './finding.js';
 import {documentStatus, expenseStatus, isArchived} from './status.js';
 
 const KINDS = [
@@ -29,7 +29,9 @@ export const recordOf = (kind, values) => ({
   // A category has a kind of its own.
   ...(kind === 'category' && {categoryKind: values.kind}),
   // Folding the text takes too long to do at each launch.
-  ...(kind === 'document' && {searchText: searchTextOf(values)}),
+  ...((kind === 'document' || kind === 'expense') && {
+    searchText: findableTextOf(values),
+  }),
 });
 
 function asOf(today, record) {

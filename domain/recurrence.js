@@ -15,6 +15,7 @@ export const REPEATED_FIELDS = [
   'amount',
   'currency',
   'paidAutomatically',
+  'notes',
 ];
 
 /** These belong to a series as a whole. */

@@ -38,13 +38,13 @@ const piecesOf = text => fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 export const comparable = text => piecesOf(text ?? '').join('');
 
 /** Each word as the pieces that its punctuation leaves. */
-const wordsOf = text =>
+export const wordsOf = text =>
   text
     .split(/\s+/)
     .map(piecesOf)
     .filter(pieces => pieces.length > 0);
 
-/** What a search looks in. A number is one word, however it is spaced. */
+/** What the server's search looks in. A number is one word, however it is spaced. */
 export const searchTextOf = ({title, number, issuer, holder}) =>
   [
     ...wordsOf(title),

@@ -16,7 +16,8 @@ import {exportRoutes} from './exports/routes.js';
 import {fileRoutes} from './files/routes.js';
 import {historyRoutes} from './history/routes.js';
 import {importRoutes} from './imports/routes.js';
-import {linkRoutes, sharedPageRoutes} from './links/routes.js';
+import {linkRoutes} from './links/routes.js';
+import {sharedPageRoutes} from './links/sharedPageRoutes.js';
 import {messageRoutes} from './messages/routes.js';
 import {notificationRoutes} from './notifications/routes.js';
 import {paperRoutes} from './papers/routes.js';
@@ -25,6 +26,7 @@ import {reminderLinkRoutes} from './reminders/linkRoutes.js';
 import {reminderRoutes} from './reminders/routes.js';
 import {reportRoutes} from './reports/routes.js';
 import {scanRoutes} from './scans/routes.js';
+import {searchRoutes} from './search/routes.js';
 import {invitationRoutes, memberRoutes} from './team/routes.js';
 import {whatsAppRoutes} from './whatsapp/routes.js';
 import {ownWorkspaceRoutes, workspaceRoutes} from './workspaces/routes.js';
@@ -32,7 +34,6 @@ import {ownWorkspaceRoutes, workspaceRoutes} from './workspaces/routes.js';
 const OPEN_ROUTES = [
   healthRoutes,
   signInRoutes,
-  sharedPageRoutes,
   reminderLinkRoutes,
   feedRoutes,
 ];
@@ -61,6 +62,7 @@ const MEMBER_ROUTES = [
   exportRoutes,
   paperRoutes,
   importRoutes,
+  searchRoutes,
 ];
 
 // A body under another type's name must be read or refused, never passed over.
@@ -97,8 +99,8 @@ export const createApp = services =>
     .set('query parser', withoutBlanks)
     .disable('etag')
     .use(helmet(), startContext({...services, startedAt: services.clock.now()}))
-    // The webhook's signature covers the raw body, so it comes before parsing.
-    .use(whatsAppRoutes)
+    // These read their own bodies: a signed one, and those of pages' forms.
+    .use(whatsAppRoutes, sharedPageRoutes)
     .use(express.json({limit: '200kb', type: isNoUpload}))
     .use(OPEN_ROUTES)
     .use(requireAccount, ACCOUNT_ROUTES)

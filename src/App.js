@@ -7,12 +7,12 @@ import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import ScreenBoundary from './components/ScreenBoundary';
-import {Toasts} from './components/toasts';
+import {leaveToastBehind} from './components/toasts';
 import {useOnReturn} from './hooks/useOnReturn';
 import {ServicesContext} from './hooks/useServices';
 import {startLanguage} from './locales';
-import {createLinking} from './navigation/linking';
 import Routes from './navigation/Routes';
+import {createLinking} from './navigation/linking';
 import {useNavigationTheme, usePaperTheme} from './styles/libraryThemes';
 import {themed} from './styles/theme';
 import {startServices} from './sync/startServices';
@@ -28,6 +28,7 @@ function Session({store, navigationProps}) {
       <QueryClientProvider client={services.queries}>
         <NavigationContainer
           theme={theme}
+          onStateChange={leaveToastBehind}
           initialState={
             services.opensOn && {routes: [{name: 'Tabs'}, services.opensOn]}
           }
@@ -64,7 +65,6 @@ export default function App({device, navigationProps}) {
         <PaperProvider theme={usePaperTheme()}>
           <StatusBar barStyle="light-content" />
           {store && <Session store={store} navigationProps={navigationProps} />}
-          <Toasts />
         </PaperProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -64,4 +64,6 @@ export default {
   row_bad_value: 'This value is missing or cannot be used.',
   row_too_long: 'Its notes are over 2,000 characters.',
   row_read_only: 'Its company or branch is over the plan’s limit.',
+  password: 'Use at least 4 characters.',
+  tooManyLinked: 'A link holds at most 50 documents.',
 };

@@ -65,4 +65,6 @@ export default {
   row_bad_value: 'Este valor falta o no se puede usar.',
   row_too_long: 'Sus notas superan los 2000 caracteres.',
   row_read_only: 'Su empresa o sucursal supera el límite del plan.',
+  password: 'Usa al menos 4 caracteres.',
+  tooManyLinked: 'Un enlace admite como máximo 50 documentos.',
 };

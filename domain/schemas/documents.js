@@ -140,7 +140,27 @@ export const documentFilters = z
   })
   .partial();
 
-export const newLink = z.strictObject({days: z.literal(LINK_DAYS).default(7)});
+export const MAX_LINKED = 50;
+
+export const newLink = z.strictObject({
+  days: z.literal(LINK_DAYS).default(7),
+  password: field
+    .orNull(field.text.min(4, 'password').max(120, 'max120'))
+    .optional(),
+  // For whom it is, as a note to the team.
+  recipient: field.orNull(field.line).optional(),
+});
+
+export const newLinkToMany = newLink.extend({
+  documentIds: z
+    .array(field.id)
+    .min(1, 'required')
+    .max(MAX_LINKED, 'tooManyLinked'),
+});
+
+export const fileSearch = z.object({
+  q: field.text.max(120, 'max120').default(''),
+});
 
 export const newPaper = z.strictObject({fileKey: field.fileKey});
 

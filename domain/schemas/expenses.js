@@ -20,6 +20,7 @@ export const expenseFields = z.strictObject({
   status: z.enum(CHOSEN_EXPENSE_STATUSES).optional(),
   paidAt: field.orNull(field.day).optional(),
   paidAutomatically: z.boolean().optional(),
+  notes: field.notes.optional(),
   receiptKey: field.orNull(field.fileKey).optional(),
 });
 

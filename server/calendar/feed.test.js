@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {range} from 'es-toolkit';
 import ICAL from 'ical.js';
 import {startBusiness} from '../../dev/testing/business.js';
 import {shareTestServer} from '../../dev/testing/sharedServer.js';
@@ -168,4 +169,17 @@ test('a feed stops when its member is removed', async () => {
   await owner.delete(`/members/${manager.uid}`);
 
   assert.equal((await fetch(url)).status, 404);
+});
+
+test('an event’s description is its link', async () => {
+  const {url, path} = await withFeed();
+
+  assert.ok((await eventsAt(url))[0].description.endsWith(`/open${path}`));
+});
+
+test('the feed holds a year of payments however many series there are', async () => {
+  const {addExpense, url} = await withFeed({expiryDate: null});
+  await Promise.all(range(90).map(() => addExpense({recurrence: 'monthly'})));
+
+  assert.equal((await eventsAt(url)).length, 90 * 12);
 });

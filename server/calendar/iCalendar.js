@@ -15,15 +15,17 @@ const eventOf = ({id, day, sequence, summary, url}, stamp) => [
     property('dtstart', 'date', day),
     property('summary', 'text', summary),
     property('url', 'uri', url),
+    // Google Calendar shows no event's URL.
+    property('description', 'text', url),
     property('transp', 'text', 'TRANSPARENT'),
   ],
   [],
 ];
 
 /** A calendar of all-day events, which asks to be fetched again every hour. */
-export function writeCalendar({name, now}, events) {
+export async function* writeCalendar({name, now}, batches) {
   const stamp = ICAL.Time.fromJSDate(now, true).toString();
-  return ICAL.stringify([
+  const empty = ICAL.stringify([
     'vcalendar',
     [
       property('version', 'text', '2.0'),
@@ -32,6 +34,12 @@ export function writeCalendar({name, now}, events) {
       property('refresh-interval', 'duration', 'PT1H'),
       property('x-published-ttl', 'unknown', 'PT1H'),
     ],
-    events.map(event => eventOf(event, stamp)),
+    [],
   ]);
+  const end = empty.lastIndexOf('END:VCALENDAR');
+  yield empty.slice(0, end);
+  for await (const events of batches) {
+    yield events.map(event => ICAL.stringify(eventOf(event, stamp))).join('');
+  }
+  yield empty.slice(end);
 }

@@ -2,8 +2,9 @@ import {calendarFilters, calendarRange} from '@foredue/domain/schemas/calendar';
 import {Router} from 'express';
 import {answer, writeSecret} from '../core/http/handlers.js';
 import {parse} from '../core/http/refusals.js';
+import {stream} from '../files/sending.js';
 import {countCalendar, countOverdue} from './counts.js';
-import {renderFeed, resetFeed} from './feed.js';
+import {openFeedOrThrow, resetFeed} from './feed.js';
 import {listCalendarItems} from './items.js';
 
 export const calendarRoutes = Router()
@@ -30,7 +31,7 @@ export const calendarRoutes = Router()
 export const feedRoutes = Router().get(
   '/feeds/:token.ics',
   async ({params}, response) => {
-    const feed = await renderFeed(response.locals.context, params.token);
-    response.type('text/calendar').send(feed);
+    const feed = await openFeedOrThrow(response.locals.context, params.token);
+    await stream(feed, response.type('text/calendar'));
   },
 );

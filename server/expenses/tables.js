@@ -23,6 +23,7 @@ const repeatedColumns = () => ({
   recurrence: text().notNull().default('none'),
   recurrenceEnd: date(),
   paidAutomatically: boolean().notNull().default(false),
+  notes: text().notNull().default(''),
   // Never 'overdue', which is worked out from the due date.
   status: text().notNull().default('unpaid'),
 });

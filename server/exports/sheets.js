@@ -98,6 +98,7 @@ export const SHEETS = {
       'currency',
       'recurrence',
       'recurrenceEnd',
+      'notes',
       'files',
       'documentId',
       'id',

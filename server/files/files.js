@@ -5,6 +5,7 @@ import {arrayContains, eq, exists, or} from 'drizzle-orm';
 import {ofWorkspace, visible} from '../core/access/membership.js';
 import {isAnyOf} from '../core/database/queries.js';
 import {firstOrThrow, invalid} from '../core/http/refusals.js';
+import {queueJob} from '../core/jobs/queue.js';
 import {documents} from '../documents/tables.js';
 import {expenses} from '../expenses/tables.js';
 import {papers} from '../papers/tables.js';
@@ -39,6 +40,9 @@ function mayOpen(context, key) {
 export const findFileOrThrow = (context, key) =>
   firstOrThrow(context.db.select().from(files).where(mayOpen(context, key)));
 
+export const queueTextReading = context =>
+  queueJob(context, 'fileText', 'next');
+
 export async function attachFiles(context, keys = [], field) {
   for (const key of keys) {
     // One statement, so that the clean-up cannot take the file in between.
@@ -51,6 +55,7 @@ export async function attachFiles(context, keys = [], field) {
     }
     // A paper leaves the tray by being filed.
     await context.db.delete(papers).where(eq(papers.fileKey, key));
+    await queueTextReading(context);
   }
 }
 

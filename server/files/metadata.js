@@ -2,6 +2,7 @@ import {FILE_TYPES, typeOf} from '@foredue/domain/files';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import {notFound} from '../core/http/refusals.js';
+import {openPart} from './fileStore.js';
 import {contentOf} from './files.js';
 import {sendFile} from './sending.js';
 
@@ -15,17 +16,27 @@ const upright = bytes =>
     .jpeg({quality: 92, force: false})
     .toBuffer();
 
-/** Sends a picture without the place, author and device that a camera records. */
+const isPdf = key => typeOf(key) === FILE_TYPES.pdf;
+
+/** Without the place, author and device that a camera records. One that cannot be decoded cannot be cleaned, so it is empty. */
+const cleanPicture = (context, key) =>
+  oneAtATime(async () =>
+    upright((await contentOf(context, key)).bytes).catch(() => Buffer.alloc(0)),
+  );
+
+export const openWithoutMetadata = async (context, key) =>
+  isPdf(key)
+    ? openPart(context, key, 'original')
+    : [await cleanPicture(context, key)];
+
 export async function sendWithoutMetadata(response, file) {
-  const {context} = response.locals;
-  if (typeOf(file.key) === FILE_TYPES.pdf) {
+  if (isPdf(file.key)) {
     await sendFile(response, file);
     return;
   }
-  const picture = await oneAtATime(async () => {
-    const {bytes} = await contentOf(context, file.key);
-    // One that cannot be decoded cannot be cleaned either, so it is not handed out.
-    return upright(bytes).catch(() => Promise.reject(notFound()));
-  });
+  const picture = await cleanPicture(response.locals.context, file.key);
+  if (picture.length === 0) {
+    throw notFound();
+  }
   response.attachment(file.name).type(typeOf(file.key)).send(picture);
 }

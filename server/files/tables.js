@@ -15,6 +15,8 @@ export const files = pgTable(
     contentHash: text(),
     // 'pending', 'ready' or 'none'.
     thumbnail: text().notNull().default('pending'),
+    // From when its text may be read. It is null once that has been done.
+    textDueAt: instant().default(sql`'epoch'`),
     // The uploader, until the file is first attached.
     heldBy: uuid(),
     unusedSince: instant(),
@@ -23,6 +25,9 @@ export const files = pgTable(
   table => [
     index().on(table.workspaceId, table.contentHash),
     index().on(table.unusedSince),
+    index('files_without_text')
+      .on(table.createdAt)
+      .where(sql`text_due_at is not null and unused_since is null`),
     index('files_without_thumbnail')
       .on(table.createdAt)
       .where(sql`thumbnail = 'pending'`),

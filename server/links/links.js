@@ -1,75 +1,155 @@
 import {addTime} from '@foredue/domain/dates';
-import {and, desc, eq, gt, lte, sql} from 'drizzle-orm';
-import {intersection} from 'es-toolkit';
-import {requirePermission} from '../core/access/membership.js';
 import {
-  deleteRecord,
-  findRecordOrThrow,
-  insertRecord,
-} from '../core/database/records.js';
+  createUniqueNamer,
+  distinguished,
+  sharedFileName,
+} from '@foredue/domain/files';
+import {canSee} from '@foredue/domain/permissions';
+import {and, desc, eq, gt, inArray, lte, sql} from 'drizzle-orm';
+import {groupBy, intersection, keyBy, omit, pick, uniq} from 'es-toolkit';
+import {branches, companies} from '../companies/tables.js';
+import {ofWorkspace, requirePermission} from '../core/access/membership.js';
+import {insertAll} from '../core/database/queries.js';
+import {deleteRecord, insertRecord} from '../core/database/records.js';
 import {firstOrThrow} from '../core/http/refusals.js';
 import {sharedUrl} from '../core/http/urls.js';
 import {hashOf, newSecret} from '../core/secrets.js';
 import {findDocumentOrThrow} from '../documents/reads.js';
 import {documents} from '../documents/tables.js';
+import {filesOf} from '../files/files.js';
 import {workspaces} from '../workspaces/tables.js';
-import {shareLinks} from './tables.js';
+import {hashPassword} from './passwords.js';
+import {shareLinks, sharedDocuments} from './tables.js';
 
-const presentLink = (link, {version}) => ({
-  ...link,
-  version,
-  tokenHash: undefined,
-});
-
-const selectLiveLinks = ({db, now}, condition) =>
-  db
-    .select({link: shareLinks, document: documents, workspace: workspaces})
+/** Each is {link, workspace, documents}, and each document has the files that were shared and are still attached. */
+async function liveLinks({db, now}, condition) {
+  const rows = await db
+    .select({
+      link: shareLinks,
+      workspace: workspaces,
+      document: documents,
+      sharedKeys: sharedDocuments.fileKeys,
+    })
     .from(shareLinks)
-    .innerJoin(documents, eq(documents.id, shareLinks.documentId))
+    .innerJoin(sharedDocuments, eq(sharedDocuments.linkId, shareLinks.id))
+    .innerJoin(documents, eq(documents.id, sharedDocuments.documentId))
     .innerJoin(workspaces, eq(workspaces.id, shareLinks.workspaceId))
     .where(and(gt(shareLinks.expiresAt, now), condition))
-    .orderBy(desc(shareLinks.createdAt));
+    .orderBy(desc(shareLinks.createdAt), documents.title, documents.id);
+  return Object.values(groupBy(rows, ({link}) => link.id)).map(its => ({
+    ...pick(its[0], ['link', 'workspace']),
+    documents: its.map(({document, sharedKeys}) => ({
+      ...document,
+      fileKeys: intersection(document.fileKeys, sharedKeys),
+    })),
+  }));
+}
 
-export async function createLink(context, documentId, {days}) {
-  const document = await findDocumentOrThrow(context, documentId);
+/** A link is seen by those who may see all that it holds. */
+async function visibleLinks(context, condition) {
+  const all = await liveLinks(
+    context,
+    ofWorkspace(context, shareLinks, condition),
+  );
+  return all
+    .filter(shared =>
+      shared.documents.every(document => canSee(context.member, document)),
+    )
+    .map(({link, documents: held}) => ({
+      ...omit(link, ['tokenHash', 'passwordHash']),
+      hasPassword: Boolean(link.passwordHash),
+      documents: held.map(document =>
+        pick(document, ['id', 'title', 'version']),
+      ),
+      ...(held.length === 1 && {
+        documentId: held[0].id,
+        version: held[0].version,
+      }),
+    }));
+}
+
+export async function createLink(
+  context,
+  {documentIds, days, password, recipient},
+) {
+  const held = [];
+  for (const id of uniq(documentIds)) {
+    held.push(await findDocumentOrThrow(context, id));
+  }
   requirePermission(context, 'editItems');
   const token = newSecret();
-  const link = await insertRecord(context, shareLinks, {
-    documentId,
-    fileKeys: document.fileKeys,
+  const {id: linkId} = await insertRecord(context, shareLinks, {
+    recipient,
     tokenHash: hashOf(token),
+    passwordHash: password && (await hashPassword(token, password)),
     createdBy: context.uid,
     createdAt: context.now,
     expiresAt: addTime(context.now, days, 'days'),
   });
-  return {...presentLink(link, document), url: sharedUrl(context, token)};
+  await insertAll(
+    context.db,
+    sharedDocuments,
+    held.map(({id, fileKeys}) => ({linkId, documentId: id, fileKeys})),
+  );
+  const [link] = await visibleLinks(context, eq(shareLinks.id, linkId));
+  return {...link, url: sharedUrl(context, token)};
 }
 
+export const listLinks = async (context, condition) => ({
+  items: await visibleLinks(context, condition),
+  nextCursor: null,
+});
+
 /** The links to every version, so that a renewal hides none that still works. */
-export async function listLinks(context, documentId) {
+export async function listLinksTo(context, documentId) {
   const {lastingId} = await findDocumentOrThrow(context, documentId);
-  const rows = await selectLiveLinks(
+  return listLinks(
     context,
-    eq(documents.lastingId, lastingId),
+    inArray(
+      shareLinks.id,
+      context.db
+        .select({id: sharedDocuments.linkId})
+        .from(sharedDocuments)
+        .innerJoin(documents, eq(documents.id, sharedDocuments.documentId))
+        .where(eq(documents.lastingId, lastingId)),
+    ),
   );
-  const items = rows.map(({link, document}) => presentLink(link, document));
-  return {items, nextCursor: null};
 }
 
 export async function revokeLink(context, id) {
-  const link = await findRecordOrThrow(context, shareLinks, id);
-  await findDocumentOrThrow(context, link.documentId);
+  await firstOrThrow(visibleLinks(context, eq(shareLinks.id, id)));
   requirePermission(context, 'editItems');
   await deleteRecord(context, shareLinks, id);
 }
 
-/** {link, document, workspace}, with the files that were shared and are still attached. */
-export async function findSharedOrThrow(context, token) {
-  const shared = await firstOrThrow(
-    selectLiveLinks(context, eq(shareLinks.tokenHash, hashOf(token))),
+export const findSharedOrThrow = (context, token) =>
+  firstOrThrow(liveLinks(context, eq(shareLinks.tokenHash, hashOf(token))));
+
+/** All of a link's files, each with its `documentId`. The name that one was uploaded under is the team's own business. */
+export async function sharedFilesOf(context, {workspace, documents: held}) {
+  const placesIn = table =>
+    context.db.select().from(table).where(ofWorkspace({workspace}, table));
+  const places = keyBy(
+    [...(await placesIn(companies)), ...(await placesIn(branches))],
+    ({id}) => id,
   );
-  const fileKeys = intersection(shared.document.fileKeys, shared.link.fileKeys);
-  return {...shared, document: {...shared.document, fileKeys}};
+  const stored = keyBy(
+    await filesOf(context, {fileKeys: held.flatMap(({fileKeys}) => fileKeys)}),
+    ({key}) => key,
+  );
+  const unique = createUniqueNamer();
+  return held.flatMap(document =>
+    document.fileKeys.map(key => ({
+      ...stored[key],
+      documentId: document.id,
+      name: unique(
+        sharedFileName(
+          distinguished(document, held, id => places[id].name),
+          key,
+        ),
+      ),
+    })),
+  );
 }
 
 export const countOpening = ({db}, link) =>

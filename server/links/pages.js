@@ -2,6 +2,7 @@
 import {todayIn} from '@foredue/domain/dates';
 import {extensionOf} from '@foredue/domain/files';
 import {formatDay} from '@foredue/domain/format';
+import {pick} from 'es-toolkit';
 import {sharedUrl} from '../core/http/urls.js';
 import {translatorFor} from '../core/locales/index.js';
 import {renderHtml} from '../core/templates/index.js';
@@ -15,40 +16,69 @@ function validityOf(t, {expiryDate}, today) {
     : {tone: 'success', text: t('pages.validUntil', {expiryDate})};
 }
 
-export function sharedDocumentPage(context, token, shared, files) {
+export function sharedDocumentPage(
+  context,
+  token,
+  {link, documents, workspace},
+  files,
+) {
   const {language, now} = context;
-  const {link, document, workspace} = shared;
   const t = translatorFor(language);
-  const facts = {
-    number: document.number,
-    issuer: document.issuer,
-    issueDate:
-      document.issueDate && formatDay(document.issueDate, language, 'long'),
-  };
-  const urlOf = file => `${sharedUrl(context, token)}/files/${file.key}`;
+  const url = sharedUrl(context, token);
 
-  return renderHtml('sharedDocument', {
-    language,
-    heading: document.title,
+  const describeFile = ({key, thumbnail}, index, all) => ({
+    url: `${url}/files/${key}`,
+    hasThumbnail: thumbnail === 'ready',
+    label: t('pages.download', {
+      type: extensionOf(key).toUpperCase(),
+      place: index + 1,
+      count: all.length,
+    }),
+  });
+
+  const describe = document => ({
+    title: document.title,
     validity: validityOf(t, document, todayIn(workspace.timeZone, now)),
-    facts: Object.entries(facts)
+    facts: Object.entries({
+      ...pick(document, ['holder', 'number', 'issuer']),
+      issueDate:
+        document.issueDate && formatDay(document.issueDate, language, 'long'),
+    })
       .filter(([, value]) => value)
       .map(([name, value]) => ({label: t(`pages.${name}`), value})),
     newerVersion: document.nextVersionId && t('pages.newerVersion'),
-    files: files.map((file, index) => ({
-      url: urlOf(file),
-      thumbnailUrl: file.thumbnail === 'ready' && `${urlOf(file)}/thumbnail`,
-      label: t('pages.download', {
-        type: extensionOf(file.key).toUpperCase(),
-        place: index + 1,
-        count: files.length,
-      }),
-    })),
-    noFiles: files.length === 0 && t('pages.noFiles'),
+    files: files
+      .filter(({documentId}) => documentId === document.id)
+      .map(describeFile),
+    noFiles: document.fileKeys.length === 0 && t('pages.noFiles'),
+  });
+
+  return renderHtml('sharedDocument', {
+    language,
+    heading: t('pages.heading', {
+      count: documents.length,
+      title: documents[0].title,
+    }),
+    all: files.length > 1 && {
+      url: `${url}/all.zip`,
+      label: t('pages.downloadAll'),
+    },
+    documents: documents.map(describe),
     footer: t('pages.sharedBy', {
       workspace: workspace.name,
       until: todayIn(workspace.timeZone, link.expiresAt),
     }),
+  });
+}
+
+export function passwordPage({language}, refusal) {
+  const t = translatorFor(language);
+  const {label, ...words} = t('pages.password', {returnObjects: true});
+  return renderHtml('form', {
+    language,
+    ...words,
+    problem: refusal && t(`errors.${refusal.code}`, refusal.values),
+    fields: [{name: 'password', type: 'password', label}],
   });
 }
 

@@ -1,4 +1,11 @@
-import {index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {idColumn, instant, partOf} from '../core/database/columns.js';
 import {documents} from '../documents/tables.js';
 import {workspaceIdColumn} from '../workspaces/tables.js';
@@ -8,14 +15,28 @@ export const shareLinks = pgTable(
   {
     id: idColumn(),
     workspaceId: workspaceIdColumn(),
-    documentId: partOf(() => documents.id),
     tokenHash: text().notNull().unique(),
-    // The files that the document had when it was shared.
-    fileKeys: text().array().notNull().default([]),
+    passwordHash: text(),
+    recipient: text(),
     openings: integer().notNull().default(0),
     createdBy: uuid().notNull(),
     createdAt: instant().notNull(),
     expiresAt: instant().notNull(),
   },
-  table => [index().on(table.documentId), index().on(table.workspaceId)],
+  table => [index().on(table.workspaceId)],
+);
+
+/** A link that has none of these left is dead. */
+export const sharedDocuments = pgTable(
+  'shared_documents',
+  {
+    linkId: partOf(() => shareLinks.id),
+    documentId: partOf(() => documents.id),
+    // The files that the document had when it was shared.
+    fileKeys: text().array().notNull(),
+  },
+  table => [
+    primaryKey({columns: [table.linkId, table.documentId]}),
+    index().on(table.documentId),
+  ],
 );

@@ -24,10 +24,14 @@ const KNOWN_TO_LEADS = [
   'invitationExpiresAt',
 ];
 
+/** Tells one calendar link from the next, and gives neither away. */
+export const feedIdOf = ({feedTokenHash}) => feedTokenHash?.slice(0, 8) ?? null;
+
 export function presentMember({member: viewer}, member) {
   const seesAll = member.uid === viewer.uid || can(viewer, 'seeTeam');
   return {
     id: member.uid,
+    ...(member.uid === viewer.uid && {feedId: feedIdOf(member)}),
     ...pick(member, seesAll ? KNOWN_TO_LEADS : KNOWN_TO_ALL),
   };
 }

@@ -7,7 +7,7 @@ import {first} from '../core/database/queries.js';
 import {firstOrThrow} from '../core/http/refusals.js';
 import {queueJob} from '../core/jobs/queue.js';
 import {storePart} from '../files/fileStore.js';
-import {contentOf} from '../files/files.js';
+import {contentOf, queueTextReading} from '../files/files.js';
 import {writesMonthFirst} from '../reader/region.js';
 import {workspaces} from '../workspaces/tables.js';
 import {scans} from './tables.js';
@@ -132,6 +132,7 @@ export async function readNextScan(context, {isBackground}) {
       .update(scans)
       .set(outcome)
       .where(and(eq(scans.id, scan.id), isPending));
+    await queueTextReading(context);
   }
   return Boolean(scan);
 }

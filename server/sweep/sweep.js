@@ -7,6 +7,7 @@ import {beat} from '../core/jobs/heartbeats.js';
 import {settleEndedTerms} from '../documents/endedTerms.js';
 import {payDirectDebits} from '../expenses/directDebits.js';
 import {removeUnusedFiles} from '../files/cleanup.js';
+import {queueTextReading} from '../files/files.js';
 import {queueLostThumbnails} from '../files/thumbnails.js';
 import {emptyOldBinItems} from '../history/bin.js';
 import {forgetOldImports} from '../imports/previews.js';
@@ -64,6 +65,7 @@ const STEPS = [
   resumeImports,
   queueMailReading,
   queueLostThumbnails,
+  queueTextReading,
   cleanUp,
 ];
 

@@ -3,6 +3,7 @@ import {makeThumbnail} from '../files/thumbnails.js';
 import {runImports} from '../imports/saving.js';
 import {readMail} from '../papers/mail.js';
 import {readNextScan} from '../scans/reading.js';
+import {readNextText} from '../search/texts.js';
 import {sweep} from './sweep.js';
 
 export const FILE_TASKS = {
@@ -11,6 +12,7 @@ export const FILE_TASKS = {
     work: context => readNextScan(context, {isBackground: true}),
   },
   thumbnail: {work: makeThumbnail},
+  fileText: {work: readNextText},
 };
 
 export const ALL_TASKS = {

@@ -1,10 +1,10 @@
 import {fetchWholeList} from './client';
 
+/** A document's links, or with no `id` the workspace's. */
 export const fetchLinks = (client, id) =>
-  fetchWholeList(client, `/documents/${id}/links`);
+  fetchWholeList(client, id ? `/documents/${id}/links` : '/links');
 
-export const createLink = (client, id, days) =>
-  client.post(`/documents/${id}/links`, {days});
+export const createLink = (client, values) => client.post('/links', values);
 
 export const revokeLink = (client, id) => client.delete(`/links/${id}`);
 

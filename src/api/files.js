@@ -23,7 +23,7 @@ export function postFile(client, url, {part, name, onProgress}) {
 }
 
 export async function downloadFile(device, {url, path, headers}) {
-  const {status, size} = await device.files
+  const {status, type, size} = await device.files
     .download({
       url: device.serverUrl + url,
       path,
@@ -32,6 +32,11 @@ export async function downloadFile(device, {url, path, headers}) {
     .catch(() => Promise.reject(new ApiError('offline')));
   if (status !== 200) {
     throw new ApiError(CODES_BY_STATUS[status] ?? 'unavailable');
+  }
+  if (type?.startsWith('text/html')) {
+    // A Wi-Fi sign-in page has answered in the server's place.
+    await device.files.remove(path);
+    throw new ApiError('unavailable');
   }
   return {size};
 }
@@ -53,6 +58,8 @@ export const thumbnailOf = fileKey => ({
 
 export const downloadScannedPage = (client, scanId, page, path) =>
   client.download({url: `/scans/${scanId}/pages/${page}`, path});
+
+export const searchFiles = (client, q) => client.get('/search', {q});
 
 export const startScan = (client, [fileKey, ...moreFileKeys], purpose) =>
   client.post('/scans', {fileKey, moreFileKeys, purpose});

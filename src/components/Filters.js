@@ -37,6 +37,7 @@ function useFilterOptions(kind, filters) {
       kind === 'expense' ? EXPENSE_STATUSES : DOCUMENT_STATUSES,
     ),
     notStarted: [{value: true, title: t('documents.notStarted')}],
+    order: [{value: 'desc', title: t('documents.sortLatest')}],
     holder: uniq(compact([filters.holder, ...holders.map(({id}) => id)]))
       .sort()
       .map(value => ({value, title: value})),
@@ -84,7 +85,9 @@ export function FilterSheet({names, kind, filters: applied, onClose}) {
             <Select
               key={name}
               options={options[name]}
-              none={t('common.any')}
+              none={t(
+                name === 'order' ? 'documents.sortSoonest' : 'common.any',
+              )}
               {...field}
             />
           );

@@ -8,10 +8,11 @@ import IconButton from './IconButton';
 import Text from './Text';
 
 const OVERLAP = 32;
+const LONG_TITLE = 44;
 
 /**
  * An action is {icon, label, onPress}, or {title, onPress} for a word.
- * `overlap` sits across the header's lower edge.
+ * `overlap` sits across the header's lower edge. With `isTall` the title has lines of its own.
  */
 export default function Header({
   title,
@@ -19,9 +20,32 @@ export default function Header({
   onBack,
   actions = [],
   overlap,
+  isTall,
 }) {
   const {t} = useTranslation();
   const {top} = useSafeAreaInsets();
+  const words = (
+    <>
+      <Text
+        variant={isTall && title.length > LONG_TITLE ? 'heading' : 'title'}
+        color="onHeader"
+        role="heading"
+        numberOfLines={isTall ? undefined : 1}
+        maxFontSizeMultiplier={1.2}>
+        {title}
+      </Text>
+      {Boolean(subtitle) && (
+        <Text
+          variant="small"
+          color="onHeader"
+          numberOfLines={isTall ? 2 : 1}
+          maxFontSizeMultiplier={1.2}>
+          {subtitle}
+        </Text>
+      )}
+    </>
+  );
+
   return (
     <View>
       <View style={[{paddingTop: top}, overlap && styles.underOverlap]}>
@@ -35,30 +59,12 @@ export default function Header({
               onPress={onBack}
             />
           )}
-          <View style={styles.words}>
-            <Text
-              variant="title"
-              color="onHeader"
-              role="heading"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.4}>
-              {title}
-            </Text>
-            {Boolean(subtitle) && (
-              <Text
-                variant="small"
-                color="onHeader"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.4}>
-                {subtitle}
-              </Text>
-            )}
-          </View>
+          <View style={styles.words}>{!isTall && words}</View>
           {actions
             .filter(Boolean)
             .map(action =>
               action.icon ? (
-                <IconButton key={action.icon} color="onHeader" {...action} />
+                <IconButton key={action.label} color="onHeader" {...action} />
               ) : (
                 <Button
                   key={action.title}
@@ -70,6 +76,7 @@ export default function Header({
               ),
             )}
         </View>
+        {isTall && <View style={styles.ownLines}>{words}</View>}
       </View>
       {overlap && <View style={styles.overlap}>{overlap}</View>}
     </View>
@@ -87,6 +94,11 @@ const styles = StyleSheet.create({
   },
   barWithBack: {paddingStart: space.xs},
   words: {flex: 1},
+  ownLines: {
+    marginTop: -space.s,
+    paddingHorizontal: space.m,
+    paddingBottom: space.m,
+  },
   word: {paddingHorizontal: space.s},
   underOverlap: {paddingBottom: OVERLAP},
   overlap: {

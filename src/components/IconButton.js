@@ -1,12 +1,16 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {TOUCH_SIZE} from '../styles/theme';
+import CountBadge from './CountBadge';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-export default function IconButton({icon, color, style, ...props}) {
+export default function IconButton({icon, color, count, style, ...props}) {
   return (
     <Touchable style={[styles.button, style]} {...props}>
-      <Icon name={icon} color={color} size={24} />
+      <View>
+        <Icon name={icon} color={color} size={24} />
+        <CountBadge count={count} />
+      </View>
     </Touchable>
   );
 }

@@ -45,11 +45,10 @@ export default function List({list, empty, startsOverWith, ...props}) {
 }
 
 const styles = StyleSheet.create({
-  // The last row can be scrolled clear of a floating button.
   content: {
     paddingHorizontal: space.m,
-    paddingTop: space.gap,
-    paddingBottom: 88,
+    paddingTop: space.s,
+    paddingBottom: space.l,
   },
   gap: {height: space.s},
 });

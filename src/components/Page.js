@@ -3,6 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {space, themed} from '../styles/theme';
 import Header from './Header';
 import {useLayerBack} from './sheets/Layers';
+import {ToastSlot} from './toasts';
 
 /**
  * A header, content, and a `footer` that stays above the keyboard and the home
@@ -27,6 +28,7 @@ export default function Page({
       style={styles.page}>
       <Header {...header} />
       <View style={styles.content}>{children}</View>
+      <ToastSlot />
       {banner}
       <View style={[{paddingBottom: bottom}, footer && styles.foot]}>
         {footer && <View style={styles.footer}>{footer}</View>}

@@ -9,6 +9,7 @@ import IconButton from './IconButton';
 /** It holds its own text, so typing renders nothing else until there is a pause. */
 export default function SearchField({
   placeholder,
+  autoFocus,
   onSearch,
   onFocusChange,
   Input = TextInput,
@@ -42,6 +43,7 @@ export default function SearchField({
         value={text}
         onChangeText={setText}
         maxLength={120}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -36,7 +36,7 @@ export default function Stepper({title, unit, onStep, onPress}) {
 }
 
 const styles = StyleSheet.create({
-  stepper: {minHeight: 52, flexDirection: 'row', alignItems: 'center'},
+  stepper: {minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center'},
   middle: {
     flex: 1,
     minHeight: TOUCH_SIZE,

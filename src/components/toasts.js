@@ -1,18 +1,20 @@
 import i18next from 'i18next';
+import {useEffect, useRef} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
-import FlashMessage, {
-  hideMessage,
-  showMessage,
-} from 'react-native-flash-message';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createStore, useStore} from 'zustand';
 import {ApiError} from '../api/client';
-import {useKeyboardHeight} from '../hooks/useKeyboardHeight';
 import {radius, space, themed} from '../styles/theme';
 import Button from './Button';
 import Text from './Text';
 
-// Clear of the tab bar or a screen's main action, and of the banner above them.
-const ABOVE_FOOT = 132;
+// A form says "Saved" as it closes, and that belongs to the screen behind it.
+const FOLLOWS_FOR_MS = 1000;
+
+const IN_THE_PAGE = {position: 'relative'};
+
+const current = createStore(() => ({toast: null}));
+
+const hideToast = () => current.setState({toast: null});
 
 /** Only an ApiError's own message is meant for people. */
 export const messageOf = error =>
@@ -22,26 +24,42 @@ export const messageOf = error =>
 
 /** `action` is {title, onPress}, such as Undo. */
 export function showToast(message, action) {
-  showMessage({message, action, duration: action ? 7000 : 4000});
+  const toast = {message, action, shownAt: Date.now()};
+  current.setState({toast});
+  setTimeout(
+    () => current.getState().toast === toast && hideToast(),
+    action ? 7000 : 4000,
+  );
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 export const showError = error =>
   showToast(Object.values(error.fields ?? {})[0] ?? messageOf(error));
 
+/** For when another screen comes into view. */
+export function leaveToastBehind() {
+  if (
+    !(Math.abs(Date.now() - current.getState().toast?.shownAt) < FOLLOWS_FOR_MS)
+  ) {
+    hideToast();
+  }
+}
+
 function Toast({message: {message, action}}) {
   const styles = useStyles();
+
   function act() {
-    hideMessage();
+    hideToast();
     action.onPress();
   }
+
   return (
     <View role="status" style={styles.toast}>
       <Text
         variant="small"
         color="card"
         style={styles.message}
-        onPress={() => hideMessage()}>
+        onPress={hideToast}>
         {message}
       </Text>
       {action && (
@@ -51,35 +69,35 @@ function Toast({message: {message, action}}) {
   );
 }
 
-export function Toasts() {
-  const styles = useStyles();
-  const {bottom} = useSafeAreaInsets();
-  const clearance = Math.max(ABOVE_FOOT, useKeyboardHeight() + ABOVE_FOOT / 2);
+/** A page makes room for the toast here, so that it covers nothing. */
+export function ToastSlot() {
+  const toast = useStore(current, state => state.toast);
+  const flash = useRef(null);
+  useEffect(() => {
+    flash.current?.showMessage(toast);
+  }, [toast]);
+
   return (
-    <View style={[styles.area, {bottom: bottom + clearance}]}>
-      {/* Animated, it drops a message that comes while the last one fades. */}
+    toast && (
       <FlashMessage
+        ref={flash}
+        canRegisterAsDefault={false}
         animated={false}
-        position="bottom"
+        autoHide={false}
+        position={IN_THE_PAGE}
         MessageComponent={Toast}
       />
-    </View>
+    )
   );
 }
 
 const useStyles = themed(colors =>
   StyleSheet.create({
-    area: {
-      position: 'absolute',
-      top: 0,
-      start: space.m,
-      end: space.m,
-      pointerEvents: 'box-none',
-    },
     toast: {
       flexDirection: 'row',
       alignItems: 'center',
       gap: space.m,
+      margin: space.s,
       paddingHorizontal: space.m,
       borderRadius: radius.card,
       backgroundColor: colors.text,

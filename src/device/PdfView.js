@@ -6,11 +6,12 @@ const FIT_WIDTH = 0;
 const renderSpinner = () => <ActivityIndicator />;
 
 // Pdf applies its style to two nested views, which would double a margin.
-export function PdfView({uri, style, onPage, onError}) {
+export function PdfView({uri, page, style, onPage, onError}) {
   return (
     <View style={style}>
       <Pdf
         source={{uri}}
+        page={page}
         style={styles.pages}
         fitPolicy={FIT_WIDTH}
         maxScale={5}

@@ -36,6 +36,12 @@ export function createConnectivity(serverUrl) {
   });
 
   return {
+    async isOnWifi() {
+      const {type, details} = await NetInfo.fetch();
+      // Another phone's hotspot is Wi-Fi too, but its data is paid for.
+      return type === 'wifi' && !details.isConnectionExpensive;
+    },
+
     subscribe(listener) {
       listeners.add(listener);
       listener(isConnected);

@@ -2,7 +2,7 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
 
 const STALL_MS = 30_000;
 
-/** Writes the answer's body to `location`, and returns its HTTP status. */
+/** Writes the answer's body to `location`, and returns its {status, type}. */
 export async function fetchToFile({url, headers, location}) {
   const request = ReactNativeBlobUtil.config({path: location}).fetch(
     'GET',
@@ -20,8 +20,9 @@ export async function fetchToFile({url, headers, location}) {
   request.progress(restartStallTimer);
 
   try {
-    const response = await request;
-    return response.info().status;
+    const {status, headers: answered} = (await request).info();
+    // Each system spells the header's name as the server did.
+    return {status, type: answered['Content-Type'] ?? answered['content-type']};
   } finally {
     clearTimeout(stallTimer);
   }

@@ -23,7 +23,7 @@ async function download({url, headers, path}) {
   const partial = locate(`exports/${uuid()}.part`);
   await makeRoomAt(partial);
   try {
-    const status = await fetchToFile({url, headers, location: partial});
+    const {status, type} = await fetchToFile({url, headers, location: partial});
     if (status !== 200) {
       return {status, size: 0};
     }
@@ -31,7 +31,7 @@ async function download({url, headers, path}) {
     await makeRoomAt(location);
     await moveFile(partial, location);
     const {size} = await stat(location);
-    return {status, size};
+    return {status, type, size};
   } finally {
     await removeIfThere(partial);
   }

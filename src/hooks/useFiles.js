@@ -1,14 +1,17 @@
-import {sharedFileName, typeOf} from '@foredue/domain/files';
+import {distinguished, sharedFileName, typeOf} from '@foredue/domain/files';
+import {documentsIn} from '@foredue/domain/lists';
 import {useQuery} from '@tanstack/react-query';
 import {downloadScannedPage, originalOf, thumbnailOf} from '../api/files';
 import {isLocalKey} from '../stores/uploads';
 import {useServices} from './useServices';
+import {useWorkspace} from './useWorkspace';
 
 const JPEG = 'image/jpeg';
 
 /** Each resolves to a file on this phone, {path, uri, type}, downloading it if need be. */
 export function useFiles() {
-  const {device, client, downloads, uploads} = useServices();
+  const {device, client, downloads, uploads, outbox} = useServices();
+  const {nameOf} = useWorkspace();
   const fileAt = async (path, type) => ({
     path,
     type,
@@ -39,7 +42,10 @@ export function useFiles() {
     /** With the name under which it leaves the app. */
     named: async (document, fileKey) => ({
       ...(await original(fileKey)),
-      name: sharedFileName(document, fileKey),
+      name: sharedFileName(
+        distinguished(document, documentsIn(outbox.shown.getState()), nameOf),
+        fileKey,
+      ),
     }),
   };
 }

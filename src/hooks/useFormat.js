@@ -1,4 +1,4 @@
-import {daysBetween, timeIn, todayIn} from '@foredue/domain/dates';
+import {daysBetween, timeIn, todayIn, yearOf} from '@foredue/domain/dates';
 import {formatDay, formatMoney} from '@foredue/domain/format';
 import {useTranslation} from 'react-i18next';
 import {useWorkspace} from './useWorkspace';
@@ -10,8 +10,10 @@ export const joined = (...parts) => parts.filter(Boolean).join(' · ');
 /** Words for the workspace's dates, amounts, places and people. */
 export function useFormat() {
   const {t, i18n} = useTranslation();
-  const {workspace, me, today, nameOf} = useWorkspace();
+  const {workspace, me, today, nameOf, shortPlaceOf} = useWorkspace();
   const day = (value, style) => formatDay(value, i18n.language, style);
+  const shortDay = value =>
+    day(value, yearOf(value) === yearOf(today) ? 'shortest' : 'short');
   const dayOf = instant => day(todayIn(workspace.timeZone, instant));
   const time = instant => timeIn(workspace.timeZone, instant);
   const money = (amount, currency) =>
@@ -45,6 +47,17 @@ export function useFormat() {
     others: ({others}) => (others.length > 0 ? `+ ${sumOf(others)}` : null),
     place: ({companyId, branchId}) =>
       joined(nameOf(companyId), nameOf(branchId)),
+    /** As much of the place as tells it from the others. */
+    shortPlace: shortPlaceOf,
+
+    /** Its distance if it is near, and no year if it is in this one. */
+    when: value => distance(value) ?? shortDay(value),
+    shortDay,
+
+    responsible({responsibleUid}) {
+      return responsibleUid ? this.person(responsibleUid) : t('common.leads');
+    },
+
     person(uid) {
       if (!uid) {
         return t('common.nobody');

@@ -1,6 +1,6 @@
 import {presetName} from '@foredue/domain/categories';
 import {can} from '@foredue/domain/permissions';
-import {sortBy} from 'es-toolkit';
+import {compact, sortBy} from 'es-toolkit';
 import {createContext, useContext} from 'react';
 
 export const WorkspaceContext = createContext(null);
@@ -38,6 +38,17 @@ export function describeWorkspace(directory, uid, language) {
       each,
     ]),
   );
+
+  function shortPlaceOf({companyId, branchId}) {
+    const branch = nameIn(byId.get(branchId));
+    const needsCompany =
+      companies.length > 1 &&
+      branches.filter(({name}) => name === branch).length !== 1;
+    return compact([needsCompany && nameIn(byId.get(companyId)), branch]).join(
+      ' · ',
+    );
+  }
+
   const readOnlyPlaceOf = ({companyId, branchId}) =>
     [byId.get(companyId), byId.get(branchId)].find(place => place?.readOnly);
 
@@ -54,6 +65,7 @@ export function describeWorkspace(directory, uid, language) {
     /** A company, branch, category or member. */
     find: id => byId.get(id),
     nameOf: id => nameIn(byId.get(id)),
+    shortPlaceOf,
     readOnlyPlaceOf,
     can: action => can(me, action),
     canEdit: item =>

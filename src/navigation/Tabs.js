@@ -1,7 +1,8 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import CountBadge from '../components/CountBadge';
 import Icon from '../components/Icon';
 import {inBoundary} from '../components/ScreenBoundary';
 import Text from '../components/Text';
@@ -9,11 +10,13 @@ import {useAlerts} from '../hooks/useAlerts';
 import {useSavedLanguage} from '../hooks/useSavedLanguage';
 import {useTellServer} from '../hooks/useTellServer';
 import CalendarScreen from '../screens/calendar/CalendarScreen';
+import {useUnreadTotal} from '../screens/chat/UnreadTag';
 import DashboardScreen from '../screens/dashboard/DashboardScreen';
 import DocumentsScreen from '../screens/documents/DocumentsScreen';
 import ExpensesScreen from '../screens/expenses/ExpensesScreen';
 import MoreScreen from '../screens/more/MoreScreen';
 import {useIncomingFiles} from '../screens/tray/useAddPapers';
+import {usePaperCount} from '../screens/tray/useTray';
 
 const Tab = createBottomTabNavigator();
 
@@ -24,18 +27,30 @@ const TABS = {
   Documents: {screen: DocumentsScreen, icon: 'file-document-outline'},
   Calendar: {screen: CalendarScreen, icon: 'calendar-month-outline'},
   Expenses: {screen: ExpensesScreen, icon: 'wallet-outline'},
-  More: {screen: MoreScreen, icon: 'dots-grid'},
+  More: {screen: MoreScreen, icon: 'dots-grid', Badge: MoreBadge},
 };
 
-const optionsFor = (title, icon) => ({
+function MoreBadge() {
+  const whicheverTab = {subscribed: true};
+  return (
+    <CountBadge
+      count={useUnreadTotal(whicheverTab) + usePaperCount(whicheverTab)}
+    />
+  );
+}
+
+const optionsFor = (title, {icon, Badge}) => ({
   title,
   tabBarAccessibilityLabel: title,
   tabBarIcon: ({focused}) => (
-    <Icon
-      name={focused ? icon.replace('-outline', '') : icon}
-      color={focused ? 'primary' : 'muted'}
-      size={24}
-    />
+    <View>
+      <Icon
+        name={focused ? icon.replace('-outline', '') : icon}
+        color={focused ? 'primary' : 'muted'}
+        size={24}
+      />
+      {Badge && <Badge />}
+    </View>
   ),
   tabBarLabel: ({focused}) => (
     <Text
@@ -69,12 +84,12 @@ export default function Tabs() {
           headerShown: false,
           tabBarStyle: {height: BAR_HEIGHT + bottom},
         }}>
-        {Object.entries(TABS).map(([name, {screen, icon}]) => (
+        {Object.entries(TABS).map(([name, tab]) => (
           <Tab.Screen
             key={name}
             name={name}
-            component={screen}
-            options={optionsFor(t(`common.screens.${name}`), icon)}
+            component={tab.screen}
+            options={optionsFor(t(`common.screens.${name}`), tab)}
           />
         ))}
       </Tab.Navigator>

@@ -16,6 +16,7 @@ import DeleteCompany from '../screens/companies/DeleteCompanyScreen';
 import Attention from '../screens/dashboard/AttentionScreen';
 import Forecast from '../screens/dashboard/ForecastScreen';
 import Inbox from '../screens/dashboard/InboxScreen';
+import ThisWeek from '../screens/dashboard/ThisWeekScreen';
 import DocumentForm from '../screens/documents/DocumentFormScreen';
 import Document from '../screens/documents/DocumentScreen';
 import Holders from '../screens/documents/HoldersScreen';
@@ -32,6 +33,7 @@ import ImportColumns from '../screens/imports/ImportColumnsScreen';
 import ImportRow from '../screens/imports/ImportRowScreen';
 import Import from '../screens/imports/ImportScreen';
 import Imports from '../screens/imports/ImportsScreen';
+import Links from '../screens/links/LinksScreen';
 import Changes from '../screens/more/ChangesScreen';
 import Plan from '../screens/more/PlanScreen';
 import {REPORT_SCREENS} from '../screens/reports';
@@ -81,6 +83,7 @@ export const WORKSPACE_SCREENS = {
   Inbox,
   Invitations,
   Invite,
+  Links,
   Name,
   NewWorkspace,
   Overdue,
@@ -92,6 +95,7 @@ export const WORKSPACE_SCREENS = {
   Renew,
   Settings,
   Team,
+  ThisWeek,
   Tray,
   Viewer,
   WhatsApp,

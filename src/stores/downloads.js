@@ -1,18 +1,26 @@
+import {orderBy, sumBy} from 'es-toolkit';
 import {ApiError} from '../api/client';
 import {oldestBeyond} from './diskCache';
 import {openScopedCache} from './scopedStorage';
 
-export const MAX_DOWNLOADED_BYTES = 200 * 1024 * 1024;
+const MEGABYTE = 1024 * 1024;
+
+/** The key, among the kept values, of how many megabytes the files may take. */
+export const ROOM_FOR_FILES = 'room for files';
+export const USUAL_ROOM_MB = 500;
 
 const fileKeyIn = name => name.split('.', 2).join('.');
 
 /** The server's files that are on this phone, up to a size. */
 export async function openDownloads(services) {
   const {device, person, client, closing} = services;
+  const room = () =>
+    (services.kept.get(ROOM_FOR_FILES) ?? USUAL_ROOM_MB) * MEGABYTE;
   const storage = openScopedCache(services, 'downloads');
   const kept = new Map(await storage.readAll());
   const arriving = new Map();
   let heldKeys = [];
+  let ranks = new Map();
 
   const pathOf = name => `downloads/${person.scope}/${name}`;
 
@@ -24,12 +32,21 @@ export async function openDownloads(services) {
     }
   }
 
-  function makeRoom() {
-    const sizes = [...kept]
-      .filter(([name]) => !heldKeys.includes(fileKeyIn(name)))
-      .sort(([, one], [, other]) => one.usedAt - other.usedAt)
-      .map(([name, {size}]) => [name, size]);
-    return remove(oldestBeyond(MAX_DOWNLOADED_BYTES, sizes));
+  /** The least wanted go first, and of those the one that was opened longest ago. */
+  function makeRoom(newcomer) {
+    const going = [...kept].filter(
+      ([name]) => !heldKeys.includes(fileKeyIn(name)),
+    );
+    const sizes = orderBy(
+      going,
+      [
+        ([name]) => name === newcomer,
+        ([name]) => ranks.get(fileKeyIn(name)) ?? ranks.size,
+        ([, file]) => file.usedAt,
+      ],
+      ['asc', 'desc', 'asc'],
+    ).map(([name, {size}]) => [name, size]);
+    return remove(oldestBeyond(room(), sizes));
   }
 
   function markUsed(name, {size}) {
@@ -44,7 +61,7 @@ export async function openDownloads(services) {
       throw new ApiError('signed_out');
     }
     await markUsed(name, file);
-    await makeRoom();
+    await makeRoom(name);
   }
 
   async function obtain({url, name}) {
@@ -68,10 +85,17 @@ export async function openDownloads(services) {
       return arriving.get(source.name);
     },
 
-    /** These files, and no others, never make room. */
-    hold(fileKeys) {
-      heldKeys = fileKeys;
+    /** The `held` files never make room, and the `wanted` ones do so last to first. */
+    prefer({held, wanted}) {
+      heldKeys = held;
+      ranks = new Map(wanted.map((key, rank) => [key, rank]));
+      return makeRoom();
     },
+
+    room,
+    sizeOf: ({name}) => kept.get(name)?.size ?? 0,
+    usedMegabytes: () =>
+      Math.ceil(sumBy([...kept.values()], ({size}) => size) / MEGABYTE),
 
     removeAllBut: fileKeys =>
       remove([...kept.keys()].filter(name => !fileKeys.has(fileKeyIn(name)))),

@@ -1,26 +1,33 @@
 import {MAX_FILE_BYTES} from '@foredue/domain/files';
+import {range} from 'es-toolkit';
 import {badGateway} from '../../dev/testing/app/network';
 import {pdfNamed, startPhone} from '../../dev/testing/app/phone';
 import {startBusiness} from '../../dev/testing/app/server';
 import {originalOf} from '../api/files';
-import {PINNED} from '../sync/fileKeeper';
-import {MAX_DOWNLOADED_BYTES} from './downloads';
+import {STARRED} from '../sync/fileKeeper';
+import {ROOM_FOR_FILES} from './downloads';
 
 const DOWNLOAD = 'GET /files/[^/]+$';
 
-let owner, fileKey, licence, phone;
+let owner, addDocument, fileKey, licence, phone;
 
 const upload = name => owner.upload(pdfNamed(name), name);
 const open = key => phone.app.downloads.fetch(originalOf(key));
 const textOf = async key => phone.disk.get(await open(key));
 const isOnPhone = key =>
   phone.filesIn('downloads').some(path => path.endsWith(key));
-const pin = ({lastingId}) =>
-  phone.app.kept.set(PINNED, [lastingId]).then(phone.app.keepFiles);
+async function syncOnWifi() {
+  phone.device.connectivity.isOnWifi = async () => true;
+  await phone.app.sync();
+  await phone.app.keepFiles();
+}
+
+const star = ({lastingId}) =>
+  phone.app.kept.set(STARRED, [lastingId]).then(phone.app.keepFiles);
 
 beforeEach(async () => {
   const business = await startBusiness();
-  owner = business.owner;
+  ({owner, addDocument} = business);
   fileKey = await upload('2024.pdf');
   licence = await business.addDocument({
     expiryDate: '2025-03-20',
@@ -65,9 +72,10 @@ test('a download that failed is tried afresh at the next opening', async () => {
 });
 
 describe('when every file is as large as can be', () => {
-  const FILES_THAT_FIT = MAX_DOWNLOADED_BYTES / MAX_FILE_BYTES;
+  const FILES_THAT_FIT = 5;
 
   beforeEach(() => {
+    phone.app.kept.set(ROOM_FOR_FILES, 100);
     const {files} = phone.device;
     const {download} = files;
     files.download = async target => ({
@@ -96,16 +104,31 @@ describe('when every file is as large as can be', () => {
     expect(phone.filesIn('downloads')).toHaveLength(FILES_THAT_FIT);
   });
 
-  test('a pinned document’s file never makes room', async () => {
-    await pin(licence);
+  test('Wi-Fi brings the files with the nearest deadlines, as many as fit', async () => {
+    const keys = [fileKey];
+    for (const year of range(2026, 2026 + FILES_THAT_FIT)) {
+      keys.push(await upload('other.pdf'));
+      await addDocument({
+        expiryDate: `${year}-01-01`,
+        fileKeys: keys.slice(-1),
+      });
+    }
+
+    await syncOnWifi();
+
+    expect(keys.filter(isOnPhone)).toEqual(keys.slice(0, FILES_THAT_FIT));
+  });
+
+  test('a starred document’s file never makes room', async () => {
+    await star(licence);
     await openOthers(FILES_THAT_FIT + 1);
 
     expect(isOnPhone(fileKey)).toBe(true);
   });
 });
 
-describe('a pin', () => {
-  beforeEach(() => pin(licence));
+describe('a star', () => {
+  beforeEach(() => star(licence));
 
   const renewElsewhere = async () =>
     owner.post(`/documents/${licence.id}/renew`, {
@@ -156,4 +179,17 @@ test('a file leaves the phone with its document', async () => {
   await phone.app.keepFiles();
 
   expect(isOnPhone(fileKey)).toBe(false);
+});
+
+test('without Wi-Fi, a file that has no star stays on the server', async () => {
+  await phone.app.keepFiles();
+
+  expect(isOnPhone(fileKey)).toBe(false);
+});
+
+test('a Wi-Fi sign-in page is not kept as the file', async () => {
+  phone.network.treat(DOWNLOAD, signInPage, 1);
+  await expect(open(fileKey)).rejects.toMatchObject({code: 'unavailable'});
+
+  expect(await textOf(fileKey)).toBe(pdfNamed('2024.pdf'));
 });

@@ -3,7 +3,7 @@ import {startUpgradedServer} from '../../dev/testing/app/server';
 import released from '../../dev/testing/release1/phone.json';
 import {fetchWholeList} from '../api/client';
 import {originalOf} from '../api/files';
-import {PINNED} from './fileKeeper';
+import {STARRED} from './fileKeeper';
 
 /** The phone as release 1.0 left it, opened with today's app and no signal. */
 async function startUpgradedPhone() {
@@ -58,7 +58,7 @@ test('the edits that the release had set aside still wait for a look', async () 
 test('the document that the release had pinned is still pinned, and opens with no signal', async () => {
   const phone = await startUpgradedPhone();
 
-  const [id] = phone.app.kept.get(PINNED);
+  const [id] = phone.app.kept.get(STARRED);
   const path = await phone.app.downloads.fetch(
     originalOf(phone.shown({id}).fileKeys[0]),
   );

@@ -7,9 +7,10 @@ import {
   documentCountsIn,
   expenseTotalsIn,
   nextDueIn,
-  overdueCountsIn,
+  overdueIn,
 } from '@foredue/domain/figures';
 import {calendarItemsIn, documentsIn, expensesIn} from '@foredue/domain/lists';
+import {countBy} from 'es-toolkit';
 import {startPhone} from '../../dev/testing/app/phone';
 import {startBusiness} from '../../dev/testing/app/server';
 
@@ -118,7 +119,11 @@ const FIGURES = {
   '/documents/counts': documentCountsIn,
   '/expenses/totals': expenseTotalsIn,
   '/calendar': calendarIn,
-  '/calendar/overdue': overdueCountsIn,
+  '/calendar/overdue': (records, filters) => ({
+    documents: 0,
+    expenses: 0,
+    ...countBy(overdueIn(records, filters), ({kind}) => `${kind}s`),
+  }),
   '/reports/comparison': comparisonIn,
 };
 

@@ -1,7 +1,7 @@
 import {recordOf} from '@foredue/domain/records';
 import {openScopedCache} from '../stores/scopedStorage';
 import {openCopyStorage} from './copyStorage';
-import {PINNED} from './fileKeeper';
+import {STARRED} from './fileKeeper';
 
 const LISTS = {
   members: 'member',
@@ -40,7 +40,7 @@ export async function upgradeCaches(services) {
     syncedAt: kept.savedAt,
   });
   await services.kept.set(
-    PINNED,
+    STARRED,
     pinned.map(({lastingId}) => lastingId),
   );
   await Promise.all(caches.map(cache => cache.erase()));

@@ -7,12 +7,13 @@ async function loadPages(uri, signal) {
   return drawPdfPages(new Uint8Array(await response.arrayBuffer()));
 }
 
-export function PdfView({uri, style, onPage, onError}) {
+export function PdfView({uri, page, style, onPage, onError}) {
   const scroller = useRef(null);
 
   const showPages = useEffectEvent(pages => {
     scroller.current?.replaceChildren(...pages);
-    onPage?.(1, pages.length);
+    pages[page - 1]?.scrollIntoView({block: 'nearest'});
+    onPage?.(page, pages.length);
   });
 
   const reportFailure = useEffectEvent(error => {

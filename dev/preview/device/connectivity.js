@@ -1,4 +1,6 @@
 export const connectivity = {
+  isOnWifi: async () => navigator.onLine,
+
   subscribe(listener) {
     const report = () => listener(navigator.onLine);
     window.addEventListener('online', report);

@@ -31,7 +31,7 @@ export const files = {
     }
     const blob = await response.blob();
     await write(path, blob);
-    return {status: 200, size: blob.size};
+    return {status: 200, type: blob.type, size: blob.size};
   },
 
   async uriOf(path) {

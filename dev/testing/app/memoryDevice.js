@@ -32,7 +32,11 @@ function createFiles(disk) {
       const {status} = response;
       const text = await response.text();
       return status === 200
-        ? {status, ...write(path, text)}
+        ? {
+            status,
+            type: response.headers.get('Content-Type'),
+            ...write(path, text),
+          }
         : {status, size: 0};
     },
     uriOf: async path => (disk.has(path) ? `file:///${path}` : null),
@@ -100,7 +104,7 @@ export function createMemoryDevice(serverUrl) {
       outbox: createStorage(),
       preferences: createStorage(),
     },
-    connectivity: {subscribe},
+    connectivity: {subscribe, isOnWifi: async () => false},
     locale: {
       languageTag: 'en-US',
       currency: 'USD',

@@ -119,7 +119,17 @@ export const rowCorrection = () => ({
 
 export const seenTitle = body({previous: {title: 'Old'}});
 export const changesCursor = query({after: `${randomUUID()}_owner_1`});
-export const linkDays = body({days: 7});
+export const linkDays = body({
+  days: 7,
+  recipient: 'Alder Bank',
+  password: 'open sesame',
+});
+
+export const linkedDocuments = ({document}) => ({
+  body: {documentIds: [document.id]},
+});
+
+export const wordInFile = query({q: 'licence'});
 
 export const expenseFilters = team => ({
   query: {
@@ -142,6 +152,7 @@ export const expenseFields = team => ({
     documentId: team.document.id,
     status: 'paid',
     paidAt: DAY,
+    notes: 'Keys',
     receiptKey: team.fileKey,
   },
 });

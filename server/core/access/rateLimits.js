@@ -16,6 +16,7 @@ const LIMITS = {
   wrongGuessesByCaller: {points: 25, duration: DAY},
   wrongGuessesAtAddress: {points: 100, duration: DAY},
   invitationsFromWorkspace: {points: 200, duration: DAY},
+  wrongLinkPasswords: {points: 10, duration: QUARTER_HOUR},
   testRemindersForPerson: {points: 5, duration: QUARTER_HOUR},
 };
 

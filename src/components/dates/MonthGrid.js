@@ -1,4 +1,5 @@
 import {addDays, monthOf} from '@foredue/domain/dates';
+import {range} from 'es-toolkit';
 import {createContext, useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Calendar} from 'react-native-calendars';
@@ -37,69 +38,93 @@ function Weekdays({firstDay}) {
   );
 }
 
-export function Dot({color, isSquare}) {
+/** A count of {count, tone}. Payments are square, so that colour is not the only difference. */
+function Mark({count, tone, isSquare}) {
   const styles = useStyles();
-  const backgroundColor = useColors()[color];
+  const backgroundColor = useColors()[`${tone}Fill`];
   return (
-    <View style={[styles.dot, !isSquare && styles.round, {backgroundColor}]} />
+    <View style={[styles.mark, !isSquare && styles.round, {backgroundColor}]}>
+      <Text
+        variant="tag"
+        color={tone}
+        allowFontScaling={false}
+        style={styles.count}>
+        {Math.min(count, 99)}
+      </Text>
+    </View>
   );
 }
 
-function Day({date: {dateString: day, day: number}}) {
+function Day({date: {dateString: day}}) {
   const styles = useStyles();
   const format = useFormat();
   const {today} = useWorkspace();
   const {chosenDay, onChoose, markOf} = useContext(GridContext);
-  const {label = format.day(day, 'long'), dots = []} = markOf?.(day) ?? {};
+  const {label = format.day(day, 'long'), marks = []} = markOf?.(day) ?? {};
   const isChosen = day === chosenDay;
   const isToday = day === today;
   return (
     <Touchable
       label={label}
       aria-selected={isChosen}
-      style={styles.day}
+      style={[styles.day, !markOf && styles.plain, isChosen && styles.chosen]}
       onPress={() => onChoose(day)}>
-      <View
-        style={[
-          styles.disc,
-          isToday && styles.today,
-          isChosen && styles.chosen,
-        ]}>
-        <Text
-          variant={isChosen || isToday ? 'label' : 'small'}
-          color={(isChosen && 'onPrimary') || (isToday ? 'primary' : 'text')}
-          maxFontSizeMultiplier={1.4}>
-          {number}
-        </Text>
-      </View>
-      <View style={styles.dots}>
-        {dots.map(dot => (
-          <Dot key={dot.name} {...dot} />
+      <Text
+        variant={isChosen || isToday ? 'label' : 'small'}
+        color={isToday ? 'primary' : 'text'}
+        maxFontSizeMultiplier={1.2}
+        style={isToday && styles.today}>
+        {Number(day.slice(-2))}
+      </Text>
+      <View style={styles.marks}>
+        {marks.map(({kind, ...mark}) => (
+          <Mark key={kind} {...mark} />
         ))}
       </View>
     </Touchable>
   );
 }
 
+function Week({day, firstDay}) {
+  const styles = useStyles();
+  const first = addDays(day, -((new Date(day).getUTCDay() - firstDay + 7) % 7));
+  return (
+    <View style={styles.week}>
+      <Weekdays firstDay={firstDay} />
+      <View style={styles.days}>
+        {range(7).map(place => (
+          <View key={place} style={styles.cell}>
+            <Day date={{dateString: addDays(first, place)}} />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
 /**
- * The month that holds `day`. `markOf(day)` gives a day's {label, dots}. With
+ * The month that holds `day`, or with `isFolded` its week. `markOf(day)` gives a day's {label, marks}. With
  * `isSteady` it keeps room for six weeks, so that a sheet does not jump.
  */
-export default function MonthGrid({day, isSteady, ...grid}) {
+export default function MonthGrid({day, isSteady, isFolded, ...grid}) {
   const styles = useStyles();
   const {locale} = useDevice();
   return (
     <GridContext value={grid}>
-      <Calendar
-        key={monthOf(day)}
-        current={day}
-        firstDay={locale.firstDayOfWeek}
-        customHeader={Weekdays}
-        dayComponent={Day}
-        theme={THEME}
-        style={isSteady && styles.sixWeeks}
-        hideExtraDays
-      />
+      {isFolded ? (
+        <Week day={day} firstDay={locale.firstDayOfWeek} />
+      ) : (
+        <Calendar
+          key={monthOf(day)}
+          current={day}
+          firstDay={locale.firstDayOfWeek}
+          customHeader={Weekdays}
+          dayComponent={Day}
+          theme={THEME}
+          style={isSteady && styles.sixWeeks}
+          hideExtraDays
+        />
+      )}
     </GridContext>
   );
 }
@@ -107,25 +132,29 @@ export default function MonthGrid({day, isSteady, ...grid}) {
 const useStyles = themed(colors =>
   StyleSheet.create({
     sixWeeks: {minHeight: 6 * TOUCH_SIZE + space.l},
-    weekdays: {flexDirection: 'row', paddingBottom: space.s},
+    weekdays: {flexDirection: 'row', paddingBottom: space.xs},
     weekday: {flex: 1, textAlign: 'center'},
+    week: {paddingHorizontal: 5},
+    days: {flexDirection: 'row'},
+    cell: {flex: 1},
     day: {
       minHeight: TOUCH_SIZE,
       alignSelf: 'stretch',
       alignItems: 'center',
-      gap: 2,
+      paddingTop: 2,
+      borderRadius: radius.card,
     },
-    disc: {
-      width: 32,
-      height: 32,
+    plain: {justifyContent: 'center', paddingTop: 0},
+    chosen: {boxShadow: `inset 0 0 0 2px ${colors.primary}`},
+    today: {textDecorationLine: 'underline'},
+    marks: {flexDirection: 'row', gap: 1},
+    mark: {
+      minWidth: 16,
       alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: 16,
+      paddingHorizontal: 2,
+      borderRadius: 3,
     },
-    today: {backgroundColor: colors.primaryFill},
-    chosen: {backgroundColor: colors.primary},
-    dots: {flexDirection: 'row', gap: 2},
-    dot: {width: 6, height: 6, borderRadius: 1},
+    count: {fontSize: 11},
     round: {borderRadius: radius.round},
   }),
 );

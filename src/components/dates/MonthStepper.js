@@ -5,7 +5,7 @@ import Stepper from '../Stepper';
 import MonthSheet from './MonthSheet';
 
 /** Shows the month that holds `day`, and gives the first day of another. */
-export default function MonthStepper({day, onChange}) {
+export default function MonthStepper({day, onChange, ...stepper}) {
   const format = useFormat();
   const sheets = useSheets();
   return (
@@ -16,6 +16,7 @@ export default function MonthStepper({day, onChange}) {
       onPress={async () =>
         onChange((await sheets.open(MonthSheet, {day})) ?? day)
       }
+      {...stepper}
     />
   );
 }

@@ -8,6 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radius, space, themed} from '../../styles/theme';
 import IconButton from '../IconButton';
 import Text from '../Text';
+import {ToastSlot} from '../toasts';
 
 const FULL_HEIGHT = ['100%'];
 
@@ -68,6 +69,7 @@ export default function Sheet({title, text, isTall, onClose, children}) {
             </Text>
           )}
           {children}
+          <ToastSlot />
         </View>
       </BottomSheetScrollView>
     </BottomSheet>

@@ -10,6 +10,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import icon from '../../../assets/icon.png';
 import HeaderBackdrop from '../../components/HeaderBackdrop';
 import Text from '../../components/Text';
+import {ToastSlot} from '../../components/toasts';
 import {radius, space, themed} from '../../styles/theme';
 
 /** The frame of the screens that come before a workspace. */
@@ -45,6 +46,7 @@ export default function AuthLayout({title, text, children}) {
           {text}
         </Text>
         {children}
+        <ToastSlot />
       </ScrollView>
     </KeyboardAvoidingView>
   );

@@ -2,13 +2,15 @@ import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import SideBySide from '../../components/SideBySide';
 import {useServices} from '../../hooks/useServices';
+import {useSheets} from '../../hooks/useSheets';
 import AuthLayout from './AuthLayout';
-import {useDeleteAccount, useSignOut} from './useLeaving';
 import WaysIn from './WaysIn';
+import {useDeleteAccount, useSignOut} from './useLeaving';
 
 export default function WelcomeScreen() {
   const {t} = useTranslation();
   const {email} = useServices().person;
+  const sheets = useSheets();
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
   return (
@@ -25,8 +27,17 @@ export default function WelcomeScreen() {
         <Button
           look="text"
           color="muted"
-          title={t('account.delete')}
-          onPress={deleteAccount.run}
+          title={t('settings.account')}
+          onPress={() =>
+            sheets.menu({title: email}, [
+              {
+                icon: 'account-remove-outline',
+                color: 'danger',
+                title: t('account.delete'),
+                onPress: deleteAccount.run,
+              },
+            ])
+          }
         />
       </SideBySide>
     </AuthLayout>

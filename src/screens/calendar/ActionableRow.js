@@ -1,21 +1,13 @@
+import {outcomeOf} from '@foredue/domain/deadlines';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import Card from '../../components/Card';
-import IconButton from '../../components/IconButton';
-import RecordRow from '../../components/RecordRow';
+import {StyleSheet} from 'react-native';
+import Button from '../../components/Button';
+import RecordRow, {isAboutNotice} from '../../components/RecordRow';
+import {joined, useFormat} from '../../hooks/useFormat';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {radius, space, themed} from '../../styles/theme';
 import {useMarkPaid} from '../expenses/useMarkPaid';
-
-const DOUBLE_TAP_MS = 500;
-let lastTapAt = 0;
-
-/** A paid row can leave at once, and the next one slides under a double tap. */
-function unlessDoubleTap(act) {
-  if (Math.abs(Date.now() - lastTapAt) > DOUBLE_TAP_MS) {
-    lastTapAt = Date.now();
-    act();
-  }
-}
 
 /** A document with Renew beside it, or an expense with Mark paid. */
 export default function ActionableRow({record}) {
@@ -23,28 +15,52 @@ export default function ActionableRow({record}) {
   const navigation = useNavigation();
   const {canEdit} = useWorkspace();
   const markPaid = useMarkPaid(record);
-  const renew = canEdit(record) && {
-    icon: 'autorenew',
-    title: t('documents.renew'),
-    onPress: () => navigation.navigate('Renew', {id: record.id}),
-  };
+  const format = useFormat();
+  const styles = useStyles();
+  const renew = canEdit(record) &&
+    outcomeOf(record) === 'expires' &&
+    !isAboutNotice(record) && {
+      title: t('documents.renew'),
+      onPress: () => navigation.navigate('Renew', {id: record.id}),
+    };
   const action = record.kind === 'document' ? renew : markPaid;
+  if (!action) {
+    return <RecordRow record={record} />;
+  }
+
+  const isUsual = record.status === 'active' || record.status === 'unpaid';
   return (
-    <Card>
-      <RecordRow
-        record={record}
-        action={
-          action && (
-            <IconButton
-              icon={action.icon}
-              label={`${action.title}: ${record.title}`}
-              onPress={() => unlessDoubleTap(action.onPress)}
-            />
-          )
-        }
-      />
-    </Card>
+    <RecordRow
+      record={record}
+      end={null}
+      note={joined(
+        format.money(record.amount, record.currency),
+        !isUsual && t(`common.status.${record.status}`),
+        record.renewalStartedAt && t('documents.started'),
+      )}
+      action={
+        <Button
+          look="text"
+          title={action.title}
+          label={`${action.title}: ${record.title}`}
+          style={styles.action}
+          onPress={action.onPress}
+        />
+      }
+    />
   );
 }
 
-export const renderActionableRow = ({item}) => <ActionableRow record={item} />;
+export const renderActionableRow = record => <ActionableRow record={record} />;
+
+const useStyles = themed(colors =>
+  StyleSheet.create({
+    action: {
+      maxWidth: 130,
+      margin: space.xs,
+      paddingHorizontal: space.gap,
+      borderRadius: radius.card,
+      backgroundColor: colors.primaryFill,
+    },
+  }),
+);

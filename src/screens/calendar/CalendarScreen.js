@@ -1,11 +1,17 @@
+import {overdueIn} from '@foredue/domain/figures';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Chip, {ChipBar} from '../../components/Chip';
+import {StyleSheet, View} from 'react-native';
+import Chip from '../../components/Chip';
 import {ActiveFilters} from '../../components/Filters';
 import Screen from '../../components/Screen';
+import Tag from '../../components/Tag';
+import Touchable from '../../components/Touchable';
 import {useFilterAction} from '../../hooks/useFilterAction';
+import {useFigures} from '../../hooks/useRecords';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {TOUCH_SIZE, space} from '../../styles/theme';
 import AgendaView from './AgendaView';
 import FeedSheet from './FeedSheet';
 import MonthView from './MonthView';
@@ -21,7 +27,8 @@ export default function CalendarScreen({navigation, route}) {
   const {view = 'month'} = route.params ?? {};
   const [day, setDay] = useState(today);
   const [filters, setFilters] = useState({});
-  const View = VIEWS[view];
+  const Content = VIEWS[view];
+  const overdue = useFigures(overdueIn, filters)?.length;
 
   function openMonth(chosen) {
     setDay(chosen);
@@ -40,7 +47,7 @@ export default function CalendarScreen({navigation, route}) {
         },
         useFilterAction({names: FILTERS, filters, onChange: setFilters}),
       ]}>
-      <ChipBar>
+      <View style={styles.views}>
         {Object.keys(VIEWS).map(name => (
           <Chip
             key={name}
@@ -49,9 +56,19 @@ export default function CalendarScreen({navigation, route}) {
             onPress={() => navigation.setParams({view: name})}
           />
         ))}
-      </ChipBar>
+        {overdue > 0 && (
+          <Touchable
+            style={styles.overdue}
+            onPress={() => navigation.navigate('Overdue', {filters})}>
+            <Tag
+              tone="danger"
+              title={t('calendar.overdueCount', {count: overdue})}
+            />
+          </Touchable>
+        )}
+      </View>
       <ActiveFilters names={FILTERS} filters={filters} onChange={setFilters} />
-      <View
+      <Content
         day={day}
         filters={filters}
         onChoose={setDay}
@@ -60,3 +77,18 @@ export default function CalendarScreen({navigation, route}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  views: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    paddingHorizontal: space.m,
+    paddingTop: space.xs,
+  },
+  overdue: {
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'center',
+    marginStart: 'auto',
+  },
+});

@@ -1,73 +1,90 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {resetFeed} from '../../api/calendar';
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Sheet from '../../components/sheets/Sheet';
-import Text from '../../components/Text';
 import {showToast} from '../../components/toasts';
 import {useAction} from '../../hooks/useAction';
-import {useDevice} from '../../hooks/useServices';
+import {useDevice, useKept} from '../../hooks/useServices';
+import {useSheets} from '../../hooks/useSheets';
+import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWrite} from '../../hooks/useWrite';
-
-const asWebcal = url => url.replace(/^https?/, 'webcal');
-
-const CALENDARS = {
-  apple: {icon: 'apple', linkTo: asWebcal},
-  google: {
-    icon: 'google',
-    linkTo: url =>
-      `https://calendar.google.com/calendar/render?cid=${encodeURIComponent(asWebcal(url))}`,
-  },
-  outlook: {
-    icon: 'microsoft-outlook',
-    linkTo: url =>
-      `https://outlook.office.com/calendar/0/addfromweb?url=${encodeURIComponent(url)}`,
-  },
-};
 
 export default function FeedSheet({onClose}) {
   const {t} = useTranslation();
   const {share} = useDevice();
+  const {feedId} = useWorkspace().me;
+  const sheets = useSheets();
   const write = useWrite();
-  const [url, setUrl] = useState(null);
-  const reset = useAction(async () => setUrl((await write(resetFeed)).url));
+  // Only the phone that made a link knows its address.
+  const [made, setMade] = useKept('feed');
+  const url = made?.id === feedId && made?.url;
+
+  const reset = useAction(async () => {
+    const isSure =
+      !feedId ||
+      (await sheets.confirm({
+        title: t('calendar.feed.reset'),
+        text: t('calendar.feed.resetText'),
+        confirm: t('calendar.feed.reset'),
+      }));
+    return isSure && setMade(await write(resetFeed));
+  });
   const open = link =>
     Linking.openURL(link).catch(() => showToast(t('files.noApp')));
+  const send = () => share.link({title: t('common.appName'), url});
 
   return (
     <Sheet
       title={t('calendar.feed.title')}
       text={t('calendar.feed.text')}
       onClose={onClose}>
+      {Boolean(feedId) && (
+        <Banner
+          tone="success"
+          text={t(url ? 'calendar.feed.live' : 'calendar.feed.liveElsewhere')}
+        />
+      )}
       {url && (
         <Card>
-          {Object.entries(CALENDARS).map(([name, {icon, linkTo}]) => (
+          {Platform.OS === 'ios' && (
             <Row
-              key={name}
-              icon={icon}
-              title={t(`calendar.feed.${name}`)}
-              onPress={() => open(linkTo(url))}
+              icon="apple"
+              title={t('calendar.feed.apple')}
+              onPress={() => open(url.replace(/^https?/, 'webcal'))}
             />
-          ))}
+          )}
+          <Row
+            icon="google"
+            title={t('calendar.feed.google')}
+            detail={t('calendar.feed.googleText')}
+            onPress={send}
+          />
+          <Row
+            icon="microsoft-outlook"
+            title={t('calendar.feed.outlook')}
+            onPress={() =>
+              open(
+                `https://outlook.office.com/calendar/0/addfromweb?url=${encodeURIComponent(url)}`,
+              )
+            }
+          />
           <Row
             icon="content-copy"
             title={t('calendar.feed.copy')}
-            onPress={() => share.link({title: t('common.appName'), url})}
+            onPress={send}
           />
         </Card>
       )}
       <Button
-        look={url ? 'outlined' : 'filled'}
-        title={t(url ? 'calendar.feed.reset' : 'calendar.feed.create')}
+        look={feedId ? 'outlined' : 'filled'}
+        title={t(feedId ? 'calendar.feed.reset' : 'calendar.feed.create')}
         isBusy={reset.isRunning}
         onPress={reset.run}
       />
-      <Text variant="caption" color="muted">
-        {t('calendar.feed.resetText')}
-      </Text>
     </Sheet>
   );
 }

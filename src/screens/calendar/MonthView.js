@@ -1,41 +1,25 @@
-import {addDays, monthOf, periodOf} from '@foredue/domain/dates';
-import {calendarIn} from '@foredue/domain/figures';
+import {addDays} from '@foredue/domain/dates';
 import {calendarItemsIn} from '@foredue/domain/lists';
-import {keyBy} from 'es-toolkit';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {clamp} from 'react-native-reanimated';
 import Card from '../../components/Card';
-import List from '../../components/List';
+import GroupedList from '../../components/GroupedList';
 import Loaded from '../../components/Loaded';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
-import Text from '../../components/Text';
 import {useAdding} from '../../hooks/useAdding';
-import {joined, useFormat} from '../../hooks/useFormat';
-import {useFigures, useList} from '../../hooks/useRecords';
+import {useFormat} from '../../hooks/useFormat';
+import {useList, useRecords} from '../../hooks/useRecords';
 import {useSheets} from '../../hooks/useSheets';
-import {useWorkspace} from '../../hooks/useWorkspace';
 import {space} from '../../styles/theme';
 import {renderActionableRow} from './ActionableRow';
 import MonthCard from './MonthCard';
-import OverdueBanner from './OverdueBanner';
 
-function MonthSums({sums}) {
-  const {t} = useTranslation();
-  const format = useFormat();
-
-  return (
-    <Text variant="small" color="muted" style={styles.sums}>
-      {sums
-        ? joined(
-            t('calendar.expiries', {count: sums.expiries}),
-            t('calendar.toRenew', {total: format.total(sums.renewalCost)}),
-            t('calendar.unpaid', {total: format.total(sums.unpaid)}),
-          )
-        : ''}
-    </Text>
-  );
-}
+// About what a day's heading and each of its rows take.
+const HEADING_POINTS = 52;
+const ROW_POINTS = 58;
 
 function EmptyDay({day, filters, onChoose}) {
   const {t} = useTranslation();
@@ -66,51 +50,78 @@ export default function MonthView({day, filters, onChoose}) {
   const {t} = useTranslation();
   const format = useFormat();
   const sheets = useSheets();
-  const {today} = useWorkspace();
-  const month = periodOf(day, 'month');
-  const calendar = useFigures(calendarIn, {...filters, ...month});
+  const records = useRecords();
+  const {fontScale} = useWindowDimensions();
+  const [isFolded, setIsFolded] = useState(false);
+  const room = useRef(Infinity);
   const items = useList(calendarItemsIn, {...filters, from: day, to: day});
   const addDocument = useAdding('document', {expiryDate: day});
   const addExpense = useAdding('expense', {dueDate: day});
   const title = format.heading(day, 'weekday');
 
+  function choose(chosen) {
+    const rows = clamp(
+      calendarItemsIn(records, {...filters, from: chosen, to: chosen}).length,
+      1,
+      4,
+    );
+    setIsFolded(
+      isFolded ||
+        room.current < (HEADING_POINTS + rows * ROW_POINTS) * fontScale,
+    );
+    onChoose(chosen);
+  }
+
   return (
-    <List
-      list={items}
-      renderItem={renderActionableRow}
-      ListHeaderComponent={
-        <View style={styles.top}>
-          <MonthCard
-            day={day}
-            days={keyBy(calendar?.days ?? [], ({date}) => date)}
-            onChoose={onChoose}
-            onChangeMonth={first =>
-              onChoose(monthOf(first) === monthOf(today) ? today : first)
-            }
-          />
-          <MonthSums sums={calendar?.months[0]} />
-          <OverdueBanner before={month.from} filters={filters} />
-          <Section
-            title={title}
-            action={
-              addDocument && {
-                title: t('common.add'),
-                onPress: () => sheets.menu({title}, [addDocument, addExpense]),
-              }
-            }
-          />
-        </View>
-      }
-      ListEmptyComponent={
-        <Loaded query={items} rows={1}>
-          {() => <EmptyDay day={day} filters={filters} onChoose={onChoose} />}
-        </Loaded>
-      }
-    />
+    <>
+      <MonthCard
+        day={day}
+        filters={filters}
+        isFolded={isFolded}
+        onFold={setIsFolded}
+        onChoose={choose}
+        onMove={onChoose}
+      />
+      <View
+        style={styles.items}
+        onLayout={({nativeEvent}) =>
+          (room.current = nativeEvent.layout.height)
+        }>
+        <GroupedList
+          list={items}
+          renderRow={renderActionableRow}
+          startsOverWith={day}
+          onScroll={({nativeEvent}) =>
+            nativeEvent.contentOffset.y > space.m && setIsFolded(true)
+          }
+          ListHeaderComponent={
+            <View style={styles.top}>
+              <Section
+                title={title}
+                action={
+                  addDocument && {
+                    title: t('common.add'),
+                    onPress: () =>
+                      sheets.menu({title}, [addDocument, addExpense]),
+                  }
+                }
+              />
+            </View>
+          }
+          ListEmptyComponent={
+            <Loaded query={items} rows={1}>
+              {() => (
+                <EmptyDay day={day} filters={filters} onChoose={onChoose} />
+              )}
+            </Loaded>
+          }
+        />
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  top: {gap: space.s, marginBottom: space.s},
-  sums: {textAlign: 'center'},
+  items: {flex: 1},
+  top: {marginBottom: space.s},
 });

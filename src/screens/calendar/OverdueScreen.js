@@ -1,7 +1,8 @@
 import {overdueIn} from '@foredue/domain/figures';
 import {useTranslation} from 'react-i18next';
-import List from '../../components/List';
+import GroupedList from '../../components/GroupedList';
 import Screen from '../../components/Screen';
+import {useDayGroups} from '../../hooks/useGroups';
 import {useList} from '../../hooks/useRecords';
 import {renderActionableRow} from './ActionableRow';
 
@@ -11,9 +12,10 @@ export default function OverdueScreen({route}) {
   const list = useList(overdueIn, filters);
   return (
     <Screen title={t('calendar.overdue')}>
-      <List
+      <GroupedList
         list={list}
-        renderItem={renderActionableRow}
+        groupsOf={useDayGroups()}
+        renderRow={renderActionableRow}
         empty={{
           icon: 'check-circle-outline',
           title: t('calendar.nothingOverdue'),

@@ -1,54 +1,70 @@
 import {addMonths, monthOf, periodOf, yearOf} from '@foredue/domain/dates';
 import {monthsIn} from '@foredue/domain/figures';
+import {isZero} from '@foredue/domain/money';
+import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Card from '../../components/Card';
 import Loaded from '../../components/Loaded';
 import Meter from '../../components/Meter';
 import Scroll from '../../components/Scroll';
 import Stepper from '../../components/Stepper';
 import Text from '../../components/Text';
-import Tiles from '../../components/Tiles';
 import Touchable from '../../components/Touchable';
 import {useFormat} from '../../hooks/useFormat';
 import {useFigures} from '../../hooks/useRecords';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {space, themed} from '../../styles/theme';
+import {TOUCH_SIZE, space} from '../../styles/theme';
 
-/** Its bar is full for the year's most crowded month. */
-function MonthTile({first, expiries, renewalCost, most, onPress}) {
+// What a month shows of each kind: its count, its total, and its bar's colour.
+const PARTS = [
+  {count: 'expiries', total: 'renewalCost', color: 'warningMark'},
+  {count: 'payments', total: 'spending', color: 'primary'},
+];
+
+/** A bar is full for the year's most crowded month. */
+function Month({month, year, onPress}) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const format = useFormat();
   const {today} = useWorkspace();
-  const count = t('calendar.expiries', {count: expiries});
-  const hasCost =
-    renewalCost.amount !== '0.00' || renewalCost.others.length > 0;
-  const cost = hasCost ? format.total(renewalCost) : '';
+  const parts = PARTS.filter(({count}) => month[count] > 0).map(
+    ({count, total, color}) => ({
+      color,
+      words: t(`calendar.${count}`, {count: month[count]}),
+      amount: isZero(month[total]) ? '' : format.total(month[total]),
+      share: month[count] / Math.max(...year.map(each => each[count])),
+    }),
+  );
+
   return (
-    <Card
-      style={[
-        styles.card,
-        monthOf(first) === monthOf(today) && styles.thisMonth,
-      ]}>
-      <Touchable
-        label={[format.day(first, 'month'), count, cost]
-          .filter(Boolean)
-          .join(', ')}
-        style={styles.tile}
-        onPress={() => onPress(first)}>
-        <Text variant="heading">{format.heading(first, 'monthName')}</Text>
-        <Text
-          variant={expiries > 0 ? 'tag' : 'caption'}
-          color={expiries > 0 ? 'text' : 'muted'}>
-          {count}
-        </Text>
-        <Text variant="caption" color="muted" style={styles.cost}>
-          {cost}
-        </Text>
-        <Meter share={expiries / most} />
-      </Touchable>
-    </Card>
+    <Touchable
+      label={compact([
+        format.day(month.first, 'month'),
+        ...parts.flatMap(({words, amount}) => [words, amount]),
+      ]).join(', ')}
+      style={styles.month}
+      onPress={() => onPress(month.first)}>
+      <Text
+        variant="heading"
+        color={monthOf(month.first) === monthOf(today) ? 'primary' : 'text'}
+        maxFontSizeMultiplier={1.1}
+        style={styles.name}>
+        {format.heading(month.first, 'monthName')}
+      </Text>
+      <View style={styles.parts}>
+        {parts.map(({words, amount, ...meter}) => (
+          <View key={meter.color} style={styles.part}>
+            <View style={styles.words}>
+              <Text variant="caption" color="muted">
+                {words}
+              </Text>
+              <Text variant="tag">{amount}</Text>
+            </View>
+            <Meter {...meter} />
+          </View>
+        ))}
+      </View>
+    </Touchable>
   );
 }
 
@@ -59,39 +75,44 @@ export default function YearView({day, filters, onChoose, onOpenMonth}) {
   });
   return (
     <Scroll>
-      <Card>
-        <Stepper
-          unit="year"
-          title={yearOf(day)}
-          onStep={step => onChoose(addMonths(day, step * 12))}
-        />
-      </Card>
       <Loaded query={{data}}>
-        {months => {
-          const most = Math.max(1, ...months.map(month => month.expiries));
-          return (
-            <Tiles>
-              {months.map(month => (
-                <MonthTile
-                  key={month.first}
-                  {...month}
-                  most={most}
-                  onPress={onOpenMonth}
-                />
-              ))}
-            </Tiles>
-          );
-        }}
+        {year => (
+          <Card>
+            <Stepper
+              unit="year"
+              title={yearOf(day)}
+              onStep={step => onChoose(addMonths(day, step * 12))}
+            />
+            {year.map(month => (
+              <Month
+                key={month.first}
+                month={month}
+                year={year}
+                onPress={onOpenMonth}
+              />
+            ))}
+          </Card>
+        )}
       </Loaded>
     </Scroll>
   );
 }
 
-const useStyles = themed(colors =>
-  StyleSheet.create({
-    card: {flexGrow: 1},
-    thisMonth: {borderColor: colors.primary},
-    tile: {flexGrow: 1, minHeight: 108, gap: space.xs, padding: space.s},
-    cost: {flexGrow: 1},
-  }),
-);
+const styles = StyleSheet.create({
+  month: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.gap,
+    paddingVertical: space.s,
+  },
+  name: {width: 56},
+  parts: {flex: 1, gap: 6},
+  part: {gap: 2},
+  words: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.s,
+  },
+});

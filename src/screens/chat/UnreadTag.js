@@ -24,11 +24,14 @@ function UnreadInThread({threadId}) {
   return <UnreadCount count={useThread(threadId, POLL_MS).data?.unread} />;
 }
 
-function UnreadInAll() {
-  const {data} = useServerQuery(['unreadTotal'], fetchUnreadTotal, {
+export const useUnreadTotal = options =>
+  useServerQuery(['unreadTotal'], fetchUnreadTotal, {
+    ...options,
     refetchInterval: POLL_MS,
-  });
-  return <UnreadCount count={data?.unread} />;
+  }).data?.unread ?? 0;
+
+function UnreadInAll() {
+  return <UnreadCount count={useUnreadTotal()} />;
 }
 
 /** How many messages are unread in the thread, or with no `threadId` in all. */

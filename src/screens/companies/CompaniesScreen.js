@@ -1,5 +1,5 @@
+import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
-import AddButton from '../../components/AddButton';
 import Card from '../../components/Card';
 import List from '../../components/List';
 import Row from '../../components/Row';
@@ -8,12 +8,14 @@ import Tag from '../../components/Tag';
 import {joined} from '../../hooks/useFormat';
 import {useWithinPlan} from '../../hooks/useWithinPlan';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {useOpenCounts} from '../team/itemCounts';
 import {useNoCompanies} from './useNoCompanies';
 
 export default function CompaniesScreen({navigation}) {
   const {t} = useTranslation();
   const {companies, branches, can} = useWorkspace();
   const withinPlan = useWithinPlan();
+  const countsOf = useOpenCounts({by: 'companyId'});
   const branchesOf = ({id}) =>
     branches
       .filter(({companyId}) => companyId === id)
@@ -21,7 +23,15 @@ export default function CompaniesScreen({navigation}) {
       .join(', ');
 
   return (
-    <Screen title={t('common.screens.Companies')}>
+    <Screen
+      title={t('common.screens.Companies')}
+      actions={[
+        can('manageWorkspace') && {
+          icon: 'plus',
+          label: t('companies.add'),
+          onPress: () => withinPlan('companies', 'CompanyForm', {}),
+        },
+      ]}>
       <List
         list={{data: companies}}
         empty={useNoCompanies()}
@@ -30,10 +40,13 @@ export default function CompaniesScreen({navigation}) {
             <Row
               icon="domain"
               title={item.name}
-              detail={joined(
-                item.taxId,
-                branchesOf(item) || t('companies.noBranches'),
-              )}
+              detail={compact([
+                joined(
+                  item.taxId,
+                  branchesOf(item) || t('companies.noBranches'),
+                ),
+                countsOf(item.id),
+              ]).join('\n')}
               end={
                 item.readOnly ? <Tag title={t('plan.readOnly')} /> : undefined
               }
@@ -42,12 +55,6 @@ export default function CompaniesScreen({navigation}) {
           </Card>
         )}
       />
-      {can('manageWorkspace') && companies.length > 0 && (
-        <AddButton
-          title={t('companies.add')}
-          onPress={() => withinPlan('companies', 'CompanyForm', {})}
-        />
-      )}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import {periodOf} from '@foredue/domain/dates';
-import {openCountsIn} from '@foredue/domain/figures';
 import {documentsIn, expensesIn} from '@foredue/domain/lists';
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -8,29 +8,32 @@ import {deleteCompany} from '../../api/companies';
 import Card from '../../components/Card';
 import Chip, {ChipGroup} from '../../components/Chip';
 import Facts from '../../components/Facts';
-import List from '../../components/List';
+import GroupedList from '../../components/GroupedList';
 import {ReadOnlyBanner} from '../../components/RecordBanners';
-import {renderRecordCard} from '../../components/RecordRow';
+import {renderRecordRow} from '../../components/RecordRow';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import MonthStepper from '../../components/dates/MonthStepper';
 import {showError} from '../../components/toasts';
 import {useAdding} from '../../hooks/useAdding';
-import {useFigures, useList} from '../../hooks/useRecords';
+import {useList} from '../../hooks/useRecords';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {showDocuments} from '../../navigation/targets';
 import {space} from '../../styles/theme';
-import {itemCounts} from '../team/itemCounts';
+import {renderExpenseRow} from '../expenses/ExpenseRow';
+import {useOpenCounts} from '../team/itemCounts';
 import Branches from './Branches';
 import {useDeleteAction, useRestoreCompany} from './useDeleteAction';
 
 function useTabs(companyId, day) {
   const {t} = useTranslation();
   const {members} = useWorkspace();
-  const countsOf = useFigures(openCountsIn, {by: 'responsibleUid', companyId});
+  const countsOf = useOpenCounts({by: 'responsibleUid', companyId});
+  const navigation = useNavigation();
   return {
     documents: {
       list: useList(documentsIn, {companyId}),
-      renderItem: renderRecordCard,
+      renderRow: renderRecordRow,
       empty: {
         icon: 'file-document-outline',
         title: t('documents.empty'),
@@ -39,7 +42,7 @@ function useTabs(companyId, day) {
     },
     expenses: {
       list: useList(expensesIn, {companyId, ...periodOf(day, 'month')}),
-      renderItem: renderRecordCard,
+      renderRow: renderExpenseRow,
       empty: {
         icon: 'wallet-outline',
         title: t('expenses.empty'),
@@ -47,18 +50,16 @@ function useTabs(companyId, day) {
       },
     },
     members: {
-      list: {
-        data:
-          countsOf && members.filter(({uid}) => itemCounts(t, countsOf(uid))),
-      },
-      renderItem: ({item}) => (
-        <Card>
-          <Row
-            icon="account-outline"
-            title={item.displayName}
-            detail={itemCounts(t, countsOf(item.uid))}
-          />
-        </Card>
+      list: {data: members.filter(({uid}) => countsOf(uid))},
+      renderRow: ({uid, displayName}) => (
+        <Row
+          icon="account-outline"
+          title={displayName}
+          detail={countsOf(uid)}
+          onPress={() =>
+            showDocuments(navigation, {companyId, responsibleUid: uid})
+          }
+        />
       ),
       empty: {
         icon: 'account-outline',
@@ -102,7 +103,7 @@ export default function CompanyScreen({navigation, route}) {
           },
         isOwner && remove,
       ]}>
-      <List
+      <GroupedList
         {...tabs[tab]}
         ListHeaderComponent={
           <View style={styles.top}>

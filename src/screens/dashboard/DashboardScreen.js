@@ -1,5 +1,7 @@
 import {dashboardFiguresIn, nextDueIn} from '@foredue/domain/figures';
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {fetchAttention} from '../../api/reminders';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
@@ -8,6 +10,7 @@ import Figure from '../../components/Figure';
 import Loaded from '../../components/Loaded';
 import {ReadOnlyBanner} from '../../components/RecordBanners';
 import RecordRow from '../../components/RecordRow';
+import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import Section from '../../components/Section';
@@ -18,13 +21,15 @@ import {useFormat} from '../../hooks/useFormat';
 import {useFigures, useList} from '../../hooks/useRecords';
 import {useServerQuery} from '../../hooks/useServerQuery';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {showDocuments} from '../../navigation/targets';
 import {useNoCompanies} from '../companies/useNoCompanies';
 import TrayBanner from '../tray/TrayBanner';
 import AlertsOffBanner from './AlertsOffBanner';
 import InvitationBanner from './InvitationBanner';
-import StatusCounts from './StatusCounts';
+import Overview from './Overview';
+import Starred from './Starred';
 import UnsentElsewhereBanner from './UnsentElsewhereBanner';
+import YearAhead from './YearAhead';
+import {useAddMenu} from './useAddMenu';
 
 function AttentionBanner({onPress}) {
   const {t} = useTranslation();
@@ -46,15 +51,31 @@ function NothingDue() {
   const {companies} = useWorkspace();
   const noCompanies = useNoCompanies();
   const add = useAdding('document');
-  return companies.length === 0 ? (
-    <EmptyState {...noCompanies} />
-  ) : (
-    <EmptyState
-      icon="calendar-check-outline"
-      title={t('dashboard.nothingDue')}
-      text={t('dashboard.nothingDueText')}
-      action={add}
-    />
+  const navigation = useNavigation();
+
+  return (
+    <View>
+      {companies.length === 0 ? (
+        <EmptyState {...noCompanies} />
+      ) : (
+        <EmptyState
+          icon="calendar-check-outline"
+          title={t('dashboard.nothingDue')}
+          text={t('dashboard.nothingDueText')}
+          action={add}
+        />
+      )}
+      {add && (
+        <Card>
+          <Row
+            icon="table-arrow-left"
+            title={t('common.screens.Imports')}
+            detail={t('imports.invitation')}
+            onPress={() => navigation.navigate('Imports')}
+          />
+        </Card>
+      )}
+    </View>
   );
 }
 
@@ -64,7 +85,7 @@ export default function DashboardScreen({navigation}) {
   const {workspace, today, can} = useWorkspace();
   const figures = useFigures(dashboardFiguresIn);
   const due = useList(nextDueIn);
-  const hasUnread = useInbox().data?.some(entry => !entry.read);
+  const unread = useInbox().data?.filter(entry => !entry.read).length;
 
   return (
     <Screen
@@ -72,39 +93,31 @@ export default function DashboardScreen({navigation}) {
       subtitle={format.heading(today, 'weekday')}
       actions={[
         {
-          icon: hasUnread ? 'bell-badge' : 'bell-outline',
-          label: t(hasUnread ? 'dashboard.inboxUnread' : 'dashboard.inbox'),
+          icon: 'magnify',
+          label: t('common.search'),
+          onPress: () =>
+            navigation.navigate('Documents', {
+              filters: {},
+              openedAt: Date.now(),
+              isForSearch: true,
+            }),
+        },
+        {
+          icon: 'bell-outline',
+          count: unread,
+          label: unread
+            ? t('dashboard.inboxUnread', {count: unread})
+            : t('dashboard.inbox'),
           onPress: () => navigation.navigate('Inbox'),
         },
+        useAddMenu(),
       ]}
-      overlap={
-        <StatusCounts
-          counts={figures?.counts}
-          onPress={filters => showDocuments(navigation, filters)}
-        />
-      }>
+      overlap={<Overview counts={figures?.counts} />}>
       <Scroll>
         <Loaded query={due}>
           {nextDue => (
             <>
-              <SideBySide>
-                <Figure
-                  label={t('dashboard.unpaid')}
-                  total={figures?.unpaidThisMonth}
-                  onPress={() =>
-                    navigation.navigate('Expenses', {
-                      day: today,
-                      filters: {status: 'unpaid'},
-                    })
-                  }
-                />
-                <Figure
-                  label={t('dashboard.renewals')}
-                  total={figures?.renewalCost90Days}
-                  onPress={() => navigation.navigate('Forecast')}
-                />
-              </SideBySide>
-              {can('seeTeam') && <TrayBanner />}
+              <TrayBanner />
               <InvitationBanner />
               <UnsentElsewhereBanner />
               <AlertsOffBanner />
@@ -114,6 +127,7 @@ export default function DashboardScreen({navigation}) {
                   onPress={() => navigation.navigate('Attention')}
                 />
               )}
+              <Starred />
               {nextDue.length === 0 ? (
                 <NothingDue />
               ) : (
@@ -131,6 +145,24 @@ export default function DashboardScreen({navigation}) {
                   </Card>
                 </Section>
               )}
+              <SideBySide>
+                <Figure
+                  label={t('dashboard.unpaid')}
+                  total={figures?.unpaidThisMonth}
+                  onPress={() =>
+                    navigation.navigate('Expenses', {
+                      day: today,
+                      filters: {status: 'unpaid'},
+                    })
+                  }
+                />
+                <Figure
+                  label={t('dashboard.renewals')}
+                  total={figures?.renewalCost90Days}
+                  onPress={() => navigation.navigate('Forecast')}
+                />
+              </SideBySide>
+              <YearAhead />
             </>
           )}
         </Loaded>

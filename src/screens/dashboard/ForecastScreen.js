@@ -3,12 +3,12 @@ import {forecastIn, forecastRange} from '@foredue/domain/figures';
 import {documentsIn} from '@foredue/domain/lists';
 import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
-import List from '../../components/List';
+import GroupedList from '../../components/GroupedList';
 import RecordRow from '../../components/RecordRow';
 import Screen from '../../components/Screen';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
-import {joined, useFormat} from '../../hooks/useFormat';
+import {useFormat} from '../../hooks/useFormat';
 import {useFigures, useList} from '../../hooks/useRecords';
 import {useWorkspace} from '../../hooks/useWorkspace';
 
@@ -47,16 +47,14 @@ export default function ForecastScreen() {
           </Card>
         )
       }>
-      <List
+      <GroupedList
         list={useList(documentsIn, filters)}
-        renderItem={({item}) => (
-          <Card>
-            <RecordRow
-              record={item}
-              detail={joined(format.day(item.expiryDate), format.place(item))}
-              end={costOf(item)}
-            />
-          </Card>
+        renderRow={item => (
+          <RecordRow
+            record={item}
+            note={format.shortDay(item.expiryDate)}
+            end={costOf(item)}
+          />
         )}
         empty={{
           icon: 'calendar-check-outline',

@@ -4,14 +4,14 @@ import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import SideBySide from '../../components/SideBySide';
 import {radius, space, themed} from '../../styles/theme';
+import {useShareMenu} from '../links/useShareMenu';
 import {awaitsDecision, useDecisions} from './useDecisions';
-import {useShareMenu} from './useShareMenu';
 
 /** The foot of a document's screen. */
 export default function DocumentActions({document}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const share = useShareMenu(document);
+  const share = useShareMenu([document]);
   const {renew, letRenew, giveNotice} = useDecisions(document);
 
   if (awaitsDecision(document) && letRenew) {

@@ -5,22 +5,23 @@ import RecordBanners from '../../components/RecordBanners';
 import {recordScreen} from '../../components/RecordScreen';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
-import {useFormat} from '../../hooks/useFormat';
+import {joined, useFormat} from '../../hooks/useFormat';
 import {useMarkOpened} from '../../hooks/useRecentDocuments';
+import {useStars} from '../../hooks/useStars';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import RecordFiles from '../files/RecordFiles';
 import DeadlineCard from './DeadlineCard';
 import DocumentActions from './DocumentActions';
 import DocumentTools from './DocumentTools';
 import RenewalHistory from './RenewalHistory';
-import ShareLinks from './ShareLinks';
 import {useAttach} from './useAttach';
 import {useDocumentMenu} from './useDocumentMenu';
 
 function Document({document, navigation}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {canEdit, nameOf} = useWorkspace();
+  const {canEdit, nameOf, isAlone} = useWorkspace();
+  const stars = useStars();
   const menu = useDocumentMenu(document);
   const attach = useAttach(document);
   const {id} = document;
@@ -29,8 +30,21 @@ function Document({document, navigation}) {
 
   return (
     <Screen
+      isTall
       title={document.title}
+      subtitle={joined(
+        document.holder,
+        nameOf(document.categoryId),
+        format.place(document),
+      )}
       actions={[
+        {
+          icon: stars.has(document) ? 'star' : 'star-outline',
+          role: 'switch',
+          'aria-checked': stars.has(document),
+          label: t('files.star'),
+          onPress: () => stars.toggle(document),
+        },
         canEdit(document) && {
           icon: 'pencil-outline',
           label: t('common.edit'),
@@ -57,23 +71,23 @@ function Document({document, navigation}) {
             onPress={attach.onPress}
           />
         )}
-        <RecordFiles record={document} fileKeys={document.fileKeys} />
+        <RecordFiles
+          record={document}
+          fileKeys={document.fileKeys}
+          add={attach}
+        />
         <Facts
           facts={{
-            title: document.title,
             number: document.number,
             issuer: document.issuer,
             issueDate: document.issueDate && format.day(document.issueDate),
-            categoryId: nameOf(document.categoryId),
-            companyId: format.place(document),
-            responsibleUid: format.person(document.responsibleUid),
+            responsibleUid: !isAlone && format.responsible(document),
             renewalCost: format.money(document.renewalCost, document.currency),
             notes: document.notes,
           }}
         />
-        <RenewalHistory document={document} />
         <DocumentTools document={document} />
-        <ShareLinks document={document} />
+        <RenewalHistory document={document} />
       </Scroll>
     </Screen>
   );

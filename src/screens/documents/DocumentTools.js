@@ -1,17 +1,16 @@
 import {expensesIn} from '@foredue/domain/lists';
 import {isOwed} from '@foredue/domain/status';
 import {useNavigation} from '@react-navigation/native';
-import {uniq, xor} from 'es-toolkit';
+import {uniq} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
-import SwitchRow from '../../components/SwitchRow';
 import {useFormat} from '../../hooks/useFormat';
 import {useList} from '../../hooks/useRecords';
-import {useKept, useServices} from '../../hooks/useServices';
-import {PINNED} from '../../sync/fileKeeper';
+import {useWorkspace} from '../../hooks/useWorkspace';
 import {UnreadTag} from '../chat';
 import HistoryRow from '../history/HistoryRow';
+import {useLinks} from '../links/useLinks';
 import {isComing, useReminders} from './useReminders';
 
 function useNextReminderText({id, isWaiting}) {
@@ -67,9 +66,9 @@ function PaymentsRow({document: {id, title}}) {
 export default function DocumentTools({document}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {keepFiles} = useServices();
+  const {isAlone} = useWorkspace();
   const {id, title, lastingId} = document;
-  const [pinned = [], setPinned] = useKept(PINNED);
+  const {data: links = []} = useLinks(id);
 
   return (
     <Card>
@@ -83,18 +82,21 @@ export default function DocumentTools({document}) {
       <Row
         icon="message-outline"
         title={t('documents.thread')}
-        detail={t('documents.threadText')}
+        detail={t(
+          isAlone ? 'documents.threadTextAlone' : 'documents.threadText',
+        )}
         badge={<UnreadTag threadId={lastingId} />}
         onPress={() => navigation.navigate('Thread', {threadId: lastingId})}
       />
       <HistoryRow record={document} />
-      <SwitchRow
-        icon="cellphone-arrow-down"
-        title={t('files.pin')}
-        detail={t('files.pinText')}
-        value={pinned.includes(lastingId)}
-        onChange={() => setPinned(xor(pinned, [lastingId])).then(keepFiles)}
-      />
+      {links.length > 0 && (
+        <Row
+          icon="link-variant"
+          title={t('common.screens.Links')}
+          detail={t('files.liveLinks', {count: links.length})}
+          onPress={() => navigation.navigate('Links', {id, title})}
+        />
+      )}
     </Card>
   );
 }

@@ -1,21 +1,24 @@
-import {documentsIn} from '@foredue/domain/lists';
-import {useCallback, useMemo, useState} from 'react';
+import {deadlinesIn} from '@foredue/domain/lists';
+import {without} from 'es-toolkit';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import AddButton from '../../components/AddButton';
 import {ActiveFilters, FilterSheet} from '../../components/Filters';
+import GroupedList from '../../components/GroupedList';
 import IconButton from '../../components/IconButton';
-import List from '../../components/List';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import Text from '../../components/Text';
 import {useAdding} from '../../hooks/useAdding';
+import {useMonthGroups} from '../../hooks/useGroups';
 import {useRecentDocuments} from '../../hooks/useRecentDocuments';
 import {useList} from '../../hooks/useRecords';
 import {useSettled} from '../../hooks/useSettled';
 import {useSheets} from '../../hooks/useSheets';
 import {radius, space, themed} from '../../styles/theme';
-import SelectableDocument from './SelectableDocument';
+import {useAddMenu} from '../dashboard/useAddMenu';
+import DocumentRow from './DocumentRow';
+import FurtherMatches from './FurtherMatches';
 import SelectionActions from './SelectionActions';
 import StatusChips from './StatusChips';
 import {useSelection} from './useSelection';
@@ -31,6 +34,7 @@ const FILTERS = [
   'categoryId',
   'holder',
   'responsibleUid',
+  'order',
 ];
 
 export default function DocumentsScreen({navigation, route}) {
@@ -38,12 +42,14 @@ export default function DocumentsScreen({navigation, route}) {
   const styles = useStyles();
   const sheets = useSheets();
   const add = useAdding('document');
+  const addMenu = useAddMenu();
+  const monthGroups = useMonthGroups();
   const recent = useRecentDocuments();
   // The filters live in the route, so that the Dashboard can set them.
-  const {filters = NO_FILTERS, openedAt} = route.params ?? {};
+  const {filters = NO_FILTERS, openedAt, isForSearch} = route.params ?? {};
   const setFilters = next => next && navigation.setParams({filters: next});
   const [query, setQuery] = useState('');
-  const [order, setOrder] = useState('asc');
+
   const [isSearching, setIsSearching] = useState(false);
   const selection = useSelection();
 
@@ -51,16 +57,11 @@ export default function DocumentsScreen({navigation, route}) {
     () => ({...filters, q: query || undefined}),
     [filters, query],
   );
-  const list = useList(documentsIn, {...wanted, order});
+  const list = useList(deadlinesIn, wanted);
   // Settled, so that a tap which takes the focus away still lands on its row.
   const showsRecent = useSettled(isSearching) && !query && recent.length > 0;
   const isNarrowed = Object.values(wanted).some(Boolean);
   const filtering = {names: FILTERS, kind: 'document', filters};
-
-  const renderItem = useCallback(
-    ({item}) => <SelectableDocument document={item} selection={selection} />,
-    [selection],
-  );
 
   return (
     <Screen
@@ -84,18 +85,7 @@ export default function DocumentsScreen({navigation, route}) {
                 title: t('documents.select'),
                 onPress: () => selection.select([]),
               },
-              {
-                icon:
-                  order === 'asc'
-                    ? 'sort-calendar-ascending'
-                    : 'sort-calendar-descending',
-                label: t(
-                  order === 'asc'
-                    ? 'documents.sortLatest'
-                    : 'documents.sortSoonest',
-                ),
-                onPress: () => setOrder(order === 'asc' ? 'desc' : 'asc'),
-              },
+              addMenu,
             ]
       }
       overlap={
@@ -103,6 +93,7 @@ export default function DocumentsScreen({navigation, route}) {
           <View style={styles.search}>
             <SearchField
               key={openedAt}
+              autoFocus={isForSearch}
               placeholder={t('documents.search')}
               onSearch={setQuery}
               onFocusChange={setIsSearching}
@@ -133,17 +124,33 @@ export default function DocumentsScreen({navigation, route}) {
           />
           <ActiveFilters
             {...filtering}
-            names={FILTERS.filter(
-              name => name !== 'status' || filters.status === 'archived',
+            names={without(
+              FILTERS,
+              'notStarted',
+              filters.status !== 'archived' && 'status',
             )}
             onChange={setFilters}
           />
         </>
       )}
-      <List
-        startsOverWith={JSON.stringify([wanted, order, showsRecent])}
+      <GroupedList
+        groupsOf={showsRecent ? undefined : monthGroups}
+        startsOverWith={JSON.stringify([wanted, showsRecent])}
         list={showsRecent ? {data: recent} : list}
-        renderItem={renderItem}
+        renderRow={document => (
+          <DocumentRow document={document} selection={selection} />
+        )}
+        ListFooterComponent={
+          query ? (
+            <FurtherMatches
+              filters={wanted}
+              shown={list.data ?? []}
+              onShowArchived={() =>
+                setFilters({...filters, status: 'archived'})
+              }
+            />
+          ) : null
+        }
         empty={
           isNarrowed
             ? {
@@ -155,6 +162,7 @@ export default function DocumentsScreen({navigation, route}) {
                     navigation.setParams({
                       filters: NO_FILTERS,
                       openedAt: Date.now(),
+                      isForSearch: false,
                     }),
                 },
               }
@@ -168,9 +176,6 @@ export default function DocumentsScreen({navigation, route}) {
               }
         }
       />
-      {add && !selection.isOn && list.data?.length !== 0 && (
-        <AddButton {...add} />
-      )}
     </Screen>
   );
 }

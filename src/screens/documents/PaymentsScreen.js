@@ -1,11 +1,11 @@
 import {expensesIn} from '@foredue/domain/lists';
 import {pick} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
-import List from '../../components/List';
+import GroupedList from '../../components/GroupedList';
 import Screen from '../../components/Screen';
 import {useAdding} from '../../hooks/useAdding';
 import {useFinder, useList} from '../../hooks/useRecords';
-import {renderActionableRow} from '../calendar/ActionableRow';
+import {renderExpenseRow} from '../expenses/ExpenseRow';
 
 /** The expenses that are linked to a document. */
 export default function PaymentsScreen({route: {params}}) {
@@ -26,9 +26,9 @@ export default function PaymentsScreen({route: {params}}) {
       title={t('documents.payments')}
       subtitle={params.title}
       actions={[add && {...add, label: add.title}]}>
-      <List
+      <GroupedList
         list={useList(expensesIn, {documentId: params.id})}
-        renderItem={renderActionableRow}
+        renderRow={renderExpenseRow}
         empty={{
           icon: 'cash-multiple',
           title: t('documents.noPayments'),

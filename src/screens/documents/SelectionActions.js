@@ -4,14 +4,14 @@ import Button from '../../components/Button';
 import SideBySide from '../../components/SideBySide';
 import {useFinder} from '../../hooks/useRecords';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {useShareFiles} from '../files/useShareFiles';
+import {useShareMenu} from '../links/useShareMenu';
 import {useBulkMenu} from './useBulkMenu';
 
 export default function SelectionActions({selection}) {
   const {t} = useTranslation();
   const {can} = useWorkspace();
   const find = useFinder();
-  const share = useShareFiles();
+  const share = useShareMenu(compact(selection.ids.map(find)));
   const menu = useBulkMenu(selection);
   const disabled = selection.ids.length === 0;
   return (
@@ -30,7 +30,7 @@ export default function SelectionActions({selection}) {
         title={t('files.share')}
         disabled={disabled}
         isBusy={share.isRunning}
-        onPress={() => share.run(compact(selection.ids.map(find)))}
+        onPress={share.open}
       />
     </SideBySide>
   );

@@ -142,6 +142,7 @@ function ExpenseForm({expense, initialValues, redoing, navigation}) {
     paidAt: null,
     paidAutomatically: false,
     documentId: null,
+    notes: '',
     receiptKey: null,
   };
 
@@ -204,6 +205,7 @@ function ExpenseForm({expense, initialValues, redoing, navigation}) {
       <StatusFields />
       <LinkedDocumentField />
       {!isAlone && <ResponsibleField />}
+      <TextField name="notes" isOptional multiline />
       <ReceiptField />
     </FormScreen>
   );

@@ -46,7 +46,7 @@ function useDelete(expense, navigation) {
 function Expense({expense, navigation}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {can, canEdit, nameOf} = useWorkspace();
+  const {can, canEdit, nameOf, isAlone} = useWorkspace();
   const markPaid = useMarkPaid(expense);
   const remove = useDelete(expense, navigation);
   const document = latestVersionOf(useFinder(), expense.documentId);
@@ -89,7 +89,8 @@ function Expense({expense, navigation}) {
             recurrenceEnd: recurrenceEnd && format.day(recurrenceEnd),
             categoryId: nameOf(expense.categoryId),
             companyId: format.place(expense),
-            responsibleUid: format.person(expense.responsibleUid),
+            responsibleUid: !isAlone && format.responsible(expense),
+            notes: expense.notes,
           }}
         />
         <CarryForwardButton expense={expense} />

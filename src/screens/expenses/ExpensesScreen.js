@@ -1,64 +1,55 @@
 import {monthOf, periodOf} from '@foredue/domain/dates';
-import {expenseTotalsIn} from '@foredue/domain/figures';
 import {expensesIn} from '@foredue/domain/lists';
-import {isZero} from '@foredue/domain/money';
+import {totalIn} from '@foredue/domain/money';
 import {withUnpaidAsOwed} from '@foredue/domain/status';
-import {omit} from 'es-toolkit';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import AddButton from '../../components/AddButton';
-import Card from '../../components/Card';
-import Figure from '../../components/Figure';
 import {ActiveFilters} from '../../components/Filters';
-import List from '../../components/List';
+import GroupedList from '../../components/GroupedList';
 import Screen from '../../components/Screen';
-import SideBySide from '../../components/SideBySide';
-import MonthStepper from '../../components/dates/MonthStepper';
+import SearchField from '../../components/SearchField';
 import {useAdding} from '../../hooks/useAdding';
 import {useFilterAction} from '../../hooks/useFilterAction';
-import {useFigures, useList} from '../../hooks/useRecords';
+import {useFormat} from '../../hooks/useFormat';
+import {useIsCramped} from '../../hooks/useIsCramped';
+import {useList} from '../../hooks/useRecords';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {space} from '../../styles/theme';
-import {renderActionableRow} from '../calendar/ActionableRow';
+import {renderExpenseRow} from './ExpenseRow';
+import MonthSummary from './MonthSummary';
 
 const NO_FILTERS = {};
 const FILTERS = ['status', 'companyId', 'branchId', 'categoryId'];
+const GROUP_NAMES = {
+  overdue: 'overdue',
+  unpaid: 'toPay',
+  planned: 'planned',
+  paid: 'paid',
+};
 
-function Totals({day, filters, onChange}) {
-  const {t} = useTranslation();
-  const anyStatus = omit(filters, ['status']);
-  const totals = useFigures(expenseTotalsIn, {
-    ...anyStatus,
-    ...periodOf(day, 'month'),
-  });
-  const figureFor = status => (
-    <Figure
-      label={t(`common.status.${status}`)}
-      total={totals?.[status]}
-      onPress={() => onChange({...anyStatus, status})}
-    />
-  );
-  return (
-    <View style={styles.totals}>
-      <SideBySide>
-        {figureFor('unpaid')}
-        {figureFor('paid')}
-      </SideBySide>
-      {totals && !isZero(totals.planned) && figureFor('planned')}
-    </View>
-  );
+/** A search looks in every month. This month also shows what is overdue from earlier ones. */
+function shownExpensesIn(records, {day, ...filters}) {
+  if (filters.q) {
+    return expensesIn(records, filters);
+  }
+  const {from, to} = periodOf(day, 'month');
+  return monthOf(day) === monthOf(records.today)
+    ? expensesIn(records, {...filters, to}).filter(
+        ({status, date}) => date >= from || status === 'overdue',
+      )
+    : expensesIn(records, {...filters, from, to});
 }
 
 export default function ExpensesScreen({navigation, route}) {
   const {t} = useTranslation();
-  const {today, can} = useWorkspace();
+  const format = useFormat();
+  const {today, workspace} = useWorkspace();
+  const isCramped = useIsCramped();
   // The month and filters live in the route, so that the Dashboard can set them.
-  const {day = today, filters = NO_FILTERS} = route.params ?? {};
+  const {day = today, filters = NO_FILTERS, isSearching} = route.params ?? {};
   const setFilters = next => navigation.setParams({filters: next});
-  const list = useList(expensesIn, {
-    ...withUnpaidAsOwed(filters),
-    ...periodOf(day, 'month'),
-  });
+  const [query, setQuery] = useState('');
+  const q = (isSearching && query) || undefined;
+  const list = useList(shownExpensesIn, {...withUnpaidAsOwed(filters), day, q});
   const add = useAdding('expense', {
     dueDate: monthOf(day) === monthOf(today) ? today : day,
   });
@@ -68,48 +59,70 @@ export default function ExpensesScreen({navigation, route}) {
     filters,
     onChange: setFilters,
   };
+  const summary = (
+    <MonthSummary
+      day={day}
+      filters={filters}
+      onDay={next => navigation.setParams({day: next})}
+      onFilters={setFilters}
+    />
+  );
+
+  const groupsOf = expenses =>
+    Object.entries(GROUP_NAMES).map(([status, name]) => {
+      const items = expenses.filter(each => each.status === status);
+      return {
+        items,
+        title: t(`common.status.${name}`),
+        note: format.total(totalIn(workspace.currency, items)),
+        color: status === 'overdue' ? 'danger' : undefined,
+      };
+    });
 
   return (
     <Screen
       title={t('common.screens.Expenses')}
       actions={[
-        can('seeReports') && {
-          title: t('common.screens.Compare'),
-          onPress: () => navigation.navigate('Compare'),
+        {
+          icon: isSearching ? 'close' : 'magnify',
+          label: t(isSearching ? 'expenses.endSearch' : 'common.search'),
+          onPress: () => navigation.setParams({isSearching: !isSearching}),
         },
         useFilterAction(filtering),
+        add && {...add, label: add.title},
       ]}
       overlap={
-        <Card>
-          <MonthStepper
-            day={day}
-            onChange={next => navigation.setParams({day: next})}
+        isSearching ? (
+          <SearchField
+            autoFocus
+            placeholder={t('expenses.search')}
+            onSearch={setQuery}
           />
-        </Card>
+        ) : (
+          !isCramped && summary
+        )
       }>
       <ActiveFilters {...filtering} />
-      <List
-        startsOverWith={JSON.stringify([day, filters])}
+      <GroupedList
+        startsOverWith={JSON.stringify([day, filters, q])}
         list={list}
-        renderItem={renderActionableRow}
-        ListHeaderComponent={
-          <Totals day={day} filters={filters} onChange={setFilters} />
+        groupsOf={groupsOf}
+        renderRow={renderExpenseRow}
+        ListHeaderComponent={isCramped && !isSearching ? summary : null}
+        empty={
+          q
+            ? {icon: 'magnify', title: t('common.noMatches')}
+            : {
+                icon: 'wallet-outline',
+                title: t(
+                  Object.keys(filters).length > 0
+                    ? 'expenses.noMatches'
+                    : 'expenses.empty',
+                ),
+                action: add,
+              }
         }
-        empty={{
-          icon: 'wallet-outline',
-          title: t(
-            Object.keys(filters).length > 0
-              ? 'expenses.noMatches'
-              : 'expenses.empty',
-          ),
-          action: add,
-        }}
       />
-      {add && list.data?.length !== 0 && <AddButton {...add} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  totals: {gap: space.gap, marginBottom: space.gap},
-});

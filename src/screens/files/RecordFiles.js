@@ -1,22 +1,25 @@
 import {useNavigation} from '@react-navigation/native';
 import Card from '../../components/Card';
 import {useEdits, useServices} from '../../hooks/useServices';
-import FilePreview from './FilePreview';
 import FileRow from './FileRow';
+import FileTiles from './FileTiles';
 
 /** A saved document's or expense's files, with any that are still to upload. */
-export default function RecordFiles({record: {id, title}, fileKeys}) {
+export default function RecordFiles({record: {id, title}, fileKeys, add}) {
   const navigation = useNavigation();
   const {outbox} = useServices();
   const uploading = useEdits().filter(
     edit => edit.id === id && edit.file && edit.state === 'waiting',
   );
   return (
-    fileKeys.length > 0 && (
+    (fileKeys.length > 0 || Boolean(add)) && (
       <>
-        <FilePreview
+        <FileTiles
           fileKeys={fileKeys}
-          onPress={() => navigation.navigate('Viewer', {title, fileKeys})}
+          add={add}
+          onOpen={fileKey =>
+            navigation.navigate('Viewer', {id, title, fileKeys, fileKey})
+          }
         />
         <Card>
           {uploading.map(edit => (

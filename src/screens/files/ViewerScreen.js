@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
+import Banner from '../../components/Banner';
 import EmptyState from '../../components/EmptyState';
 import {ErrorState} from '../../components/Loaded';
 import Screen from '../../components/Screen';
@@ -10,15 +11,19 @@ import Tag from '../../components/Tag';
 import {showToast} from '../../components/toasts';
 import {useAction} from '../../hooks/useAction';
 import {useFileQuery, useFiles} from '../../hooks/useFiles';
-import {useDevice} from '../../hooks/useServices';
+import {useFinder} from '../../hooks/useRecords';
+import {useDevice, useServices} from '../../hooks/useServices';
 import {space, themed} from '../../styles/theme';
-import {useShareFiles} from './useShareFiles';
 import ZoomableImage from './ZoomableImage';
+import {useShareFiles} from './useShareFiles';
 
-function FileView({fileKey, title}) {
+function FileView({fileKey, title, firstPage}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {PdfView} = useDevice();
+  const {
+    device: {PdfView},
+    connection,
+  } = useServices();
   const files = useFiles();
   const [position, setPosition] = useState(null);
   const [isUnreadable, setIsUnreadable] = useState(false);
@@ -49,20 +54,30 @@ function FileView({fileKey, title}) {
   if (!file) {
     return <ActivityIndicator style={styles.stage} />;
   }
-  const note = file.isPreview
-    ? t('files.previewOnly')
-    : position && t('files.pageOf', position);
+  const note = position && t('files.pageOf', position);
   return (
     <View style={styles.stage}>
+      {file.isPreview && (
+        <Banner
+          icon="refresh"
+          text={t('files.previewOnly')}
+          onPress={() => connection.checkIfOffline().then(refetch)}
+        />
+      )}
       {file.type === 'application/pdf' ? (
         <PdfView
           uri={file.uri}
+          page={firstPage}
           style={styles.stage}
           onPage={(page, pages) => setPosition({page, pages})}
           onError={() => setIsUnreadable(true)}
         />
       ) : (
-        <ZoomableImage uri={file.uri} label={title} />
+        <ZoomableImage
+          uri={file.uri}
+          label={title}
+          onError={() => setIsUnreadable(true)}
+        />
       )}
       {note && (
         <View style={styles.note}>
@@ -73,13 +88,16 @@ function FileView({fileKey, title}) {
   );
 }
 
-/** Takes the `title` and `fileKeys` of a document, or of an expense's receipt. */
-export default function ViewerScreen({route: {params: shown}}) {
+/** Takes a `title` and `fileKeys`, the `id` of their document if they have one, and a `fileKey` and `page` to open on. */
+export default function ViewerScreen({route: {params}}) {
+  const shown = {...useFinder()(params.id), ...params};
   const {t} = useTranslation();
   const {viewer} = useDevice();
   const files = useFiles();
   const share = useShareFiles();
-  const [index, setIndex] = useState(0);
+  const [index, setIndex] = useState(
+    Math.max(0, params.fileKeys.indexOf(params.fileKey)),
+  );
   const {title, fileKeys} = shown;
   const fileKey = fileKeys[index];
   const openElsewhere = useAction(async () => {
@@ -101,7 +119,7 @@ export default function ViewerScreen({route: {params: shown}}) {
           icon: 'share-variant-outline',
           label: t('files.share'),
           disabled: share.isRunning,
-          onPress: () => share.run([shown]),
+          onPress: () => share.run([{...shown, onlyKey: fileKey}]),
         },
       ]}
       footer={
@@ -115,7 +133,12 @@ export default function ViewerScreen({route: {params: shown}}) {
           />
         )
       }>
-      <FileView key={fileKey} fileKey={fileKey} title={title} />
+      <FileView
+        key={fileKey}
+        fileKey={fileKey}
+        title={title}
+        firstPage={(fileKey === params.fileKey && params.page) || 1}
+      />
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ function withinFrame(offset, frameLength, scale) {
   return clamp(offset, -slack, slack);
 }
 
-export default function ZoomableImage({uri, label}) {
+export default function ZoomableImage({uri, label, onError}) {
   const frame = useSharedValue({width: 0, height: 0});
   const scale = useSharedValue(1);
   const x = useSharedValue(0);
@@ -75,6 +75,7 @@ export default function ZoomableImage({uri, label}) {
           resizeMethod="resize"
           resizeMultiplier={3}
           resizeMode="contain"
+          onError={onError}
           style={[styles.frame, zoomed]}
         />
       </View>

@@ -1,10 +1,11 @@
+import {createUniqueNamer} from '@foredue/domain/files';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components/toasts';
 import {useAction} from '../../hooks/useAction';
 import {useFiles} from '../../hooks/useFiles';
 import {useServices} from '../../hooks/useServices';
 
-/** `run(documents)` hands all their files to the system's share sheet. */
+/** `run(documents)` hands their files to the system's share sheet: all of each, or its `onlyKey`. */
 export function useShareFiles() {
   const {t} = useTranslation();
   const {device, connection} = useServices();
@@ -25,11 +26,16 @@ export function useShareFiles() {
     }
     const named = await Promise.all(
       documents.flatMap(document =>
-        document.fileKeys.map(key => files.named(document, key)),
+        (document.onlyKey ? [document.onlyKey] : document.fileKeys).map(key =>
+          files.named(document, key),
+        ),
       ),
     );
     if (named.length > 0) {
-      await device.share.files(named);
+      const unique = createUniqueNamer();
+      await device.share.files(
+        named.map(file => ({...file, name: unique(file.name)})),
+      );
     }
   });
 }

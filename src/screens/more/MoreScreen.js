@@ -3,10 +3,12 @@ import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
+import Tag from '../../components/Tag';
 import {joined} from '../../hooks/useFormat';
 import {useRecords} from '../../hooks/useRecords';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {UnreadTag} from '../chat';
+import {usePaperCount} from '../tray/useTray';
 
 export default function MoreScreen({navigation}) {
   const {t} = useTranslation();
@@ -14,6 +16,7 @@ export default function MoreScreen({navigation}) {
   const hasHolders = useRecords(({document}) =>
     document.some(({holder}) => holder),
   );
+  const papers = usePaperCount();
   const rowFor = (screen, icon) => ({
     icon,
     title: t(`common.screens.${screen}`),
@@ -47,10 +50,14 @@ export default function MoreScreen({navigation}) {
           )}
           <Row {...rowFor('Chat', 'message-outline')} badge={<UnreadTag />} />
           {can('seeReports') && <Row {...rowFor('Reports', 'chart-bar')} />}
+          <Row {...rowFor('Links', 'link-variant')} />
         </Card>
         {can('seeTeam') && (
           <Card>
-            <Row {...rowFor('Tray', 'tray-full')} />
+            <Row
+              {...rowFor('Tray', 'tray-full')}
+              badge={papers > 0 && <Tag tone="primary" title={papers} />}
+            />
             <Row {...rowFor('Imports', 'table-arrow-left')} />
             <Row {...rowFor('Activity', 'history')} />
             <Row {...rowFor('Bin', 'trash-can-outline')} />
@@ -59,7 +66,7 @@ export default function MoreScreen({navigation}) {
         <Card>
           <Row {...rowFor('Settings', 'cog-outline')} />
           <Row
-            {...rowFor('Plan', 'star-outline')}
+            {...rowFor('Plan', 'crown-outline')}
             detail={t(`plan.names.${workspace.planId}`)}
           />
         </Card>

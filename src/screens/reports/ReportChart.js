@@ -1,10 +1,12 @@
-import {REPORTS, formatPeriod} from '@foredue/domain/reports';
+import {REPORTS} from '@foredue/domain/reports';
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Card from '../../components/Card';
 import Text from '../../components/Text';
 import {useFormat} from '../../hooks/useFormat';
 import BarChart from './BarChart';
+import PeriodChart from './PeriodChart';
 
 const STATUS_COLORS = {
   active: 'successMark',
@@ -13,9 +15,10 @@ const STATUS_COLORS = {
   archived: 'neutral',
 };
 
-export default function ReportChart({type, summary}) {
+export default function ReportChart({type, params, summary}) {
   const {t, i18n} = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
   const {kind, measure} = REPORTS[type];
 
   const measured = ({count, total}) =>
@@ -26,12 +29,13 @@ export default function ReportChart({type, summary}) {
           text: format.money(total.amount, total.currency),
           note: format.others(total),
         };
+  const open = group =>
+    navigation.navigate('ReportRows', {type, params, group});
   const barOf = group => ({
     ...measured(group),
     color: STATUS_COLORS[group.status],
-    label: group.status
-      ? t(`common.status.${group.status}`)
-      : formatPeriod(group, i18n.language),
+    label: t(`common.status.${group.status}`),
+    onPress: () => open(group),
   });
   const whole = measured(summary);
 
@@ -52,7 +56,15 @@ export default function ReportChart({type, summary}) {
           </Text>
         )}
       </View>
-      <BarChart bars={summary.groups.map(barOf)} />
+      {type === 'documents' ? (
+        <BarChart bars={summary.groups.map(barOf)} />
+      ) : (
+        <PeriodChart
+          groups={summary.groups}
+          measured={measured}
+          onOpen={open}
+        />
+      )}
     </Card>
   );
 }

@@ -58,7 +58,8 @@ export function TableRow({type, row, isLast}) {
         <Text variant="caption" color="muted" numberOfLines={2}>
           {joined(
             notice && t('notice.by', {date: format.day(notice)}),
-            format.place(row),
+            row.holder,
+            format.shortPlace(row),
           )}
         </Text>
       </View>

@@ -142,7 +142,13 @@ export default function ReportsScreen({navigation}) {
           <View style={styles.top}>
             {'days' in params && <DaysChips {...choiceOf('days')} />}
             {'period' in params && <PeriodChips {...choiceOf('period')} />}
-            {hasRows && <ReportChart type={type} summary={report.summary} />}
+            {hasRows && (
+              <ReportChart
+                type={type}
+                params={params}
+                summary={report.summary}
+              />
+            )}
             {type === 'renewal-costs' && <WithoutCost filters={params} />}
             {hasRows && <TableHead type={type} />}
           </View>

@@ -1,4 +1,5 @@
 import Compare from './CompareScreen';
+import ReportRows from './ReportRowsScreen';
 import Reports from './ReportsScreen';
 
-export const REPORT_SCREENS = {Reports, Compare};
+export const REPORT_SCREENS = {Reports, ReportRows, Compare};

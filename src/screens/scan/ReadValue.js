@@ -21,7 +21,7 @@ const TONES = {high: 'success', medium: 'warning', low: 'danger'};
 export const NEVER = 'never';
 
 /** One value of a review: to tick, edit, or swap for another reading. */
-export default function ReadValue({name, review, typed, onPickLine}) {
+export default function ReadValue({name, review, typed, currency, onPickLine}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -71,7 +71,11 @@ export default function ReadValue({name, review, typed, onPickLine}) {
         />
         <Touchable style={styles.words} onPress={() => change({})}>
           <Text variant="caption" color="neutral">
-            {joined(label, reading?.value === value && originOf(t, reading))}
+            {joined(
+              label,
+              kind === 'amount' && currency,
+              reading?.value === value && originOf(t, reading),
+            )}
           </Text>
           <Text
             variant={value ? 'strong' : 'body'}

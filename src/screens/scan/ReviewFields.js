@@ -9,7 +9,7 @@ import ScanPage from './ScanPage';
 import {kindOfReading} from './readings';
 
 /** The page, and each value of a review. `typed` has the values that they would replace, and `children` go above them. */
-export default function ReviewFields({review, typed = {}, children}) {
+export default function ReviewFields({review, typed = {}, currency, children}) {
   const {t} = useTranslation();
   const sheets = useSheets();
   const {scan, names, choices, focus, tickAll} = review;
@@ -44,6 +44,7 @@ export default function ReviewFields({review, typed = {}, children}) {
                 name={name}
                 review={review}
                 typed={typed[name]}
+                currency={review.accepted.currency ?? currency}
                 onPickLine={() => pickLine(name)}
               />
             ))}

@@ -84,7 +84,12 @@ export default function ScanButton({
     if (mayNeverExpire) {
       typed.expiryDate ??= NEVER;
     }
-    const accepted = (await sheets.open(ScanReview, {scan, typed})) ?? {};
+    const accepted =
+      (await sheets.open(ScanReview, {
+        scan,
+        typed,
+        currency: currency ?? typed.currency,
+      })) ?? {};
     if (accepted.categoryId) {
       onCategory(typed.categoryId, accepted.categoryId);
     }

@@ -5,7 +5,7 @@ import ReviewFields from './ReviewFields';
 import {useReview} from './useReview';
 
 /** Closes with the accepted values. `typed` has the form's own, by name. */
-export default function ScanReview({scan, typed, onClose}) {
+export default function ScanReview({scan, typed, currency, onClose}) {
   const {t} = useTranslation();
   const review = useReview(scan, Object.keys(typed));
   const count = Object.keys(review.accepted).length;
@@ -21,7 +21,7 @@ export default function ScanReview({scan, typed, onClose}) {
           onPress={() => onClose(review.accepted)}
         />
       }>
-      <ReviewFields review={review} typed={typed} />
+      <ReviewFields review={review} typed={typed} currency={currency} />
     </Page>
   );
 }

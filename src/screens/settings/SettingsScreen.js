@@ -11,15 +11,16 @@ import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWrite} from '../../hooks/useWrite';
 import {LANGUAGE_NAMES} from '../../locales';
+import {timeZoneOption} from '../account/WorkspaceFields';
 import {
   useDeleteAccount,
   useSignOut,
   useSignOutEverywhere,
 } from '../account/useLeaving';
-import {timeZoneOption} from '../account/WorkspaceFields';
 import {useRemoval} from '../team/useRemoval';
 import ChannelSettings from './ChannelSettings';
 import ExportRow from './ExportRow';
+import RoomForFilesRow from './RoomForFilesRow';
 
 function LanguageRow() {
   const {t, i18n} = useTranslation();
@@ -91,6 +92,7 @@ export default function SettingsScreen({navigation}) {
             {...opens('Name')}
           />
           <LanguageRow />
+          <RoomForFilesRow />
         </Card>
         <ChannelSettings />
         <Section title={t('settings.workspace')}>

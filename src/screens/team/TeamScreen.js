@@ -1,8 +1,8 @@
+import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../components/Button';
-import Card from '../../components/Card';
-import List from '../../components/List';
+import GroupedList from '../../components/GroupedList';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Tag from '../../components/Tag';
@@ -11,6 +11,7 @@ import {useIsCramped} from '../../hooks/useIsCramped';
 import {useIsOnline} from '../../hooks/useServices';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {space} from '../../styles/theme';
+import {useOpenCounts} from './itemCounts';
 import {useMemberMenu} from './useMemberMenu';
 
 function MemberTags({member: {role, status, readOnly, invitationExpiresAt}}) {
@@ -35,7 +36,8 @@ export default function TeamScreen({navigation}) {
   const {members, me, can} = useWorkspace();
   const isOnline = useIsOnline();
   const isCramped = useIsCramped();
-  const menuFor = useMemberMenu();
+  const menu = useMemberMenu();
+  const countsOf = useOpenCounts({by: 'responsibleUid'});
   return (
     <Screen
       title={t('common.screens.Team')}
@@ -49,21 +51,19 @@ export default function TeamScreen({navigation}) {
           />
         )
       }>
-      <List
+      <GroupedList
         list={{data: members.filter(({role}) => role)}}
-        renderItem={({item}) => (
-          <Card>
-            <Row
-              icon={!isCramped && 'account-outline'}
-              title={joined(
-                item.displayName,
-                item.uid === me.uid && t('common.you'),
-              )}
-              detail={item.email}
-              end={<MemberTags member={item} />}
-              {...menuFor(item)}
-            />
-          </Card>
+        renderRow={item => (
+          <Row
+            icon={!isCramped && 'account-outline'}
+            title={joined(
+              item.displayName,
+              item.uid === me.uid && t('common.you'),
+            )}
+            detail={compact([item.email, countsOf(item.uid)]).join('\n')}
+            end={<MemberTags member={item} />}
+            onPress={() => menu.run(item)}
+          />
         )}
       />
     </Screen>

@@ -3,6 +3,7 @@ import {
   canBeResponsible,
   rolesManagedBy,
 } from '@foredue/domain/permissions';
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {changeMember, fetchResponsibilities} from '../../api/members';
 import {useAction} from '../../hooks/useAction';
@@ -10,6 +11,7 @@ import {useServices} from '../../hooks/useServices';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWrite} from '../../hooks/useWrite';
+import {showDocuments} from '../../navigation/targets';
 import {itemCounts} from './itemCounts';
 import {roleOptions} from './roleOptions';
 import {useInvite} from './useInvite';
@@ -68,8 +70,9 @@ function useRoleChange() {
   };
 }
 
-/** Gives, for a member, what opens their menu, or nothing if it would be empty. */
+/** `run(member)` opens their menu. */
 export function useMemberMenu() {
+  const navigation = useNavigation();
   const {t} = useTranslation();
   const {me, can} = useWorkspace();
   const sheets = useSheets();
@@ -90,6 +93,11 @@ export function useMemberMenu() {
       confirm: t(isInvited ? 'team.withdraw' : 'team.remove'),
     };
     return [
+      {
+        icon: 'file-document-outline',
+        title: t('team.theirDocuments'),
+        onPress: () => showDocuments(navigation, {responsibleUid: member.uid}),
+      },
       can('manageWorkspace') && {
         icon: 'account-switch-outline',
         title: t('team.changeRole'),
@@ -107,12 +115,10 @@ export function useMemberMenu() {
         title: removal.confirm,
         onPress: () => remove(member, removal),
       },
-    ].filter(Boolean);
+    ];
   }
 
-  const menu = useAction(member =>
+  return useAction(member =>
     sheets.menu({title: member.displayName}, actionsFor(member)),
   );
-  return member =>
-    actionsFor(member).length > 0 && {onPress: () => menu.run(member)};
 }

@@ -10,6 +10,7 @@ import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import {useAction} from '../../hooks/useAction';
 import {useSheets} from '../../hooks/useSheets';
+import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWrite} from '../../hooks/useWrite';
 import RecordFiles from '../files/RecordFiles';
 import ReviewFields from '../scan/ReviewFields';
@@ -82,6 +83,7 @@ function PaperPage({paper, left, filing, isValid = true, children}) {
 }
 
 function ReadPaper({scan, ...page}) {
+  const {workspace} = useWorkspace();
   const review = useReview(scan, Object.keys(DOCUMENT_READINGS), startsTicked);
   const filing = useFiling(
     page.paper,
@@ -89,7 +91,9 @@ function ReadPaper({scan, ...page}) {
   );
   return (
     <PaperPage {...page} filing={filing} isValid={review.isValid}>
-      <ReviewFields review={review}>
+      <ReviewFields
+        review={review}
+        currency={(filing.document ?? workspace).currency}>
         <Proposal {...filing} />
       </ReviewFields>
     </PaperPage>

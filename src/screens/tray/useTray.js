@@ -40,8 +40,9 @@ export function usePapers() {
   };
 }
 
-export const usePaperCount = () =>
+export const usePaperCount = options =>
   useServerQuery(['paperCount'], fetchPaperCount, {
+    ...options,
     refetchInterval: IDLE_POLL_MS,
     enabled: useWorkspace().can('seeTeam'),
   }).data ?? 0;
