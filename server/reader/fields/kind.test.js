@@ -27,3 +27,10 @@ test('a payment by VISA makes no visa of a receipt', async () => {
   const {category} = await fieldsOf('# VISA\nTotal | 18.75');
   assert.equal(category, null);
 });
+
+test("a vehicle's registration receipt expires like a registration", async () => {
+  const {expiryDate} = await fieldsOf(
+    '# Registration Renewal Receipt\nExpiration date: 1/2027\nTotal | $7.50',
+  );
+  assert.equal(expiryDate.value, '2027-01-31');
+});

@@ -24,7 +24,7 @@ const PROMINENT_SIZE = 1.35;
 const LARGEST_TELLING_SIZE = 2.2;
 
 const CLAUSE_LIST_OR_LABEL =
-  /(,.*){3}|^\p{Ll}|^\d+[.)] |:(?!\d)|(#| N[oO0°º]\.?)$|( \S+){3}\.$/u;
+  /(,.*){3}|^\p{Ll}|^\d+[.)] |:(?!\d)|(#| N[oO0°º]\.?)$|( \S+){3}(?<!\p{Lu}{2})\.$/u;
 // "Permit No. 41", "Invoice INV-20417".
 const TRAILING_NUMBER =
   /[ :-]+((n[o0°r]|number|n[uú]m(ero)?)\b[ .:]*([a-z]{1,4} )?\S*\d.*|# ?\S*\d.*|[a-z/-]*\d[\w/.-]{4,})$/i;

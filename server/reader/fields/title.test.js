@@ -95,3 +95,10 @@ test("a title may hold a word that forms' labels end in", async () => {
   const {title} = await fieldsOf('# Class B Liquor License');
   assert.equal(title.value, 'Class B Liquor License');
 });
+
+test("a letter's subject ends with the paper that it names", async () => {
+  const {title} = await fieldsOf(
+    'Subject: Fire Safety Certificate for the building at Mill Lane',
+  );
+  assert.equal(title.value, 'Fire Safety Certificate');
+});

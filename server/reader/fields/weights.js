@@ -106,7 +106,7 @@ export const WEIGHTS = {
     size: 20,
     depth: -20,
     capitals: 6,
-    laterPage: -6,
+    laterPage: -8,
     namesOrganisation: -20,
     labelsNumber: -12,
     otherScript: -10,

@@ -108,7 +108,7 @@ export default {
   passportNoun: `pasaporte`,
   visaNoun: `visado`,
   drivingNoun: `(permiso|licencia|carnet?) (nacional)? (de|para) (conducir|conduccion|conductor)`,
-  residenceNoun: `(permiso|tarjeta) de residen(cia|te)|cedula de extranjeria`,
+  residenceNoun: `(permiso|tarjeta|titulo) de residen(cia|te)|cedula de extranjeria`,
   idCardNoun: `(documento|cedula|tarjeta) (nacional)? de (identidad|ciudadania)`,
   licenceNoun: `licencia|patente`,
   permitNoun: `permiso|autorizacion|habilitacion`,

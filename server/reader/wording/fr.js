@@ -4,7 +4,7 @@ export default {
   expiryLabel: `(valable|valide) jusqu au|date d expiration|date d expir`,
   renewalLabel: `visite avant le`,
   issueLabel: `date (d emission|de facture|de delivrance)|delivree? le`,
-  birthLabel: `(date de)? naissance`,
+  birthLabel: `(date de)? naissance|date de naiss`,
   rangeLink: `au`,
   holding: `valable`,
   billNoun: `facture`,

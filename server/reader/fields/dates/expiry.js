@@ -114,8 +114,10 @@ function crossChecked(end, {starts, stated, counted}) {
   const isRepeated = stated.some(
     other => other.value === value && other.span !== span,
   );
-  // A term that ends far from the printed date leaves that in doubt.
-  const isDisputed = counted.some(other => other.points > CEILING.low);
+  // A term that ends far from the date leaves it in doubt, and so does print that differs from a zone.
+  const isDisputed =
+    counted.some(other => other.points > CEILING.low) ||
+    (span.cue === 'expiryInZone' && stated.some(other => other.value > value));
   return {
     ...end,
     certainty: closesTerm || isRepeated ? 1 : span.certainty,

@@ -71,6 +71,7 @@ function zoneHolder({value, span}, pages) {
     .sort((a, b) => b.length - a.length);
   const [name] = value
     .toLowerCase()
+    .replace(/<<<.*/, '')
     .split(new RegExp(`(${printed.join('|') || '$'})`))
     .map((part, index) =>
       index > 0 && index % 2 === 0 && MISREAD_FILLERS.test(part)

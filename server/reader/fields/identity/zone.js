@@ -10,6 +10,7 @@ import {dayOf} from '../dates/days.js';
 
 // The birth, the sex and the expiry.
 const DATES = /[\dOI]{7}[MFXH<][\dOI]{6}[\dOI<]/;
+const DIGITS = {D: 0, S: 5};
 const MIN_LINE_LENGTH = 10;
 // A card's zone has three short lines; a passport's or a visa's has two.
 const CARD_WIDTH = 30;
@@ -46,7 +47,7 @@ function readZone(page, line) {
   const {0: dates, index} = middle.match(DATES);
   const isCard = index < MIN_LINE_LENGTH;
 
-  const readings = withZeros(isCard ? top.slice(5) : middle.slice(0, 10)).map(
+  const readings = withDigits(isCard ? top.slice(5) : middle.slice(0, 10)).map(
     number =>
       isCard
         ? checkedFields([`I<UTO${number}`, dates, ''], CARD_WIDTH)
@@ -74,9 +75,11 @@ function readZone(page, line) {
   };
 }
 
-/** A number as it was read, and with each O taken for the zero that it looks like. */
-function withZeros(code) {
-  return uniq([code, code.replaceAll('O', '0')]);
+/** A number as it was read, and with letters taken for the digits that they look like. */
+function withDigits(code) {
+  const zeros = code.replaceAll('O', '0');
+  const digits = zeros.replace(/(?<=\d)[DS](?=\d)/g, letter => DIGITS[letter]);
+  return uniq([code, zeros, digits]);
 }
 
 function checkedFields(lines, width) {

@@ -58,6 +58,16 @@ test('where zone and print differ both are offered, and neither is sure', async 
   assert.ok(expiryDate.confidence < 0.85);
 });
 
+test('a later date in print, even with no label, keeps the zone from being sure', async () => {
+  const {expiryDate} = await fieldsOf(`20 MAY 22\n20 MAY 33\n\n${ZONE}`);
+  assert.ok(expiryDate.confidence < 0.85);
+});
+
+test('a D that the check digit shows to be a zero is mended', async () => {
+  const {number} = await fieldsOf(ZONE.replace('L898902', 'L8989D2'));
+  assert.equal(number.value, 'L898902C3');
+});
+
 test('of three dates with no legible label, the middle one is the issue', async () => {
   const {issueDate} = await fieldsOf(
     `12 AUG 74\n20 MAY 22\n15 APR 32\n\n${ZONE}`,

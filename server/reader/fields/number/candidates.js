@@ -120,6 +120,7 @@ function ceilingOf({text, certainty}, signs) {
     signs.ofOtherKind ||
     signs.looseLabel ||
     signs.cited ||
+    signs.laterPage ||
     mayBeMisread;
   return isInDoubt ? CEILING.medium : CEILING.high;
 }

@@ -103,3 +103,8 @@ test("a house's number is not the document's", async () => {
   const {number} = await fieldsOf('# Certificate\n\nNo. 204 & 207, Mill Road');
   assert.equal(number, null);
 });
+
+test('a number on a later page is never sure, as it may be cited', async () => {
+  const {number} = await fieldsOf('# Certificate\n---\nCertificate No: 551208');
+  assert.ok(number.confidence < 0.85);
+});

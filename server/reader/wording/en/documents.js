@@ -1,6 +1,6 @@
 // What documents call themselves and their numbers, and the grammar that every field needs.
 export default {
-  billNoun: `invoice|receipt|bill$|(account|bank|billing) statement|credit note`,
+  billNoun: `invoice|(?<!registration\\s(renewal\\s)?)receipt|bill$|(account|bank|billing) statement|credit note`,
   contractNoun: `(?<!insurance\\s)contract|agreement|{leaseNoun}|addendum|amendment|memorandum|mou`,
   leaseNoun: `(sub)?lease|tenancy|rent(al)? (agreement|contract)`,
   policyNoun: `policy|declarations|declaration$|declaration page|cover note
@@ -33,13 +33,13 @@ export default {
     (licen(c|s)e|policy|registration|approval) status|scope of licen(c|s)e|(bill|invoice) to|page \\d|summary$
     date|dated|period|policy term|holder|fees?|total|details|to be|body|eff|exp|expiry|expires|valid|validity
     conditions|notice|address|amount|information|limits?|premium|discounts?|wording|copy of|return|privacy|refund
-    this|see|keep|our|must|shall|is`,
+    this|see|print|keep|our|must|shall|is`,
   // A certificate may be headed only by the standing that it grants.
   standing: `^(approved|certified|accredited|authori(s|z)ed|registered)\\s\\w+|(member|partner)$`,
   // A contract with no heading names itself as it opens.
   selfNaming: `(?<=^this\\s)([a-z-]+\\s){1,5}(agreement|contract)`,
   subjectLead: `subject|sub|re`,
-  subjectTail: `regarding|reg`,
+  subjectTail: `regarding|reg|(?<=(certificate|report)"?\\s)(under|for|from|to|with)\\s.*`,
   // A heading or name that ends or starts with one of these runs over two lines.
   joiningWord: `of|for|and|&`,
   endsOpen: `({joiningWord}|to|on|under)$`,

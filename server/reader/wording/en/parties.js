@@ -62,6 +62,6 @@ export default {
   plateLabel: `(licen(c|s)e|number)? plate {numberWord}?|registration mark (of vehicle)?|vrm|vehicle (reg|regn|registration) {numberWord}?|vehicle (number|n o)`,
   vehicleNumberLabel: `(reg|regn|registration) (number|n o)`,
   machineLabel: `(name of|description of)? (the)? (instrument|equipment|machine|device|appliance) (name|description|type)?
-    (unit|item) (under test|calibrated)|model {numberWord}?`,
+    (unit|item) (under test|calibrated)|calibration item|model {numberWord}?`,
   serialLabel: `serial {numberWord}?|s/n`,
 };
