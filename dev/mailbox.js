@@ -59,11 +59,23 @@ export async function startMailbox({port = 0, onMessage} = {}) {
   }
 
   async function keep(stream, {id, envelope}) {
-    const {subject, text, html, messageId, date} = await simpleParser(stream, {
-      skipTextToHtml: true,
-    });
+    const {subject, text, html, messageId, date, headers} = await simpleParser(
+      stream,
+      {
+        skipTextToHtml: true,
+      },
+    );
     const to = envelope.rcptTo[0].address;
-    const message = {to, subject, text, html, messageId, date};
+    const message = {
+      to,
+      subject,
+      text,
+      html,
+      messageId,
+      date,
+      size: stream.byteLength,
+      unsubscribeUrl: headers.get('list')?.unsubscribe.url,
+    };
     mailbox.messages.push(message);
     await mailbox.onMessage?.(message);
     if (mailbox.hangsUp) {

@@ -1,6 +1,6 @@
 import {setPlan} from '../dev/people.js';
 import {expect, test} from './support/fixtures.js';
-import {pickedLicence} from './support/samples.js';
+import {addWithFile, pickedLicence} from './support/samples.js';
 import {openDocument, startDocument} from './support/steps.js';
 
 async function scan(phone, licence) {
@@ -21,7 +21,7 @@ test('a scanned licence fills the form only once its values are accepted', async
   await phone.tap('Back');
   await expect(phone.field('Number')).toHaveValue('');
 
-  await scan(phone, licence);
+  await phone.tap('Check what was read');
   await phone.tap(/^Use \d values$/);
   await expect(phone.field('Number')).toHaveValue('TL-7731/2025');
   await expect(phone.button('Expiry date')).toContainText('20 Mar 2026');
@@ -79,4 +79,82 @@ test('a scan past the quota opens the Plan screen', async ({
     phone.text('You have used this month’s 10 AI scans.'),
   ).toBeVisible();
   await expect(phone.heading('Plan')).toBeVisible();
+});
+
+async function startReview({business, openPhone}, beforeScan) {
+  const phone = await openPhone(business.owner);
+  await startDocument(phone, '');
+  await beforeScan?.(phone);
+  await scan(phone, {issueDate: '2025-01-15'});
+  return phone;
+}
+
+test('another date on the paper is one tap away', async ({
+  business,
+  openPhone,
+}) => {
+  const phone = await startReview({business, openPhone});
+
+  await phone.tap('15 January 2025');
+
+  await expect(phone.button('Expiry date')).toContainText('15 January 2025');
+});
+
+test('a tapped line of the page fills a field', async ({
+  business,
+  openPhone,
+}) => {
+  const phone = await startReview({business, openPhone});
+
+  for (const button of [
+    'For',
+    'Pick from the page',
+    'Authorised signatory',
+    /^Use \d values$/,
+  ]) {
+    await phone.tap(button);
+  }
+
+  await expect(phone.field('For')).toHaveValue('Authorised signatory');
+});
+
+test('replacing “Does not expire” is announced', async ({
+  business,
+  openPhone,
+}) => {
+  const phone = await startReview({business, openPhone}, ({control}) =>
+    control('switch', 'Does not expire').click(),
+  );
+
+  await expect(
+    phone.text('Replaces “Does not expire” in the form'),
+  ).toBeVisible();
+});
+
+test('a lost poll does not end a scan', async ({business, openPhone}) => {
+  const phone = await startReview({business, openPhone}, ({page}) =>
+    page.route('**/api/scans/*', route => route.abort(), {times: 1}),
+  );
+
+  await expect(phone.heading('Check what was read')).toBeVisible();
+});
+
+test('an attached file is scanned without a second copy', async ({
+  business,
+  openPhone,
+}) => {
+  await addWithFile(business);
+  const phone = await openPhone(business.owner);
+  await openDocument(phone);
+
+  for (const button of [
+    'Edit',
+    'Scan with AI',
+    'The attached file',
+    /^Use \d values$/,
+  ]) {
+    await phone.tap(button);
+  }
+
+  await expect(phone.button(/^Remove /)).toHaveCount(1);
 });

@@ -18,9 +18,15 @@ const FOR_MANAGERS = [
   'Bin',
   'Categories',
   'CategoryForm',
+  'Import',
+  'ImportColumns',
+  'ImportRow',
+  'Imports',
   'Invite',
+  'Paper',
   'ReminderDays',
   'Team',
+  'Tray',
 ];
 const FOR_MEMBERS = ['DocumentForm', 'ExpenseForm', 'Renew'];
 
@@ -28,7 +34,15 @@ const FOR_MEMBERS = ['DocumentForm', 'ExpenseForm', 'Renew'];
 const ROLES = {
   owner: {closed: []},
   manager: {closed: FOR_OWNERS, locale: 'es-ES'},
-  member: {closed: [...FOR_OWNERS, ...FOR_MANAGERS, 'Compare', 'Reports']},
+  member: {
+    closed: [
+      ...FOR_OWNERS,
+      ...FOR_MANAGERS,
+      'Compare',
+      'ReportRows',
+      'Reports',
+    ],
+  },
   viewer: {closed: [...FOR_OWNERS, ...FOR_MANAGERS, ...FOR_MEMBERS]},
 };
 

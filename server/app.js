@@ -2,6 +2,7 @@ import querystring from 'node:querystring';
 import {LANGUAGES} from '@foredue/domain/format';
 import express from 'express';
 import helmet from 'helmet';
+import {accountPageRoutes} from './auth/pages.js';
 import {accountRoutes, signInRoutes} from './auth/routes.js';
 import {calendarRoutes, feedRoutes} from './calendar/routes.js';
 import {categoryRoutes} from './categories/routes.js';
@@ -24,6 +25,7 @@ import {paperRoutes} from './papers/routes.js';
 import {planRoutes} from './plans/routes.js';
 import {reminderLinkRoutes} from './reminders/linkRoutes.js';
 import {reminderRoutes} from './reminders/routes.js';
+import {unsubscribeRoutes} from './reminders/unsubscribing.js';
 import {reportRoutes} from './reports/routes.js';
 import {scanRoutes} from './scans/routes.js';
 import {searchRoutes} from './search/routes.js';
@@ -100,7 +102,7 @@ export const createApp = services =>
     .disable('etag')
     .use(helmet(), startContext({...services, startedAt: services.clock.now()}))
     // These read their own bodies: a signed one, and those of pages' forms.
-    .use(whatsAppRoutes, sharedPageRoutes)
+    .use(whatsAppRoutes, sharedPageRoutes, accountPageRoutes, unsubscribeRoutes)
     .use(express.json({limit: '200kb', type: isNoUpload}))
     .use(OPEN_ROUTES)
     .use(requireAccount, ACCOUNT_ROUTES)

@@ -16,6 +16,8 @@ const serverSettings = z.object({
   MAIL_FROM: text,
   IMAP_URL: address(/^imaps?$/, 'imaps://user:password@host').optional(),
   PUBLIC_URL: webAddress,
+  OPERATOR_NAME: text.optional(),
+  OPERATOR_EMAIL: text.optional(),
   FILES_DIR: text.transform(folder => path.resolve(folder)),
   HOST: text.optional(),
   PORT: wholeNumber.max(65535, 'must be at most 65535').default(3000),

@@ -39,6 +39,7 @@ export const ownSettings = z
     whatsapp: field.orNull(whatsappNumber),
     whatsappOptIn: z.boolean(),
     paymentReminders: z.boolean(),
+    summaryEmails: z.boolean(),
     pushToken: field.orNull(field.longText),
   })
   .partial();

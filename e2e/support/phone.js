@@ -50,11 +50,24 @@ export function phoneOn(page) {
       await tap(formatDay(day, 'en', 'long'));
     },
     /** Answers the system's picker with {name, mimeType, buffer} files. */
-    async pickFiles(files) {
+    async pickFiles(files, source = 'Pick a PDF or file') {
       const chooser = page.waitForEvent('filechooser');
-      await tap('Pick a PDF or file');
+      await tap(source);
       await (await chooser).setFiles(files);
     },
+    /** Gives a function that tells how many taps there have been since. Entering a box takes one. */
+    async countTaps() {
+      await page.evaluate(() => {
+        window.taps = 0;
+        document.addEventListener('click', () => window.taps++, true);
+        document.addEventListener(
+          'focusin',
+          ({target}) => target.matches('input') && window.taps++,
+        );
+      });
+      return () => page.evaluate(() => window.taps);
+    },
+
     deny: what => page.evaluate(denied => window.standIns.deny(denied), what),
     setOffline: isOffline => page.context().setOffline(isOffline),
     /** The app itself still loads, as it does on a phone with no signal. */

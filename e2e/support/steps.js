@@ -20,6 +20,7 @@ export async function openDocument(phone, title = 'Trade licence') {
 
 export async function startDocument(phone, title) {
   await phone.openTab('Documents');
+  await phone.tap(/^Add$/);
   await phone.tap('Add document');
   await phone.type('Title', title);
   await phone.choose('Category', 'Licence');

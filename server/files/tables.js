@@ -23,7 +23,7 @@ export const files = pgTable(
     createdAt: instant().notNull(),
   },
   table => [
-    index().on(table.workspaceId, table.contentHash),
+    index().on(table.workspaceId, table.contentHash, table.size),
     index().on(table.unusedSince),
     index('files_without_text')
       .on(table.createdAt)

@@ -6,6 +6,7 @@ import {z} from 'zod';
 import {requirePermission} from '../core/access/membership.js';
 import {insertRecord} from '../core/database/records.js';
 import {invalid, parse} from '../core/http/refusals.js';
+import {requireRoomForFile} from '../plans/fairUse.js';
 import {discardFile, leavingAnHour} from './cleanup.js';
 import {withFileStore} from './fileStore.js';
 import {withReceivedFile} from './incoming.js';
@@ -34,6 +35,7 @@ export const uploadedNameOf = ({file, body}) =>
 export async function storeFile(context, {name, size, open}) {
   const {db, clock, now, uid} = context;
   const key = `${randomUUID()}.${await trueExtensionOf(open())}`;
+  await requireRoomForFile(context, size);
   // The row comes first, so that the clean-up soon finds what a crash leaves.
   await insertRecord(context, files, {
     key,

@@ -21,6 +21,7 @@ const KNOWN_TO_LEADS = [
   'whatsapp',
   'whatsappOptIn',
   'paymentReminders',
+  'summaryEmails',
   'invitationExpiresAt',
 ];
 

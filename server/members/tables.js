@@ -29,6 +29,7 @@ export const members = pgTable(
     whatsapp: text(),
     whatsappOptIn: boolean().notNull().default(false),
     paymentReminders: boolean().notNull().default(true),
+    summaryEmails: boolean().notNull().default(true),
     pushToken: text(),
     // Part of what signs the links in their reminders, so a new one ends them all.
     linkKey: uuid().notNull().defaultRandom(),

@@ -12,6 +12,7 @@ import {hashOf} from '../core/secrets.js';
 import {storeFile} from '../files/upload.js';
 import {teamOf} from '../members/members.js';
 import {members} from '../members/tables.js';
+import {isBounce, recordBounce} from '../reminders/bounces.js';
 import {addresseesOf} from './forwarding.js';
 import {addOnce, putInTray} from './papers.js';
 
@@ -119,6 +120,10 @@ async function deliver(context, mail, source) {
 
 async function receive(context, source) {
   const mail = await parseMail(source);
+  if (isBounce(mail)) {
+    await recordBounce(context, source);
+    return;
+  }
   await forEachWorkspace(context, await addresseesOf(context, mail), each =>
     deliver(each, mail, source),
   );

@@ -11,6 +11,7 @@ import {and, eq, sql} from 'drizzle-orm';
 import {ofWorkspace} from '../core/access/membership.js';
 import {openInAppUrl} from '../core/http/urls.js';
 import {translatorFor} from '../core/locales/index.js';
+import {MAX_LISTED} from '../core/mail/letter.js';
 import {
   announcementText,
   selectAnnouncements,
@@ -30,9 +31,8 @@ import {notify} from '../notifications/writes.js';
 import {papers} from '../papers/tables.js';
 import {channelsFor, insertDeliveries, newDelivery} from './deliveries.js';
 import {deliveries, isScheduled, isSummary} from './tables.js';
-import {letterItemOf, moreText, summaryCounts} from './wording.js';
-
-const MAX_LISTED = 100;
+import {unsubscribeUrlOf} from './unsubscribing.js';
+import {letterItemOf, summaryCounts} from './wording.js';
 
 async function itemsPart(context, table, where, day) {
   const rows = await context.db
@@ -116,7 +116,7 @@ export async function summaryMessage(context) {
   const sections = parts.map(([name, {count, items}]) => ({
     title: t(`summary.${name}`, {count}),
     items,
-    more: moreText(t, count, items),
+    count,
   }));
   const [{title, status}] = sections[0].items;
   const counts = Object.fromEntries(
@@ -135,6 +135,7 @@ export async function summaryMessage(context) {
       sections,
       action: {label: t('mail.openApp'), url: openInAppUrl(context)},
       footer: t('reminders.footer', values),
+      unsubscribeUrl: unsubscribeUrlOf(context, member),
     },
   };
 }
@@ -161,6 +162,16 @@ export async function dispatchSummaries(context) {
       ofWorkspace(context, deliveries, isScheduled(deliveries), isSummary),
     );
   for (const member of await teamOf(context, eq(members.status, 'active'))) {
-    await deliverSummary(context, member, channelsFor(context, member));
+    await deliverSummary(
+      context,
+      member,
+      channelsFor(context, {
+        ...member,
+        channels: {
+          ...member.channels,
+          email: member.channels.email && member.summaryEmails,
+        },
+      }),
+    );
   }
 }

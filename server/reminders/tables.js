@@ -85,6 +85,9 @@ export const deliveries = pgTable(
     index('deliveries_failing')
       .on(table.workspaceId)
       .where(sql`failure_reason is not null`),
+    index('deliveries_by_bundle')
+      .on(table.bundleId)
+      .where(sql`bundle_id is not null`),
     index('deliveries_by_whatsapp_message')
       .on(table.whatsAppMessageId)
       .where(sql`whats_app_message_id is not null`),

@@ -12,11 +12,9 @@ import {isEscalation} from '@foredue/domain/reminders';
 import {compact, identity, uniqBy} from 'es-toolkit';
 import {openInAppUrl} from '../core/http/urls.js';
 import {translatorFor} from '../core/locales/index.js';
+import {MAX_LISTED} from '../core/mail/letter.js';
 import {pathOf} from './items.js';
 import {reminderUrl} from './links.js';
-
-// Past this an email grows so large that mail servers begin to refuse it.
-const MAX_LISTED = 500;
 
 const compare = (one, other) => Number(one > other) - Number(one < other);
 
@@ -139,7 +137,7 @@ export function remindersMessage(context, team, allReminders) {
         : t('reminders.subjectAndMore', {...values, headline, more: count - 1}),
       heading: isAlone ? headline : t('reminders.heading', values),
       intro: t('reminders.intro', values),
-      sections: [{items, more: moreText(t, count, items)}],
+      sections: [{items, count}],
       action: {
         label: t('mail.openApp'),
         url: isAlone ? items[0].url : openInAppUrl(context),
@@ -148,6 +146,3 @@ export function remindersMessage(context, team, allReminders) {
     },
   };
 }
-
-export const moreText = (t, count, items) =>
-  count > items.length && t('reminders.more', {more: count - items.length});

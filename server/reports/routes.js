@@ -4,6 +4,7 @@ import {comparisonFilters, reportFormat} from '@foredue/domain/schemas/reports';
 import {Router} from 'express';
 import {answer} from '../core/http/handlers.js';
 import {parse} from '../core/http/refusals.js';
+import {createTurns} from '../core/jobs/turns.js';
 import {stream} from '../files/sending.js';
 import {compareExpenses} from './comparison.js';
 import {writeCsv} from './csv.js';
@@ -27,12 +28,17 @@ async function sendCsv(response, content, fileName) {
   await stream(writeCsv(context, content), response.attachment(fileName));
 }
 
+// One at a time for each workspace, which leaves a place at the printer for the others.
+const inTurn = createTurns();
+
 async function sendPdf(response, content, fileName) {
   const {context} = response.locals;
   const download = new AbortController();
   finished(response, () => download.abort());
   try {
-    const pdf = await makePdf(context, content, download.signal);
+    const pdf = await inTurn(context.workspace.id, () =>
+      makePdf(context, content, download.signal),
+    );
     response.attachment(fileName).send(pdf);
   } catch (error) {
     // A phone that stops waiting is no fault.

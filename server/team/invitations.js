@@ -93,6 +93,12 @@ async function takeSeat(context, {email, role, displayName}) {
 export async function invite(context, input) {
   requirePermission(context, 'invite');
   const {workspace, mailer} = context;
+  await countAgainstLimit(
+    context,
+    'invitationsFromPersonToAddress',
+    `${context.uid} ${input.email}`,
+  );
+  await countAgainstLimit(context, 'invitationsFromPerson', context.uid);
   await countAgainstLimit(context, 'invitationsFromWorkspace', workspace.id);
   const invited = await withWorkspaceLock(context, async locked =>
     takeSeat(await asMember(locked, workspace.id), input),

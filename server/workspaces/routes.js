@@ -27,7 +27,11 @@ export const ownWorkspaceRoutes = Router()
   .post(
     '/workspaces',
     answer(
-      (context, {body}) => createWorkspace(context, parse(newWorkspace, body)),
+      (context, {body}) =>
+        // In turn, so that a burst cannot pass the limit on them.
+        context.turns.toWrite(context.uid, () =>
+          createWorkspace(context, parse(newWorkspace, body)),
+        ),
       CREATED,
     ),
   );

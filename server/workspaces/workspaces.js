@@ -16,6 +16,7 @@ import {expenses} from '../expenses/tables.js';
 import {languageOfCaller, newMemberRow} from '../members/members.js';
 import {members} from '../members/tables.js';
 import {memberWrites} from '../members/writes.js';
+import {requireRoomForWorkspace} from '../plans/fairUse.js';
 import {workspaces} from './tables.js';
 
 export const presentWorkspace = workspace =>
@@ -73,6 +74,7 @@ export function listWorkspaces(context, {holding}) {
 export async function createWorkspace(context, input) {
   const {id = randomUUID(), displayName, ...fields} = input;
   const account = await signedInAccount(context);
+  await requireRoomForWorkspace(context);
 
   return withWorkspaceLock({...context, workspace: {id}}, async locked => {
     const [workspace] = await locked.db

@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import {useEffect, useRef} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import FlashMessage from 'react-native-flash-message';
 import {createStore, useStore} from 'zustand';
 import {ApiError} from '../api/client';
 import {radius, space, themed} from '../styles/theme';

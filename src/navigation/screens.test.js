@@ -10,7 +10,7 @@ import {
 
 const newcomer = {email: 'newcomer@harbor.example'};
 
-let business, company, licence, rent;
+let business, company, licence, rent, sheet;
 
 beforeAll(async () => {
   business = await startBusiness();
@@ -20,6 +20,7 @@ beforeAll(async () => {
   licence = await business.addDocument({
     expiryDate: '2025-03-20',
     number: 'CR-1755',
+    holder: 'Van 4',
     fileKeys: [await owner.upload(pdfNamed('licence'), 'licence.pdf')],
   });
   await business.addDocument({
@@ -28,6 +29,7 @@ beforeAll(async () => {
     responsibleUid: invited.uid,
   });
   rent = await business.addExpense();
+  sheet = await business.startImport('Title,Expiry\nLease,2026-01-31');
   await business.addExpense({title: 'Water bill', dueDate: '2025-02-10'});
   await owner.post('/messages', {
     threadId: 'general',
@@ -78,6 +80,22 @@ const WORKSPACE = {
   Expense: ['$100.00', () => ({id: rent.id})],
   ExpenseForm: ['Rent', () => ({id: rent.id})],
   Forecast: ['Trade licence'],
+  Holders: ['Van 4'],
+  Import: ['Import 1 document', () => sheet],
+  ImportColumns: ['Header row', () => sheet],
+  ImportRow: [
+    'Row 2',
+    () => ({importId: sheet.id, row: {row: 2, values: {}, problems: []}}),
+  ],
+  Imports: ['dates.csv'],
+  Links: ['No link is live'],
+  Paper: ['That was the last one', () => ({position: 0})],
+  Tray: ['Nothing to review'],
+  ThisWeek: ['Water bill'],
+  ReportRows: [
+    'Fire permit',
+    () => ({type: 'documents', params: {}, group: {status: 'expiring'}}),
+  ],
   Payments: ['No payments yet', () => licence],
   Inbox: [/Fire permit/],
   Invitations: ['No invitations'],

@@ -1,6 +1,6 @@
 import {MAX_FILE_BYTES} from '@foredue/domain/files';
 import {range} from 'es-toolkit';
-import {badGateway} from '../../dev/testing/app/network';
+import {badGateway, signInPage} from '../../dev/testing/app/network';
 import {pdfNamed, startPhone} from '../../dev/testing/app/phone';
 import {startBusiness} from '../../dev/testing/app/server';
 import {originalOf} from '../api/files';

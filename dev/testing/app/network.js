@@ -29,6 +29,12 @@ export const silence = () => new Promise(() => {});
 
 export const badGateway = () => ({status: 502, body: 'Bad Gateway'});
 
+export const signInPage = () => ({
+  status: 200,
+  headers: {'Content-Type': 'text/html'},
+  body: '<h1>Hotel Wi-Fi</h1>',
+});
+
 export const serverError = () => ({
   status: 500,
   type: 'application/json',

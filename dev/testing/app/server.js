@@ -63,6 +63,7 @@ export async function startBusiness() {
     /** Sweeps until it has had its effect: another test's sweep can be in the way. */
     sweep: (isDone = async () => (await owner.list('/notifications')).length) =>
       until(() => ask('sweep').then(isDone)),
+    startImport: csv => ask('startImport', business.owner, csv),
     setPlan: planId => ask('setPlan', business.id, planId),
   };
 }

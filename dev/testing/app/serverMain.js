@@ -7,7 +7,7 @@ import {withWorkspaceLock} from '../../../server/core/database/locks.js';
 import {createDocument} from '../../../server/documents/documents.js';
 import {members} from '../../../server/members/tables.js';
 import {listen} from '../../../server/start.js';
-import {clientFor} from '../../apiClient.js';
+import {clientFor, fileForm} from '../../apiClient.js';
 import {setPlan} from '../../people.js';
 import {startBusiness} from '../business.js';
 import {restoreRelease1} from '../release1/restore.js';
@@ -47,6 +47,8 @@ const ACTIONS = {
   startSession: (email, now) =>
     startSession({...server.services, now: new Date(now)}, email),
 
+  startImport: async (person, csv) =>
+    (await clientOf(person)).post('/imports', fileForm(csv, 'dates.csv')),
   refuseAddress: email => server.mailbox.unknownAddresses.add(email),
   lastCodeFor: email => server.mailbox.lastCodeFor(email),
   async pushTokenOf(uid) {

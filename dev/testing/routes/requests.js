@@ -2,6 +2,7 @@
 // of the team, and gives {params, query, body, headers}.
 import {randomUUID} from 'node:crypto';
 import {signatureOf} from '../../../server/core/secrets.js';
+import {unsubscribeUrlOf} from '../../../server/reminders/unsubscribing.js';
 import {fileForm} from '../../apiClient.js';
 import {newAddress, pdf, sheetForm} from './team.js';
 
@@ -198,6 +199,11 @@ const tokenIn = ({url}) => ({
 export const linkToken = async ({fresh}) => tokenIn(await fresh.link());
 export const feedToken = async ({owner}) =>
   tokenIn(await owner.post('/calendar/feed'));
+
+export const unsubscribeToken = ({server, owner}) =>
+  tokenIn({url: unsubscribeUrlOf(server.services, owner)});
+
+export const addressForm = () => ({body: new Blob([`email=${newAddress()}`])});
 
 export const theThread = ({document}) => ({params: {id: document.lastingId}});
 export const ofThread = ({document}) => ({

@@ -16,6 +16,9 @@ const LIMITS = {
   wrongGuessesByCaller: {points: 25, duration: DAY},
   wrongGuessesAtAddress: {points: 100, duration: DAY},
   invitationsFromWorkspace: {points: 200, duration: DAY},
+  invitationsFromPerson: {points: 200, duration: DAY},
+  invitationsFromPersonToAddress: {points: 5, duration: DAY},
+  freeKilobytesFromPerson: {points: 500 * 1024, duration: DAY},
   wrongLinkPasswords: {points: 10, duration: QUARTER_HOUR},
   testRemindersForPerson: {points: 5, duration: QUARTER_HOUR},
 };

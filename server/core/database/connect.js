@@ -1,5 +1,8 @@
 import {drizzle} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
+import {createTurns} from '../jobs/turns.js';
+
+const READS_AT_ONCE = 4;
 
 const drizzleOn = client => drizzle({client, casing: 'snake_case'});
 
@@ -9,13 +12,25 @@ const drizzleOn = client => drizzle({client, casing: 'snake_case'});
  */
 export function connectDatabase(connectionString, log) {
   const lost = error => log.warn({err: error}, 'lost a database connection');
-  const openPool = max =>
-    new pg.Pool({connectionString, max, connectionTimeoutMillis: 10_000})
+  const openPool = (max, options) =>
+    new pg.Pool({
+      ...options,
+      connectionString,
+      max,
+      connectionTimeoutMillis: 10_000,
+    })
       .on('error', lost)
       .on('connect', client => client.on('error', lost));
 
-  const pools = {queries: openPool(10), locks: openPool(4), jobs: openPool(5)};
-  return {db: drizzleOn(pools.queries), pools};
+  const pools = {
+    // A process that freezes in a write must not keep its workspace locked.
+    queries: openPool(10, {idle_in_transaction_session_timeout: 30_000}),
+    locks: openPool(4),
+    jobs: openPool(5),
+  };
+  // A workspace's callers wait here, and not with a connection that others need.
+  const turns = {toWrite: createTurns(), toRead: createTurns(READS_AT_ONCE)};
+  return {db: drizzleOn(pools.queries), pools, turns};
 }
 
 export const closeDatabase = ({pools}) =>

@@ -21,8 +21,10 @@ const inLockedTransaction = (pool, name, work) =>
  * acted on (a plan limit, the last Owner, renewing once) holds in a race.
  */
 export const withWorkspaceLock = (context, work) =>
-  inLockedTransaction(context.pools.queries, context.workspace.id, db =>
-    work({batchId: randomUUID(), ...context, db}),
+  context.turns.toWrite(context.workspace.id, () =>
+    inLockedTransaction(context.pools.queries, context.workspace.id, db =>
+      work({batchId: randomUUID(), ...context, db}),
+    ),
   );
 
 /** Waits until no other server process is doing the named work, then does it. */

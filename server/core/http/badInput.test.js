@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {pick} from 'es-toolkit';
 import {OK, ROUTE_TABLE} from '../../../dev/testing/routes/table.js';
 import {send, startTeam} from '../../../dev/testing/routes/team.js';
 import {shareTestServer} from '../../../dev/testing/sharedServer.js';
@@ -35,7 +36,15 @@ const BAD_BODIES = {
 };
 
 /** The good request, spoiled in one way at a time. */
-function* spoiled(route, request) {
+function* spoiled(route, request, takesForm) {
+  if (takesForm) {
+    yield [
+      'an oversized form',
+      {...request, body: `email=${'x'.repeat(5000)}`},
+    ];
+    yield* spoiled('GET', pick(request, ['params']));
+    return;
+  }
   for (const place of ['params', 'query', 'body']) {
     for (const [field, good] of Object.entries(request[place] ?? {})) {
       for (const [fault, valuesFor] of Object.entries(BAD_VALUES)) {
@@ -56,7 +65,13 @@ function* spoiled(route, request) {
   }
 }
 
-for (const {route, answers, requestFor, endsTheTeam} of ROUTE_TABLE) {
+for (const {
+  route,
+  answers,
+  requestFor,
+  endsTheTeam,
+  takesForm,
+} of ROUTE_TABLE) {
   test(`${route} refuses bad input with a 4xx, then takes good input`, async () => {
     const team = endsTheTeam ? await startTeam(server) : sharedTeam;
     const caller =
@@ -64,7 +79,7 @@ for (const {route, answers, requestFor, endsTheTeam} of ROUTE_TABLE) {
     const request = await requestFor(team);
     const notRefused = [];
 
-    for (const [fault, bad] of spoiled(route, request)) {
+    for (const [fault, bad] of spoiled(route, request, takesForm)) {
       const {status} = await send(caller, route, bad);
       if (status < 400 || status >= 500) {
         notRefused.push(`${fault}: ${status}`);

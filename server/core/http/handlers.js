@@ -12,7 +12,11 @@ export const CREATED = 201;
 export const answer =
   (work, status = 200) =>
   async (request, response) => {
-    const body = await work(response.locals.context, request);
+    const {context} = response.locals;
+    const run = () => work(context, request);
+    const body = await (request.method === 'GET' && context.workspace
+      ? context.turns.toRead(context.workspace.id, run)
+      : run());
     if (body) {
       response.status(status).json(body);
     } else {

@@ -1,5 +1,16 @@
 // A letter is {language, subject, heading, intro, code?, sections?, action?,
-// footer}. Its text and HTML parts are made from that one description.
+// footer, unsubscribeUrl?}. Its text and HTML parts are made from that one
+// description. A section is {title?, items, count}, and says how many it leaves out.
+
+export const MAX_LISTED = 80;
+
+// Gmail clips a message at about 102 kB. Headers and line breaks take the rest.
+const MAX_ENCODED_BYTES = 90_000;
+
+/** At worst, in quoted-printable. */
+const encodedSizeOf = content =>
+  content.length + 3 * Buffer.byteLength(content.replace(/[ -<>-~]/g, ''));
+import {translatorFor} from '../locales/index.js';
 import {renderHtml} from '../templates/index.js';
 
 const itemText = ({title, status, lines, url}) =>
@@ -21,11 +32,22 @@ const textOf = ({heading, intro, code, sections, action, footer}) =>
     .filter(Boolean)
     .join('\n\n');
 
-export function renderLetter(description) {
-  const letter = {sections: [], ...description};
-  return {
-    subject: letter.subject,
-    text: textOf(letter),
-    html: renderHtml('letter', letter),
+export function renderLetter(
+  {sections = [], ...description},
+  most = MAX_LISTED,
+) {
+  const t = translatorFor(description.language);
+  const letter = {
+    ...description,
+    sections: sections.map(({title, items, count}) => ({
+      title,
+      items: items.slice(0, most),
+      more: count > most && t('reminders.more', {more: count - most}),
+    })),
   };
+  const text = textOf(letter);
+  const html = renderHtml('letter', letter).replace(/^ +/gm, '');
+  return encodedSizeOf(text + html) > MAX_ENCODED_BYTES && most > 1
+    ? renderLetter({...description, sections}, Math.floor(most * 0.75))
+    : {subject: letter.subject, text, html};
 }

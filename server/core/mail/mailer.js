@@ -28,7 +28,7 @@ export function createMailer({SMTP_URL, MAIL_FROM, PUBLIC_URL}) {
     {
       url: SMTP_URL,
       pool: true,
-      // More than a sweep sends at once, so nothing goes stale in a queue here.
+      // More than a sweep sends at once, so a sign-in code never waits behind reminders.
       maxConnections: 24,
       maxRequeues: 1,
       connectionTimeout: 10_000,
@@ -47,6 +47,10 @@ export function createMailer({SMTP_URL, MAIL_FROM, PUBLIC_URL}) {
         ...renderLetter(letter),
         to,
         messageId: id && `<${id}@${hostname}>`,
+        headers: letter.unsubscribeUrl && {
+          'List-Unsubscribe': `<${letter.unsubscribeUrl}>`,
+          'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+        },
         onHandedOver: () => (wasHandedOver = true),
       };
       try {

@@ -6,6 +6,7 @@ import {FormControlContext} from '../../components/form/useField';
 import {useScreenForm} from '../../hooks/useScreenForm';
 import {useServices} from '../../hooks/useServices';
 import AuthLayout from './AuthLayout';
+import LegalLinks from './LegalLinks';
 
 export default function SignInScreen({navigation}) {
   const {t} = useTranslation();
@@ -30,6 +31,7 @@ export default function SignInScreen({navigation}) {
         />
       </FormControlContext>
       <SubmitButton form={form} title={t('account.sendCode')} />
+      <LegalLinks />
     </AuthLayout>
   );
 }

@@ -50,6 +50,7 @@ function Delivery({reminder}) {
       detail={joined(
         t(`reminders.kinds.${kind}`),
         sentAt ? format.instant(sentAt) : format.day(fireDate),
+        state === 'sent' && channel === 'email' && t('reminders.accepted'),
         failureReason && t(`reminders.failures.${failureReason}`),
       )}
       end={

@@ -7,6 +7,7 @@ import {
   see,
   seeNo,
   tap,
+  tapEach,
   typeInto,
 } from '../../../dev/testing/app/screens';
 import {startBusiness} from '../../../dev/testing/app/server';
@@ -58,4 +59,30 @@ test('an eleventh file is named as left out', async () => {
   await tap('Pick a PDF or file');
 
   expect(await see(/left out: page 11.pdf$/)).toBeOnTheScreen();
+});
+
+test('a number that exists can be saved as that document’s renewal', async () => {
+  const {owner, addDocument, documentWith} = await startBusiness();
+  await addDocument({number: 'TL-1755', expiryDate: '2025-03-20'});
+  await openScreen(owner, 'DocumentForm', {
+    initialValues: documentWith({number: 'tl 1755', expiryDate: '2026-03-20'}),
+  });
+
+  await tapEach('Save', 'Yes, renew it');
+
+  await see('Version 2 · current');
+  expect(await owner.list('/documents')).toHaveLength(1);
+});
+
+test('renaming a vehicle reaches all its papers', async () => {
+  const {owner, addDocuments} = await startBusiness();
+  await addDocuments(2, () => ({holder: 'Van 4'}));
+  await openScreen(owner, 'Holders');
+
+  await tapEach('More actions: Van 4', 'Rename');
+  typeInto('Name', 'Van 5');
+  await tap('Save');
+
+  await see('Saved');
+  expect(await owner.list('/documents?holder=Van 5')).toHaveLength(2);
 });

@@ -126,36 +126,36 @@ function Offers({plan}) {
   });
 
   return (
-    <Section title={t('plan.plans')}>
-      {!isOwner && (
-        <Banner
-          tone="primary"
-          text={t('plan.askOwner', {names: plan.ownerNames.join(', ')})}
-        />
-      )}
-      {isOwner && products?.length === 0 && (
-        <Banner tone="primary" text={t('plan.cannotSell')} />
-      )}
-      {PLAN_IDS.map(planId => (
-        <Offer
-          key={planId}
-          planId={planId}
-          price={products?.find(product => product.planId === planId)?.price}
-          isCurrent={planId === plan.planId}
-          buy={
-            isOwner && largerPlan(plan.planId, planId) !== plan.planId && buy
-          }
-        />
-      ))}
-      {isOwner && products?.length > 0 && (
-        <Button
-          look="outlined"
-          title={t('plan.restore')}
-          isBusy={restore.isRunning}
-          onPress={restore.run}
-        />
-      )}
-    </Section>
+    products?.length > 0 && (
+      <Section title={t('plan.plans')}>
+        {!isOwner && (
+          <Banner
+            tone="primary"
+            text={t('plan.askOwner', {names: plan.ownerNames.join(', ')})}
+          />
+        )}
+
+        {PLAN_IDS.map(planId => (
+          <Offer
+            key={planId}
+            planId={planId}
+            price={products?.find(product => product.planId === planId)?.price}
+            isCurrent={planId === plan.planId}
+            buy={
+              isOwner && largerPlan(plan.planId, planId) !== plan.planId && buy
+            }
+          />
+        ))}
+        {isOwner && (
+          <Button
+            look="outlined"
+            title={t('plan.restore')}
+            isBusy={restore.isRunning}
+            onPress={restore.run}
+          />
+        )}
+      </Section>
+    )
   );
 }
 

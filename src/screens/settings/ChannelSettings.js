@@ -53,8 +53,15 @@ export default function ChannelSettings() {
   const {me} = useWorkspace();
   const hasWhatsApp = useServerHasWhatsApp();
   const change = useAction(channels => write(changeMember, me.uid, {channels}));
-  const setPayments = useAction(paymentReminders =>
-    write(changeMember, me.uid, {paymentReminders}),
+  const set = useAction(settings => write(changeMember, me.uid, settings));
+  const switchFor = (name, icon) => (
+    <SwitchRow
+      icon={icon}
+      title={t(`settings.${name}`)}
+      detail={t(`settings.${name}Text`)}
+      value={set.runningWith?.[name] ?? me[name]}
+      onChange={isOn => set.run({[name]: isOn})}
+    />
   );
   const test = useAction(async () => {
     const {items} = await write(sendTestReminder);
@@ -94,13 +101,8 @@ export default function ChannelSettings() {
         )}
       </Card>
       <Card>
-        <SwitchRow
-          icon="cash-clock"
-          title={t('settings.paymentReminders')}
-          detail={t('settings.paymentRemindersText')}
-          value={setPayments.runningWith ?? me.paymentReminders}
-          onChange={setPayments.run}
-        />
+        {switchFor('paymentReminders', 'cash-clock')}
+        {switchFor('summaryEmails', 'calendar-week-outline')}
       </Card>
       <Button
         look="outlined"

@@ -11,6 +11,7 @@ import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWrite} from '../../hooks/useWrite';
 import {LANGUAGE_NAMES} from '../../locales';
+import LegalLinks from '../account/LegalLinks';
 import {timeZoneOption} from '../account/WorkspaceFields';
 import {
   useDeleteAccount,
@@ -146,6 +147,7 @@ export default function SettingsScreen({navigation}) {
             />
           </Card>
         </Section>
+        <LegalLinks />
       </Scroll>
     </Screen>
   );
