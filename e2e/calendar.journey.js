@@ -20,8 +20,8 @@ test('the calendar is the same at UTC+14 and at UTC-11', async ({
     const phone = await openCalendar({business, openPhone}, {timezoneId});
     await phone.heading('Saturday 1 March').waitFor();
     await phone.tap('20 March, 1 expiry, 1 payment');
-    await expect(phone.button(/In 19 days$/)).toHaveCount(2);
-    await phone.button('From earlier').waitFor();
+    await expect(phone.button(/^(Renew|Mark paid): /)).toHaveCount(2);
+    await phone.button('1 overdue').waitFor();
     return phone.page.locator('body').ariaSnapshot();
   }
 
@@ -38,9 +38,7 @@ test('an empty day points to the next one, where an expense is paid in place', a
   await phone.tap('Nothing on this day');
   await phone.tap('Mark paid: Office rent');
 
-  await expect(
-    phone.text('1 expiry · $500.00 to renew · $0.00 unpaid'),
-  ).toBeVisible();
+  await expect(phone.button('Office rent')).toContainText('Paid');
 });
 
 test('a swipe turns to the next month', async ({business, openPhone}) => {
@@ -57,7 +55,7 @@ test('what is overdue from earlier months opens from the agenda', async ({
   const phone = await openCalendar({business, openPhone});
   await phone.control('radio', 'Agenda').click();
   await phone.heading('Thursday 20 March').waitFor();
-  await phone.tap('From earlier: 1 payment overdue');
+  await phone.tap('1 overdue');
 
   await expect(phone.button('Water')).toContainText('Overdue');
 });
@@ -88,4 +86,43 @@ test('the link for my own calendar serves the expiries', async ({
     await phone.shareSheet.getByRole('link').getAttribute('href'),
   );
   expect(await feed.text()).toContain('SUMMARY:Expires: Trade licence');
+});
+
+test('on a small phone, a tapped day’s items come into view', async ({
+  business,
+  openPhone,
+}) => {
+  const phone = await openCalendar(
+    {business, openPhone},
+    {viewport: {width: 320, height: 568}},
+  );
+
+  await phone.tap('20 March');
+
+  await expect(phone.button('Office rent')).toBeInViewport({ratio: 1});
+  await expect(phone.button('Trade licence')).toBeInViewport({ratio: 1});
+});
+
+test('switching to dark recolours the days', async ({business, openPhone}) => {
+  const phone = await openCalendar({business, openPhone});
+
+  await phone.page.emulateMedia({colorScheme: 'dark'});
+
+  await expect(phone.button('12 March').getByText('12')).toHaveCSS(
+    'color',
+    'rgb(230, 236, 245)',
+  );
+});
+
+test('a live calendar link is ended only after a question', async ({
+  business,
+  openPhone,
+}) => {
+  const {url} = await business.owner.post('/calendar/feed');
+  const phone = await openCalendar({business, openPhone});
+
+  await phone.choose('Add to my calendar', 'Reset the link');
+  await phone.tap('Cancel');
+
+  expect((await fetch(url)).status).toBe(200);
 });

@@ -6,6 +6,10 @@ import {
   startDocument,
 } from './support/steps.js';
 
+/** The deadline with its status chip. */
+const deadline = (phone, words) =>
+  phone.text(words, {exact: true}).locator('..');
+
 test('a new user signs up, adds a document, is reminded and renews it', async ({
   server,
   openPhone,
@@ -15,10 +19,10 @@ test('a new user signs up, adds a document, is reminded and renews it', async ({
   await createWorkspace(phone, 'Juniper Bakery');
   await phone.tap('Add your first company');
   await phone.type('Name', 'Juniper Ltd');
-  await phone.tap('Save');
+  await phone.tap(/^Save$/);
   await startDocument(phone, 'Trade licence');
   await phone.chooseDay('Expiry date', '2025-03-20');
-  await phone.tap('Save');
+  await phone.tap(/^Save$/);
   await expect(phone.text('Next reminder 13 Mar 2025')).toBeVisible();
 
   await server.sweepAt('2025-03-13T06:00:00Z');
@@ -32,7 +36,7 @@ test('a new user signs up, adds a document, is reminded and renews it', async ({
   await phone.control('radio', '+1 year').click();
   await phone.tap('Save renewal');
 
-  await expect(phone.button('Expires 20 Mar 2026')).toContainText('Active');
+  await expect(deadline(phone, 'Expires 20 Mar 2026')).toContainText('Active');
 });
 
 test('a new workspace shows zero counts and asks for a first company', async ({
@@ -55,9 +59,11 @@ test('a saved document is expiring, with its past reminder skipped', async ({
   await startDocument(phone, 'Trade licence');
   await phone.chooseDay('Expiry date', '2025-03-20');
   await phone.control('checkbox', '1 day').click();
-  await phone.tap('Save');
+  await phone.tap(/^Save$/);
 
-  await expect(phone.button('Expires 20 Mar 2025')).toContainText('Expiring');
+  await expect(deadline(phone, 'Expires 20 Mar 2025')).toContainText(
+    'Expiring',
+  );
   await phone.tap('Reminders');
   await expect(phone.text('13 March 2025')).toBeVisible();
   await expect(phone.text(/18 Feb/)).toHaveCount(0);
@@ -76,14 +82,14 @@ test('renewing makes version 2, cancels the old reminders and adds an unpaid exp
   await phone.tap('Save renewal');
 
   await expect(phone.text('Version 2 · current')).toBeVisible();
-  await expect(phone.button('Expires 30 Apr 2026')).toContainText('Active');
+  await expect(deadline(phone, 'Expires 30 Apr 2026')).toContainText('Active');
   await phone.tap('Version 1');
-  await phone.tap('Expires 20 Mar 2025');
+  await phone.tap('Reminders');
   await expect(phone.text('Cancelled').first()).toBeVisible();
   await expect(phone.heading('To come')).toHaveCount(0);
   await phone.restart();
   await phone.openTab('Expenses');
-  await expect(phone.button('Trade licence $500.00')).toContainText('Unpaid');
+  await expect(phone.button('Mark paid: Trade licence, $500.00')).toBeVisible();
 });
 
 test('a form names what is wrong and keeps what was typed', async ({
@@ -93,7 +99,7 @@ test('a form names what is wrong and keeps what was typed', async ({
   const phone = await openPhone(business.owner);
   await startDocument(phone, 'Trade licence');
   await phone.type('Renewal cost', '1.200');
-  await phone.tap('Save');
+  await phone.tap(/^Save$/);
 
   await expect(phone.text('Choose the expiry date, or turn on')).toBeVisible();
   await expect(
@@ -133,7 +139,7 @@ test('a document that is not being renewed is found only among the archived', as
   await phone.tap('Filters');
   await phone.choose('Status', 'Archived');
   await phone.tap('Apply');
-  await expect(phone.button('Trade licence')).toContainText('Archived');
+  await expect(phone.button('Trade licence')).toContainText('Not renewing');
 });
 
 test('a document is deleted after a confirmation', async ({
@@ -159,7 +165,7 @@ test('clearing an expiry date does not mean that it never expires', async ({
   await openDocument(phone);
   await phone.tap('Edit');
   await phone.choose('Expiry date', 'Clear the date');
-  await phone.tap('Save');
+  await phone.tap(/^Save$/);
 
   await expect(phone.text('Choose the expiry date, or turn on')).toBeVisible();
 });

@@ -2,8 +2,6 @@ import {readFile} from 'node:fs/promises';
 import {parse} from 'csv-parse/sync';
 import {expect, test} from './support/fixtures.js';
 
-const bar = (phone, name) => phone.page.getByRole('img', {name, exact: true});
-
 const line = (phone, name) => phone.page.getByLabel(name, {exact: true});
 
 /** The bytes of the file of this name in the share sheet. */
@@ -76,7 +74,7 @@ test('exporting 3 expired documents as CSV shares a file of 3 rows and a header'
   await phone.tap('Filters');
   await phone.choose('Status', 'Expired');
   await phone.tap('Apply');
-  await expect(bar(phone, 'Expired: 3')).toBeVisible();
+  await expect(line(phone, 'Expired: 3')).toBeVisible();
   await phone.tap('Export CSV');
 
   const file = await sharedFile(phone, 'Documents by status 2025-03-01.csv');
@@ -95,7 +93,7 @@ test('a viewer looks further ahead for expiries and opens one from the table', a
   await phone.choose('Report type', 'Expiring documents');
   await expect(phone.text('No document expires that soon.')).toBeVisible();
   await phone.control('radio', '90 days').click();
-  await expect(bar(phone, 'May 2025: 1')).toBeVisible();
+  await expect(line(phone, 'May 2025: 1')).toBeVisible();
   await phone.tap('Trade licence');
 
   await expect(phone.text('TL-42')).toBeVisible();
@@ -111,7 +109,7 @@ test('this year’s expenses are charted by quarter and shared as a PDF', async 
   await phone.openMore('Reports');
   await phone.choose('Report type', 'Expenses by period');
   await phone.control('radio', 'Quarters').click();
-  await expect(bar(phone, 'Q4 2025: $200.00')).toBeVisible();
+  await expect(line(phone, 'Q4 2025: $200.00')).toBeVisible();
   await expect(phone.text('$1,100.00')).toBeVisible();
   await phone.tap('Export PDF');
 
@@ -135,4 +133,16 @@ test('an export is in the language chosen in the app, not the phone’s', async 
 
   const file = await sharedFile(phone, 'Costes de renovación 2025-03-01.csv');
   expect(file.toString()).toContain('2025-05-20;Vigente;500,00;USD');
+});
+
+test('a column of the chart opens its rows', async ({business, openPhone}) => {
+  await business.addExpense({title: 'March rent', dueDate: '2025-03-10'});
+  await business.addExpense({title: 'May rent', dueDate: '2025-05-10'});
+  const phone = await openPhone(business.owner);
+  await phone.openMore('Reports');
+  await phone.choose('Report type', 'Expenses by period');
+
+  await phone.tap('May 2025: $100.00');
+
+  await expect(phone.button(/ rent/)).toHaveText([/May rent/]);
 });

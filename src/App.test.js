@@ -91,7 +91,7 @@ describe('with the server’s replies held back', () => {
   test.each([
     ['Dashboard', {}, 'Société Müller'],
     ['Documents', {}, 'All 2'],
-    ['Calendar', {}, /^1 expiry/],
+    ['Calendar', {}, /^1 to renew/],
     ['Calendar', {view: 'agenda'}, 'Lease'],
     ['Calendar', {view: 'year'}, '1 expiry'],
     ['Expenses', {}, 'Office rent'],
@@ -165,7 +165,7 @@ test('marking an expense paid offline shows at once, in the totals too', async (
   await app.show('Expenses');
   act(phone.goOffline);
   markRentPaid();
-  await see('Waiting');
+  await see(/^Waiting/);
 
   expect(figure('Paid')).toHaveTextContent('Paid$100.00');
 });

@@ -109,7 +109,7 @@ const WORKSPACE = {
   Renew: ['Trade licence', () => ({id: licence.id})],
   Reports: ['Trade licence'],
   Settings: ['Olivia Hart'],
-  Team: [newcomer.email],
+  Team: [`${newcomer.email}\n1 document`],
   Thread: ['Who has the key?', () => ({threadId: 'general'})],
   Viewer: ['Trade licence', () => licence],
   WhatsApp: ['Send me reminders on WhatsApp'],

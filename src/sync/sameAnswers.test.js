@@ -119,10 +119,10 @@ const FIGURES = {
   '/documents/counts': documentCountsIn,
   '/expenses/totals': expenseTotalsIn,
   '/calendar': calendarIn,
-  '/calendar/overdue': (records, filters) => ({
+  '/calendar/overdue': (...question) => ({
     documents: 0,
     expenses: 0,
-    ...countBy(overdueIn(records, filters), ({kind}) => `${kind}s`),
+    ...countBy(overdueIn(...question), ({kind}) => `${kind}s`),
   }),
   '/reports/comparison': comparisonIn,
 };

@@ -31,7 +31,6 @@ export const badGateway = () => ({status: 502, body: 'Bad Gateway'});
 
 export const signInPage = () => ({
   status: 200,
-  headers: {'Content-Type': 'text/html'},
   body: '<h1>Hotel Wi-Fi</h1>',
 });
 

@@ -86,5 +86,5 @@ test('no link can be made while a file is still uploading', async () => {
   await app.settle();
   await tap('Share');
 
-  expect(await see('Link for 7 days')).toBeDisabled();
+  expect(await see('Share a link')).toBeDisabled();
 });
