@@ -93,7 +93,7 @@ test('a viewer looks further ahead for expiries and opens one from the table', a
   await phone.choose('Report type', 'Expiring documents');
   await expect(phone.text('No document expires that soon.')).toBeVisible();
   await phone.control('radio', '90 days').click();
-  await expect(line(phone, 'May 2025: 1')).toBeVisible();
+  await expect(phone.button(/^May 2025: 1$/)).toBeVisible();
   await phone.tap('Trade licence');
 
   await expect(phone.text('TL-42')).toBeVisible();

@@ -1,4 +1,5 @@
 import {cp} from 'node:fs/promises';
+import {until} from '../../dev/testing/until.js';
 
 const TABLES = `
   select quote_ident(table_name) as name,
@@ -15,6 +16,16 @@ const asOneStatement = statements =>
 /** Gives a function that puts the server's rows and files back as they are now. */
 export async function takeSnapshot({services: {pools, settings}}, folder) {
   const query = statement => pools.queries.query(statement);
+  // Or the server would do its unfinished work again after each restore.
+  await until(
+    async () =>
+      (
+        await query(
+          'select from files where text_due_at is not null and unused_since is null',
+        )
+      ).rowCount === 0,
+    {seconds: 120},
+  );
   const {rows: tables} = await query(TABLES);
   await query('drop schema if exists snapshot cascade; create schema snapshot');
   for (const {name} of tables) {

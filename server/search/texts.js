@@ -10,6 +10,7 @@ import {
   notExists,
   sql,
 } from 'drizzle-orm';
+import {inTransaction} from '../core/database/locks.js';
 import {first} from '../core/database/queries.js';
 import {hashOf} from '../core/secrets.js';
 import {contentOf, queueTextReading} from '../files/files.js';
@@ -71,7 +72,7 @@ function rowOf({key, workspaceId}, {page, lines}) {
 }
 
 export async function readNextText(context) {
-  const {db, reader} = context;
+  const {reader} = context;
   const file = await claimNextFile(context);
   if (!file) {
     return;
@@ -84,13 +85,20 @@ export async function readNextText(context) {
     .catch(error =>
       error instanceof ReadError ? {pages: []} : Promise.reject(error),
     );
-  await db.delete(filePages).where(eq(filePages.fileKey, file.key));
-  for (const page of pages) {
-    await db.insert(filePages).values(rowOf(file, page));
-  }
-  // A file from before hashes were kept gets its own here.
-  await db
-    .update(files)
-    .set({textDueAt: null, contentHash: hashOf(content.bytes)})
-    .where(eq(files.key, file.key));
+  await inTransaction(context.pools.queries, async db => {
+    // A file from before hashes were kept gets its own here.
+    const {rowCount: isStillWanted} = await db
+      .update(files)
+      .set({textDueAt: null, contentHash: hashOf(content.bytes)})
+      .where(
+        and(
+          eq(files.key, file.key),
+          isNotNull(files.textDueAt),
+          isNotNull(files.workspaceId),
+        ),
+      );
+    for (const page of isStillWanted ? pages : []) {
+      await db.insert(filePages).values(rowOf(file, page));
+    }
+  });
 }

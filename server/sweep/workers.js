@@ -34,7 +34,14 @@ export async function startWorkers(services, tasks) {
   const runners = await Promise.all(
     Object.entries(tasks).map(([name, {work, concurrency = 1}]) =>
       run({
-        taskList: {[name]: ({subject}) => work(services, subject)},
+        taskList: {
+          [name]: ({subject}) =>
+            work(services, subject).catch(error => {
+              // The runner would log the message as it is, and a failed query's holds customers' data.
+              services.log.error({err: error, task: name}, 'a job failed');
+              throw new Error('see the entry before this one');
+            }),
+        },
         parsedCronItems: [],
         pgPool: services.pools.jobs,
         noHandleSignals: true,

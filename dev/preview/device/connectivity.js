@@ -1,5 +1,6 @@
 export const connectivity = {
-  isOnWifi: async () => navigator.onLine,
+  isOnWifi: async () =>
+    navigator.onLine && navigator.connection?.type !== 'cellular',
 
   subscribe(listener) {
     const report = () => listener(navigator.onLine);

@@ -47,3 +47,8 @@ export function createEraser() {
     keychain.forEach(([key, value]) => localStorage.setItem(key, value));
   };
 }
+
+/** Or the app would fetch every file after each restart. */
+export function stayOffWifi() {
+  Object.defineProperty(navigator.connection, 'type', {value: 'cellular'});
+}

@@ -4,7 +4,7 @@ import {withConnection} from './connect.js';
 
 // Drizzle's own pool transaction never gives the connection back when BEGIN
 // fails, so the connection is taken and returned here.
-const inTransaction = (pool, work) =>
+export const inTransaction = (pool, work) =>
   withConnection(pool, db => db.transaction(work));
 
 const keyOf = name => sql`hashtextextended(${name}, 0)`;
