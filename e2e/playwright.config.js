@@ -4,11 +4,19 @@ import {chromiumOptions} from './support/chromium.js';
 import {RUN_FOLDER} from './support/buildPreview.js';
 
 export default defineConfig({
-  testMatch: '*.journey.js',
+  // The walks are the longest, so they start first.
+  projects: [
+    {name: 'walks', testMatch: 'walk.journey.js'},
+    {
+      name: 'journeys',
+      testMatch: '*.journey.js',
+      testIgnore: 'walk.journey.js',
+    },
+  ],
   globalSetup: './support/buildPreview.js',
   outputDir: path.join(RUN_FOLDER, 'results'),
   fullyParallel: true,
-  workers: 2,
+  workers: 4,
   reporter: 'list',
   timeout: 90_000,
   expect: {timeout: 15_000},

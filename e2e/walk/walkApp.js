@@ -1,7 +1,9 @@
 import {writeFile} from 'node:fs/promises';
 import path from 'node:path';
+import {mapValues, memoize} from 'es-toolkit';
 import {build} from 'vite';
 import {certificatePdf} from '../../dev/sampleDocuments/certificate.js';
+import {hashOf} from '../../server/core/secrets.js';
 import {takeSnapshot} from './snapshot.js';
 
 /** Bundles a module into the page, where its exports become `window[name]`. */
@@ -18,8 +20,20 @@ async function inject(page, name, file) {
 const describeFault = fault =>
   `${fault.path}\n${fault.problem}\nEvery press since the app opened: ${fault.trail}`;
 
+/** A walk has the same two files read many times, and once each is enough. */
+function rememberReadings({services}) {
+  const {read, readText} = services.reader;
+  const getCacheKey = ({bytes, files = [{bytes}], purpose}) =>
+    [purpose, ...files.map(file => hashOf(file.bytes))].join();
+  Object.assign(
+    services.reader,
+    mapValues({read, readText}, call => memoize(call, {getCacheKey})),
+  );
+}
+
 /** Presses every control. Gives the `faults`, and the routes left `unreached`. */
 export async function walkApp({page, server, language, testInfo}) {
+  rememberReadings(server);
   const restore = await takeSnapshot(server, testInfo.outputPath('files'));
   await page.exposeFunction('restoreServer', restore);
   await inject(page, 'wording', `../../src/locales/${language}/index.js`);

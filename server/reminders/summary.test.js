@@ -70,7 +70,7 @@ test("a member's summary holds only what is assigned to them", async () => {
   ]);
 });
 
-test('a long summary lists 100 items of a kind, and counts the rest', async () => {
+test('a long summary lists 80 items of a kind, and counts the rest', async () => {
   const {member, addAssigned} = await startWithAssignedLicence(server);
   for (let added = 1; added < 102; added++) {
     await addAssigned();
@@ -79,7 +79,7 @@ test('a long summary lists 100 items of a kind, and counts the rest', async () =
 
   const [{subject, text}] = summaryEmailsTo(server, member);
   assert.match(subject, /102 documents are due within 30 days/);
-  assert.match(text, /And 2 more in the app/);
+  assert.match(text, /And 22 more in the app/);
 });
 
 test('no summary is sent when it would be empty', async () => {

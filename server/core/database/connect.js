@@ -26,7 +26,8 @@ export function connectDatabase(connectionString, log) {
     // A process that freezes in a write must not keep its workspace locked.
     queries: openPool(10, {idle_in_transaction_session_timeout: 30_000}),
     locks: openPool(4),
-    jobs: openPool(5),
+    // Each of the seven job runners keeps one to listen on.
+    jobs: openPool(9),
   };
   // A workspace's callers wait here, and not with a connection that others need.
   const turns = {toWrite: createTurns(), toRead: createTurns(READS_AT_ONCE)};

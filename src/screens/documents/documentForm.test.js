@@ -80,7 +80,7 @@ test('renaming a vehicle reaches all its papers', async () => {
   await openScreen(owner, 'Holders');
 
   await tapEach('More actions: Van 4', 'Rename');
-  typeInto('Name', 'Van 5');
+  await act(async () => typeInto('Name', 'Van 5'));
   await tap('Save');
 
   await see('Saved');

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator} from 'react-native-paper';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -35,6 +36,9 @@ export default function TrayScreen({navigation}) {
           title={title ?? item.name}
           titleLines={2}
           detail={joined(title && item.name, detail)}
+          badge={
+            item.scanState === 'pending' && <ActivityIndicator size={16} />
+          }
           end={<Tag {...tag} />}
           onPress={() => open(item)}
         />
