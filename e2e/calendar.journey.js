@@ -126,3 +126,13 @@ test('a live calendar link is ended only after a question', async ({
 
   expect((await fetch(url)).status).toBe(200);
 });
+
+test('a toast stays on its own screen', async ({business, openPhone}) => {
+  const phone = await openCalendar({business, openPhone});
+  await phone.choose('20 March', 'Mark paid: Office rent');
+  await phone.button('Undo').waitFor();
+
+  await phone.openTab('More');
+
+  await expect(phone.button('Undo')).toBeHidden({timeout: 3000});
+});

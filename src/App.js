@@ -7,7 +7,6 @@ import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import ScreenBoundary from './components/ScreenBoundary';
-import {hideToast, leaveToastBehind} from './components/toasts';
 import {useOnReturn} from './hooks/useOnReturn';
 import {ServicesContext} from './hooks/useServices';
 import {startLanguage} from './locales';
@@ -22,15 +21,14 @@ function Session({store, navigationProps}) {
   const theme = useNavigationTheme();
   const [linking] = useState(createLinking);
   useOnReturn(services.sync);
-  // Its Undo would act in the workspace that has been left.
-  useEffect(() => hideToast, [services]);
+
   return (
     // The key starts every screen afresh for another person or workspace.
     <ServicesContext key={services.person?.scope} value={services}>
       <QueryClientProvider client={services.queries}>
         <NavigationContainer
           theme={theme}
-          onStateChange={leaveToastBehind}
+
           initialState={
             services.opensOn && {routes: [{name: 'Tabs'}, services.opensOn]}
           }

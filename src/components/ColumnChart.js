@@ -51,7 +51,7 @@ export default function ColumnChart({columns, height}) {
 }
 
 const styles = StyleSheet.create({
-  chart: {flexGrow: 1, flexDirection: 'row'},
-  column: {flex: 1, gap: space.xs},
+  chart: {width: '100%', flexDirection: 'row', justifyContent: 'center'},
+  column: {flex: 1, maxWidth: 72, gap: space.xs},
   caption: {textAlign: 'center'},
 });

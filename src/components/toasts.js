@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import i18next from 'i18next';
 import {useEffect, useRef} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
@@ -7,9 +8,6 @@ import {ApiError} from '../api/client';
 import {radius, space, themed} from '../styles/theme';
 import Button from './Button';
 import Text from './Text';
-
-// A form says "Saved" as it closes, and that belongs to the screen behind it.
-const FOLLOWS_FOR_MS = 1000;
 
 const IN_THE_PAGE = {position: 'relative'};
 
@@ -25,7 +23,7 @@ export const messageOf = error =>
 
 /** `action` is {title, onPress}, such as Undo. */
 export function showToast(message, action) {
-  const toast = {message, action, shownAt: Date.now()};
+  const toast = {message, action};
   current.setState({toast});
   setTimeout(
     () => current.getState().toast === toast && hideToast(),
@@ -37,13 +35,29 @@ export function showToast(message, action) {
 export const showError = error =>
   showToast(Object.values(error.fields ?? {})[0] ?? messageOf(error));
 
-/** For when another screen comes into view. */
-export function leaveToastBehind() {
-  if (
-    !(Math.abs(Date.now() - current.getState().toast?.shownAt) < FOLLOWS_FOR_MS)
-  ) {
-    hideToast();
-  }
+export function useToastOnItsOwnScreen() {
+  const navigation = useNavigation();
+  const toast = useStore(current, state => state.toast);
+
+  useEffect(() => {
+    let itsKey;
+    // A moment later, since a form says "Saved" just before it closes.
+    const timer = setTimeout(
+      () => (itsKey = toast && navigation.getCurrentRoute()?.key),
+    );
+    const unsubscribe = navigation.addListener(
+      'state',
+      () =>
+        itsKey && itsKey !== navigation.getCurrentRoute()?.key && hideToast(),
+    );
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [navigation, toast]);
+
+  // Its Undo would act in a workspace that has been left.
+  useEffect(() => hideToast, []);
 }
 
 function Toast({message: {message, action}}) {

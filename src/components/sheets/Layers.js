@@ -12,6 +12,7 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 import {v4 as uuid} from 'uuid';
 import {useBackButton} from '../../hooks/useBackButton';
 import ScreenBoundary from '../ScreenBoundary';
+import {useToastOnItsOwnScreen} from '../toasts';
 
 export const OpenLayerContext = createContext(null);
 const LayerBackContext = createContext(null);
@@ -54,6 +55,7 @@ export default function Layers({children}) {
   const top = layers.at(-1);
   useBackButton(top?.goBack);
   useClosingOnNavigation(layers);
+  useToastOnItsOwnScreen();
 
   const open = useCallback(
     (Component, props) =>
