@@ -42,7 +42,7 @@ test('a word inside a file is found from the Dashboard, and opens that file', as
 }) => {
   await addWithFile(business);
   await until(
-    async () => (await business.owner.list('/search?q=signatory')).length,
+    async () => (await business.owner.list('/search', {q: 'signatory'})).length,
   );
   const phone = await openPhone(business.owner);
 

@@ -18,8 +18,7 @@ async function startWithReadFile() {
     'scan.pdf',
   );
   const document = await business.addDocument({fileKeys: [fileKey]});
-  const search = (q, person = owner) =>
-    person.list(`/search?${new URLSearchParams({q})}`);
+  const search = (q, person = owner) => person.list('/search', {q});
   await until(async () => (await search('muller')).length > 0);
   return {...business, fileKey, document, search};
 }

@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
+import {useIsCramped} from '../hooks/useIsCramped';
 import {TOUCH_SIZE, radius, space, useColors} from '../styles/theme';
 import Icon from './Icon';
 import Text from './Text';
@@ -20,6 +21,7 @@ export default function Button({
   ...props
 }) {
   const colors = useColors();
+  const isCramped = useIsCramped();
   const ink = look === 'filled' ? 'onPrimary' : color;
   const paint = {
     borderColor: colors[color],
@@ -32,10 +34,13 @@ export default function Button({
       style={[styles.button, look !== 'text' && [styles.boxed, paint], style]}
       {...props}>
       {isBusy && <ActivityIndicator size={18} color={colors[ink]} />}
-      {icon && !isBusy && <Icon name={icon} color={ink} size={20} />}
+      {icon && !isBusy && !isCramped && (
+        <Icon name={icon} color={ink} size={20} />
+      )}
       <Text
         variant={look === 'text' ? 'label' : 'strong'}
         color={ink}
+        maxFontSizeMultiplier={1.4}
         style={styles.title}>
         {title}
       </Text>

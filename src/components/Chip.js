@@ -18,6 +18,7 @@ export default function Chip({title, icon, isChosen, ...touch}) {
         <Text
           variant={isChosen ? 'label' : 'small'}
           color={ink}
+          maxFontSizeMultiplier={1.3}
           style={styles.title}>
           {title}
         </Text>

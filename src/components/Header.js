@@ -30,6 +30,8 @@ export default function Header({
         variant={isTall && title.length > LONG_TITLE ? 'heading' : 'title'}
         color="onHeader"
         role="heading"
+        adjustsFontSizeToFit={!isTall}
+        minimumFontScale={0.75}
         numberOfLines={isTall ? undefined : 1}
         maxFontSizeMultiplier={1.2}>
         {title}
@@ -93,7 +95,7 @@ const styles = StyleSheet.create({
     paddingEnd: space.xs,
   },
   barWithBack: {paddingStart: space.xs},
-  words: {flex: 1},
+  words: {flex: 1, marginEnd: space.xs},
   ownLines: {
     marginTop: -space.s,
     paddingHorizontal: space.m,

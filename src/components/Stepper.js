@@ -21,7 +21,7 @@ export default function Stepper({title, unit, onStep, onPress}) {
         <Text
           variant="heading"
           style={styles.title}
-          maxFontSizeMultiplier={1.4}>
+          maxFontSizeMultiplier={1.2}>
           {title}
         </Text>
         {onPress && <Icon name="menu-down" color="muted" />}

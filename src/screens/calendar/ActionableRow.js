@@ -56,7 +56,7 @@ export const renderActionableRow = record => <ActionableRow record={record} />;
 const useStyles = themed(colors =>
   StyleSheet.create({
     action: {
-      maxWidth: 130,
+      maxWidth: 104,
       margin: space.xs,
       paddingHorizontal: space.gap,
       borderRadius: radius.card,

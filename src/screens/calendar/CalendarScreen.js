@@ -8,6 +8,7 @@ import Screen from '../../components/Screen';
 import Tag from '../../components/Tag';
 import Touchable from '../../components/Touchable';
 import {useFilterAction} from '../../hooks/useFilterAction';
+import {useIsCramped} from '../../hooks/useIsCramped';
 import {useFigures} from '../../hooks/useRecords';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
@@ -29,6 +30,8 @@ export default function CalendarScreen({navigation, route}) {
   const [filters, setFilters] = useState({});
   const Content = VIEWS[view];
   const overdue = useFigures(overdueIn, filters)?.length;
+  const overdueText = t('calendar.overdueCount', {count: overdue});
+  const isCramped = useIsCramped();
 
   function openMonth(chosen) {
     setDay(chosen);
@@ -59,10 +62,11 @@ export default function CalendarScreen({navigation, route}) {
         {overdue > 0 && (
           <Touchable
             style={styles.overdue}
+            label={overdueText}
             onPress={() => navigation.navigate('Overdue', {filters})}>
             <Tag
               tone="danger"
-              title={t('calendar.overdueCount', {count: overdue})}
+              title={isCramped ? `! ${overdue}` : overdueText}
             />
           </Touchable>
         )}
@@ -87,7 +91,9 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
   },
   overdue: {
+    minWidth: TOUCH_SIZE,
     minHeight: TOUCH_SIZE,
+    alignItems: 'flex-end',
     justifyContent: 'center',
     marginStart: 'auto',
   },

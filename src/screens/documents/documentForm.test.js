@@ -84,5 +84,5 @@ test('renaming a vehicle reaches all its papers', async () => {
   await tap('Save');
 
   await see('Saved');
-  expect(await owner.list('/documents?holder=Van 5')).toHaveLength(2);
+  expect(await owner.list('/documents', {holder: 'Van 5'})).toHaveLength(2);
 });
