@@ -11,7 +11,7 @@ export default function Section({title, action, children}) {
         <Text variant="heading" role="heading" style={styles.title}>
           {title}
         </Text>
-        {action && <Button look="text" {...action} />}
+        {action && <Button look="text" style={styles.action} {...action} />}
       </View>
       {children}
     </View>
@@ -28,4 +28,5 @@ const styles = StyleSheet.create({
   },
   topWithAction: {marginTop: 0, marginBottom: -space.s},
   title: {flex: 1},
+  action: {maxWidth: '45%'},
 });

@@ -10,6 +10,8 @@ export default function Text({
   const colors = useColors();
   return (
     <NativeText
+      // A figure is large already, and must not be broken or cut.
+      maxFontSizeMultiplier={variant === 'figure' ? 1.1 : undefined}
       style={[type[variant], {color: colors[color]}, style]}
       {...props}
     />

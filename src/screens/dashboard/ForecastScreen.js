@@ -4,7 +4,7 @@ import {documentsIn} from '@foredue/domain/lists';
 import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
 import GroupedList from '../../components/GroupedList';
-import RecordRow from '../../components/RecordRow';
+import RecordRow, {Amount} from '../../components/RecordRow';
 import Screen from '../../components/Screen';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
@@ -24,9 +24,9 @@ export default function ForecastScreen() {
       return <Tag title={t('notice.outcomes.ends')} />;
     }
     return document.renewalCost ? (
-      <Text variant="strong">
-        {format.money(document.renewalCost, document.currency)}
-      </Text>
+      <Amount
+        expense={{amount: document.renewalCost, currency: document.currency}}
+      />
     ) : (
       <Tag title={t('dashboard.noCost')} />
     );
