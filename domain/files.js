@@ -3,6 +3,7 @@ import {compact} from 'es-toolkit';
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_FILES = 10;
 export const MAX_PICKED_PAPERS = 100;
+export const MAX_FILE_MATCHES = 30;
 export const SCAN_SECONDS = 60;
 
 export const FILE_TYPES = {
@@ -61,7 +62,7 @@ export function distinguished(document, others, nameOf) {
     ? document
     : {
         ...document,
-        distinction: sharesPlace ? document.number : placeOf(document),
+        distinction: (sharesPlace && document.number) || placeOf(document),
       };
 }
 

@@ -20,6 +20,7 @@ const records = withChanges(
       document({title: 'Food licence', branchId: 'dock', number: 'FL-2041'}),
       document({title: 'Fleet policy', categoryId: 'cover'}),
       document({title: 'Lease', notes: 'Landlord: Mr Quimby'}),
+      document({title: 'Food license kiosk', notRenewing: true}),
       document({title: 'Least cost offer'}),
     ].map(record => [record.id, record]),
   ),

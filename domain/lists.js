@@ -38,10 +38,12 @@ export function documentsIn(records, filters = {}) {
   const filed = filedUnder(
     between(records.document, expiresFrom, expiresTo),
     filters,
+  ).filter(
+    document => (document.status === 'archived') === (status === 'archived'),
   );
   const found = (q ? findAmong(records, filed, q) : filed).filter(
     document =>
-      (status ? document.status === status : document.status !== 'archived') &&
+      (!status || document.status === status) &&
       (!notStarted || isNotStarted(document, records.today)),
   );
   return order === 'desc' ? found.reverse() : found;

@@ -91,7 +91,7 @@ describe('with the server’s replies held back', () => {
   test.each([
     ['Dashboard', {}, 'Société Müller'],
     ['Documents', {}, 'All 2'],
-    ['Calendar', {}, /^1 to renew/],
+    ['Calendar', {}, /^1 expiry/],
     ['Calendar', {view: 'agenda'}, 'Lease'],
     ['Calendar', {view: 'year'}, '1 expiry'],
     ['Expenses', {}, 'Office rent'],

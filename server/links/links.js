@@ -8,7 +8,11 @@ import {canSee} from '@foredue/domain/permissions';
 import {and, desc, eq, gt, inArray, lte, sql} from 'drizzle-orm';
 import {groupBy, intersection, keyBy, omit, pick, uniq} from 'es-toolkit';
 import {branches, companies} from '../companies/tables.js';
-import {ofWorkspace, requirePermission} from '../core/access/membership.js';
+import {
+  isActiveMember,
+  ofWorkspace,
+  requirePermission,
+} from '../core/access/membership.js';
 import {insertAll} from '../core/database/queries.js';
 import {deleteRecord, insertRecord} from '../core/database/records.js';
 import {firstOrThrow} from '../core/http/refusals.js';
@@ -17,6 +21,7 @@ import {hashOf, newSecret} from '../core/secrets.js';
 import {findDocumentOrThrow} from '../documents/reads.js';
 import {documents} from '../documents/tables.js';
 import {filesOf} from '../files/files.js';
+import {members} from '../members/tables.js';
 import {workspaces} from '../workspaces/tables.js';
 import {hashPassword} from './passwords.js';
 import {shareLinks, sharedDocuments} from './tables.js';
@@ -29,14 +34,23 @@ async function liveLinks({db, now}, condition) {
       workspace: workspaces,
       document: documents,
       sharedKeys: sharedDocuments.fileKeys,
+      maker: pick(members, ['uid', 'role']),
     })
     .from(shareLinks)
+    .innerJoin(
+      members,
+      isActiveMember(shareLinks.createdBy, shareLinks.workspaceId),
+    )
     .innerJoin(sharedDocuments, eq(sharedDocuments.linkId, shareLinks.id))
     .innerJoin(documents, eq(documents.id, sharedDocuments.documentId))
     .innerJoin(workspaces, eq(workspaces.id, shareLinks.workspaceId))
     .where(and(gt(shareLinks.expiresAt, now), condition))
     .orderBy(desc(shareLinks.createdAt), documents.title, documents.id);
-  return Object.values(groupBy(rows, ({link}) => link.id)).map(its => ({
+  // A link must not show its maker what has since been taken from them.
+  const stillTheirs = rows.filter(({maker, document}) =>
+    canSee(maker, document),
+  );
+  return Object.values(groupBy(stillTheirs, ({link}) => link.id)).map(its => ({
     ...pick(its[0], ['link', 'workspace']),
     documents: its.map(({document, sharedKeys}) => ({
       ...document,
@@ -122,17 +136,26 @@ export async function revokeLink(context, id) {
   await deleteRecord(context, shareLinks, id);
 }
 
-export const findSharedOrThrow = (context, token) =>
-  firstOrThrow(liveLinks(context, eq(shareLinks.tokenHash, hashOf(token))));
-
-/** All of a link's files, each with its `documentId`. The name that one was uploaded under is the team's own business. */
-export async function sharedFilesOf(context, {workspace, documents: held}) {
+export async function findSharedOrThrow(context, token) {
+  const shared = await firstOrThrow(
+    liveLinks(context, eq(shareLinks.tokenHash, hashOf(token))),
+  );
   const placesIn = table =>
-    context.db.select().from(table).where(ofWorkspace({workspace}, table));
+    context.db.select().from(table).where(ofWorkspace(shared, table));
   const places = keyBy(
     [...(await placesIn(companies)), ...(await placesIn(branches))],
     ({id}) => id,
   );
+  return {
+    ...shared,
+    documents: shared.documents.map(document =>
+      distinguished(document, shared.documents, id => places[id].name),
+    ),
+  };
+}
+
+/** All of a link's files, each with its `documentId`. The name that one was uploaded under is the team's own business. */
+export async function sharedFilesOf(context, {documents: held}) {
   const stored = keyBy(
     await filesOf(context, {fileKeys: held.flatMap(({fileKeys}) => fileKeys)}),
     ({key}) => key,
@@ -142,12 +165,7 @@ export async function sharedFilesOf(context, {workspace, documents: held}) {
     document.fileKeys.map(key => ({
       ...stored[key],
       documentId: document.id,
-      name: unique(
-        sharedFileName(
-          distinguished(document, held, id => places[id].name),
-          key,
-        ),
-      ),
+      name: unique(sharedFileName(document, key)),
     })),
   );
 }

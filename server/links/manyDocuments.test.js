@@ -86,7 +86,7 @@ test('a password hides the titles and the sender', async () => {
 test('a password keeps the files back', async () => {
   const {url} = await startWithLink({password: 'sesame'});
 
-  assert.equal((await fetch(`${url}/all.zip`)).status, 404);
+  assert.equal((await fetch(`${url}/all.zip`)).status, 401);
 });
 
 test('the right password opens the files', async () => {
@@ -105,4 +105,19 @@ test('after ten wrong passwords even the right one must wait', async () => {
   await Promise.all(range(10).map(enter));
 
   assert.equal((await enter('sesame')).status, 429);
+});
+
+test('a Member’s link ends when the document is taken from them', async () => {
+  const {
+    owner,
+    documentIds: [id],
+    addPerson,
+  } = await startWithLink();
+  const member = await addPerson('member');
+  await owner.patch(`/documents/${id}`, {responsibleUid: member.uid});
+  const {url} = await member.post('/links', {documentIds: [id]});
+
+  await owner.patch(`/documents/${id}`, {responsibleUid: null});
+
+  assert.equal((await fetch(url)).status, 404);
 });

@@ -2,7 +2,7 @@
 import {todayIn} from '@foredue/domain/dates';
 import {extensionOf} from '@foredue/domain/files';
 import {formatDay} from '@foredue/domain/format';
-import {pick} from 'es-toolkit';
+import {compact, pick} from 'es-toolkit';
 import {sharedUrl} from '../core/http/urls.js';
 import {translatorFor} from '../core/locales/index.js';
 import {renderHtml} from '../core/templates/index.js';
@@ -37,7 +37,7 @@ export function sharedDocumentPage(
   });
 
   const describe = document => ({
-    title: document.title,
+    title: compact([document.title, document.distinction]).join(' · '),
     validity: validityOf(t, document, todayIn(workspace.timeZone, now)),
     facts: Object.entries({
       ...pick(document, ['holder', 'number', 'issuer']),
@@ -71,12 +71,13 @@ export function sharedDocumentPage(
   });
 }
 
-export function passwordPage({language}, refusal) {
+export function passwordPage({language}, refusal, postsTo) {
   const t = translatorFor(language);
   const {label, ...words} = t('pages.password', {returnObjects: true});
   return renderHtml('form', {
     language,
     ...words,
+    postsTo,
     problem: refusal && t(`errors.${refusal.code}`, refusal.values),
     fields: [{name: 'password', type: 'password', label}],
   });

@@ -4,7 +4,8 @@ import {isbot} from 'isbot';
 import {answerNotFound} from '../core/http/errors.js';
 import {readForm} from '../core/http/forms.js';
 import {idIn} from '../core/http/handlers.js';
-import {Refusal, firstOrThrow, notFound} from '../core/http/refusals.js';
+import {Refusal, firstOrThrow} from '../core/http/refusals.js';
+import {sharedUrl} from '../core/http/urls.js';
 import {openWithoutMetadata, sendWithoutMetadata} from '../files/metadata.js';
 import {sendThumbnail} from '../files/sending.js';
 import {sendZip} from '../files/zip.js';
@@ -54,7 +55,9 @@ async function tryPassword({params: {token}, body}, response) {
 async function openFilesOrThrow(context, request) {
   const shared = await findSharedOrThrow(context, request.params.token);
   if (isLocked(context, shared.link, request)) {
-    throw notFound();
+    throw new Refusal(401, 'link_locked', {
+      values: {url: sharedUrl(context, request.params.token)},
+    });
   }
   return {...shared, files: await sharedFilesOf(context, shared)};
 }
@@ -82,7 +85,11 @@ async function sendAll(request, response) {
 
 /** Expired, revoked, deleted, mangled and unknown links get the same page. */
 function showDeadLink(error, _request, response, next) {
-  if (error.status < 500) {
+  if (error.code === 'link_locked') {
+    response
+      .status(error.status)
+      .send(passwordPage(response.locals.context, null, error.values.url));
+  } else if (error.status < 500) {
     response.status(404).send(deadLinkPage(response.locals.context));
   } else {
     next(error);

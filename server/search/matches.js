@@ -1,16 +1,13 @@
-import {can} from '@foredue/domain/permissions';
+import {MAX_FILE_MATCHES} from '@foredue/domain/files';
 import {comparable} from '@foredue/domain/search';
-import {and, desc, eq, inArray, min, sql} from 'drizzle-orm';
-import {maxBy, pick} from 'es-toolkit';
+import {and, not, sql} from 'drizzle-orm';
+import {maxBy, pick, uniq} from 'es-toolkit';
 import {ofWorkspace, visible} from '../core/access/membership.js';
 import {documents, isCurrent} from '../documents/tables.js';
 import {filePages} from './tables.js';
 import {foldedWordsOf, tsqueryOf} from './words.js';
 
-const MAX_MATCHES = 30;
-// A word that is on every page must cost no more than a rare one.
-const MAX_PAGES_WEIGHED = 1000;
-const MAX_FILES_WEIGHED = 100;
+const COMMON_FROM_PAGES = 1000;
 const WORDS_BEFORE = 5;
 const SNIPPET_LENGTH = 140;
 
@@ -29,76 +26,73 @@ function snippetOf(text, query) {
   return `${at > WORDS_BEFORE ? '…' : ''}${rest.slice(0, SNIPPET_LENGTH)}${rest.length > SNIPPET_LENGTH ? '…' : ''}`.toWellFormed();
 }
 
-/** Each file's first page that has every word. */
-function firstPagesWith(context, tsquery) {
-  const {db, member} = context;
-  const theirKeys = db
-    .select({key: sql`unnest(${documents.fileKeys})`})
-    .from(documents)
-    .where(visible(context, documents));
-  const pages = db
-    .select({fileKey: filePages.fileKey, page: filePages.page})
+/** Narrows the documents to those that have a rare word. A common one is met soon enough without. */
+async function mayHold(context, hasWords) {
+  const {db} = context;
+  const pages = await db
+    .select({key: filePages.fileKey})
     .from(filePages)
-    .where(
-      ofWorkspace(
-        context,
-        filePages,
-        sql`${filePages.words} @@ ${tsquery}::tsquery`,
-        can(member, 'seeAllItems')
-          ? undefined
-          : inArray(filePages.fileKey, theirKeys),
-      ),
+    .where(ofWorkspace(context, filePages, hasWords))
+    .limit(COMMON_FROM_PAGES);
+  const holders = db
+    .select({id: documents.id})
+    .from(documents)
+    .innerJoin(
+      sql`unnest(${sql.param(uniq(pages.map(({key}) => key)))}::text[]) found (key)`,
+      sql`${documents.fileKeys} @> array[found.key]`,
+    );
+  return pages.length < COMMON_FROM_PAGES
+    ? sql`${documents.id} = any(array${holders})`
+    : undefined;
+}
+
+/** The first page with every word, in each file of the documents that meet the condition. */
+function matchesAmong(context, hasWords, condition, most) {
+  const {db} = context;
+  const firstPages = db
+    .selectDistinctOn(
+      [filePages.fileKey],
+      pick(filePages, ['fileKey', 'page', 'text']),
     )
-    .limit(MAX_PAGES_WEIGHED)
-    .as('pages');
+    .from(filePages)
+    // "is true" keeps the planner from searching the whole index for each document.
+    .where(
+      sql`${filePages.fileKey} = any(${documents.fileKeys}) and (${hasWords}) is true`,
+    )
+    .orderBy(filePages.fileKey, filePages.page)
+    .as('first_pages');
   return db
     .select({
-      fileKey: pages.fileKey,
-      firstPage: min(pages.page).as('first_page'),
+      documentId: documents.id,
+      fileKey: firstPages.fileKey,
+      page: firstPages.page,
+      text: firstPages.text,
     })
-    .from(pages)
-    .groupBy(pages.fileKey)
-    .limit(MAX_FILES_WEIGHED)
-    .as('found');
+    .from(documents)
+    .crossJoinLateral(firstPages)
+    .where(visible(context, documents, condition))
+    .orderBy(documents.sortDate, documents.id)
+    .limit(most);
 }
 
 /** Matches inside the files that the member may see, those of current documents first. */
 export async function searchInFiles(context, {q}) {
   const tsquery = tsqueryOf(q);
-  if (!tsquery) {
-    return {items: [], nextCursor: null};
+  const rows = [];
+  if (tsquery) {
+    const hasWords = sql`${filePages.words} @@ ${tsquery}::tsquery`;
+    const isCandidate = await mayHold(context, hasWords);
+    for (const isOfKind of [isCurrent, not(isCurrent)]) {
+      rows.push(
+        ...(await matchesAmong(
+          context,
+          hasWords,
+          and(isCandidate, isOfKind),
+          MAX_FILE_MATCHES - rows.length,
+        )),
+      );
+    }
   }
-  const {db} = context;
-  const found = firstPagesWith(context, tsquery);
-  const holder = db
-    .select(pick(documents, ['id', 'status', 'title']))
-    .from(documents)
-    .where(
-      visible(
-        context,
-        documents,
-        sql`${documents.fileKeys} @> array[${found.fileKey}]`,
-      ),
-    )
-    .orderBy(desc(isCurrent), desc(documents.version))
-    .limit(1)
-    .as('holder');
-  const rows = await db
-    .select({
-      documentId: holder.id,
-      ...pick(filePages, ['fileKey', 'page', 'text']),
-    })
-    .from(found)
-    .crossJoinLateral(holder)
-    .innerJoin(
-      filePages,
-      and(
-        eq(filePages.fileKey, found.fileKey),
-        eq(filePages.page, found.firstPage),
-      ),
-    )
-    .orderBy(eq(holder.status, 'archived'), holder.title)
-    .limit(MAX_MATCHES);
   return {
     items: rows.map(({text, ...match}) => ({
       ...match,

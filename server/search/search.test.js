@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {eq} from 'drizzle-orm';
+import {range} from 'es-toolkit';
 import {certificatePdf} from '../../dev/sampleDocuments/certificate.js';
 import {startBusiness} from '../../dev/testing/business.js';
 import {shareTestServer} from '../../dev/testing/sharedServer.js';
 import {until} from '../../dev/testing/until.js';
+import {filePages} from './tables.js';
 
 const server = await shareTestServer({readsFiles: true});
 
@@ -58,4 +61,22 @@ test('a deleted document’s file is not found', async () => {
   await other.owner.delete(`/documents/${other.document.id}`);
 
   assert.deepEqual(await other.search('muller'), []);
+});
+
+test('a thousand pages of receipts with the same word hide no document', async () => {
+  const other = await startWithReadFile();
+  const {db} = server.services;
+  const [own] = await db
+    .delete(filePages)
+    .where(eq(filePages.fileKey, other.fileKey))
+    .returning();
+  const receiptKey = await other.owner.upload('%PDF-1.7', 'receipts.pdf');
+  await db
+    .insert(filePages)
+    .values([
+      ...range(1000).map(page => ({...own, fileKey: receiptKey, page})),
+      own,
+    ]);
+
+  assert.equal((await other.search('muller')).length, 1);
 });

@@ -1,7 +1,7 @@
 import {MAX_FILE_BYTES} from '@foredue/domain/files';
 import {range} from 'es-toolkit';
 import {badGateway, signInPage} from '../../dev/testing/app/network';
-import {pdfNamed, startPhone} from '../../dev/testing/app/phone';
+import {pdfNamed, startPhone, untilLater} from '../../dev/testing/app/phone';
 import {startBusiness} from '../../dev/testing/app/server';
 import {originalOf} from '../api/files';
 import {STARRED} from '../sync/fileKeeper';
@@ -192,4 +192,12 @@ test('a Wi-Fi sign-in page is not kept as the file', async () => {
   await expect(open(fileKey)).rejects.toMatchObject({code: 'unavailable'});
 
   expect(await textOf(fileKey)).toBe(pdfNamed('2024.pdf'));
+});
+
+test('a starred file whose download failed comes by itself', async () => {
+  phone.network.treat(DOWNLOAD, badGateway, 1);
+
+  await star(licence);
+
+  expect(await untilLater(() => isOnPhone(fileKey))).toBe(true);
 });

@@ -152,6 +152,7 @@ export function createUploads(services) {
     bestKeyOf: fileKey => find(fileKey)?.fileKey ?? fileKey,
     remove(localKey) {
       cancel(localKey);
+      note(localKey, {isRemoved: true});
       return removePath(pathOf(localKey));
     },
     removeAll: () => removePath(folder),

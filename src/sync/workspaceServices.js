@@ -55,8 +55,9 @@ export async function openWorkspaceServices(base) {
     outbox.flush();
     if (await pull()) {
       askAgain();
-      keepFiles();
     }
+    // Also with no change, since Wi-Fi may have come, or a download failed.
+    keepFiles();
   }
 
   const timer = setInterval(poll, PULL_EVERY_MS);

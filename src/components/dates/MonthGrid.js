@@ -49,7 +49,7 @@ function Mark({count, tone, isSquare}) {
         color={tone}
         allowFontScaling={false}
         style={styles.count}>
-        {Math.min(count, 99)}
+        {count > 99 ? '99+' : count}
       </Text>
     </View>
   );

@@ -23,9 +23,15 @@ export default function ActionableRow({record}) {
       title: t('documents.renew'),
       onPress: () => navigation.navigate('Renew', {id: record.id}),
     };
-  const action = record.kind === 'document' ? renew : markPaid;
+  const action =
+    record.kind === 'document' ? renew : !record.paidAutomatically && markPaid;
   if (!action) {
-    return <RecordRow record={record} />;
+    return (
+      <RecordRow
+        record={record}
+        note={record.paidAutomatically && t('common.fields.paidAutomatically')}
+      />
+    );
   }
 
   const isUsual = record.status === 'active' || record.status === 'unpaid';

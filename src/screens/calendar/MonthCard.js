@@ -103,8 +103,11 @@ export default function MonthCard({
             {sums &&
               joined(
                 sums.expiries > 0 &&
-                  t('calendar.toRenew', {total: sums.expiries}),
-                !isZero(sums.renewalCost) && format.total(sums.renewalCost),
+                  t('calendar.expiries', {count: sums.expiries}),
+                !isZero(sums.renewalCost) &&
+                  t('calendar.toRenew', {
+                    total: format.total(sums.renewalCost),
+                  }),
                 !isZero(sums.unpaid) &&
                   t('calendar.unpaid', {total: format.total(sums.unpaid)}),
               )}

@@ -1,6 +1,8 @@
-import {monthsIn} from '@foredue/domain/figures';
+import {addDays, monthOf, stepMonth} from '@foredue/domain/dates';
+import {outcomeOf} from '@foredue/domain/deadlines';
+import {documentsIn} from '@foredue/domain/lists';
 import {useNavigation} from '@react-navigation/native';
-import {sumBy} from 'es-toolkit';
+import {countBy, range, sumBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Card from '../../components/Card';
@@ -10,24 +12,38 @@ import Touchable from '../../components/Touchable';
 import {useFormat} from '../../hooks/useFormat';
 import {useFigures} from '../../hooks/useRecords';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {showDocuments} from '../../navigation/targets';
 import {space} from '../../styles/theme';
 
 export default function YearAhead() {
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const months =
-    useFigures(monthsIn, {first: useWorkspace().today, kind: 'document'}) ?? [];
+  const {today} = useWorkspace();
+  const filters = {
+    expiresFrom: today,
+    expiresTo: addDays(stepMonth(today, 12), -1),
+  };
+  const counts = countBy(
+    (useFigures(documentsIn, filters) ?? []).filter(
+      document => outcomeOf(document) !== 'ends',
+    ),
+    ({date}) => monthOf(date),
+  );
+  const months = range(12)
+    .map(step => stepMonth(today, step))
+    .map(first => ({first, expiries: counts[monthOf(first)] ?? 0}));
 
   return (
     months.some(({expiries}) => expiries > 0) && (
       <Card>
         <Touchable
           style={styles.card}
-          onPress={() => navigation.navigate('Calendar', {view: 'year'})}>
+          onPress={() => showDocuments(navigation, filters)}>
           <Text variant="caption" color="muted">
             {t('dashboard.yearAhead', {
               count: sumBy(months, ({expiries}) => expiries),
+              month: format.day(filters.expiresTo, 'month'),
             })}
           </Text>
           <ColumnChart

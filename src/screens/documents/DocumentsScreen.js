@@ -61,6 +61,19 @@ export default function DocumentsScreen({navigation, route}) {
   // Settled, so that a tap which takes the focus away still lands on its row.
   const showsRecent = useSettled(isSearching) && !query && recent.length > 0;
   const isNarrowed = Object.values(wanted).some(Boolean);
+  const noMatches = {
+    icon: 'file-search-outline',
+    title: t('documents.noMatches'),
+    action: {
+      title: t('documents.showAll'),
+      onPress: () =>
+        navigation.setParams({
+          filters: NO_FILTERS,
+          openedAt: Date.now(),
+          isForSearch: false,
+        }),
+    },
+  };
   const filtering = {names: FILTERS, kind: 'document', filters};
 
   return (
@@ -145,27 +158,17 @@ export default function DocumentsScreen({navigation, route}) {
             <FurtherMatches
               filters={wanted}
               shown={list.data ?? []}
+              empty={noMatches}
               onShowArchived={() =>
                 setFilters({...filters, status: 'archived'})
               }
             />
           ) : null
         }
+        {...(query && {ListEmptyComponent: null})}
         empty={
           isNarrowed
-            ? {
-                icon: 'file-search-outline',
-                title: t('documents.noMatches'),
-                action: {
-                  title: t('documents.showAll'),
-                  onPress: () =>
-                    navigation.setParams({
-                      filters: NO_FILTERS,
-                      openedAt: Date.now(),
-                      isForSearch: false,
-                    }),
-                },
-              }
+            ? noMatches
             : {
                 icon: 'file-document-outline',
                 title: t('documents.empty'),

@@ -1,15 +1,17 @@
+import {MAX_FILE_MATCHES} from '@foredue/domain/files';
 import {documentsIn} from '@foredue/domain/lists';
 import {useNavigation} from '@react-navigation/native';
-import {differenceBy} from 'es-toolkit';
+import {differenceBy, omit} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {searchFiles} from '../../api/files';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
+import EmptyState from '../../components/EmptyState';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
-import {joined} from '../../hooks/useFormat';
+import {joined, useFormat} from '../../hooks/useFormat';
 import {useFinder, useList} from '../../hooks/useRecords';
 import {IN_MEMORY_ONLY, useServerQuery} from '../../hooks/useServerQuery';
 import {useSettled} from '../../hooks/useSettled';
@@ -27,8 +29,13 @@ function useFileMatches(typed) {
   return {matches: (q === typed && data?.items) || [], error};
 }
 
-/** What a search finds beyond the `shown` documents: archived ones, and words inside files. */
-export default function FurtherMatches({filters, shown, onShowArchived}) {
+/** What a search finds beyond the `shown` documents: archived ones, and words inside files. With nothing at all, it is `empty`. */
+export default function FurtherMatches({
+  filters,
+  shown,
+  empty,
+  onShowArchived,
+}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const find = useFinder();
@@ -42,10 +49,18 @@ export default function FurtherMatches({filters, shown, onShowArchived}) {
     ({lastingId}) => lastingId,
   ).length;
   const {matches, error} = useFileMatches(filters.q);
-  const inFiles = matches.filter(({documentId}) => find(documentId));
+  const format = useFormat();
+  const narrowing = omit(filters, ['q', 'order']);
+  const {data: passing = []} = useList(documentsIn, narrowing);
+  const inFiles = matches.filter(({documentId}) =>
+    Object.values(narrowing).some(Boolean)
+      ? passing.includes(find(documentId))
+      : find(documentId),
+  );
 
   return (
     <View style={styles.further}>
+      {shown.length + count + inFiles.length === 0 && <EmptyState {...empty} />}
       {count > 0 && (
         <Banner
           tone="neutral"
@@ -68,7 +83,7 @@ export default function FurtherMatches({filters, shown, onShowArchived}) {
                 <Row
                   key={place.fileKey}
                   icon="text-search"
-                  title={joined(title, holder)}
+                  title={joined(title, holder, format.shortPlace(find(id)))}
                   detail={joined(
                     status === 'archived' && t('common.status.archived'),
                     t('files.page', place),
@@ -86,6 +101,11 @@ export default function FurtherMatches({filters, shown, onShowArchived}) {
               );
             })}
           </Card>
+          {matches.length === MAX_FILE_MATCHES && (
+            <Text variant="caption" color="muted">
+              {t('documents.moreInFiles')}
+            </Text>
+          )}
         </Section>
       )}
     </View>

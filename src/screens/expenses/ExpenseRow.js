@@ -1,16 +1,18 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import RecordRow, {Amount, RowEnd} from '../../components/RecordRow';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import {useFormat} from '../../hooks/useFormat';
-import {TOUCH_SIZE, space} from '../../styles/theme';
+import {space} from '../../styles/theme';
 import {useMarkPaid} from './useMarkPaid';
 
 /** An expense with its amount at the end, and under that what is to be done. */
 function ExpenseRow({expense}) {
   const {t} = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
   const markPaid = useMarkPaid(expense);
   const {status, paidAt, dueDate, paidAutomatically, title} = expense;
   const note =
@@ -24,15 +26,21 @@ function ExpenseRow({expense}) {
       note={note}
       end={null}
       action={
-        <Touchable
-          label={`${markPaid.title}: ${title}, ${format.money(expense.amount, expense.currency)}`}
-          style={styles.action}
-          onPress={markPaid.onPress}>
-          <Amount expense={expense} />
-          <Text variant="tag" color="primary" maxFontSizeMultiplier={1.3}>
-            {markPaid.title}
-          </Text>
-        </Touchable>
+        <View style={styles.end}>
+          <Pressable
+            aria-hidden
+            onPress={() => navigation.push('Expense', {id: expense.id})}>
+            <Amount expense={expense} />
+          </Pressable>
+          <Touchable
+            label={`${markPaid.title}: ${title}, ${format.money(expense.amount, expense.currency)}`}
+            style={styles.action}
+            onPress={markPaid.onPress}>
+            <Text variant="tag" color="primary" maxFontSizeMultiplier={1.3}>
+              {markPaid.title}
+            </Text>
+          </Touchable>
+        </View>
       }
     />
   ) : (
@@ -56,11 +64,6 @@ function ExpenseRow({expense}) {
 export const renderExpenseRow = expense => <ExpenseRow expense={expense} />;
 
 const styles = StyleSheet.create({
-  action: {
-    minHeight: TOUCH_SIZE,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    gap: 2,
-    paddingHorizontal: space.s,
-  },
+  end: {alignItems: 'flex-end', paddingTop: 10, paddingHorizontal: space.s},
+  action: {paddingTop: 2, paddingBottom: space.gap, paddingStart: space.s},
 });

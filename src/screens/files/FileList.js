@@ -46,8 +46,11 @@ export default function FileList({
             key={fileKey}
             fileKey={fileKey}
             name={names?.find(file => file.fileKey === fileKey)?.name}
-            onOpen={title =>
-              navigation.navigate('Viewer', {title, fileKeys: [fileKey]})
+            onOpen={name =>
+              navigation.navigate('Viewer', {
+                title: name.replace(/\.\w+$/, ''),
+                fileKeys: [fileKey],
+              })
             }
             onRetry={() => startUpload(fileKey)}
             onRemove={() => remove(fileKey)}

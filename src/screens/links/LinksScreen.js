@@ -9,6 +9,7 @@ import SideBySide from '../../components/SideBySide';
 import {showToast} from '../../components/toasts';
 import {useAction} from '../../hooks/useAction';
 import {joined, useFormat} from '../../hooks/useFormat';
+import {useFinder} from '../../hooks/useRecords';
 import {useDevice} from '../../hooks/useServices';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
@@ -22,6 +23,7 @@ function Link({link}) {
   const sheets = useSheets();
   const write = useWrite();
   const {can} = useWorkspace();
+  const find = useFinder();
   const url = useOwnLinks().urlOf(link);
   const {
     id,
@@ -53,13 +55,16 @@ function Link({link}) {
         icon={hasPassword ? 'link-lock' : 'link-variant'}
         title={recipient ? t('files.linkFor', {recipient}) : title}
         detail={[
-          documents
+          ...documents
+            .map(each => find(each.id) ?? each)
             .map(each =>
-              each.version > 1
-                ? `${each.title} (${t('documents.version', each)})`
-                : each.title,
-            )
-            .join(', '),
+              joined(
+                each.title,
+                each.holder,
+                format.shortPlace(each),
+                each.nextVersionId && t('documents.replaced'),
+              ),
+            ),
           joined(
             format.person(createdBy),
             t('files.linkUntil', {date: format.dayOf(expiresAt)}),
