@@ -10,6 +10,9 @@ const TELLING_LENGTH = 4;
 const numberOf = ({number}) =>
   /\p{N}/u.test(number ?? '') ? comparable(number) : '';
 
+export const hasTellingNumber = paper =>
+  numberOf(paper).length >= TELLING_LENGTH;
+
 const keysOf = paper => ({
   number: numberOf(paper),
   title: comparable(paper.title),
@@ -54,7 +57,7 @@ export function createMatcher(versions) {
     );
     const sameTitleToo = sameNumber.filter(({title}) => title === keys.title);
     const byNumber =
-      sameTitleToo.length > 0 || keys.number.length < TELLING_LENGTH
+      sameTitleToo.length > 0 || !hasTellingNumber(paper)
         ? sameTitleToo
         : sameNumber;
     return {
@@ -76,7 +79,10 @@ export const documentNumbered = (records, {number, title, holder}) => {
     : null;
 };
 
-/** What a paper with these values is to the documents here: {action, document}, to 'attach' to or 'renew', or else 'add'. */
+/**
+ * What a paper with these values is to the documents here: {action, document}, to
+ * 'attach' to or 'renew', or else 'add'. It `isDoubtful` if number or title differ.
+ */
 export function proposalFor(records, paper) {
   const mayMatch = text => (text ? foundBy(text, records.document) : []);
   const match = createMatcher(
@@ -91,14 +97,21 @@ export function proposalFor(records, paper) {
       each.categoryId === paper.categoryId &&
       comparable(each.holder) === holder,
   );
+  const current = versions =>
+    versions.filter(({status}) => status !== 'archived');
   const found =
-    [byNumber, byName, ofHolder].find(versions => versions.length > 0) ?? [];
+    [byNumber, current(byName), current(ofHolder)].find(
+      versions => versions.length > 0,
+    ) ?? [];
   const [version, other] = uniqBy(found, ({lastingId}) => lastingId);
   if (!version || other) {
     return {action: 'add'};
   }
   const document = latestVersionOf(id => records.byId.get(id), version.id);
-  return {action: actionOn(document, paper), document};
+  const isDoubtful =
+    byNumber.length === 0 &&
+    (!byName.includes(version) || disagree(numberOf(version), numberOf(paper)));
+  return {action: actionOn(document, paper), document, isDoubtful};
 }
 
 export const actionOn = (document, paper) =>

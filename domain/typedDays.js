@@ -29,6 +29,12 @@ export function readingsOfDay(typed) {
     .trim()
     .toLowerCase()
     .replace(/^(\d\d)(\d\d)(\d\d|\d{4})$/, '$1 $2 $3');
+  const yearFirst =
+    /^(?:19|20)\d{6}$/.test(typed.trim()) &&
+    dayOf(...typed.trim().match(/^\d{4}|\d\d/g));
+  if (yearFirst) {
+    return [yearFirst];
+  }
   const parts = without(
     text.match(/\d+|\p{L}+/gu) ?? [],
     'de',

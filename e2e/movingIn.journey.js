@@ -105,7 +105,8 @@ test('the tray attaches, renews and adds with one tap each', async ({
     'Save the renewal',
     'Add as a new document',
   ]) {
-    await phone.tap(button);
+    // Slowly enough not to be a double tap.
+    await phone.button(button).click({delay: 600});
   }
 
   await expect
@@ -141,4 +142,41 @@ test('the next document of a kind takes at most 12 taps', async ({
 
   await expect(phone.text('Expires 31 Dec 2026')).toBeVisible();
   expect(await taps()).toBeLessThanOrEqual(12);
+});
+
+test('a paper with an earlier expiry than its document’s can correct it', async ({
+  business,
+  openPhone,
+}) => {
+  await business.addDocument({number: 'TL-1001', expiryDate: '2026-12-03'});
+  const phone = await openPhone(business.owner);
+  await addPapers(
+    phone,
+    await pickedLicence({number: 'TL-1001', expiryDate: '2026-03-12'}),
+  );
+
+  await phone.choose('Review 1 paper', 'Attach it');
+  await phone.tap('Correct the document’s date');
+
+  await expect
+    .poll(async () =>
+      valuesOf(await business.owner.get('/documents'), 'expiryDate'),
+    )
+    .toEqual(['2026-03-12']);
+});
+
+test('a paper with a known title and another number is first of all a new document', async ({
+  business,
+  openPhone,
+}) => {
+  await business.addDocument({number: 'TL-1001', expiryDate: '2025-04-20'});
+  const phone = await openPhone(business.owner);
+  await addPapers(
+    phone,
+    await pickedLicence({number: 'TL-7777', expiryDate: '2025-11-20'}),
+  );
+
+  await phone.tap('Review 1 paper');
+
+  await expect(phone.button('Add as a new document')).toBeVisible();
 });

@@ -42,10 +42,11 @@ export const importChanges = z
     undatedNeverExpire: z.boolean(),
     autoRenew: z.boolean(),
     updateAll: z.boolean(),
+    addAll: z.boolean(),
   })
   .partial();
 
-/** Values in place of a row's own, and whether to `update` the document that it matches. */
+/** Values in place of a row's own, and whether to `update` the document that it matches or to `add` it all the same. */
 export const rowCorrection = documentFields
   .omit({
     companyId: true,
@@ -53,7 +54,7 @@ export const rowCorrection = documentFields
     categoryId: true,
     responsibleUid: true,
   })
-  .extend({update: z.boolean()})
+  .extend({update: z.boolean(), add: z.boolean()})
   .partial();
 
 export const rowFilters = z.object({state: z.enum(ROW_STATES).optional()});

@@ -77,14 +77,11 @@ export const accountPageRoutes = Router()
       if (!(refusal instanceof Refusal)) {
         throw refusal;
       }
-      response
-        .status(refusal.status)
-        .send(
-          deletionForm(context, {
-            refusal,
-            email:
-              refusal.code === 'wrong_code' ? request.body.email : undefined,
-          }),
-        );
+      response.status(refusal.status).send(
+        deletionForm(context, {
+          refusal,
+          email: refusal.fields?.code && request.body.email,
+        }),
+      );
     }
   });

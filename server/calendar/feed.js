@@ -98,7 +98,7 @@ async function* eventsInBatches(context) {
     ],
   ];
   for (const [eventsOf, list] of lists) {
-    for await (const rows of inBatches(context.db, list)) {
+    for await (const rows of inBatches(context, list)) {
       const named = await withNamedItems(
         context,
         rows.map(item => ({item})),

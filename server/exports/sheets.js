@@ -18,7 +18,7 @@ import {messages} from '../messages/tables.js';
 import {NOTICE_COLUMNS} from '../reports/csv.js';
 
 const allOf = (table, order, present) => context =>
-  inBatches(context.db, {
+  inBatches(context, {
     table,
     where: ofWorkspace(context, table),
     order,

@@ -6,7 +6,7 @@ import {z} from 'zod';
 import {requirePermission} from '../core/access/membership.js';
 import {insertRecord} from '../core/database/records.js';
 import {invalid, parse} from '../core/http/refusals.js';
-import {requireRoomForFile} from '../plans/fairUse.js';
+import {withRoomForFile} from '../plans/fairUse.js';
 import {discardFile, leavingAnHour} from './cleanup.js';
 import {withFileStore} from './fileStore.js';
 import {withReceivedFile} from './incoming.js';
@@ -32,10 +32,13 @@ export const uploadedNameOf = ({file, body}) =>
  * Stores a new PDF or picture, and refuses anything else. Each call of `open`
  * gives the content from its start, as the store takes it.
  */
-export async function storeFile(context, {name, size, open}) {
+export const storeFile = (context, file) =>
+  withRoomForFile(context, file.size, () => writeNewFile(context, file));
+
+async function writeNewFile(context, {name, size, open}) {
   const {db, clock, now, uid} = context;
   const key = `${randomUUID()}.${await trueExtensionOf(open())}`;
-  await requireRoomForFile(context, size);
+
   // The row comes first, so that the clean-up soon finds what a crash leaves.
   await insertRecord(context, files, {
     key,

@@ -9,6 +9,7 @@ import {translatorFor} from '../core/locales/index.js';
 import {failureOf} from '../core/mail/sendFailure.js';
 import {shareLinks} from '../links/tables.js';
 import {ownersOf} from '../members/members.js';
+import {members} from '../members/tables.js';
 import {memberWrites} from '../members/writes.js';
 import {notify} from '../notifications/writes.js';
 import {workspaces} from '../workspaces/tables.js';
@@ -30,13 +31,16 @@ async function startAfresh(context) {
   const {db, workspace} = context;
   await db
     .update(workspaces)
-    .set({logId: randomUUID()})
+    .set({logId: randomUUID(), forwardingKey: randomUUID()})
     .where(eq(workspaces.id, workspace.id));
   await db.delete(shareLinks).where(ofWorkspace(context, shareLinks));
   await memberWrites.updateWhere(context, undefined, {
     feedTokenHash: null,
     pushToken: null,
     linkKey: randomUUID(),
+  });
+  await memberWrites.updateWhere(context, eq(members.status, 'invited'), {
+    invitationExpiresAt: context.now,
   });
   const owners = await ownersOf(context);
   await notify(

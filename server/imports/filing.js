@@ -123,7 +123,7 @@ export function createFiler(known, choices) {
         branch: inBranch?.name,
         category: inCategory.name ?? presetName(known.language, inCategory),
       },
-      namesItsCompany: Boolean(ownCompany),
+      namesItsCompany: Boolean(ownCompany || choices.companyId),
       isReadOnly: inCompany?.readOnly || inBranch?.readOnly,
     };
   }

@@ -263,3 +263,29 @@ test('a sheet of over 20,000 rows is refused, with the limit', async () => {
     /at most 20,000 rows/,
   );
 });
+
+test('rows that differ only in a column that is left out are all imported', async () => {
+  const {owner, preview} = await startImporting();
+  const {id} = await preview([
+    'Title,Floor,Expiry date',
+    'Extinguisher,1,2025-06-30',
+    'Extinguisher,2,2025-06-30',
+  ]);
+
+  const {counts} = await owner.patch(`/imports/${id}`, {
+    columns: [{index: 1, field: null}],
+  });
+
+  assert.equal(counts.ready, 2);
+});
+
+test('a row that is taken for a known document can be added all the same', async () => {
+  const {owner, preview, addDocument} = await startImporting();
+  await addDocument({expiryDate: '2025-06-30'});
+  const {id} = await preview([HEADER, LICENCE]);
+  const [{key}] = await owner.list(`/imports/${id}/rows`, {state: 'same'});
+
+  const {counts} = await owner.patch(`/imports/${id}/rows/${key}`, {add: true});
+
+  assert.equal(counts.ready, 1);
+});

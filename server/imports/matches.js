@@ -1,6 +1,7 @@
 // Decides which of a sheet's rows are documents that the workspace has already.
 import {changesTo} from '@foredue/domain/changes';
-import {createMatcher} from '@foredue/domain/matching';
+import {createMatcher, hasTellingNumber} from '@foredue/domain/matching';
+import {comparable} from '@foredue/domain/search';
 import {pick} from 'es-toolkit';
 
 const DATES = ['expiryDate', 'issueDate'];
@@ -27,7 +28,19 @@ export function markMatches(rows, versions) {
     const isInSamePlace = version =>
       version.branchId === values.branchId &&
       (!namesItsCompany || version.companyId === values.companyId);
-    return byNumber.length > 0 ? byNumber : byName.filter(isInSamePlace);
+    const isElsewhere = version =>
+      (values.branchId &&
+        version.branchId &&
+        version.branchId !== values.branchId) ||
+      (namesItsCompany && version.companyId !== values.companyId);
+    // A document may have been moved, but a short number or another title elsewhere is another document.
+    const numbered = byNumber.filter(
+      version =>
+        !isElsewhere(version) ||
+        (hasTellingNumber(values) &&
+          comparable(version.title) === comparable(values.title)),
+    );
+    return numbered.length > 0 ? numbered : byName.filter(isInSamePlace);
   }
 
   function claim(row, {lastingId}, state) {
@@ -35,12 +48,15 @@ export function markMatches(rows, versions) {
     Object.assign(row, {state, id: latestOf.get(lastingId).id});
   }
 
+  const takenVersions = new Set();
   for (const row of rows) {
     const isSame = version =>
+      !takenVersions.has(version) &&
       version.expiryDate === row.values.expiryDate &&
       (version.nextVersionId || !changedDatesOf(row, version).issueDate);
     const same = candidatesFor(row).find(isSame);
     if (same) {
+      takenVersions.add(same);
       claim(row, same, 'same');
     }
   }

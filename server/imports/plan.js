@@ -36,7 +36,11 @@ function layoutOf(workbook, earlier, {sheet, headerRow, columns = []}) {
 }
 
 function rowOf(draft, filer, {choices, corrections, known}) {
-  const {update, ...corrected} = corrections[draft.key] ?? {};
+  const {
+    update,
+    add = choices.addAll,
+    ...corrected
+  } = corrections[draft.key] ?? {};
   const neverExpires =
     choices.undatedNeverExpire &&
     draft.problems.some(({code, text}) => code === 'no_date' && !text);
@@ -81,21 +85,23 @@ function rowOf(draft, filer, {choices, corrections, known}) {
     state: problems.length > 0 ? 'problem' : 'ready',
     values,
     problems,
+    add,
     update: update ?? Boolean(choices.updateAll),
   };
 }
 
-function rowsOf(drafts, filer, input) {
+function rowsOf(drafts, filer, input, cellsOf) {
   const seen = new Set();
   const rows = drafts.map(draft => {
     const row = rowOf(draft, filer, input);
-    const content = JSON.stringify(row.values);
-    const isRepeat = row.state === 'ready' && seen.has(content);
+    // Rows can differ in a column that is left out.
+    const content = JSON.stringify([row.values, cellsOf(row)]);
+    const isRepeat = row.state === 'ready' && !row.add && seen.has(content);
     seen.add(content);
     return isRepeat ? {...row, state: 'same'} : row;
   });
   markMatches(
-    rows.filter(({state}) => state === 'ready'),
+    rows.filter(({state, add}) => state === 'ready' && !add),
     input.known.versions.flatMap(part => JSON.parse(part)),
   );
   return rows;
@@ -110,7 +116,8 @@ function plan(input) {
     language: known.language,
   });
   const filer = createFiler(known, choices);
-  const rows = rowsOf(drafts, filer, input);
+  const cellsOf = ({row}) => rowAsText(workbook, layout, row);
+  const rows = rowsOf(drafts, filer, input, cellsOf);
 
   const isWanted = ({state, update}) =>
     state === 'ready' || (state === 'update' && update);
@@ -129,10 +136,7 @@ function plan(input) {
     isWanted: isWanted(row),
     content: {
       ...row,
-      cells:
-        row.state === 'problem'
-          ? rowAsText(workbook, layout, row.row)
-          : undefined,
+      cells: row.state === 'problem' ? cellsOf(row) : undefined,
     },
   }));
   return {

@@ -20,7 +20,7 @@ import {contentOf} from '../files/files.js';
 import {withReceivedFile} from '../files/incoming.js';
 import {files} from '../files/tables.js';
 import {uploadedNameOf} from '../files/upload.js';
-import {requireRoomForFile} from '../plans/fairUse.js';
+import {withRoomForFile} from '../plans/fairUse.js';
 import {csvText, dialectFor, textCell} from '../reports/spreadsheet.js';
 import {MAX_ROWS} from './sheet/workbook.js';
 import {importRows, imports} from './tables.js';
@@ -96,7 +96,7 @@ export function startImport(context, request) {
   return withReceivedFile(context, request, async ({path, size}) => {
     const id = randomUUID();
     const name = uploadedNameOf(request);
-    await requireRoomForFile(context, size);
+
     const bytes = await readFile(path);
     const {preview, rows} = await planOrThrow(context, {id}, {bytes});
     // Nothing attaches it, so it goes when any unused file does.
@@ -108,7 +108,9 @@ export function startImport(context, request) {
       unusedSince: now,
       createdAt: now,
     });
-    await storePart(context, fileKeyOf({id}), 'original', bytes);
+    await withRoomForFile(context, size, () =>
+      storePart(context, fileKeyOf({id}), 'original', bytes),
+    );
     await insertRecord(context, imports, {
       id,
       name,

@@ -42,7 +42,7 @@ export async function describeForImport(context) {
 
   // In parts and as text, so that a large workspace never holds the main thread for long.
   const versions = [];
-  for await (const rows of inBatches(db, {
+  for await (const rows of inBatches(context, {
     table: documents,
     fields: pick(documents, MATCHED_FIELDS),
     where: ofWorkspace(context, documents),

@@ -76,9 +76,9 @@ async function sendAll(request, response) {
   await sendZip(
     response,
     `${safeFileName(workspace.name)}.zip`,
-    files.map(({key, name}) => ({
-      name,
-      open: () => openWithoutMetadata(context, key),
+    files.map(file => ({
+      name: file.name,
+      open: () => openWithoutMetadata(context, file),
     })),
   );
 }

@@ -121,7 +121,7 @@ async function deliver(context, mail, source) {
 async function receive(context, source) {
   const mail = await parseMail(source);
   if (isBounce(mail)) {
-    await recordBounce(context, source);
+    await recordBounce(context, source, mail);
     return;
   }
   await forEachWorkspace(context, await addresseesOf(context, mail), each =>

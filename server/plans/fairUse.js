@@ -1,7 +1,7 @@
 // Limits far above real use, which keep one customer from using up the server.
-import {and, eq, sum} from 'drizzle-orm';
+import {and, eq, isNotNull, isNull, or, sum} from 'drizzle-orm';
 import {isActiveMember, ofWorkspace} from '../core/access/membership.js';
-import {countAgainstLimit} from '../core/access/rateLimits.js';
+import {withinLimits} from '../core/access/rateLimits.js';
 import {Refusal} from '../core/http/refusals.js';
 import {files} from '../files/tables.js';
 import {members} from '../members/tables.js';
@@ -11,25 +11,34 @@ const GIGABYTES_BY_PLAN = {free: 2, pro: 50, business: 500};
 
 const MAX_FREE_WORKSPACES = 20;
 
-export async function requireRoomForFile(context, size) {
+/** Runs `store()` if there is room for a file of that size. */
+export async function withRoomForFile(context, size, store) {
   const {db, workspace, uid} = context;
   const count = GIGABYTES_BY_PLAN[workspace.planId];
   const [{stored}] = await db
     .select({stored: sum(files.size)})
     .from(files)
-    .where(ofWorkspace(context, files));
+    .where(
+      ofWorkspace(
+        context,
+        files,
+        or(isNull(files.unusedSince), isNotNull(files.heldBy)),
+      ),
+    );
   if (Number(stored) + size > count * 1024 ** 3) {
     throw new Refusal(413, 'storage_full', {values: {count}});
   }
-  if (workspace.planId === 'free') {
-    // Mail has no sender that can be held to account.
-    await countAgainstLimit(
-      context,
-      'freeKilobytesFromPerson',
-      uid ?? workspace.id,
-      Math.ceil(size / 1024),
-    );
-  }
+  // Mail has no sender that can be held to account.
+  const daily = [
+    'freeKilobytesFromPerson',
+    uid ?? workspace.id,
+    Math.ceil(size / 1024),
+  ];
+  return withinLimits(
+    context,
+    workspace.planId === 'free' ? [daily] : [],
+    store,
+  );
 }
 
 export async function requireRoomForWorkspace({db, uid}) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {eq} from 'drizzle-orm';
-import {countBy, range} from 'es-toolkit';
+import {countBy, range, uniq} from 'es-toolkit';
 import {startBusiness} from '../../dev/testing/business.js';
 import {shareTestServer} from '../../dev/testing/sharedServer.js';
 import {withWorkspaceLock} from '../core/database/locks.js';
@@ -69,4 +69,17 @@ test('writers that wait in one workspace leave the connections to the others', a
   await Promise.all(waiting);
 
   assert.equal(listed.length, 1);
+});
+
+test('a refused invitation is not counted', async () => {
+  const {owner} = await startBusiness(server);
+
+  const statuses = [];
+  for (const email of Array(7).fill(owner.email)) {
+    statuses.push(
+      (await owner.call('POST', '/members', {email, role: 'viewer'})).status,
+    );
+  }
+
+  assert.deepEqual(uniq(statuses), [409]);
 });

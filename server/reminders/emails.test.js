@@ -12,6 +12,7 @@ import {
   reminderEmailsTo,
   summaryEmailsTo,
 } from '../../dev/testing/reminders.js';
+import {until} from '../../dev/testing/until.js';
 import {readMail} from '../papers/mail.js';
 
 const server = await startEmptiedServer();
@@ -90,4 +91,37 @@ test('unsubscribing from the summary stops it, and no reminder', async () => {
     ],
     [1, 1],
   );
+});
+
+test('a bounce in plain words is a failure too', async () => {
+  const {owner, member} = await startWithAssignedLicence(server);
+  await server.sweepAt(REMINDER_MORNING);
+
+  await server.services.mailReader.deliver({
+    from: 'MAILER-DAEMON@mx.example',
+    subject: 'failure notice',
+    inReplyTo: reminderEmailsTo(server, member)[0].messageId,
+    text: 'No such mailbox here.',
+  });
+  await readMail(server.services);
+
+  assert.equal((await owner.get('/reminders/attention')).total, 1);
+});
+
+test('an email that hangs holds up no other workspace’s', async () => {
+  await startWithAssignedLicence(server);
+  const {firstArrival, release} = server.mailbox.holdAnswers();
+  const hanging = server.sweepAt(REMINDER_MORNING);
+  await firstArrival;
+  const other = await startBusiness(server);
+  await other.addDocument({expiryDate: '2025-03-20'});
+
+  await server.sweep();
+
+  assert.ok(
+    await until(() => reminderEmailsTo(server, other.owner)[0]).finally(
+      release,
+    ),
+  );
+  await hanging;
 });

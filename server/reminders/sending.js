@@ -4,7 +4,7 @@ import {groupBy, pick} from 'es-toolkit';
 import pMap from 'p-map';
 import {withWorkspaceLock} from '../core/database/locks.js';
 import {prepared} from '../core/database/prepared.js';
-import {forEachWorkspace, workspacesWith} from '../core/jobs/eachWorkspace.js';
+import {forEachFound, workspacesWith} from '../core/jobs/eachWorkspace.js';
 import {withLockIfFree} from '../core/jobs/exclusive.js';
 import {SendFailure, failureOf} from '../core/mail/sendFailure.js';
 import {hashOf} from '../core/secrets.js';
@@ -143,19 +143,19 @@ async function sendOnChannel(context, channel, isWanted) {
     isScheduled(deliveries),
     isWanted,
   );
-  const due = await workspacesWith(
-    context,
-    deliveries,
-    and(isWaiting, lte(deliveries.nextAttemptAt, context.now)),
-  );
-  if (due.length === 0) {
-    return;
+  const findDue = () =>
+    workspacesWith(
+      context,
+      deliveries,
+      and(isWaiting, lte(deliveries.nextAttemptAt, context.clock.now())),
+    );
+  if ((await findDue()).length > 0) {
+    await withLockIfFree(context, `send ${channel}`, renewClaim =>
+      forEachFound({...context, renewClaim}, findDue, each =>
+        sendInWorkspace(each, isWaiting),
+      ),
+    );
   }
-  await withLockIfFree(context, `send ${channel}`, renewClaim =>
-    forEachWorkspace({...context, renewClaim}, due, each =>
-      sendInWorkspace(each, isWaiting),
-    ),
-  );
 }
 
 /** The channels go side by side, so one that hangs does not hold the other. */

@@ -64,7 +64,11 @@ const sendReport =
     const report = defineReport(context, type, query);
     const {format} = parse(reportFormat, query);
     if (format === 'json') {
-      response.json(await pageOfReport(context, report, query));
+      response.json(
+        await context.turns.toRead(context.workspace.id, () =>
+          pageOfReport(context, report, query),
+        ),
+      );
     } else {
       await sendExport(response, report, format);
     }

@@ -67,7 +67,7 @@ export function pageOfRows(context, {source, where, descending}, query) {
 }
 
 export const allRows = (context, {source, where, descending}) =>
-  inBatches(context.db, {
+  inBatches(context, {
     ...pick(source, ['table', 'fields']),
     where,
     order: [source.dayField, 'id'].map(field =>

@@ -10,7 +10,7 @@ import {
   ofWorkspace,
   requirePermission,
 } from '../core/access/membership.js';
-import {countAgainstLimit} from '../core/access/rateLimits.js';
+import {withinLimits} from '../core/access/rateLimits.js';
 import {QUIETLY} from '../core/database/changeLog.js';
 import {withWorkspaceLock} from '../core/database/locks.js';
 import {Refusal, firstOrThrow} from '../core/http/refusals.js';
@@ -93,15 +93,15 @@ async function takeSeat(context, {email, role, displayName}) {
 export async function invite(context, input) {
   requirePermission(context, 'invite');
   const {workspace, mailer} = context;
-  await countAgainstLimit(
-    context,
-    'invitationsFromPersonToAddress',
-    `${context.uid} ${input.email}`,
-  );
-  await countAgainstLimit(context, 'invitationsFromPerson', context.uid);
-  await countAgainstLimit(context, 'invitationsFromWorkspace', workspace.id);
-  const invited = await withWorkspaceLock(context, async locked =>
-    takeSeat(await asMember(locked, workspace.id), input),
+  const limits = [
+    ['invitationsFromPersonToAddress', `${context.uid} ${input.email}`],
+    ['invitationsFromPerson', context.uid],
+    ['invitationsFromWorkspace', workspace.id],
+  ];
+  const invited = await withinLimits(context, limits, () =>
+    withWorkspaceLock(context, async locked =>
+      takeSeat(await asMember(locked, workspace.id), input),
+    ),
   );
 
   const letter = invitationLetter(context, invited);

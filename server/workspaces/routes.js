@@ -29,7 +29,7 @@ export const ownWorkspaceRoutes = Router()
     answer(
       (context, {body}) =>
         // In turn, so that a burst cannot pass the limit on them.
-        context.turns.toWrite(context.uid, () =>
+        context.turns.toWrite(`account ${context.uid}`, () =>
           createWorkspace(context, parse(newWorkspace, body)),
         ),
       CREATED,

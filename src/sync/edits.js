@@ -96,17 +96,21 @@ export const renewing = (
   },
 });
 
-/** The renewal that a newer paper's values make. */
-export const renewingWith = (document, paper) =>
-  renewing(document, {
-    ...pick(paper, ['expiryDate', 'fileKeys']),
-    number: paper.number ?? undefined,
-    issueDate: paper.issueDate ?? null,
-    cost:
-      (paper.currency ?? document.currency) === document.currency
-        ? (paper.renewalCost ?? undefined)
-        : undefined,
+/** The renewal that a newer paper's values make. A cost in another currency makes no expense, and not a wrong one. */
+export function renewingWith(
+  document,
+  {expiryDate, fileKeys, number, issueDate = null, renewalCost, currency},
+) {
+  const isForeign =
+    Boolean(renewalCost && currency) && currency !== document.currency;
+  return renewing(document, {
+    expiryDate,
+    fileKeys,
+    issueDate,
+    number: number ?? undefined,
+    ...(isForeign ? {noExpense: true} : {cost: renewalCost ?? undefined}),
   });
+}
 
 const WATCHED_FIELDS = {
   document: [

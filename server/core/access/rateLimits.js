@@ -56,12 +56,31 @@ export async function usesLeft(context, name, key) {
 }
 
 export const rateLimited = minutes =>
-  new Refusal(429, 'rate_limited', {values: {count: minutes}});
+  new Refusal(429, 'rate_limited', {
+    values:
+      minutes > 90
+        ? {context: 'hours', hours: Math.ceil(minutes / 60)}
+        : {count: minutes},
+  });
 
 export async function countAgainstLimit(context, name, key, points) {
   const minutes = await countUse(context, name, key, points);
   if (minutes > 0) {
     throw rateLimited(minutes);
+  }
+}
+
+/** Counts each [name, key, points] only if the work is allowed and succeeds. */
+export async function withinLimits(context, uses, work) {
+  const waits = await Promise.all(uses.map(use => countUse(context, ...use)));
+  try {
+    if (waits.some(Boolean)) {
+      throw rateLimited(Math.max(...waits));
+    }
+    return await work();
+  } catch (error) {
+    await Promise.all(uses.map(use => uncountUse(context, ...use)));
+    throw error;
   }
 }
 

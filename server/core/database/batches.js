@@ -11,19 +11,22 @@ export const ROWS_A_BATCH = 250;
  * the slowest download.
  */
 export async function* inBatches(
-  db,
+  {db, turns, workspace},
   {table, where, order, fields, present = row => row},
 ) {
-  const listed = await db
-    .select({id: table.id})
-    .from(table)
-    .where(where)
-    .orderBy(...order);
+  const inTurn = query => turns.toRead(workspace.id, () => query);
+  const listed = await inTurn(
+    db
+      .select({id: table.id})
+      .from(table)
+      .where(where)
+      .orderBy(...order),
+  );
 
   async function read(batch) {
     const ids = batch.map(({id}) => id);
     const byId = keyBy(
-      await db.select(fields).from(table).where(isAnyOf(table.id, ids)),
+      await inTurn(db.select(fields).from(table).where(isAnyOf(table.id, ids))),
       ({id}) => id,
     );
     return compact(ids.map(id => byId[id])).map(row => present(row));

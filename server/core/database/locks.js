@@ -21,10 +21,13 @@ const inLockedTransaction = (pool, name, work) =>
  * acted on (a plan limit, the last Owner, renewing once) holds in a race.
  */
 export const withWorkspaceLock = (context, work) =>
-  context.turns.toWrite(context.workspace.id, () =>
-    inLockedTransaction(context.pools.queries, context.workspace.id, db =>
-      work({batchId: randomUUID(), ...context, db}),
-    ),
+  // The sweep has a line of its own, so that reminders wait behind no crowd.
+  context.turns.toWrite(
+    `${context.workspace.id} ${context.uid ? 'people' : 'sweep'}`,
+    () =>
+      inLockedTransaction(context.pools.queries, context.workspace.id, db =>
+        work({batchId: randomUUID(), ...context, db}),
+      ),
   );
 
 /** Waits until no other server process is doing the named work, then does it. */

@@ -2,6 +2,9 @@
 // footer, unsubscribeUrl?}. Its text and HTML parts are made from that one
 // description. A section is {title?, items, count}, and says how many it leaves out.
 
+import {translatorFor} from '../locales/index.js';
+import {renderHtml} from '../templates/index.js';
+
 export const MAX_LISTED = 80;
 
 // Gmail clips a message at about 102 kB. Headers and line breaks take the rest.
@@ -10,8 +13,6 @@ const MAX_ENCODED_BYTES = 90_000;
 /** At worst, in quoted-printable. */
 const encodedSizeOf = content =>
   content.length + 3 * Buffer.byteLength(content.replace(/[ -<>-~]/g, ''));
-import {translatorFor} from '../locales/index.js';
-import {renderHtml} from '../templates/index.js';
 
 const itemText = ({title, status, lines, url}) =>
   [title, status, ...lines, url].join('\n');

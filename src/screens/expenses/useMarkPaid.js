@@ -4,10 +4,7 @@ import {showError} from '../../components/toasts';
 import {useSave} from '../../hooks/useSave';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {changing} from '../../sync/edits';
-
-const DOUBLE_TAP_MS = 500;
-
-let lastTapAt = 0;
+import {isDoubleTap} from '../../utils/isDoubleTap';
 
 /** The action that marks an expense paid, with Undo, or null if there is none. */
 export function useMarkPaid(expense) {
@@ -16,11 +13,9 @@ export function useMarkPaid(expense) {
   const save = useSave();
 
   function onPress() {
-    // A paid row can leave at once, and the next one slides under a double tap.
-    if (Math.abs(Date.now() - lastTapAt) <= DOUBLE_TAP_MS) {
+    if (isDoubleTap()) {
       return;
     }
-    lastTapAt = Date.now();
     const before = withChosenStatus(expense);
     const paid = {status: 'paid', paidAt: today};
     const undo = () =>

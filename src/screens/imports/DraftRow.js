@@ -1,6 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
+import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {correctImportRow} from '../../api/imports';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import SwitchRow from '../../components/SwitchRow';
@@ -8,6 +10,7 @@ import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import {useAction} from '../../hooks/useAction';
 import {joined, useFormat} from '../../hooks/useFormat';
+import {useFinder} from '../../hooks/useRecords';
 import {useWrite} from '../../hooks/useWrite';
 
 /** One document as the sheet has it. */
@@ -17,8 +20,22 @@ export default function DraftRow({importId, row}) {
   const navigation = useNavigation();
   const write = useWrite();
   const {key, state, values, names, problems, changes, previous} = row;
-  const tick = useAction(update =>
-    write(correctImportRow, importId, key, {update}),
+  const correct = useAction(correction =>
+    write(correctImportRow, importId, key, correction),
+  );
+  const match = useFinder()(row.id);
+  const matchText =
+    match &&
+    t('imports.matches', {
+      name: joined(match.title, match.holder, format.shortPlace(match)),
+    });
+  const addAnyway = (
+    <Button
+      look="text"
+      title={t('imports.addAnyway')}
+      disabled={correct.isRunning}
+      onPress={() => correct.run({add: true})}
+    />
   );
   const title = joined(values.title, values.holder) || t('imports.row', row);
   const dayOf = day => (day ? format.day(day) : t('documents.noExpiry'));
@@ -32,10 +49,11 @@ export default function DraftRow({importId, row}) {
       <Card>
         <SwitchRow
           title={title}
-          detail={lines.join('\n')}
-          value={tick.runningWith ?? row.update}
-          onChange={tick.run}
+          detail={compact([matchText, ...lines]).join('\n')}
+          value={correct.runningWith?.update ?? row.update}
+          onChange={update => correct.run({update})}
         />
+        {addAnyway}
       </Card>
     );
   }
@@ -49,6 +67,7 @@ export default function DraftRow({importId, row}) {
         title={title}
         detail={
           reasons.join('\n') ||
+          matchText ||
           joined(names.category, names.branch ?? names.company)
         }
         badge={
@@ -62,6 +81,7 @@ export default function DraftRow({importId, row}) {
           onPress: () => navigation.navigate('ImportRow', {importId, row}),
         })}
       />
+      {state === 'same' && addAnyway}
     </Card>
   );
 }

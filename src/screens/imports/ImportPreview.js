@@ -101,6 +101,8 @@ export default function ImportPreview({sheet}) {
                 ))}
               </ChipGroup>
               {state === 'update' && switchFor('updateAll')}
+              {(sheet.addAll || state === 'update' || state === 'same') &&
+                switchFor('addAll')}
               {(sheet.undatedNeverExpire ||
                 (state === 'problem' && sheet.undated > 0)) &&
                 switchFor('undatedNeverExpire', {count: sheet.undated})}

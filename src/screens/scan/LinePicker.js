@@ -3,9 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
 import Page from '../../components/Page';
 import Touchable from '../../components/Touchable';
+import {useFormat} from '../../hooks/useFormat';
+import {useSheets} from '../../hooks/useSheets';
 import {space, themed} from '../../styles/theme';
 import PagePicture, {overBox} from './PagePicture';
-import {valueInLine} from './readings';
+import {kindOfReading, valuesInLine} from './readings';
 
 const ENLARGED = 2.2;
 
@@ -13,6 +15,8 @@ const ENLARGED = 2.2;
 export default function LinePicker({scan, name, onClose}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const format = useFormat();
+  const sheets = useSheets();
   const [zoom, setZoom] = useState(1);
   const width = useWindowDimensions().width * zoom;
   const readingsOn = ({page, lines = []}) =>
@@ -21,9 +25,21 @@ export default function LinePicker({scan, name, onClose}) {
         text,
         box,
         page,
-        value: valueInLine(name, {page, box, text}, scan.dates),
+        values: valuesInLine(name, {page, box, text}, scan.dates),
       }))
-      .filter(({value}) => value);
+      .filter(({values}) => values.length > 0);
+
+  async function take({values, ...line}) {
+    const options = values.map(value => ({
+      value,
+      title: kindOfReading(name) === 'day' ? format.day(value, 'long') : value,
+    }));
+    const value =
+      values.length === 1
+        ? values[0]
+        : await sheets.choose({title: t(`common.fields.${name}`), options});
+    return value && onClose({...line, value});
+  }
 
   return (
     <Page
@@ -51,7 +67,7 @@ export default function LinePicker({scan, name, onClose}) {
                     label={reading.text}
                     hitSlop={space.xs}
                     style={[overBox(reading.box), styles.line]}
-                    onPress={() => onClose(reading)}
+                    onPress={() => take(reading)}
                   />
                 ))}
               </View>

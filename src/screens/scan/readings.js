@@ -1,5 +1,5 @@
 import {amount, day, line} from '@foredue/domain/schemas/fields';
-import {inRange, maxBy} from 'es-toolkit';
+import {inRange, uniq} from 'es-toolkit';
 
 // What the reader finds, by its name, and the form's field for each.
 export const DOCUMENT_READINGS = {
@@ -54,21 +54,21 @@ const holds = (box, {x, y, width, height}) =>
   inRange(x + width / 2, box.x, box.x + box.width) &&
   inRange(y + height / 2, box.y, box.y + box.height);
 
-/** What a tapped line {page, box, text} gives a field: its date, its figure, or its words without their label. */
-export function valueInLine(name, {page, box, text}, dates) {
-  const words = text.replace(/^[^:]*\p{L}[^:]*:\s*(?=\S)/u, '').trim();
+const FIGURE = /\d{1,3}(?: \d{3})+(?:[.,]\d\d)?\b|\d[\d.,]*\d|\d/g;
+const CODE = /(?:\b[A-Z]{1,4} )?[^\s:]*\d[^\s:]*(?: \d+\b(?!\S))*/g;
+
+/** What a tapped line {page, box, text} can give a field: its dates, figures or codes, or its words without their label. */
+export function valuesInLine(name, {page, box, text}, dates) {
   switch (KINDS[name]) {
     case 'day':
-      return dates.find(each => each.page === page && holds(box, each.box))
-        ?.value;
+      return dates
+        .filter(each => each.page === page && holds(box, each.box))
+        .map(({value}) => value);
     case 'amount':
-      return maxBy(
-        words.match(/\d[\d.,]*\d|\d/g) ?? [],
-        figure => figure.length,
-      );
+      return uniq(text.match(FIGURE) ?? []);
     case 'code':
-      return words.match(/(?:\b[A-Z]{1,4} )?\S*\d.*/)?.[0] ?? words;
+      return uniq(text.match(CODE) ?? [text]);
     default:
-      return words;
+      return [text.replace(/^[^:\d]+:\s*(?=\S)/, '')];
   }
 }

@@ -12,6 +12,7 @@ import {useAction} from '../../hooks/useAction';
 import {useSheets} from '../../hooks/useSheets';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useWrite} from '../../hooks/useWrite';
+import {isDoubleTap} from '../../utils/isDoubleTap';
 import RecordFiles from '../files/RecordFiles';
 import ReviewFields from '../scan/ReviewFields';
 import {DOCUMENT_READINGS, confidenceOf} from '../scan/readings';
@@ -74,7 +75,7 @@ function PaperPage({paper, left, filing, isValid = true, children}) {
         <Button
           {...main}
           isBusy={act.isRunning}
-          onPress={() => act.run(main)}
+          onPress={() => isDoubleTap() || act.run(main)}
         />
       }>
       {children}
@@ -88,6 +89,7 @@ function ReadPaper({scan, ...page}) {
   const filing = useFiling(
     page.paper,
     mapKeys(review.accepted, (_, name) => DOCUMENT_READINGS[name]),
+    review.choices.expiryDate.value,
   );
   return (
     <PaperPage {...page} filing={filing} isValid={review.isValid}>
@@ -132,7 +134,11 @@ function UnreadPaper({isBeingRead, ...page}) {
 }
 
 function Paper(page) {
-  const {data: scan, isLoading} = usePaperScan(page.paper);
+  const {result} = page.paper;
+  const {data, error, isLoading} = usePaperScan(page.paper);
+  // With no signal, the list still has the values.
+  const scan =
+    data ?? (error && result && {state: 'done', result, dates: [], pages: []});
   return scan?.state === 'done' ? (
     <ReadPaper {...page} scan={scan} />
   ) : (

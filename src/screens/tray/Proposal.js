@@ -3,38 +3,52 @@ import Card from '../../components/Card';
 import RecordRow from '../../components/RecordRow';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
+import Text from '../../components/Text';
 import {useNewFiling} from '../../components/form/FilingFields';
 import {useFormat} from '../../hooks/useFormat';
 import {useOptions} from '../../hooks/useOptions';
 import {useSheets} from '../../hooks/useSheets';
 
 /** What a paper seems to be, and for a new document where it will be filed. */
-export default function Proposal({action, document}) {
+export default function Proposal({action, document, isDoubtful, expense}) {
   const {t} = useTranslation();
   const format = useFormat();
   const sheets = useSheets();
   const {places} = useOptions();
   const [filing, remember] = useNewFiling('document');
-  const title = t(`tray.proposals.${action}`);
+
   const choosePlace = () =>
     sheets
       .choose({title: t('tray.fileUnder'), options: places})
       .then(place => place && remember(place));
 
-  return document ? (
-    <Section title={title}>
-      <Card>
-        <RecordRow record={document} />
-      </Card>
-    </Section>
-  ) : (
-    <Card>
-      <Row
-        icon="plus"
-        title={title}
-        detail={format.place(filing) || t('tray.fileUnder')}
-        {...(places.length > 1 && {onPress: choosePlace})}
-      />
-    </Card>
+  return (
+    <>
+      {(!document || isDoubtful) && (
+        <Card>
+          <Row
+            icon="plus"
+            title={t('tray.proposals.add')}
+            detail={format.place(filing) || t('tray.fileUnder')}
+            {...(places.length > 1 && {onPress: choosePlace})}
+          />
+        </Card>
+      )}
+      {document && (
+        <Section
+          title={t(`tray.proposals.${isDoubtful ? 'doubtful' : action}`)}>
+          <Card>
+            <RecordRow record={document} note={document.number} />
+          </Card>
+          {expense && !isDoubtful && (
+            <Text variant="caption" color="muted">
+              {t('tray.addsExpense', {
+                amount: format.money(expense.amount, expense.currency),
+              })}
+            </Text>
+          )}
+        </Section>
+      )}
+    </>
   );
 }

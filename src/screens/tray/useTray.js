@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {fetchScan} from '../../api/files';
 import {fetchForwarding, fetchPaperCount, fetchPapers} from '../../api/papers';
-import {useRecords} from '../../hooks/useRecords';
+import {useFinder, useRecords} from '../../hooks/useRecords';
 import {IN_MEMORY_ONLY, useServerQuery} from '../../hooks/useServerQuery';
 import {useEdits} from '../../hooks/useServices';
 import {useWorkspace} from '../../hooks/useWorkspace';
@@ -27,15 +27,18 @@ export function usePapers() {
     .filter(({state}) => state !== 'refused')
     .flatMap(({body}) => body?.fileKeys ?? body?.addFileKeys ?? []);
   const documents = useRecords(records => records.document);
+  const find = useFinder();
   const attached = useMemo(
     () => new Set(documents.flatMap(({fileKeys}) => fileKeys)),
     [documents],
   );
   return {
-    data: data?.filter(
-      ({fileKey, filedOnId}) =>
-        !filed.includes(fileKey) && (filedOnId || !attached.has(fileKey)),
-    ),
+    data: data
+      ?.map(paper => ({...paper, filedOnId: find(paper.filedOnId)?.id}))
+      .filter(
+        ({fileKey, filedOnId}) =>
+          !filed.includes(fileKey) && (filedOnId || !attached.has(fileKey)),
+      ),
     error,
   };
 }
