@@ -19,7 +19,7 @@ import {
   isOwed,
 } from './status.js';
 
-export const FORECAST_DAYS = 90;
+const FORECAST_DAYS = 90;
 
 const currencyOf = records => records.workspace[0].currency;
 
@@ -28,7 +28,7 @@ export const totalOf = (records, expenses) =>
 
 const isToBeRenewed = document => outcomeOf(document) !== 'ends';
 
-export const renewalCostOf = (records, documents) =>
+const renewalCostOf = (records, documents) =>
   totalOf(
     records,
     documents.filter(isToBeRenewed).map(({renewalCost, currency}) => ({
@@ -37,7 +37,7 @@ export const renewalCostOf = (records, documents) =>
     })),
   );
 
-export function countsByStatus(list, statuses) {
+function countsByStatus(list, statuses) {
   const counts = Object.fromEntries(statuses.map(status => [status, 0]));
   list.forEach(({status}) => (counts[status] += 1));
   return counts;
@@ -124,7 +124,7 @@ export const dashboardFiguresIn = records => ({
 });
 
 /** {expiries, renewalCost, unpaid} of some of the calendar's items. */
-export function sumsOf(records, items) {
+function sumsOf(records, items) {
   const documents = items.filter(
     ({kind, deadline}) => kind === 'document' && deadline !== 'notice',
   );

@@ -49,7 +49,7 @@ export const branchFilters = z.object({companyId: field.id.optional()});
 
 const categoryKind = z.enum(['document', 'expense']);
 
-export const categoryFields = z.strictObject({
+const categoryFields = z.strictObject({
   name: field.line,
   icon: z.enum(CATEGORY_ICONS).nullish(),
   // What its new documents start with.

@@ -21,11 +21,11 @@ import {SHOWN_COLUMNS, presentDocument} from './rows.js';
 import {documents, isCurrent} from './tables.js';
 import {documentWrites} from './writes.js';
 
-export const expiresWithin = (from, to) =>
+const expiresWithin = (from, to) =>
   and(isNotNull(documents.expiringFrom), within(documents.sortDate, from, to));
 
 /** The domain's openNoticeOf, as a condition, for a day in a range. */
-export const hasOpenNotice = (today, from, to) =>
+const hasOpenNotice = (today, from, to) =>
   and(
     isNotNull(documents.noticeFrom),
     gte(documents.noticeBy, today),

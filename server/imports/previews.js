@@ -34,7 +34,7 @@ const fileKeyOf = ({id}) => `${id}.sheet`;
 export const isRowOf = ({id}, ...conditions) =>
   and(eq(importRows.importId, id), ...conditions);
 
-export const presentImport = ({preview, choices, ...row}) => ({
+const presentImport = ({preview, choices, ...row}) => ({
   dayOrder: null,
   ...omit(row, ['corrections']),
   ...preview,

@@ -18,7 +18,7 @@ export const dayOfRow = record =>
   isAboutNotice(record) ? record.openNotice : record.date;
 
 /** Nothing, for a document that needs nothing. */
-export function DocumentTag({document}) {
+function DocumentTag({document}) {
   const {t} = useTranslation();
   const {status, nextVersionId} = document;
   if (status === 'archived') {

@@ -13,7 +13,7 @@ const IN_THE_PAGE = {position: 'relative'};
 
 const current = createStore(() => ({toast: null}));
 
-export const hideToast = () => current.setState({toast: null});
+const hideToast = () => current.setState({toast: null});
 
 /** Only an ApiError's own message is meant for people. */
 export const messageOf = error =>

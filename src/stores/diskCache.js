@@ -1,6 +1,6 @@
 import {openScopedCache} from './scopedStorage';
 
-export const MAX_CACHED_CHARACTERS = 2_000_000;
+const MAX_CACHED_CHARACTERS = 2_000_000;
 // One answer must not push out all the others, nor pass Android's 2 MB a row.
 const MAX_CHARACTERS_IN_A_VALUE = 500_000;
 

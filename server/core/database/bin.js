@@ -55,7 +55,7 @@ export const copyToBin = (context, item, table, condition) =>
     select ${item.id}, ${getTableName(table)}, to_jsonb(${table}) from ${table}
     where ${ofWorkspace(context, table, condition)}`);
 
-export const isBinnedFrom = (item, table) =>
+const isBinnedFrom = (item, table) =>
   and(
     eq(binnedRows.itemId, item.id),
     eq(binnedRows.tableName, getTableName(table)),
