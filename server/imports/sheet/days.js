@@ -1,6 +1,6 @@
 // Reads dates. Which number is the day is settled by a whole column, never by a guess.
 import {addDays, FIRST_DAY, LAST_DAY} from '@foredue/domain/dates';
-import {memoize, uniq} from 'es-toolkit';
+import {countBy, memoize, uniq} from 'es-toolkit';
 import {inPlainDigits, isFilled, textOf} from './cells.js';
 import {INSIDE_DATES, MONTHS, WEEKDAYS} from './vocabulary/values.js';
 import {keyOf} from './words.js';
@@ -10,6 +10,7 @@ const TIME =
   /(t|\s)\d\d?:\d\d(:\d\d([.,]\d+)?)?( ?([ap]\.? ?m\.?|[صم]))?( ?(z|utc|[a-z]{1,3}t)\b)?( ?[+-]\d\d(:?\d\d)?)?( \(\D*\))?/;
 const YEAR_FIRST = /^(\d{4})(?: (\d\d?) (\d\d?)|(\d\d)(\d\d))$/;
 const YEAR_LAST = /^\d\d? \d\d? (\d\d|\d{4})$/;
+const SHORT_DATE = /^\d\d? \d\d? \d\d?$/;
 
 // A spreadsheet counts days from here, and shows the count when a cell loses its format.
 const SERIAL_ZERO = '1899-12-30';
@@ -19,6 +20,9 @@ const SERIAL = /^[3-6]\d{4}([.,]\d+)?$/;
 const FIRST_STORED_DAY = '1910-01-01';
 
 const MIN_SWAPPED_CELLS = 4;
+const MAX_TYPOS = 2;
+const MIN_SHARE_YEAR_FIRST = 0.75;
+const MIN_SCATTERED_YEARS = 10;
 
 function fullYear(year) {
   return year.length === 2 ? `${year < '70' ? 20 : 19}${year}` : year;
@@ -101,13 +105,27 @@ const isAmbiguous = ({dayFirst, monthFirst}) =>
 const isOneWay = ({dayFirst, monthFirst}) =>
   Boolean(dayFirst) !== Boolean(monthFirst);
 
+const provenOrders = readings =>
+  readings
+    .filter(isOneWay)
+    .map(({dayFirst}) => (dayFirst ? 'dayFirst' : 'monthFirst'));
+
+/** How many different dates can be read in only one order: {dayFirst, monthFirst}. */
+export function countProofs(cells) {
+  const texts = uniq(cells.filter(cell => typeof cell === 'string'));
+  const orders = provenOrders(texts.map(readingsOf));
+  return {dayFirst: 0, monthFirst: 0, ...countBy(orders, order => order)};
+}
+
+/** Whether the sheet's other dates outweigh an order, or leave it resting on what may be typos. */
+function isContradicted(order, proofs) {
+  const against = order === 'dayFirst' ? proofs.monthFirst : proofs.dayFirst;
+  return against > proofs[order] || (against > 0 && proofs[order] <= MAX_TYPOS);
+}
+
 /** The order that some cells prove and none contradicts, or null. */
 function provenOrder(readings) {
-  const orders = uniq(
-    readings
-      .filter(isOneWay)
-      .map(({dayFirst}) => (dayFirst ? 'dayFirst' : 'monthFirst')),
-  );
+  const orders = uniq(provenOrders(readings));
   return orders.length === 1 ? orders[0] : null;
 }
 
@@ -138,6 +156,38 @@ function asTyped(cell, order) {
     : `${date}/${month}/${year}`;
 }
 
+const spreadOf = numbers => Math.max(...numbers) - Math.min(...numbers);
+
+const endsMonth = day => day !== null && addDays(day, 1).endsWith('-01');
+
+/**
+ * The cells that may start with their year, as 26-03-15 does beside 25-11-30 and
+ * 27-01-05. Days that are taken for years scatter over decades, or all give 2001.
+ * That is cause for doubt but no proof: old leases' dates can look the same.
+ */
+function mayStartWithYear(cells) {
+  const short = uniq(cells)
+    .filter(cell => typeof cell === 'string' && cell.length <= MAX_DATE_LENGTH)
+    .map(cell => ({cell, parts: partsOf(inPlainDigits(cell))}))
+    .filter(({parts}) => SHORT_DATE.test(parts.join(' ')));
+  const fitting = short.filter(({parts}) => parts[0] > 12 && dayOf(...parts));
+  if (
+    fitting.length === 0 ||
+    fitting.length < short.length * MIN_SHARE_YEAR_FIRST
+  ) {
+    return [];
+  }
+  const firsts = fitting.map(({parts}) => Number(parts[0]));
+  const lasts = fitting.map(({parts}) => Number(parts[2]));
+  const isScattered =
+    spreadOf(lasts) >= MIN_SCATTERED_YEARS &&
+    spreadOf(lasts) > spreadOf(firsts) &&
+    !fitting.every(({cell}) => endsMonth(possibleDay(cell)));
+  return isScattered || lasts.every(last => last === 1)
+    ? short.map(({cell}) => cell)
+    : [];
+}
+
 function settle(cells, readings, order) {
   return readings.map((reading, at) => {
     const text = textOf(cells[at]);
@@ -149,8 +199,7 @@ function settle(cells, readings, order) {
   });
 }
 
-function settleByAnswer(cells, answer) {
-  const readings = cells.map(readingsOf);
+function settleByAnswer(cells, answer, readings = cells.map(readingsOf)) {
   const at = readings.findIndex(isAmbiguous);
   return {
     dates: settle(cells, readings, answer),
@@ -158,11 +207,7 @@ function settleByAnswer(cells, answer) {
   };
 }
 
-/**
- * Gives `dates`, with {text, day} or {text, code} for each cell, and an `example`
- * to ask about when the column does not settle its own order.
- */
-export function readDateColumn(cells, answer) {
+function settleColumn(cells, answer, proofs) {
   const readings = cells.map(memoize(readingsOf));
   const order = provenOrder(readings);
   if (order && mayBeSwapped(cells, readings)) {
@@ -171,7 +216,41 @@ export function readDateColumn(cells, answer) {
       answer,
     );
   }
+  if (
+    order &&
+    proofs &&
+    isContradicted(order, proofs) &&
+    readings.some(isAmbiguous)
+  ) {
+    // If the answer is the other order, the dates that proved this one are typos.
+    const isTypo = reading => answer && !reading[answer];
+    return settleByAnswer(
+      cells,
+      answer,
+      readings.map(reading => (isTypo(reading) ? NO_DATE : reading)),
+    );
+  }
   return !order && readings.some(isAmbiguous)
     ? settleByAnswer(cells, answer)
     : {dates: settle(cells, readings, order), example: null};
+}
+
+/**
+ * Gives `dates`, with {text, day} or {text, code} for each cell, and an `example`
+ * to ask about when the column does not settle its own order, or the whole
+ * sheet's `proofs` contradict it.
+ */
+export function readDateColumn(cells, answer, proofs) {
+  const doubtful = new Set(mayStartWithYear(cells));
+  const {dates, example} = settleColumn(
+    cells.map(cell => (doubtful.has(cell) ? null : cell)),
+    answer,
+    proofs,
+  );
+  return {
+    dates: cells.map((cell, at) =>
+      doubtful.has(cell) ? {text: cell, code: 'bad_date'} : dates[at],
+    ),
+    example,
+  };
 }

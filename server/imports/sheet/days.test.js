@@ -99,3 +99,28 @@ test('dates that Excel may have stored the wrong way round follow the answer', (
 test('one typed date puts no stored date in doubt', () => {
   assert.equal(read([...STORED, '25/04/2026'], 'dayFirst')[0], '2026-03-04');
 });
+
+for (const cells of [
+  ['26-03-15', '25-11-30', '27-01-05'],
+  ['26/03/01', '27/01/01'],
+  ['26.03.15', '25.11.30', '27.01.05', '26.02.30'],
+]) {
+  test(`${cells.join(', ')} may start with the year, and are not guessed at`, () => {
+    assert.deepEqual(
+      read(cells),
+      cells.map(() => 'bad_date'),
+    );
+  });
+}
+
+test('a full date is read among those that may start with the year', () => {
+  assert.equal(read(['2026-06-20', '25-11-30', '27-01-05'])[0], '2026-06-20');
+});
+
+test('short years that lie close together are years', () => {
+  assert.equal(read(['15-03-26', '30-11-25', '25-01-27'])[0], '2026-03-15');
+});
+
+test('ends of months are read day first however far apart they are', () => {
+  assert.equal(read(['31/12/05', '30/06/26'])[0], '2005-12-31');
+});

@@ -1,7 +1,9 @@
 // Turns a table's rows into drafts of documents, each with its own problems.
 import {compact, keyBy, sortBy, uniq} from 'es-toolkit';
 import {textOf} from './cells.js';
+import {countProofs, looksLikeDate} from './days.js';
 import {tableOf} from './header.js';
+import {namePartsIn} from './names.js';
 import {categoryIn, isExtension, nameIn, namesPaper} from './papers.js';
 import {recordsOf} from './records.js';
 import {MAX_LINE_LENGTH, readColumn, shortened} from './values.js';
@@ -134,9 +136,43 @@ function questionOf(columns) {
   return column ? {header: column.header, ...column.example} : null;
 }
 
+/** A column that is not imported, such as a date of birth, shows the sheet's order too. */
+function proofsIn(records, columns) {
+  const dated = columns.filter(
+    ({field, samples}) =>
+      ['issueDate', 'expiryDate'].includes(field) ||
+      samples.some(looksLikeDate),
+  );
+  return countProofs(
+    records.flatMap(({cells}) => dated.map(({index}) => cells[index])),
+  );
+}
+
+const wholeName = (cells, parts) =>
+  parts
+    .map(({index}) => textOf(cells[index]))
+    .filter(text => text !== '' && !/^n\/a$/i.test(text))
+    .join(' ') || null;
+
+/** The columns that have a field, with their `entries`. A name's parts are read as one. */
+function readColumns(records, options) {
+  const used = options.columns.filter(({field}) => field !== null);
+  return used.flatMap(column => {
+    const parts = namePartsIn(used.filter(({field}) => field === column.field));
+    const isPart = column.field !== 'notes' && parts.includes(column);
+    if (isPart && column !== parts[0]) {
+      return [];
+    }
+    const cells = records.map(record =>
+      isPart ? wholeName(record.cells, parts) : record.cells[column.index],
+    );
+    return {...column, ...readColumn(cells, column, options)};
+  });
+}
+
 /**
  * Gives {drafts, dayOrderQuestion}. `dayOrder` is the answer to that question,
- * and counts only in columns that do not settle their own order.
+ * and counts only in columns whose order is unsettled or contradicted.
  */
 export function draftDocuments(
   workbook,
@@ -145,13 +181,12 @@ export function draftDocuments(
 ) {
   const {body} = tableOf(workbook[layout.sheet].rows, layout.headerRow);
   const records = recordsOf(body, layout.columns);
-  const options = {dayOrder, language, columns: layout.columns};
-  const columns = layout.columns
-    .filter(({field}) => field !== null)
-    .map(column => {
-      const cells = records.map(record => record.cells[column.index]);
-      return {...column, ...readColumn(cells, column, options)};
-    });
+  const columns = readColumns(records, {
+    dayOrder,
+    language,
+    columns: layout.columns,
+    proofs: proofsIn(records, layout.columns),
+  });
 
   const papers = papersIn(columns);
   const drafts = records.flatMap(({row}, at) =>

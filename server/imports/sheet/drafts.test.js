@@ -284,3 +284,150 @@ test('the headers hint at a category where the title does not', () => {
     ['contract', 'insurance'],
   );
 });
+
+const valuesOf = (field, drafts) => drafts.map(({values}) => values[field]);
+
+for (const [headers, cells] of [
+  ['First name | Last name | Visa expiry', 'Ana | Gil Paz'],
+  ['Surname | Forename(s) | Visa expiry', 'Gil Paz | Ana'],
+  ['First name | Middle name | Last name | Visa expiry', 'Ana | N/A | Gil Paz'],
+  [
+    'Name | First name | Last name | Visa | Passport',
+    'A. Gil | Ana | Gil Paz | 2030-01-01',
+  ],
+  [
+    'Staff ID | Staff first name | Staff last name | Visa expiry',
+    'ST-A1 | Ana | Gil Paz',
+  ],
+  ["Driver's first name | Driver's surname | Visa expiry", 'Ana | Gil Paz'],
+  ['Nombre | Apellidos | Vencimiento licencia', 'Ana | Gil Paz'],
+  [
+    'Apellido paterno | Apellido materno | Nombres | Vence licencia',
+    'Gil | Paz | Ana',
+  ],
+  ['Nome | Sobrenome | Validade do visto', 'Ana | Gil Paz'],
+  ['الاسم الأول | اسم الأب | اسم العائلة | انتهاء الإقامة', 'Ana | Gil | Paz'],
+]) {
+  test(`the holder is the whole name under ${headers}`, () => {
+    const drafts = draftsOf(headers, `${cells} | 2026-09-30`);
+    assert.equal(drafts[0].values.holder, 'Ana Gil Paz');
+  });
+}
+
+test("Mr and Mrs are no document's title", () => {
+  const drafts = draftsOf(
+    'Title | First name | Last name | Visa expiry',
+    'Mrs | Ana | Gil | 2026-09-30',
+  );
+  assert.deepEqual(valuesOf('title', drafts), ['Visa']);
+});
+
+test('a name that stands for the title is whole too', () => {
+  const drafts = draftsOf(
+    'First name | Last name | Expiry',
+    'Ana | Gil | 2026-09-30',
+  );
+  assert.deepEqual(valuesOf('title', drafts), ['Ana Gil']);
+});
+
+test("a van holds its papers, though its driver's name is in parts", () => {
+  const drafts = draftsOf(
+    'Plate | Driver first name | Driver last name | Insurance expiry',
+    'AB12 CDE | Ana | Gil | 2026-09-30',
+  );
+  assert.deepEqual(valuesOf('holder', drafts), ['AB12 CDE']);
+});
+
+const WITH_TYPO = [
+  'A | 25/03/2025 | 01/04/2026',
+  'B | 17/05/2025 | 01/13/2026',
+];
+
+for (const other of ['Issue date', 'Last paid']) {
+  test(`an order that the ${other} column contradicts is asked about`, () => {
+    const {dayOrderQuestion} = importOf([
+      `Title | ${other} | Expiry`,
+      ...WITH_TYPO,
+    ]);
+    assert.equal(dayOrderQuestion.text, '01/04/2026');
+  });
+}
+
+test('a contradicted column follows the answer', () => {
+  const {drafts} = importOf(['Title | Issued | Expiry', ...WITH_TYPO], {
+    dayOrder: 'dayFirst',
+  });
+  assert.equal(drafts[0].values.expiryDate, '2026-04-01');
+});
+
+test('the typo that the answer rules out is a problem', () => {
+  const {drafts} = importOf(['Title | Issued | Expiry', ...WITH_TYPO], {
+    dayOrder: 'dayFirst',
+  });
+  assert.deepEqual(drafts.map(codesOf), [[], ['bad_date']]);
+});
+
+test('the answer does not overturn the order that most dates prove', () => {
+  const {drafts} = importOf(
+    [
+      'Title | Issued | Expiry',
+      ...WITH_TYPO,
+      'C | 28/08/2025 | 01/09/2026',
+      'D | 02/03/2025 | 01/06/2026',
+    ],
+    {dayOrder: 'monthFirst'},
+  );
+  assert.equal(drafts[3].values.issueDate, '2025-03-02');
+});
+
+test('one cell settles its column where no other column contradicts it', () => {
+  const drafts = draftsOf(
+    'Title | Issued | Expiry',
+    'A | 2025-03-25 | 01/04/2026',
+    'B | 2025-05-17 | 01/13/2026',
+  );
+  assert.equal(drafts[0].values.expiryDate, '2026-01-04');
+});
+
+for (const first of ['First aid', 'First aid expiry']) {
+  test(`${first} and the courses beside it are each a paper`, () => {
+    const drafts = draftsOf(
+      `Name | ${first} | Forklift | Food hygiene`,
+      'Amal | 2025-06-20 | 2026-01-14 | 2025-09-30',
+    );
+    assert.deepEqual(
+      drafts.map(({values}) => values),
+      [
+        {title: 'First aid', holder: 'Amal', expiryDate: '2025-06-20'},
+        {title: 'Forklift', holder: 'Amal', expiryDate: '2026-01-14'},
+        {title: 'Food hygiene', holder: 'Amal', expiryDate: '2025-09-30'},
+      ],
+    );
+  });
+}
+
+for (const [header, day] of [
+  ['Date of birth', '1990-02-01'],
+  ['Geburtstag', '1990-02-01'],
+  ['Date joined', '2024-02-01'],
+  ['Alta', '2024-02-01'],
+  ['Checked on', '2025-02-01'],
+]) {
+  test(`${header} is no paper among courses`, () => {
+    const drafts = draftsOf(
+      `Name | ${header} | First aid | Forklift`,
+      `Amal | ${day} | 2025-06-20 | 2026-01-14`,
+    );
+    assert.deepEqual(valuesOf('title', drafts), ['First aid', 'Forklift']);
+  });
+}
+
+for (const header of ['Last name', 'Crew']) {
+  test(`courses have their holder under ${header}`, () => {
+    const drafts = draftsOf(
+      `${header} | First aid | Forklift | Food hygiene`,
+      'Gil | 2025-06-20 | 2026-01-14 | 2025-09-30',
+    );
+    assert.deepEqual(valuesOf('holder', drafts), ['Gil', 'Gil', 'Gil']);
+  });
+}

@@ -274,3 +274,30 @@ test('a second expiry makes papers, each with a number of its own', () => {
   );
   assert.equal(meanings(changeColumn(withExpiry, 1, 'number')), TWO_PAPERS);
 });
+
+test('unknown dates beside a plain expiry are no papers', () => {
+  const layout = layoutOf(
+    'Name | Review | Audit | Expiry',
+    'Lease | 2025-06-01 | 2025-09-01 | 2026-01-01',
+  );
+  assert.equal(meanings(layout), 'title - - expiryDate');
+});
+
+const inParts = layoutOf(
+  'First name | Last name | Team | Visa expiry',
+  'Ana | Gil | Sales | 2026-01-01',
+);
+
+test("a name's parts stay together when another column changes", () => {
+  assert.equal(
+    meanings(changeColumn(inParts, 2, 'notes')),
+    'holder holder notes expiryDate',
+  );
+});
+
+test("another holder replaces all of a name's parts", () => {
+  assert.equal(
+    meanings(changeColumn(inParts, 2, 'holder')),
+    '- - holder expiryDate',
+  );
+});

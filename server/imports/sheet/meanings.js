@@ -4,6 +4,7 @@ import {currencyOf, looksLikeAmount} from './amounts.js';
 import {textOf} from './cells.js';
 import {looksLikeDate, possibleDay} from './days.js';
 import {expiryRank, findExpiries} from './expiries.js';
+import {namePartsIn} from './names.js';
 import {areRivals, nameIn, namesPaper, ownersOf, paperFor} from './papers.js';
 import {readPeriod, readReminderDays} from './periods.js';
 import {
@@ -12,8 +13,8 @@ import {
   SIGNED,
   STARTS,
 } from './vocabulary/dateHeaders.js';
-import {HEADERS} from './vocabulary/headers.js';
-import {UNKNOWN, YES_OR_NO} from './vocabulary/values.js';
+import {HEADERS, PEOPLE} from './vocabulary/headers.js';
+import {HONORIFICS, UNKNOWN, YES_OR_NO} from './vocabulary/values.js';
 import {keyOf} from './words.js';
 
 const FIELDS = ['issueDate', ...Object.keys(HEADERS)];
@@ -35,6 +36,9 @@ const mostly = (cells, test) => cells.filter(test).length >= cells.length / 2;
 
 const holdsPapers = ({cells}) =>
   cells.length > 0 && mostly(cells, cell => namesPaper(textOf(cell)));
+
+const holdsHonorifics = ({cells}) =>
+  cells.length > 0 && mostly(cells, cell => HONORIFICS.is(keyOf(textOf(cell))));
 
 const countsRows = ({cells}) =>
   Number(cells[0]) <= 1 &&
@@ -107,6 +111,7 @@ function scoreOf(column, field) {
   const score = headerScore(headerKey(column.header), field);
   if (
     score === 0 ||
+    (field === 'title' && holdsHonorifics(column)) ||
     (field === 'number' && countsRows(column) && score <= SCORES.word)
   ) {
     return 0;
@@ -127,7 +132,7 @@ function claimFields(columns) {
   // Where a row has several papers, they give the titles.
   const fields = FIELDS.filter(
     field => field !== 'title' || !owners.some(Boolean),
-  );
+  ).filter(field => !columns.some(column => column.field === field));
   const claims = columns
     .filter(column => column.field === null)
     .flatMap(column =>
@@ -196,17 +201,32 @@ function subjectOf(columns) {
   ];
 }
 
+/** The parts of a person's name, unless the row is about something else, such as a van. */
+function holderParts(columns) {
+  const holdsOther = column =>
+    scoreOf(column, 'holder') >= SCORES.word &&
+    !PEOPLE.isIn(keyOf(column.header));
+  return columns.some(holdsOther) ? [] : namePartsIn(columns);
+}
+
 /** Gives each {index, header, cells} its `field`. The cells are a sample with no blanks. */
 export function withFields(sampled) {
   const expiries = findExpiries(sampled);
+  const parts = holderParts(sampled);
+  const knownField = column => {
+    if (expiries.includes(column)) {
+      return 'expiryDate';
+    }
+    return parts.includes(column) ? 'holder' : null;
+  };
   const columns = claimFields(
-    sampled.map(column => ({
-      ...column,
-      field: expiries.includes(column) ? 'expiryDate' : null,
-    })),
+    sampled.map(column => ({...column, field: knownField(column)})),
   );
   const [subject, field] = columns.length > 0 ? subjectOf(columns) : [];
+  const isSubject = column =>
+    column === subject ||
+    (column.field === 'holder' && subject?.field === 'holder');
   return columns.map(column =>
-    column === subject ? {...column, field} : column,
+    isSubject(column) ? {...column, field} : column,
   );
 }

@@ -7,6 +7,7 @@ import {
   maxBy,
   upperFirst,
 } from 'es-toolkit';
+import {areOneName} from './names.js';
 import {EXTENDED, LINKING_WORDS, NOT_A_NAME} from './vocabulary/dateHeaders.js';
 import {CATEGORIES, OTHER_PAPERS} from './vocabulary/values.js';
 import {keyOf, wordsOf} from './words.js';
@@ -135,4 +136,5 @@ export function withPapers(columns) {
 export const areRivals = (one, other) =>
   ![null, 'notes', 'expiryDate'].includes(one.field) &&
   one.field === other.field &&
-  one.paper === other.paper;
+  one.paper === other.paper &&
+  !areOneName(one, other);

@@ -54,8 +54,8 @@ const cellByCell = read => (cells, column) => {
   return {entries: cells.map(memoize(entryOf))};
 };
 
-function readExpiries(cells, column, {dayOrder}) {
-  const {dates, example} = readDateColumn(cells, dayOrder);
+function readExpiries(cells, column, {dayOrder, proofs}) {
+  const {dates, example} = readDateColumn(cells, dayOrder, proofs);
   const entries = dates.map(({text, day = null, code}) =>
     day || NO_EXPIRY.is(keyOf(text))
       ? {text, values: {expiryDate: day}}
@@ -64,8 +64,8 @@ function readExpiries(cells, column, {dayOrder}) {
   return {entries, example};
 }
 
-function readIssueDates(cells, column, {dayOrder}) {
-  const {dates, example} = readDateColumn(cells, dayOrder);
+function readIssueDates(cells, column, {dayOrder, proofs}) {
+  const {dates, example} = readDateColumn(cells, dayOrder, proofs);
   const entries = dates.map(({text, day, code}) => {
     if (day) {
       return {text, values: {issueDate: day}};

@@ -30,6 +30,16 @@ export const OTHER_DATES =
   pagado, ingreso, nascimento, atualiza*, pagamento, admissão, publica*,
   ميلاد, تحديث, تعيين, دفع, تنبيه`);
 
+/** With no word for an expiry, these head a day on which something happened. */
+export const EVENTS =
+  phrases(`born, d o b, doj, bday, anniversary, since, entry,
+  arrival, departure, exit, leave, leaving, left, employment, promotion, interview,
+  onboarding, induction, completion, delivery, acquisition, installation, approval,
+  built, bought, sold, cumpleaños, nac, alta, baja, antigüedad, incorporación,
+  contratación, entrada, salida, vacaciones, entrega, adquisición, matriculación,
+  aniversário, nasc, contratação, demissão, saída, férias, aquisição,
+  التحاق, انضمام, توظيف, مباشرة, دخول, خروج`);
+
 /** Marks the end that replaces a contract's first one. */
 export const EXTENDED = phrases(`extended, extension, revised, amended, new,
   current, actual, prórroga, prorrog*, ampliad*, nueva, nuevo, real, nova, novo,

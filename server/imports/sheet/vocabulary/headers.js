@@ -9,11 +9,12 @@ const CONTACT = `email, mail, phone, mobile, tel, fax, contact, address, correo,
 const CODE =
   'id, no, number, code, número, código, cnpj, cpf, nit, nif, ruc, رقم';
 const KIND = 'type, status, category, tipo, estado, categoría, نوع, حالة';
-const HOLDER = `holder, employee, emp, staff, worker, driver, licensee, insured,
-  tenant, vehicle, plate, truck, equipment, machine, asset, titular, empleado,
-  trabajador, conductor, vehículo, matrícula, placa, patente, equipo,
-  funcionário, colaborador, motorista, veículo, equipamento,
-  موظف, عامل, سائق, مركبة, سيارة, لوحة`;
+const PERSON = `holder, employee, emp, staff, worker, driver, licensee, insured,
+  tenant, titular, empleado, trabajador, conductor, funcionário, colaborador,
+  motorista, موظف, عامل, سائق`;
+const HOLDER = `${PERSON}, vehicle, plate, truck, equipment, machine, asset,
+  vehículo, matrícula, placa, patente, equipo, veículo, equipamento,
+  مركبة, سيارة, لوحة`;
 
 // Of two fields that suit a column equally, it gets the one that is first here.
 const WORDING = {
@@ -128,3 +129,19 @@ const WORDING = {
 };
 
 export const HEADERS = mapValues(WORDING, lists => mapValues(lists, phrases));
+
+export const PEOPLE = phrases(PERSON);
+
+export const NAME_PARTS = {
+  plain: phrases('name, nombre, nombres, nome, الاسم'),
+  first: phrases(`first name*, firstname, given name*, forename*, primer nombre,
+    nombre pila, primeiro nome, nome próprio, الاسم الأول`),
+  middle: phrases(`middle name*, middlename, middle initial, segundo nombre,
+    nome meio, الاسم الأوسط, الاسم الثاني, اسم الأب`),
+  third: phrases('الاسم الثالث, اسم الجد'),
+  family:
+    phrases(`last name*, lastname, surname*, family name, apellido, apellidos,
+    primer apellido, apellido paterno, apellido 1, sobrenome*, apelido*, último nome,
+    nome família, اسم العائلة, العائلة, الاسم الأخير, اللقب, الكنية`),
+  secondFamily: phrases('segundo apellido, apellido materno, apellido 2'),
+};

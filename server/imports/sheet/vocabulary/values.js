@@ -41,6 +41,10 @@ export const YES_OR_NO = phrases(
   'yes, no, y, n, true, false, sí, sim, não, نعم, لا',
 );
 
+export const HONORIFICS = phrases(
+  'mr, mrs, ms, miss, mx, dr, prof, sr, sra, srta, dra, السيد, السيدة',
+);
+
 export const ARCHIVED = phrases('archived, archivad*, arquivad*, مؤرشف*');
 
 export const TOTAL =
