@@ -1,4 +1,5 @@
 import {setPlan} from '../dev/people.js';
+import {receiptPdf} from '../dev/sampleDocuments/receipt.js';
 import {expect, test} from './support/fixtures.js';
 import {addWithFile, pickedLicence} from './support/samples.js';
 import {openDocument, startDocument} from './support/steps.js';
@@ -157,4 +158,22 @@ test('an attached file is scanned without a second copy', async ({
   }
 
   await expect(phone.button(/^Remove /)).toHaveCount(1);
+});
+
+test('a receipt fills the expense form', async ({business, openPhone}) => {
+  const phone = await openPhone(business.owner);
+  await phone.choose(/^Add$/, 'Add expense');
+  await phone.tap('Scan with AI');
+  await phone.pickFiles({
+    name: 'receipt.pdf',
+    mimeType: 'application/pdf',
+    buffer: await receiptPdf({currency: 'EUR'}),
+  });
+
+  await phone.choose('Use all', 'Use 4 values');
+
+  await expect(phone.field('Amount')).toHaveValue('42.40');
+  await expect(
+    phone.button(/^(Currency: EUR|Due date: 18 Feb 2025)$/),
+  ).toHaveCount(2);
 });
