@@ -8,6 +8,8 @@ import {
 import {startBusiness, valuesOf} from '../../dev/testing/business.js';
 import {startEmptiedServer} from '../../dev/testing/emptiedServer.js';
 import {
+  WITH_WHATSAPP,
+  changeSettings,
   documentIdsIn,
   reminderEmailsTo,
   summaryEmailsTo,
@@ -124,4 +126,15 @@ test('an email that hangs holds up no other workspace’s', async () => {
     ),
   );
   await hanging;
+});
+
+test('someone who turns WhatsApp on while their email is stuck gets the reminder there', async () => {
+  const {member} = await startWithAssignedLicence(server);
+  server.mailbox.isDown = true;
+  await server.sweepAt(REMINDER_MORNING);
+
+  await changeSettings(member, WITH_WHATSAPP);
+  await server.sweepAt('2025-03-13T06:05Z');
+
+  assert.equal(server.whatsApp.messages.length, 1);
 });

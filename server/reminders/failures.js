@@ -1,7 +1,8 @@
 import {addTime} from '@foredue/domain/dates';
 import {eq, gte, sql} from 'drizzle-orm';
+import {uniq} from 'es-toolkit';
 import {ofWorkspace} from '../core/access/membership.js';
-import {updateDeliveries} from './deliveries.js';
+import {channelsFor, updateDeliveries} from './deliveries.js';
 import {deliverOnce} from './dispatch.js';
 import {isStillTrue} from './items.js';
 import {deliverSummary} from './summary.js';
@@ -22,14 +23,17 @@ const hasSummaryInInbox = (context, {recipientUid, usefulUntil}) =>
     ),
   );
 
-/** Someone who turned the inbox off still gets there what failed elsewhere. */
-async function fallBackOnInbox(context, member, reminders) {
+/** What has failed goes to the inbox even if that is off, and by any channel that has been turned on since. */
+async function fallBack(context, member, reminders) {
   const [{step, delivery}] = reminders;
   if (step) {
-    const inApp = reminders
-      .filter(isStillTrue)
-      .map(each => ({...each, member, channel: 'inApp'}));
-    await deliverOnce(context, inApp);
+    const channels = uniq(['inApp', ...channelsFor(context, member)]);
+    await deliverOnce(
+      context,
+      reminders
+        .filter(isStillTrue)
+        .flatMap(each => channels.map(channel => ({...each, member, channel}))),
+    );
   } else if (!(await hasSummaryInInbox(context, delivery))) {
     await deliverSummary(context, member, ['inApp']);
   }
@@ -67,6 +71,6 @@ export async function recordFailure(context, member, reminders, failure) {
     nextAttemptAt: addTime(context.now, waitMinutes, 'minutes'),
   });
   if (member) {
-    await fallBackOnInbox(context, member, reminders);
+    await fallBack(context, member, reminders);
   }
 }
