@@ -5,7 +5,7 @@ import {changeFileKeys} from '@foredue/domain/files';
 import {FILING_FIELDS} from '@foredue/domain/filing';
 import {isPutOff, withConsequences} from '@foredue/domain/renewal';
 import {and, isNotNull} from 'drizzle-orm';
-import {groupBy, pick} from 'es-toolkit';
+import {chunk, groupBy, pick} from 'es-toolkit';
 import {categories} from '../categories/tables.js';
 import {requirePermission} from '../core/access/membership.js';
 import {QUIETLY} from '../core/database/changeLog.js';
@@ -50,18 +50,20 @@ export async function createDocument(context, {id = randomUUID(), ...input}) {
 
 /** For many documents at once, whose values and filing have been checked. */
 export async function insertDocuments(context, allValues) {
-  const rows = allValues.map(values =>
+  const rowOf = values =>
     withDerivedColumns(context, {
       ...values,
       lastingId: values.id,
       fileKeys: [],
       createdBy: context.uid,
-    }),
-  );
-  await scheduleReminders(
-    context,
-    await documentWrites.insertAll(context, rows),
-  );
+    });
+  // A few at a time, since building a long statement holds up every other request.
+  for (const part of chunk(allValues, 25)) {
+    await scheduleReminders(
+      context,
+      await documentWrites.insertAll(context, part.map(rowOf)),
+    );
+  }
 }
 
 function renewalProgress({uid, now}, document, renewalStarted) {

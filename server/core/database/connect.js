@@ -1,6 +1,6 @@
 import {drizzle} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
-import {createTurns} from '../jobs/turns.js';
+import {createCourteousTurns, createTurns} from '../jobs/turns.js';
 
 const READS_AT_ONCE = 4;
 
@@ -30,7 +30,10 @@ export function connectDatabase(connectionString, log) {
     jobs: openPool(9),
   };
   // A workspace's callers wait here, and not with a connection that others need.
-  const turns = {toWrite: createTurns(), toRead: createTurns(READS_AT_ONCE)};
+  const turns = {
+    toWrite: createTurns(),
+    toRead: createCourteousTurns(READS_AT_ONCE),
+  };
   return {db: drizzleOn(pools.queries), pools, turns};
 }
 

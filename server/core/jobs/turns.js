@@ -20,3 +20,21 @@ export function createTurns(atOnce = 1) {
     }
   };
 }
+
+const COMPANY_LASTS_MS = 1000;
+
+/** The same, but a key gets only one at a time while any other is about. */
+export function createCourteousTurns(atOnceWhenAlone) {
+  const [wide, narrow] = [createTurns(atOnceWhenAlone), createTurns()];
+  let lastKey;
+  let aloneFrom = 0;
+  return (key, work) => {
+    if (key !== lastKey) {
+      lastKey = key;
+      aloneFrom = performance.now() + COMPANY_LASTS_MS;
+    }
+    return wide(key, () =>
+      performance.now() < aloneFrom ? narrow(key, work) : work(),
+    );
+  };
+}
