@@ -44,7 +44,8 @@ async function startDownload(body) {
       fetch() {
         fs.writeFileSync(path, body);
         const request = new Promise((resolve, reject) => {
-          transfer.end = status => resolve({info: () => ({status, headers: {}})});
+          transfer.end = status =>
+            resolve({info: () => ({status, headers: {}})});
           transfer.fail = message => reject(new Error(message));
         });
         request.cancel = () => transfer.fail('canceled');
