@@ -129,9 +129,10 @@ async function receive(context, source) {
   );
 }
 
+/** The job may have been queued by a server whose settings name a mailbox. */
 export const readMail = context =>
   withLockIfFree(context, 'read mail', () =>
-    context.mailReader.forEachUnread(source => receive(context, source)),
+    context.mailReader?.forEachUnread(source => receive(context, source)),
   );
 
 /** A job of its own, so that a mailbox that hangs holds up no sweep. */

@@ -27,6 +27,10 @@ export const withLockIfFree = ({pools}, name, work) =>
         () => renewClaim().catch(() => {}),
         RENEW_EVERY_MS,
       );
-      await work(renewClaim).finally(() => clearInterval(timer));
+      try {
+        await work(renewClaim);
+      } finally {
+        clearInterval(timer);
+      }
     }),
   );
