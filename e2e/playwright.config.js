@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import {defineConfig} from '@playwright/test';
 import {chromiumOptions} from './support/chromium.js';
@@ -16,7 +17,7 @@ export default defineConfig({
   globalSetup: './support/buildPreview.js',
   outputDir: path.join(RUN_FOLDER, 'results'),
   fullyParallel: true,
-  workers: 4,
+  workers: Math.min(availableParallelism(), 4),
   reporter: 'list',
   timeout: 90_000,
   expect: {timeout: 15_000},

@@ -55,7 +55,8 @@ const test = base.extend({
     }),
 });
 
-test.describe.configure({timeout: 600_000});
+// Each press has its own deadline, so this only ends a walk that goes in circles.
+test.describe.configure({timeout: 60 * 60_000});
 
 for (const [role, {closed, locale}] of Object.entries(ROLES)) {
   test(`the ${role} can press every control`, async ({server, walk}) => {

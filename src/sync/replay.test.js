@@ -109,7 +109,7 @@ test('200 edits end as if each was sent once, through lost calls and restarts', 
   );
   const keepReconnecting = () => {
     phone.goOnline();
-    return !phone.states().includes('waiting');
+    return !phone.states().some(state => ['waiting', 'sent'].includes(state));
   };
   await Promise.all([
     until(keepReconnecting, {seconds: 120}),
