@@ -2,6 +2,7 @@ import {FILING_FIELDS} from '@foredue/domain/filing';
 import {searchTermsOf} from '@foredue/domain/search';
 import {
   and,
+  count,
   eq,
   gte,
   isNotNull,
@@ -13,11 +14,11 @@ import {
   or,
   sql,
 } from 'drizzle-orm';
-import {mapValues, pick} from 'es-toolkit';
+import {mapValues, omit, pick} from 'es-toolkit';
 import {visible} from '../core/access/membership.js';
 import {pageByDay} from '../core/database/paging.js';
 import {countWhere, first, matching, within} from '../core/database/queries.js';
-import {SHOWN_COLUMNS, presentDocument} from './rows.js';
+import {LISTED_COLUMNS, presentDocument, presentListed} from './rows.js';
 import {documents, isCurrent} from './tables.js';
 import {documentWrites} from './writes.js';
 
@@ -105,11 +106,11 @@ export const listDocuments = (context, filters, query) =>
     'sortDate',
     {
       table: documents,
-      fields: SHOWN_COLUMNS,
+      fields: LISTED_COLUMNS,
       where: documentsMatching(context, filters),
       descending: filters.order === 'desc',
       idsFirst: Boolean(filters.q),
-      present: row => presentDocument(context, row),
+      present: row => presentListed(context, row),
     },
     query,
   );
@@ -139,13 +140,16 @@ export const costToRenew = sql`sum(${documents.renewalCost}) filter (where ${isT
 export const statusCounts = today =>
   mapValues(STATUS_BY_DATE, isOn => countWhere(isOn(today)));
 
-export const countByStatus = (context, filters = {}) =>
-  first(
+/** Most documents are active, so those are counted as what is left. */
+export async function countByStatus(context, filters = {}) {
+  const {all, expiring, expired} = await first(
     context.db
-      .select(statusCounts(context.today))
+      .select({all: count(), ...omit(statusCounts(context.today), ['active'])})
       .from(documents)
       .where(documentsMatching(context, {...filters, status: undefined})),
   );
+  return {active: all - expiring - expired, expiring, expired};
+}
 
 /** The daily status job: brings each stored status up to today's. */
 export async function refreshStatuses(context) {

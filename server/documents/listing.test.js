@@ -272,3 +272,16 @@ test('a filter that is left blank filters nothing', async () => {
 
   assert.equal(items.length, 1);
 });
+
+test('a list shows a document just as its own call does', async () => {
+  const {owner, addDocument} = await startBusiness(server);
+  const {id} = await addDocument({
+    expiryDate: '2025-03-20',
+    renewalCost: '500',
+  });
+  await owner.patch(`/documents/${id}`, {renewalStarted: true});
+
+  assert.deepEqual(await owner.list('/documents'), [
+    await owner.get(`/documents/${id}`),
+  ]);
+});

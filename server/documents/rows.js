@@ -4,6 +4,7 @@ import {searchTextOf} from '@foredue/domain/search';
 import {documentStatus, expiringFrom} from '@foredue/domain/status';
 import {getTableColumns} from 'drizzle-orm';
 import {pick, without} from 'es-toolkit';
+import {asOneObject} from '../core/database/queries.js';
 import {documents} from './tables.js';
 
 export const DERIVED_FIELDS = [
@@ -36,3 +37,12 @@ export const withDerivedColumns = ({today, now}, document) => ({
 
 export const presentDocument = ({today}, row) =>
   Object.assign(pick(row, SHOWN_FIELDS), {status: documentStatus(row, today)});
+
+/** For a page of them, which `presentListed` then shows. */
+export const LISTED_COLUMNS = {
+  ...pick(documents, ['id', 'sortDate']),
+  shown: asOneObject(documents, SHOWN_FIELDS),
+};
+
+export const presentListed = ({today}, {shown}) =>
+  Object.assign(shown, {status: documentStatus(shown, today)});

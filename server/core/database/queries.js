@@ -1,7 +1,7 @@
 import {NOBODY} from '@foredue/domain/filing';
 import {and, eq, gte, isNull, lte, sql} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
-import {zipObject} from 'es-toolkit';
+import {identity, zipObject} from 'es-toolkit';
 
 // PostgreSQL takes at most 65,535 parameters in a statement.
 export const ROWS_PER_INSERT = 1000;
@@ -60,3 +60,18 @@ export function givenRows(table, fields, rows) {
 
 export const insertionOf = (table, fields, rows) =>
   sql`insert into ${table} ${columnsNamed(fields)} select ${sql.join(columnsNamed(fields), sql`, `)} from ${givenRows(table, fields, rows)}`;
+
+const AS_THE_API_WRITES = {
+  PgNumeric: name => `${name}::text`,
+  PgTimestamp: name =>
+    `to_char(${name} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
+};
+
+/** A row's fields as one value. Reading thirty columns one by one is a third of a page's time. */
+export function asOneObject(table, fields) {
+  const pairs = fields.map(field => {
+    const written = AS_THE_API_WRITES[table[field].columnType] ?? identity;
+    return `'${field}', ${written(`"${toSnakeCase(field)}"`)}`;
+  });
+  return sql.raw(`json_build_object(${pairs.join()})`);
+}
