@@ -1,6 +1,7 @@
 import {calendarFilters, calendarRange} from '@foredue/domain/schemas/calendar';
 import {Router} from 'express';
 import {answer, writeSecret} from '../core/http/handlers.js';
+import {untilChanged} from '../core/http/untilChanged.js';
 import {parse} from '../core/http/refusals.js';
 import {stream} from '../files/sending.js';
 import {countCalendar, countOverdue} from './counts.js';
@@ -10,8 +11,10 @@ import {listCalendarItems} from './items.js';
 export const calendarRoutes = Router()
   .get(
     '/calendar',
-    answer((context, {query}) =>
-      countCalendar(context, parse(calendarRange, query)),
+    answer(
+      untilChanged((context, {query}) =>
+        countCalendar(context, parse(calendarRange, query)),
+      ),
     ),
   )
   .get(

@@ -6,6 +6,7 @@ import {uniqBy} from 'es-toolkit';
 import {Router} from 'express';
 import {asExpiry, asPayment, listCalendarItems} from '../calendar/items.js';
 import {answer} from '../core/http/handlers.js';
+import {untilChanged} from '../core/http/untilChanged.js';
 import {
   costToRenew,
   countByStatus,
@@ -63,5 +64,5 @@ async function describeDashboard(context) {
 
 export const dashboardRoutes = Router().get(
   '/dashboard',
-  answer(describeDashboard),
+  answer(untilChanged(describeDashboard)),
 );

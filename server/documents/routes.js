@@ -9,6 +9,7 @@ import {
 } from '@foredue/domain/schemas/documents';
 import {Router} from 'express';
 import {CREATED, answer, idIn, write} from '../core/http/handlers.js';
+import {untilChanged} from '../core/http/untilChanged.js';
 import {parse, parseWithAmounts} from '../core/http/refusals.js';
 import {filesOf} from '../files/files.js';
 import {deleteDocument} from './deletion.js';
@@ -48,8 +49,10 @@ export const documentRoutes = Router()
   )
   .get(
     '/documents/counts',
-    answer((context, {query}) =>
-      countByStatus(context, parse(documentFilters, query)),
+    answer(
+      untilChanged((context, {query}) =>
+        countByStatus(context, parse(documentFilters, query)),
+      ),
     ),
   )
   .post(
