@@ -69,7 +69,7 @@ const eventOfExpense = (
   url: openInAppUrl(context, `expenses/${id}`),
 });
 
-/** Every current document, and every payment but those that were settled over three months ago. */
+/** Every current expiry, every unpaid expense, and the others due from three months ago on. */
 async function* eventsInBatches(context) {
   const t = translatorFor(context.member.language);
   const lists = [
