@@ -27,7 +27,7 @@ export function connectDatabase(connectionString, log) {
       // A process that freezes in a write must not keep its workspace locked.
       idle_in_transaction_session_timeout: 30_000,
       // By default a count of 20 ms is spread over three cores, and is no faster.
-      options: '-c parallel_setup_cost=10000',
+      onConnect: client => client.query('set parallel_setup_cost = 10000'),
     }),
     locks: openPool(4),
     // Each of the seven job runners keeps one to listen on.

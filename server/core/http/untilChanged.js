@@ -1,10 +1,11 @@
 import {LRUCache} from 'lru-cache';
 
-const answers = new LRUCache({max: 200});
+// A standby that takes over can repeat positions in the log, so nothing is kept long.
+const answers = new LRUCache({max: 200, ttl: 60_000});
 
 /**
  * Keeps the answer of a route that adds up a whole workspace. It may read only
- * what the change log covers, since only a logged write or a new day ends it.
+ * what the change log covers, since that is how a change is noticed.
  */
 export const untilChanged = work => async (context, request) => {
   const {workspace, member, today} = context;
@@ -15,7 +16,11 @@ export const untilChanged = work => async (context, request) => {
     today,
     request.originalUrl,
   ].join(' ');
-  const body = answers.get(key) ?? (await work(context, request));
+  const kept = answers.get(key);
+  if (kept) {
+    return kept;
+  }
+  const body = await work(context, request);
   answers.set(key, body);
   return body;
 };
