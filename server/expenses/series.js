@@ -24,7 +24,7 @@ import {
 import {invalid} from '../core/http/refusals.js';
 import {addInstances, instancesOf, unpaidAfter} from './instances.js';
 import {expenseSeries, expenses} from './tables.js';
-import {expenseWrites, updateExpense} from './writes.js';
+import {expenseWrites, updateExpense, updateExpenses} from './writes.js';
 
 export const seriesOf = (context, expense) =>
   findRecordOrThrow(context, expenseSeries, expense.seriesId);
@@ -187,13 +187,11 @@ export async function changeLaterInstances(context, expense, edit) {
     each => isWithinEnd(each) && keepsRhythm(each),
   );
   await expenseWrites.remove(context, isOneOf(expenses, going));
-  for (const instance of staying) {
-    await updateExpense(context, instance, {
-      ...carried,
-      dueDate: dueDateOf(instance),
-      ...(hasNewRhythm && {recurrence: series.recurrence}),
-    });
-  }
+  await updateExpenses(context, staying, instance => ({
+    ...carried,
+    dueDate: dueDateOf(instance),
+    ...(hasNewRhythm && {recurrence: series.recurrence}),
+  }));
 
   if (going.length > 0 && !hasNewRhythm) {
     // If its end is moved out again, the series carries on from here.

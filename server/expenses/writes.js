@@ -31,17 +31,38 @@ export async function insertInstances(context, rows) {
   );
 }
 
-export async function updateExpense(context, before, changes, action) {
+function withFeedSequence(before, changes) {
   const movesEvent = touches(changesTo(before, changes), SHOWN_IN_FEED);
-  const feedSequence = before.feedSequence + (movesEvent ? 1 : 0);
+  return {...changes, feedSequence: before.feedSequence + (movesEvent ? 1 : 0)};
+}
+
+export async function updateExpense(context, before, changes, action) {
   const after = await expenseWrites.update(
     context,
     before,
-    {...changes, feedSequence},
+    withFeedSequence(before, changes),
     action,
   );
   await followPlans(context, [{before, after}]);
   return after;
+}
+
+/** The same for many at once. `changesOf(row)` names the same fields for each. */
+export async function updateExpenses(context, rows, changesOf) {
+  if (rows.length === 0) {
+    return;
+  }
+  const valuesOf = row => withFeedSequence(row, changesOf(row));
+  const pairs = rows.map(before => ({
+    before,
+    after: {...before, ...valuesOf(before)},
+  }));
+  await expenseWrites.updateEach(
+    context,
+    pairs,
+    Object.keys(valuesOf(rows[0])),
+  );
+  await followPlans(context, pairs);
 }
 
 /**
