@@ -109,7 +109,7 @@ export const listDocuments = (context, filters, query) =>
       fields: LISTED_COLUMNS,
       where: documentsMatching(context, filters),
       descending: filters.order === 'desc',
-      idsFirst: true,
+      idsFirst: Boolean(filters.q),
       present: row => presentListed(context, row),
     },
     query,

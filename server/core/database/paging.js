@@ -62,8 +62,8 @@ export async function pageOf(db, list, sortFields, page) {
 
 /**
  * A page of {table, where, descending?, fields?, present?, idsFirst?}, by a day.
- * With `idsFirst`, `fields` are read for the page's own rows alone, however many
- * the condition passes over or sorts.
+ * `idsFirst` suits a condition that passes over many rows and that an index can
+ * answer alone: only the page's own rows are then read from the table.
  */
 export const pageByDay = (db, dayField, list, query) =>
   pageOf(db, list, [dayField, 'id'], parse(dayPage, query));

@@ -67,11 +67,16 @@ const AS_THE_API_WRITES = {
     `to_char(${name} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
 };
 
-/** A row's fields as one value. Reading thirty columns one by one is a third of a page's time. */
+/**
+ * A row's fields as one value, since reading thirty columns one by one is a third
+ * of a page's time. As a subquery, it is worked out after any sort and limit.
+ */
 export function asOneObject(table, fields) {
-  const pairs = fields.map(field => {
+  const columns = fields.map(field => {
     const written = AS_THE_API_WRITES[table[field].columnType] ?? identity;
-    return `'${field}', ${written(`"${toSnakeCase(field)}"`)}`;
+    return `${written(`"${toSnakeCase(field)}"`)} as "${field}"`;
   });
-  return sql.raw(`json_build_object(${pairs.join()})`);
+  return sql.raw(
+    `(select to_json(shown) from (select ${columns.join()}) shown)`,
+  );
 }
