@@ -39,7 +39,7 @@ export async function walkApp({page, server, language, testInfo}) {
   await inject(page, 'wording', `../../src/locales/${language}/index.js`);
   await inject(page, 'walker', 'page/main.js');
 
-  const {faults, pressed, reached, unreached, presses, restarts} =
+  const {faults, missed, pressed, reached, unreached, presses, restarts} =
     await page.evaluate(
       pdfBytes => window.walker.walk({wording: window.wording, pdfBytes}),
       [...(await certificatePdf())],
@@ -51,5 +51,6 @@ export async function walkApp({page, server, language, testInfo}) {
   console.log(
     `${testInfo.title}: ${pressed.length} controls on ${places.size} screens and sheets, in ${reached.length} routes (${presses} presses, ${restarts} restarts)`,
   );
+  missed.forEach(each => console.log(`Gone before its press: ${each.path}`));
   return {faults: faults.map(describeFault), unreached};
 }

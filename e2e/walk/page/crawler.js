@@ -1,6 +1,10 @@
 import {currentRoute, registeredRoutes} from './screen.js';
 import {createWayfinder} from './wayfinding.js';
 
+// A control can show for a moment only, as while an upload waits for its next try.
+// Many such mean that the walk has lost its way.
+const MAX_SHARE_MISSED = 0.02;
+
 const written = steps => steps.map(({name}) => name).join(' > ');
 
 const isTextbox = ({role}) => role === 'textbox';
@@ -30,6 +34,7 @@ export async function crawl(driver, wording) {
   const reached = new Set();
   const pressed = new Set();
   const faults = [];
+  const missed = [];
   const waitingVisits = [];
   let isOnline;
   const restart = () => driver.restart({isOnline});
@@ -58,7 +63,13 @@ export async function crawl(driver, wording) {
   async function pressAndLook(control, from) {
     const found = await reach(control, from);
     if (!found) {
-      throw new Error('The same presses did not bring this control back');
+      missed.push({
+        problem: 'The same presses did not bring this control back',
+        path: written([...from.path, control]),
+        trail: written(driver.trail()),
+      });
+      await restart();
+      return;
     }
     pressed.add(control);
     await driver.press(found);
@@ -111,9 +122,11 @@ export async function crawl(driver, wording) {
     }
   }
 
+  const isLost = missed.length > MAX_SHARE_MISSED * pressed.size;
   return {
     ...driver.effort,
-    faults,
+    faults: isLost ? [...faults, ...missed] : faults,
+    missed,
     pressed: [...pressed].map(({place, name}) => ({place, name})),
     reached: [...reached],
     unreached: registered.filter(name => !reached.has(name)).sort(),
