@@ -26,7 +26,7 @@ const currencyOf = records => records.workspace[0].currency;
 export const totalOf = (records, expenses) =>
   totalIn(currencyOf(records), expenses);
 
-const isToBeRenewed = document => outcomeOf(document) !== 'ends';
+export const isToBeRenewed = document => outcomeOf(document) !== 'ends';
 
 const renewalCostOf = (records, documents) =>
   totalOf(

@@ -35,8 +35,11 @@ export const withDerivedColumns = ({today, now}, document) => ({
   updatedAt: now,
 });
 
-export const presentDocument = ({today}, row) =>
-  Object.assign(pick(row, SHOWN_FIELDS), {status: documentStatus(row, today)});
+const withStatus = ({today}, shown) =>
+  Object.assign(shown, {status: documentStatus(shown, today)});
+
+export const presentDocument = (context, row) =>
+  withStatus(context, pick(row, SHOWN_FIELDS));
 
 /** For a page of them, which `presentListed` then shows. */
 export const LISTED_COLUMNS = {
@@ -44,5 +47,4 @@ export const LISTED_COLUMNS = {
   shown: asOneObject(documents, SHOWN_FIELDS),
 };
 
-export const presentListed = ({today}, {shown}) =>
-  Object.assign(shown, {status: documentStatus(shown, today)});
+export const presentListed = (context, {shown}) => withStatus(context, shown);

@@ -1,5 +1,5 @@
 import {addDays, monthOf, stepMonth} from '@foredue/domain/dates';
-import {outcomeOf} from '@foredue/domain/deadlines';
+import {isToBeRenewed} from '@foredue/domain/figures';
 import {documentsIn} from '@foredue/domain/lists';
 import {useNavigation} from '@react-navigation/native';
 import {countBy, range, sumBy} from 'es-toolkit';
@@ -25,9 +25,7 @@ export default function YearAhead() {
     expiresTo: addDays(stepMonth(today, 12), -1),
   };
   const counts = countBy(
-    (useFigures(documentsIn, filters) ?? []).filter(
-      document => outcomeOf(document) !== 'ends',
-    ),
+    (useFigures(documentsIn, filters) ?? []).filter(isToBeRenewed),
     ({date}) => monthOf(date),
   );
   const months = range(12)
